@@ -1,0 +1,42 @@
+import type { Memo, Screenshot, TopicDocument } from "../../db/model";
+import type { Item, Section } from "../../engine/types";
+
+export interface ExportedDocument {
+  document: TopicDocument;
+  /** In display order, without the deleted ones. */
+  items: Item[];
+  sources: Map<string, Screenshot>;
+  memos: Memo[];
+}
+
+/** What an export holds, read as it is written. */
+export interface ExportContents {
+  exportedAt: number;
+  documents: AsyncIterable<ExportedDocument>;
+  /** The memos that belong to no document. */
+  memos: AsyncIterable<Memo>;
+}
+
+/** The headings and labels of Markdown and CSV, in the user's language. */
+export interface ExportWords {
+  sections: Record<Section, string>;
+  memos: string;
+  sources: string;
+  /** Marks an item whose conflict is open. Also the heading of the CSV's conflict column. */
+  conflict: string;
+  kept: string;
+  superseded: string;
+  columns: Record<"document" | "section" | "step" | "text" | "status" | "source" | "date", string>;
+}
+
+export function sourceOf({ sources }: ExportedDocument, screenshotId: string): Screenshot {
+  const source = sources.get(screenshotId);
+  if (!source) throw new Error("An item's screenshot is not among its document's sources");
+  return source;
+}
+
+/** Numbers a document's conflicts from 1, so that a reader can pair their sides. */
+export function numberConflicts(items: Item[]): Map<string | null, number> {
+  const groupIds = new Set(items.flatMap((item) => item.conflictGroupId ?? []));
+  return new Map([...groupIds].map((id, index) => [id, index + 1]));
+}

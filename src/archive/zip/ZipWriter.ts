@@ -1,0 +1,45 @@
+import { Zip, ZipPassThrough } from "fflate";
+
+import type { OutgoingFile } from "../../platform/types";
+
+// A phone computes the CRC in JavaScript, and a longer slice would hold up the screen.
+const SLICE_BYTES = 512 * 1024;
+
+/** Streams files into a zip. They are stored as they are: images do not shrink. */
+export class ZipWriter {
+  private readonly out: OutgoingFile;
+  private readonly modifiedAt: number;
+  private readonly unwritten: Uint8Array[] = [];
+  private readonly zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    this.unwritten.push(chunk);
+  });
+
+  constructor(out: OutgoingFile, modifiedAt: number) {
+    this.out = out;
+    // A zip cannot hold a date before 1980, where a reset clock stands.
+    this.modifiedAt = Math.max(modifiedAt, Date.UTC(1980, 0, 2));
+  }
+
+  async add(path: string, bytes: Uint8Array): Promise<void> {
+    const entry = new ZipPassThrough(path);
+    entry.mtime = this.modifiedAt;
+    this.zip.add(entry);
+    let start = 0;
+    do {
+      const end = start + SLICE_BYTES;
+      entry.push(bytes.subarray(start, end), end >= bytes.length);
+      await this.flush();
+      start = end;
+    } while (start < bytes.length);
+  }
+
+  async finish(): Promise<void> {
+    this.zip.end();
+    await this.flush();
+  }
+
+  private async flush(): Promise<void> {
+    for (const chunk of this.unwritten.splice(0)) await this.out.append(chunk);
+  }
+}

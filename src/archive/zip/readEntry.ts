@@ -1,0 +1,58 @@
+import { Inflate, ZipPassThrough } from "fflate";
+
+import type { IncomingFile } from "../../platform/types";
+import { ArchiveError } from "../errors";
+import type { ZipEntry } from "./readDirectory";
+import { LOCAL_HEADER, readRange, readRecord } from "./records";
+
+const STORED = 0;
+const DEFLATED = 8;
+// A slice can swell a thousandfold before its size is checked.
+const DEFLATED_SLICE_BYTES = 32 * 1024;
+
+/** Reads one file whole, and never more than the size that its entry states. */
+export async function readEntry(file: IncomingFile, entry: ZipEntry): Promise<Uint8Array> {
+  if (entry.encrypted || (entry.method !== STORED && entry.method !== DEFLATED)) {
+    throw new ArchiveError("unsupportedZip");
+  }
+  const header = await readRecord(file, entry.headerOffset, LOCAL_HEADER.length);
+  if (header.getUint32(0, true) !== LOCAL_HEADER.signature) throw new ArchiveError("damaged");
+  const start =
+    entry.headerOffset +
+    LOCAL_HEADER.length +
+    header.getUint16(26, true) +
+    header.getUint16(28, true);
+
+  return entry.method === STORED ? readRange(file, start, entry.size) : inflate(file, start, entry);
+}
+
+async function inflate(file: IncomingFile, start: number, entry: ZipEntry): Promise<Uint8Array> {
+  const bytes = new Uint8Array(entry.size);
+  let filled = 0;
+  const inflater = new Inflate((chunk) => {
+    bytes.set(chunk, filled);
+    filled += chunk.length;
+  });
+
+  for (let done = 0; done < entry.compressedSize;) {
+    const length = Math.min(DEFLATED_SLICE_BYTES, entry.compressedSize - done);
+    const slice = await readRange(file, start + done, length);
+    done += length;
+    try {
+      inflater.push(slice, done === entry.compressedSize);
+    } catch {
+      // Either the stream is broken or it overflows `bytes`.
+      throw new ArchiveError("damaged");
+    }
+  }
+  if (filled !== entry.size) throw new ArchiveError("damaged");
+  return bytes;
+}
+
+export function matchesCrc(bytes: Uint8Array, entry: ZipEntry): boolean {
+  // fflate exposes its CRC only through the writer's stream.
+  const stream = new ZipPassThrough("");
+  stream.ondata = () => {};
+  stream.push(bytes, true);
+  return (stream.crc | 0) === entry.crc;
+}
