@@ -1,5 +1,7 @@
 // Times are UTC milliseconds. Items are the engine's `Item`.
 
+import type { Block } from "../engine/types";
+
 export type ScreenshotStatus =
   | "pending"
   | "processing"
@@ -23,9 +25,11 @@ export interface ImageCopy {
 
 export interface Screenshot {
   id: string;
-  /** The photo's id in this device's album. Null after a restore, until the photo is matched. */
+  /**
+   * The photo's id in this device's album, read from the album links and never saved with the
+   * screenshot. Null once the photo is deleted, and after a restore until it is matched.
+   */
   assetId: string | null;
-  inAlbum: boolean;
   fileName: string;
   capturedAt: number;
   importedAt: number;
@@ -34,6 +38,13 @@ export interface Screenshot {
   reviewed: boolean;
   /** Null until the screenshot has been read. */
   copy: ImageCopy | null;
+}
+
+/** All that the recognizer found in a screenshot, the dropped blocks too. */
+export interface Recognition {
+  screenshotId: string;
+  text: string;
+  blocks: Block[];
 }
 
 export type OrganizeMode = "ai" | "basic";
@@ -52,6 +63,18 @@ export interface TopicDocument {
   deletedAt: number | null;
 }
 
+export interface DocumentSource {
+  documentId: string;
+  screenshotId: string;
+}
+
+/** What a Library row shows of a document's items, stored so that a page reads none of them. */
+export interface DocumentSummary {
+  keyFact: string | null;
+  itemCount: number;
+  conflictCount: number;
+}
+
 export const MAX_MEMO_LENGTH = 5000;
 
 export interface Memo {
@@ -61,4 +84,23 @@ export interface Memo {
   createdAt: number;
   updatedAt: number;
   deletedAt: number | null;
+}
+
+export type Tier = "free" | "monthly" | "lifetime";
+
+export interface Entitlement {
+  tier: Tier;
+  active: boolean;
+  expiresAt: number | null;
+  freeUsed: number;
+  /** When the store last answered. */
+  lastCheckedAt: number | null;
+}
+
+export interface AppState {
+  /** Screenshots captured after this are new. Null until onboarding ends. */
+  lastScanAt: number | null;
+  /** The version that the last finished rebuild used. */
+  engineVersion: number;
+  lastBackupAt: number | null;
 }

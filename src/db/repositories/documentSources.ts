@@ -1,0 +1,36 @@
+import type { Sql } from "../../platform/types";
+import type { DocumentSource } from "../model";
+import { JSON_LIST, select, upsert } from "../statements";
+
+export function sourcesOfDocuments(sql: Sql, documentIds: string[]): Promise<DocumentSource[]> {
+  return select(
+    sql,
+    `SELECT document_id AS documentId, screenshot_id AS screenshotId FROM document_sources
+     WHERE document_id IN ${JSON_LIST}`,
+    [JSON.stringify(documentIds)],
+  );
+}
+
+export function saveSources(sql: Sql, sources: DocumentSource[]): Promise<void> {
+  return upsert(
+    sql,
+    "document_sources",
+    sources.map((source) => ({
+      document_id: source.documentId,
+      screenshot_id: source.screenshotId,
+    })),
+  );
+}
+
+export async function moveSources(
+  sql: Sql,
+  screenshotIds: string[],
+  fromId: string,
+  toId: string,
+): Promise<void> {
+  await sql.execute(
+    `UPDATE OR REPLACE document_sources SET document_id = ?
+     WHERE document_id = ? AND screenshot_id IN ${JSON_LIST}`,
+    [toId, fromId, JSON.stringify(screenshotIds)],
+  );
+}

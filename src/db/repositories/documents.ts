@@ -1,0 +1,63 @@
+import type { Sql, SqlValue } from "../../platform/types";
+import type { DocumentSummary, TopicDocument } from "../model";
+import { toSearchText } from "../searchText";
+import { select, upsert } from "../statements";
+
+type DocumentRow = Omit<TopicDocument, "topicTerms" | "userEdited"> & {
+  topicTerms: string;
+  userEdited: number;
+};
+
+async function selectDocuments(
+  sql: Sql,
+  condition: string,
+  params: SqlValue[] = [],
+): Promise<TopicDocument[]> {
+  const rows = await select<DocumentRow>(
+    sql,
+    `SELECT id, title, topic_terms AS topicTerms, created_at AS createdAt, updated_at AS updatedAt,
+       user_edited AS userEdited, engine_version AS engineVersion, mode, deleted_at AS deletedAt
+     FROM documents WHERE ${condition} ORDER BY updated_at DESC, id DESC`,
+    params,
+  );
+  return rows.map((row) => ({
+    ...row,
+    topicTerms: JSON.parse(row.topicTerms) as string[],
+    userEdited: row.userEdited === 1,
+  }));
+}
+
+/** Last updated first, with the deleted ones. */
+export function allDocuments(sql: Sql): Promise<TopicDocument[]> {
+  return selectDocuments(sql, "1");
+}
+
+/** Finds a deleted document too. */
+export async function findDocument(sql: Sql, id: string): Promise<TopicDocument | null> {
+  return (await selectDocuments(sql, "id = ?", [id]))[0] ?? null;
+}
+
+/** Use `storeDocument`, which keeps the items and their summary in step. */
+export function saveDocument(
+  sql: Sql,
+  document: TopicDocument,
+  summary: DocumentSummary,
+): Promise<void> {
+  return upsert(sql, "documents", [
+    {
+      id: document.id,
+      title: document.title,
+      topic_terms: JSON.stringify(document.topicTerms),
+      created_at: document.createdAt,
+      updated_at: document.updatedAt,
+      user_edited: Number(document.userEdited),
+      engine_version: document.engineVersion,
+      mode: document.mode,
+      deleted_at: document.deletedAt,
+      search_text: toSearchText(document.title),
+      key_fact: summary.keyFact,
+      item_count: summary.itemCount,
+      conflict_count: summary.conflictCount,
+    },
+  ]);
+}

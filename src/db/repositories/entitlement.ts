@@ -1,0 +1,27 @@
+import type { Sql } from "../../platform/types";
+import type { Entitlement } from "../model";
+import { selectOne, upsert } from "../statements";
+
+export async function readEntitlement(sql: Sql): Promise<Entitlement> {
+  const row = await selectOne<Omit<Entitlement, "active"> & { active: number }>(
+    sql,
+    `SELECT tier, active, expires_at AS expiresAt, free_used AS freeUsed,
+       last_checked_at AS lastCheckedAt FROM entitlement`,
+  );
+  return { ...row, active: row.active === 1 };
+}
+
+/** Call inside a transaction. */
+export async function updateEntitlement(sql: Sql, change: Partial<Entitlement>): Promise<void> {
+  const entitlement = { ...(await readEntitlement(sql)), ...change };
+  await upsert(sql, "entitlement", [
+    {
+      id: 1,
+      tier: entitlement.tier,
+      active: Number(entitlement.active),
+      expires_at: entitlement.expiresAt,
+      free_used: entitlement.freeUsed,
+      last_checked_at: entitlement.lastCheckedAt,
+    },
+  ]);
+}

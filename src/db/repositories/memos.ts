@@ -1,0 +1,45 @@
+import type { Sql } from "../../platform/types";
+import type { Memo } from "../model";
+import { toSearchText } from "../searchText";
+import { select, upsert } from "../statements";
+
+function selectMemos(sql: Sql, condition: string, params: string[] = []): Promise<Memo[]> {
+  return select(
+    sql,
+    `SELECT id, document_id AS documentId, text, created_at AS createdAt, updated_at AS updatedAt,
+       deleted_at AS deletedAt
+     FROM memos WHERE ${condition} ORDER BY created_at, id`,
+    params,
+  );
+}
+
+/** Oldest first, with the deleted ones. */
+export function allMemos(sql: Sql): Promise<Memo[]> {
+  return selectMemos(sql, "1");
+}
+
+/** Oldest first, with the deleted ones. */
+export function memosOfDocument(sql: Sql, documentId: string): Promise<Memo[]> {
+  return selectMemos(sql, "document_id = ?", [documentId]);
+}
+
+/** Finds a deleted memo too. */
+export async function findMemo(sql: Sql, id: string): Promise<Memo | null> {
+  return (await selectMemos(sql, "id = ?", [id]))[0] ?? null;
+}
+
+export function saveMemos(sql: Sql, memos: Memo[]): Promise<void> {
+  return upsert(
+    sql,
+    "memos",
+    memos.map((memo) => ({
+      id: memo.id,
+      document_id: memo.documentId,
+      text: memo.text,
+      created_at: memo.createdAt,
+      updated_at: memo.updatedAt,
+      deleted_at: memo.deletedAt,
+      search_text: toSearchText(memo.text),
+    })),
+  );
+}

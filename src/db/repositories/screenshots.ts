@@ -1,0 +1,137 @@
+import type { Sql } from "../../platform/types";
+import type { FailureCause, ImageCopy, Screenshot, ScreenshotStatus } from "../model";
+import { JSON_LIST, select, selectOne, upsert } from "../statements";
+
+type ScreenshotRow = Omit<Screenshot, "reviewed" | "copy"> & { reviewed: number } & (
+    | ImageCopy
+    | Record<keyof ImageCopy, null>
+  );
+
+async function selectScreenshots(
+  sql: Sql,
+  condition: string,
+  params: string[] = [],
+): Promise<Screenshot[]> {
+  const rows = await select<ScreenshotRow>(
+    sql,
+    `SELECT id, file_name AS fileName, captured_at AS capturedAt, imported_at AS importedAt,
+       status, failure, reviewed, copy_path AS path, thumbnail_path AS thumbnailPath,
+       width, height, byte_size AS byteSize, checksum,
+       (SELECT asset_id FROM album_links WHERE screenshot_id = screenshots.id
+        ORDER BY rowid DESC LIMIT 1) AS assetId
+     FROM screenshots WHERE ${condition} ORDER BY captured_at, file_name, id`,
+    params,
+  );
+  return rows.map(
+    ({ id, assetId, fileName, capturedAt, importedAt, status, failure, reviewed, ...copy }) => ({
+      id,
+      assetId,
+      fileName,
+      capturedAt,
+      importedAt,
+      status,
+      failure,
+      reviewed: reviewed === 1,
+      copy: copy.path === null ? null : copy,
+    }),
+  );
+}
+
+// Every list of screenshots comes oldest first.
+
+export function allScreenshots(sql: Sql): Promise<Screenshot[]> {
+  return selectScreenshots(sql, "1");
+}
+
+export function screenshotsById(sql: Sql, ids: string[]): Promise<Screenshot[]> {
+  return selectScreenshots(sql, `id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+}
+
+export function screenshotsWithStatus(sql: Sql, status: ScreenshotStatus): Promise<Screenshot[]> {
+  return selectScreenshots(sql, "status = ?", [status]);
+}
+
+export function screenshotsOfDocument(sql: Sql, documentId: string): Promise<Screenshot[]> {
+  return selectScreenshots(
+    sql,
+    "id IN (SELECT screenshot_id FROM document_sources WHERE document_id = ?)",
+    [documentId],
+  );
+}
+
+/** Those that the user has reviewed and can still open from a document. */
+export function reviewedSources(sql: Sql): Promise<Screenshot[]> {
+  return selectScreenshots(
+    sql,
+    `reviewed AND EXISTS (
+       SELECT 1 FROM document_sources JOIN documents ON documents.id = document_id
+       WHERE screenshot_id = screenshots.id AND deleted_at IS NULL)`,
+  );
+}
+
+export async function findScreenshot(sql: Sql, id: string): Promise<Screenshot | null> {
+  return (await selectScreenshots(sql, "id = ?", [id]))[0] ?? null;
+}
+
+export async function findByChecksum(sql: Sql, checksum: string): Promise<Screenshot | null> {
+  return (await selectScreenshots(sql, "checksum = ?", [checksum]))[0] ?? null;
+}
+
+export async function countWithStatus(sql: Sql, status: ScreenshotStatus): Promise<number> {
+  const statement = "SELECT count(*) AS count FROM screenshots WHERE status = ?";
+  return (await selectOne<{ count: number }>(sql, statement, [status])).count;
+}
+
+export function totalOfCopies(sql: Sql): Promise<{ count: number; bytes: number }> {
+  return selectOne(
+    sql,
+    "SELECT count(byte_size) AS count, coalesce(sum(byte_size), 0) AS bytes FROM screenshots",
+  );
+}
+
+export function saveScreenshots(
+  sql: Sql,
+  screenshots: Omit<Screenshot, "assetId">[],
+): Promise<void> {
+  return upsert(
+    sql,
+    "screenshots",
+    screenshots.map(({ copy, ...screenshot }) => ({
+      id: screenshot.id,
+      file_name: screenshot.fileName,
+      captured_at: screenshot.capturedAt,
+      imported_at: screenshot.importedAt,
+      status: screenshot.status,
+      failure: screenshot.failure,
+      reviewed: Number(screenshot.reviewed),
+      copy_path: copy?.path ?? null,
+      thumbnail_path: copy?.thumbnailPath ?? null,
+      width: copy?.width ?? null,
+      height: copy?.height ?? null,
+      byte_size: copy?.byteSize ?? null,
+      checksum: copy?.checksum ?? null,
+    })),
+  );
+}
+
+export async function setStatus(
+  sql: Sql,
+  ids: string[],
+  status: ScreenshotStatus,
+  failure: FailureCause | null = null,
+): Promise<void> {
+  await sql.execute(`UPDATE screenshots SET status = ?, failure = ? WHERE id IN ${JSON_LIST}`, [
+    status,
+    failure,
+    JSON.stringify(ids),
+  ]);
+}
+
+export async function setReviewed(sql: Sql, id: string, reviewed: boolean): Promise<void> {
+  await sql.execute("UPDATE screenshots SET reviewed = ? WHERE id = ?", [Number(reviewed), id]);
+}
+
+/** Their album links and recognitions go too. Refused while a document uses one. */
+export async function removeScreenshots(sql: Sql, ids: string[]): Promise<void> {
+  await sql.execute(`DELETE FROM screenshots WHERE id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+}

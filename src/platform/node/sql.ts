@@ -1,0 +1,27 @@
+import initSqlite, { type Sqlite3Static } from "@sqlite.org/sqlite-wasm";
+
+import type { Sql, SqlRow } from "../types";
+
+let loading: Promise<Sqlite3Static> | undefined;
+
+export interface MemorySql extends Sql {
+  /** The database as the bytes of a SQLite file. */
+  serialize(): Uint8Array;
+  close(): void;
+}
+
+/** A real SQLite database in memory: empty, or holding the given SQLite file. */
+export async function openMemorySql(file?: Uint8Array): Promise<MemorySql> {
+  const { oo1, capi, wasm } = await (loading ??= initSqlite());
+  const db = new oo1.DB(":memory:");
+  if (file) {
+    const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
+    const pointer = wasm.allocFromTypedArray(file);
+    db.checkRc(capi.sqlite3_deserialize(db, "main", pointer, file.length, file.length, flags));
+  }
+  return {
+    execute: async (statement, params) => db.selectObjects(statement, params) as SqlRow[],
+    serialize: () => capi.sqlite3_js_db_export(db),
+    close: () => db.close(),
+  };
+}
