@@ -14,7 +14,7 @@ export interface ExportContents {
   exportedAt: number;
   documents: AsyncIterable<ExportedDocument>;
   /** The memos that belong to no document. */
-  memos: AsyncIterable<Memo>;
+  memos: Memo[];
 }
 
 /** The headings and labels of Markdown and CSV, in the user's language. */

@@ -34,7 +34,7 @@ export async function* asCsv(contents: ExportContents, words: ExportWords): Asyn
   for await (const exported of contents.documents) {
     yield documentRows(exported, words).map(line).join("");
   }
-  for await (const memo of contents.memos) yield line(memoRow("", memo, words));
+  for (const memo of contents.memos) yield line(memoRow("", memo, words));
 }
 
 function documentRows(exported: ExportedDocument, words: ExportWords): Row[] {

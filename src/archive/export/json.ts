@@ -16,7 +16,7 @@ export async function* asJson(contents: ExportContents): AsyncIterable<string> {
 }
 
 async function* jsonArray<Value>(
-  values: AsyncIterable<Value>,
+  values: AsyncIterable<Value> | Value[],
   describe: (value: Value) => object,
 ): AsyncIterable<string> {
   yield "[";

@@ -16,11 +16,8 @@ export async function* asMarkdown(
   words: ExportWords,
 ): AsyncIterable<string> {
   for await (const exported of contents.documents) yield documentText(exported, words);
-  let opening = heading(1, words.memos);
-  for await (const memo of contents.memos) {
-    yield opening + memoText(memo);
-    opening = "";
-  }
+  if (contents.memos.length > 0) yield heading(1, words.memos);
+  for (const memo of contents.memos) yield memoText(memo);
 }
 
 function documentText(exported: ExportedDocument, words: ExportWords): string {

@@ -1,0 +1,23 @@
+import { findDocument } from "../../db/repositories/documents";
+import type { Services } from "../../library/services";
+import { localDay } from "../localTime";
+import { shareFile } from "../shareFile";
+import { safeFileName } from "./safeFileName";
+import { type ExportFormat, type ExportRequest, writeExport } from "./writeExport";
+
+const FILE_TYPES: Record<ExportFormat, { extension: string; mimeType: string }> = {
+  markdown: { extension: "md", mimeType: "text/markdown" },
+  csv: { extension: "csv", mimeType: "text/csv" },
+  json: { extension: "json", mimeType: "application/json" },
+};
+
+/** False if the user backs out of the share sheet. */
+export async function shareExport(services: Services, request: ExportRequest): Promise<boolean> {
+  const { db, sharing, system } = services;
+  const { extension, mimeType } = FILE_TYPES[request.format];
+  const document = request.documentId === null ? null : await findDocument(db, request.documentId);
+  const stem = safeFileName(document?.title ?? "") || `documents-${localDay(system.now())}`;
+  return shareFile(sharing, { name: `${stem}.${extension}`, mimeType }, (out) =>
+    writeExport(services, request, out),
+  );
+}
