@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 
 import type { Sql } from "../platform/types";
 import { migrate } from "./migrations/migrate";
+import { asStorageError } from "./storageError";
 
 /**
  * One connection, used by one caller at a time, so that nobody sees a half-done transaction.
@@ -17,7 +18,10 @@ export interface Database extends Sql {
 }
 
 /** Rejects with `NewerDatabaseError`, having changed nothing, if a later release wrote the data. */
-export async function openDatabase(sql: Sql): Promise<Database> {
+export async function openDatabase(connection: Sql): Promise<Database> {
+  const sql: Sql = {
+    execute: (statement, params) => connection.execute(statement, params).catch(asStorageError),
+  };
   const inTurn = pLimit(1);
   const listeners = new Set<() => void>();
   const db: Database = {

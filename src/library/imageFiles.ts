@@ -1,5 +1,6 @@
 import type { ImageCopy } from "../db/model";
 import { looseFiles, unmarkLoose } from "../db/repositories/looseFiles";
+import { asStorageError } from "../db/storageError";
 import type { Services } from "./services";
 
 export function imagePaths(
@@ -21,7 +22,7 @@ export async function isCopyIntact({ files, system }: Services, copy: ImageCopy)
 export async function sweepLooseFiles({ db, files }: Services): Promise<void> {
   const loose = await looseFiles(db);
   if (loose.length === 0) return;
-  for (const { path, owned } of loose) if (!owned) await files.remove(path);
+  for (const { path, owned } of loose) if (!owned) await files.remove(path).catch(asStorageError);
   const paths = loose.map(({ path }) => path);
   await db.transaction((sql) => unmarkLoose(sql, paths));
 }

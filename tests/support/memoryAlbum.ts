@@ -35,6 +35,7 @@ export function createMemoryAlbum(clock: Clock): MemoryAlbum {
           ? content
           : scriptedImage(Array.isArray(content) ? layOut(content) : content, asset.fileName);
       album.photos.set(asset.id, { ...asset, bytes });
+      clock.advance(1000);
       return asset;
     },
     access: async () => album.permission,

@@ -108,5 +108,10 @@ export const LIBRARY_TABLES = [
   )`,
   "INSERT INTO app_state (id, engine_version) VALUES (1, 0)",
 
+  `CREATE TABLE rebuild_queue (
+    position INTEGER PRIMARY KEY,
+    screenshot_id TEXT NOT NULL UNIQUE REFERENCES screenshots (id) ON DELETE CASCADE
+  )`,
+
   "CREATE TABLE loose_files (path TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID",
 ];

@@ -61,3 +61,18 @@ export function saveDocument(
     },
   ]);
 }
+
+const REBUILDABLE = "NOT user_edited AND deleted_at IS NULL";
+
+export async function idsBuiltBefore(sql: Sql, engineVersion: number): Promise<string[]> {
+  const rows = await select<{ id: string }>(
+    sql,
+    `SELECT id FROM documents WHERE ${REBUILDABLE} AND engine_version < ? ORDER BY updated_at DESC`,
+    [engineVersion],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function markUneditedOutdated(sql: Sql): Promise<void> {
+  await sql.execute(`UPDATE documents SET engine_version = 0 WHERE ${REBUILDABLE}`);
+}

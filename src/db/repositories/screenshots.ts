@@ -69,6 +69,14 @@ export function reviewedSources(sql: Sql): Promise<Screenshot[]> {
   );
 }
 
+export function copiedAt(sql: Sql, captureTimes: number[]): Promise<Screenshot[]> {
+  return selectScreenshots(
+    sql,
+    `status IN ('processed', 'noText', 'deletedFromAlbum') AND captured_at IN ${JSON_LIST}`,
+    [JSON.stringify(captureTimes)],
+  );
+}
+
 export async function findScreenshot(sql: Sql, id: string): Promise<Screenshot | null> {
   return (await selectScreenshots(sql, "id = ?", [id]))[0] ?? null;
 }
@@ -77,9 +85,9 @@ export async function findByChecksum(sql: Sql, checksum: string): Promise<Screen
   return (await selectScreenshots(sql, "checksum = ?", [checksum]))[0] ?? null;
 }
 
-export async function countWithStatus(sql: Sql, status: ScreenshotStatus): Promise<number> {
-  const statement = "SELECT count(*) AS count FROM screenshots WHERE status = ?";
-  return (await selectOne<{ count: number }>(sql, statement, [status])).count;
+export async function countWithStatus(sql: Sql, ...statuses: ScreenshotStatus[]): Promise<number> {
+  const statement = `SELECT count(*) AS count FROM screenshots WHERE status IN ${JSON_LIST}`;
+  return (await selectOne<{ count: number }>(sql, statement, [JSON.stringify(statuses)])).count;
 }
 
 export function totalOfCopies(sql: Sql): Promise<{ count: number; bytes: number }> {

@@ -1,0 +1,61 @@
+import type { Screenshot, TopicDocument } from "../db/model";
+import { findDocument } from "../db/repositories/documents";
+import { saveSources } from "../db/repositories/documentSources";
+import { itemsOfDocuments } from "../db/repositories/items";
+import { markConflicts } from "../engine/conflicts/markConflicts";
+import { appendReading } from "../engine/merge/appendReading";
+import type { Reading } from "../engine/types";
+import { ENGINE_VERSION } from "../engine/version";
+import { indexScreenshot, matchTopic } from "../library/matchTopic";
+import { storeDocument } from "../library/storeDocument";
+import { fitTitle } from "../library/title";
+import type { Sql, System } from "../platform/types";
+import type { Advice } from "./modelAdvisor";
+import type { Filed } from "./types";
+
+/** Appends a reading to the document on its topic, or starts one. Call inside a transaction. */
+export async function addToDocument(
+  sql: Sql,
+  system: System,
+  { id: screenshotId, capturedAt, fileName }: Screenshot,
+  reading: Reading,
+  advice: Advice | null,
+): Promise<Filed> {
+  const now = system.now();
+  const newId = (): string => system.uuid();
+  const match = await matchTopic(sql, reading, capturedAt);
+
+  // The user may have deleted or merged the model's choice while it was thinking.
+  const advised = await findLive(sql, advice?.documentId ?? null);
+  const followsAdvice = advice !== null && (advice.documentId === null || advised !== null);
+  const existing = followsAdvice ? advised : await findLive(sql, match.documentId);
+
+  const document: TopicDocument = existing ?? {
+    id: newId(),
+    title: fitTitle(followsAdvice ? advice.title : match.title) || fitTitle(fileName),
+    topicTerms: match.topicTerms,
+    createdAt: now,
+    updatedAt: now,
+    userEdited: false,
+    engineVersion: ENGINE_VERSION,
+    mode: "basic",
+    deletedAt: null,
+  };
+  const documentId = document.id;
+  const stored = existing ? await itemsOfDocuments(sql, [documentId]) : [];
+  const appended = appendReading(stored, reading, { documentId, screenshotId, newId });
+  await storeDocument(
+    sql,
+    { ...document, updatedAt: now, mode: followsAdvice ? "ai" : document.mode },
+    markConflicts(appended, newId),
+    stored,
+  );
+  await saveSources(sql, [{ documentId, screenshotId }]);
+  await indexScreenshot(sql, screenshotId, reading, capturedAt);
+  return { kind: existing ? "addedTo" : "made", documentId };
+}
+
+async function findLive(sql: Sql, id: string | null): Promise<TopicDocument | null> {
+  const document = id === null ? null : await findDocument(sql, id);
+  return document?.deletedAt === null ? document : null;
+}

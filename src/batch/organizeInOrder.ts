@@ -1,0 +1,76 @@
+import pLimit from "p-limit";
+
+import type { Screenshot } from "../db/model";
+import { setStatus } from "../db/repositories/screenshots";
+import { StorageError } from "../db/storageError";
+import type { Services } from "../library/services";
+import { fileScreenshot } from "./fileScreenshot";
+import type { Advisor } from "./modelAdvisor";
+import { requireRunning, requireSpace } from "./preconditions";
+import { type ReadResult, readScreenshot } from "./readScreenshot";
+import { type Filed, RunHalted, ScreenshotFailure } from "./types";
+
+/** Reading this far ahead keeps every worker busy behind one slow image. Only text is held. */
+const READ_AHEAD_PER_WORKER = 3;
+
+export interface Filing {
+  advisor: Advisor;
+  signal?: AbortSignal;
+  onFiled(filed: Filed): void;
+}
+
+/** Reads several screenshots at once, and files them strictly in the order given. */
+export async function organizeInOrder(
+  services: Services,
+  screenshots: Screenshot[],
+  { advisor, signal, onFiled }: Filing,
+): Promise<void> {
+  const { concurrency } = services.recognizer;
+  const inTurn = pLimit(concurrency);
+  const reads: Promise<ReadResult>[] = [];
+  let ended = false;
+
+  function startReading(screenshot: Screenshot | undefined): void {
+    if (!screenshot) return;
+    const read = inTurn(() => {
+      if (ended || signal?.aborted) throw new RunHalted("stopped");
+      return readScreenshot(services, screenshot);
+    });
+    // A rejection is dealt with when this screenshot's turn to be filed comes.
+    read.catch(() => {});
+    reads.push(read);
+  }
+
+  const readAhead = concurrency * READ_AHEAD_PER_WORKER;
+  screenshots.slice(0, readAhead).forEach(startReading);
+  try {
+    for (const [position, screenshot] of screenshots.entries()) {
+      requireRunning(signal);
+      const filed = await reads
+        .shift()!
+        .then((read) => fileScreenshot(services, screenshot, read, advisor, signal))
+        .catch((error: unknown) => recordFailure(services, screenshot, error, signal));
+      onFiled(filed);
+      startReading(screenshots[position + readAhead]);
+    }
+  } finally {
+    ended = true;
+    await Promise.allSettled(reads);
+  }
+}
+
+/** Blames the screenshot only if neither a stop nor the disk can be the cause. */
+async function recordFailure(
+  services: Services,
+  { id }: Screenshot,
+  error: unknown,
+  signal?: AbortSignal,
+): Promise<Filed> {
+  if (error instanceof RunHalted) throw error;
+  requireRunning(signal);
+  await requireSpace(services);
+  if (error instanceof StorageError) throw error;
+  const cause = error instanceof ScreenshotFailure ? error.failure : "recognition";
+  await services.db.transaction((sql) => setStatus(sql, [id], "failed", cause));
+  return { kind: "failed" };
+}

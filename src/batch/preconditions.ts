@@ -1,0 +1,17 @@
+import type { Services } from "../library/services";
+import { RunHalted } from "./types";
+
+export const MIN_FREE_BYTES = 200_000_000;
+
+export async function requireAccess({ album }: Services): Promise<void> {
+  const access = await album.access();
+  if (access !== "full" && access !== "limited") throw new RunHalted("noAccess");
+}
+
+export async function requireSpace({ files }: Services): Promise<void> {
+  if ((await files.freeBytes()) < MIN_FREE_BYTES) throw new RunHalted("lowStorage");
+}
+
+export function requireRunning(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new RunHalted("stopped");
+}

@@ -1,0 +1,61 @@
+import type { FailureCause, ImageCopy, Screenshot } from "../db/model";
+import { markLoose } from "../db/repositories/looseFiles";
+import { findByChecksum, setStatus } from "../db/repositories/screenshots";
+import { asStorageError } from "../db/storageError";
+import type { Block } from "../engine/types";
+import { imagePaths } from "../library/imageFiles";
+import type { Services } from "../library/services";
+import { inspectImage } from "./inspectImage";
+import { requireAccess, requireSpace } from "./preconditions";
+import { mendCopy } from "./relink";
+import { ScreenshotFailure } from "./types";
+
+export type ReadResult =
+  | { kind: "recognized"; copy: ImageCopy; blocks: Block[] }
+  | { kind: "duplicate"; original: Screenshot }
+  | { kind: "gone" };
+
+const failAs = (cause: FailureCause) => (): never => {
+  throw new ScreenshotFailure(cause);
+};
+
+/** Copies a pending screenshot out of the album and recognizes it. Its files stay loose. */
+export async function readScreenshot(
+  services: Services,
+  { id, assetId }: Screenshot,
+): Promise<ReadResult> {
+  const { db, files, recognizer, system, thumbnailer } = services;
+  await requireSpace(services);
+  const bytes = assetId === null ? null : await readPhoto(services, assetId);
+  if (!bytes) return { kind: "gone" };
+
+  const { extension, width, height } = inspectImage(bytes);
+  const checksum = await system.sha256(bytes);
+  const original = await findByChecksum(db, checksum);
+  if (original) {
+    await mendCopy(services, original, bytes);
+    return { kind: "duplicate", original };
+  }
+
+  const copy = { ...imagePaths(id, extension), width, height, byteSize: bytes.length, checksum };
+  await db.transaction(async (sql) => {
+    await setStatus(sql, [id], "processing");
+    await markLoose(sql, [copy.path, copy.thumbnailPath]);
+  });
+  await files.write(copy.path, bytes).catch(asStorageError);
+  const thumbnail = await thumbnailer.thumbnail(copy.path).catch(failAs("notAnImage"));
+  await files.write(copy.thumbnailPath, thumbnail).catch(asStorageError);
+  const blocks = await recognizer.recognize(copy.path).catch(failAs("recognition"));
+  return { kind: "recognized", copy, blocks };
+}
+
+/** Null if the photo has left the album since it was queued. */
+async function readPhoto(services: Services, assetId: string): Promise<Uint8Array | null> {
+  try {
+    return await services.album.read(assetId);
+  } catch {
+    await requireAccess(services);
+    if (await services.album.has(assetId)) throw new ScreenshotFailure("unavailable");
+    return null;
+  }
+}

@@ -1,0 +1,116 @@
+import type { Screenshot } from "../db/model";
+import { linksOfAssets, saveLinks } from "../db/repositories/albumLinks";
+import { readAppState, updateAppState } from "../db/repositories/appState";
+import { saveScreenshots } from "../db/repositories/screenshots";
+import type { Services } from "../library/services";
+import type { AlbumAsset, Sql } from "../platform/types";
+import { requireRunning } from "./preconditions";
+import { relinkRestored } from "./relink";
+import { RunHalted } from "./types";
+
+export const BATCH_SIZE = 100;
+const LATEST_PAGE_SIZE = 500;
+const NEW_PAGE_SIZE = 50;
+
+/** Starts the clock for "new": nothing taken before now is organized unless the user asks. */
+export function finishOnboarding({ db, system }: Services): Promise<void> {
+  return db.transaction(async (sql) => {
+    const { lastScanAt } = await readAppState(sql);
+    await updateAppState(sql, { lastScanAt: lastScanAt ?? system.now() });
+  });
+}
+
+/** Makes the newest 100 photos that are not yet organized pending. False if the album is empty. */
+export async function queueLatest(services: Services, signal?: AbortSignal): Promise<boolean> {
+  const unknown = new Map<string, AlbumAsset>();
+  let found = 0;
+  let hasPhotos = false;
+  let cursor: string | null = null;
+  do {
+    const page = await readPage(services, cursor, LATEST_PAGE_SIZE, signal);
+    hasPhotos ||= page.assets.length > 0;
+    for (const { asset, isQueued } of await unorganized(services, page.assets, signal)) {
+      if (found === BATCH_SIZE) break;
+      found += 1;
+      if (!isQueued) unknown.set(asset.id, asset);
+    }
+    cursor = page.next;
+  } while (cursor !== null && found < BATCH_SIZE);
+  await services.db.transaction((sql) => enqueue(services, sql, [...unknown.values()]));
+  return hasPhotos;
+}
+
+/** Makes every photo taken since the last scan pending. */
+export async function queueNew(services: Services, signal?: AbortSignal): Promise<void> {
+  const { db, system } = services;
+  const { lastScanAt } = await readAppState(db);
+  if (lastScanAt === null) return finishOnboarding(services);
+
+  const unknown = new Map<string, AlbumAsset>();
+  // The mark is the newest photo seen and not the clock, since a screenshot reaches the album a
+  // while after it is taken. Photos at the mark itself are told apart by their links.
+  let newest = lastScanAt;
+  let cursor: string | null = null;
+  do {
+    const page = await readPage(services, cursor, NEW_PAGE_SIZE, signal);
+    const recent = page.assets.filter((asset) => asset.capturedAt >= lastScanAt);
+    for (const { asset, isQueued } of await unorganized(services, recent, signal)) {
+      if (!isQueued) unknown.set(asset.id, asset);
+    }
+    const times = recent.map((asset) => asset.capturedAt);
+    newest = Math.max(newest, ...times.filter((time) => time <= system.now()));
+    cursor = recent.length === page.assets.length ? page.next : null;
+  } while (cursor !== null);
+
+  if (unknown.size === 0 && newest === lastScanAt) return;
+  await db.transaction(async (sql) => {
+    await enqueue(services, sql, [...unknown.values()]);
+    await updateAppState(sql, { lastScanAt: newest });
+  });
+}
+
+function readPage({ album }: Services, cursor: string | null, size: number, signal?: AbortSignal) {
+  requireRunning(signal);
+  return album.page(cursor, size).catch(() => {
+    throw new RunHalted("noAccess");
+  });
+}
+
+async function unorganized(
+  services: Services,
+  assets: AlbumAsset[],
+  signal?: AbortSignal,
+): Promise<{ asset: AlbumAsset; isQueued: boolean }[]> {
+  const ids = assets.map((asset) => asset.id);
+  const links = new Map((await linksOfAssets(services.db, ids)).map((link) => [link.id, link]));
+  // Android hands an old id to another photo when it rebuilds its media store.
+  const statusOf = ({ id, fileName, capturedAt }: AlbumAsset): Screenshot["status"] | null => {
+    const link = links.get(id);
+    return link?.fileName === fileName && link.capturedAt === capturedAt ? link.status : null;
+  };
+  const unlinked = assets.filter((asset) => statusOf(asset) === null);
+  const relinked = await relinkRestored(services, unlinked, signal);
+  return assets.flatMap((asset) => {
+    const status = statusOf(asset);
+    const isDone = relinked.has(asset.id) || (status !== null && status !== "pending");
+    return isDone ? [] : [{ asset, isQueued: status === "pending" }];
+  });
+}
+
+async function enqueue({ system }: Services, sql: Sql, assets: AlbumAsset[]): Promise<void> {
+  const links = assets.map((asset) => ({ ...asset, screenshotId: system.uuid() }));
+  await saveScreenshots(
+    sql,
+    links.map(({ screenshotId, fileName, capturedAt }) => ({
+      id: screenshotId,
+      fileName,
+      capturedAt,
+      importedAt: system.now(),
+      status: "pending",
+      failure: null,
+      reviewed: false,
+      copy: null,
+    })),
+  );
+  await saveLinks(sql, links);
+}

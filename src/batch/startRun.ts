@@ -1,0 +1,110 @@
+import { screenshotsLeft } from "../billing/allowance";
+import type { Screenshot } from "../db/model";
+import { readEntitlement } from "../db/repositories/entitlement";
+import { countWithStatus, screenshotsWithStatus, setStatus } from "../db/repositories/screenshots";
+import { StorageError } from "../db/storageError";
+import { exclusively } from "../library/exclusively";
+import { sweepLooseFiles } from "../library/imageFiles";
+import type { Services } from "../library/services";
+import { createAdvisor } from "./modelAdvisor";
+import { organizeInOrder } from "./organizeInOrder";
+import { requireAccess } from "./preconditions";
+import { tally } from "./runTally";
+import { BATCH_SIZE, queueLatest, queueNew } from "./scanAlbum";
+import type { Filed, JobOptions, RunOutcome, RunResult, RunScope } from "./types";
+import { RunHalted } from "./types";
+
+/** Organizes screenshots from the album. If a run is going on, this one waits for it to end. */
+export function startRun(
+  services: Services,
+  scope: RunScope,
+  options: JobOptions = {},
+): Promise<RunResult> {
+  return exclusively(services, async () => {
+    const filings: Filed[] = [];
+    let outcome: RunOutcome;
+    try {
+      await tidyUp(services);
+      outcome = await run(services, scope, options, filings);
+    } catch (error) {
+      if (error instanceof RunHalted) outcome = error.outcome;
+      else if (error instanceof StorageError) outcome = "storageError";
+      else throw error;
+    } finally {
+      await services.recognizer.release();
+      // What a full disk prevents now, the next run begins with.
+      await tidyUp(services).catch(() => {});
+    }
+    return { outcome, ...tally(filings), waiting: await countWaiting(services) };
+  });
+}
+
+export function countWaiting({ db }: Services): Promise<number> {
+  return countWithStatus(db, "pending", "processing");
+}
+
+async function run(
+  services: Services,
+  scope: RunScope,
+  { signal, onProgress }: JobOptions,
+  filings: Filed[],
+): Promise<RunOutcome> {
+  const allowance = async (): Promise<number> =>
+    screenshotsLeft(await readEntitlement(services.db), services.system.now());
+
+  await requireAccess(services);
+  const queue = await queueOf(services, scope, signal);
+  let left = await allowance();
+  if (left === 0) return scope === "new" ? "nothingNew" : "allowanceSpent";
+  if (queue === "albumEmpty") return queue;
+  if (queue.length === 0) return "nothingNew";
+
+  const advisor = await createAdvisor(services, signal);
+  // Failed and known screenshots cost nothing, so a further round may take their places.
+  while (queue.length > 0 && left > 0) {
+    const newest = queue.splice(Math.max(0, queue.length - left));
+    const total = filings.length + newest.length;
+    const report = (): void => onProgress?.({ done: filings.length, total });
+    report();
+    await organizeInOrder(services, newest, {
+      advisor,
+      signal,
+      onFiled(filed) {
+        filings.push(filed);
+        report();
+      },
+    });
+    left = await allowance();
+  }
+  return left === 0 ? "allowanceSpent" : "finished";
+}
+
+/** The pending screenshots that the scope covers, oldest first. */
+async function queueOf(
+  services: Services,
+  scope: RunScope,
+  signal?: AbortSignal,
+): Promise<Screenshot[] | "albumEmpty"> {
+  const { db } = services;
+  if (scope === "retryFailed") return requeue(services, "failed");
+  if (scope === "new") {
+    await queueNew(services, signal);
+    return screenshotsWithStatus(db, "pending");
+  }
+  const hasPhotos = await queueLatest(services, signal);
+  const pending = await screenshotsWithStatus(db, "pending");
+  return hasPhotos || pending.length > 0 ? pending.slice(-BATCH_SIZE) : "albumEmpty";
+}
+
+/** Undoes what a crash or a stop left half done. */
+async function tidyUp(services: Services): Promise<void> {
+  await sweepLooseFiles(services);
+  await requeue(services, "processing");
+}
+
+async function requeue({ db }: Services, status: "failed" | "processing"): Promise<Screenshot[]> {
+  const screenshots = await screenshotsWithStatus(db, status);
+  const ids = screenshots.map((screenshot) => screenshot.id);
+  if (ids.length > 0) await db.transaction((sql) => setStatus(sql, ids, "pending"));
+  return screenshots;
+}

@@ -1,0 +1,67 @@
+import type { FailureCause } from "../db/model";
+
+/**
+ * `latest` is the button: the newest 100 not yet organized. `new` is a launch: all taken since the
+ * last scan, and all that an earlier run left waiting.
+ */
+export type RunScope = "latest" | "new" | "retryFailed";
+
+export type RunOutcome =
+  | "finished"
+  | "stopped"
+  | "albumEmpty"
+  /** Also a launch with no allowance left, which only counts what is waiting. */
+  | "nothingNew"
+  /** Calls for the Paywall. */
+  | "allowanceSpent"
+  | "lowStorage"
+  | "noAccess"
+  | "storageError";
+
+export interface Progress {
+  done: number;
+  total: number;
+}
+
+export interface JobOptions {
+  signal?: AbortSignal;
+  onProgress?: (progress: Progress) => void;
+}
+
+export interface RunResult {
+  outcome: RunOutcome;
+  documentsMade: number;
+  /** Documents from before the run that gained a screenshot. */
+  documentsAddedTo: number;
+  noText: number;
+  failed: number;
+  /** Photos identical to a screenshot in the library. */
+  alreadyKnown: number;
+  /** Screenshots still pending when the run ended. */
+  waiting: number;
+}
+
+/** What became of one screenshot. */
+export type Filed =
+  | { kind: "made" | "addedTo"; documentId: string }
+  | { kind: "noText" | "failed" | "alreadyKnown" | "gone" };
+
+/** This screenshot cannot be organized. The run goes on. */
+export class ScreenshotFailure extends Error {
+  readonly failure: FailureCause;
+
+  constructor(failure: FailureCause) {
+    super(failure);
+    this.failure = failure;
+  }
+}
+
+/** The run cannot go on, through no fault of a screenshot. */
+export class RunHalted extends Error {
+  readonly outcome: RunOutcome;
+
+  constructor(outcome: RunOutcome) {
+    super(outcome);
+    this.outcome = outcome;
+  }
+}

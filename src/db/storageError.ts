@@ -1,0 +1,8 @@
+/** The database or a file could not be read or written, most often on a full disk. */
+export class StorageError extends Error {
+  override readonly name = "StorageError";
+}
+
+export function asStorageError(cause: unknown): never {
+  throw new StorageError(cause instanceof Error ? cause.message : String(cause), { cause });
+}

@@ -1,0 +1,63 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { basename, join } from "node:path";
+
+import { writeExport } from "../../src/archive/export/writeExport";
+import { startRun } from "../../src/batch/startRun";
+import type { JobOptions, RunResult } from "../../src/batch/types";
+import { openDatabase } from "../../src/db/database";
+import type { Screenshot } from "../../src/db/model";
+import { updateAppState } from "../../src/db/repositories/appState";
+import { updateEntitlement } from "../../src/db/repositories/entitlement";
+import { screenshotsWithStatus } from "../../src/db/repositories/screenshots";
+import type { Services } from "../../src/library/services";
+import { openNodePlatform } from "../../src/platform/node/openPlatform";
+import type { OrganizeRequest } from "./arguments";
+import { createBlocksRecognizer } from "./blocksRecognizer";
+
+export interface FolderResult extends RunResult {
+  failures: Screenshot[];
+  /** False if the run ended early, which leaves the output file as it was. */
+  written: boolean;
+}
+
+/** Runs the app's batch over a folder, in a library that lasts only until its export is written. */
+export async function organizeFolder(
+  { folder, out, blocks }: OrganizeRequest,
+  options?: JobOptions,
+): Promise<FolderResult> {
+  const privateFolder = await mkdtemp(join(tmpdir(), "organize-"));
+  try {
+    const platform = await openNodePlatform({
+      albumFolder: folder,
+      privateFolder,
+      sharedFile: out,
+    });
+    const db = await openDatabase(platform.sql);
+    const recognizer = blocks ? createBlocksRecognizer(folder, db) : platform.recognizer;
+    const services = { ...platform, db, recognizer };
+    // With no allowance and every image new, one run takes the whole folder, oldest first.
+    await db.transaction(async (sql) => {
+      await updateEntitlement(sql, { tier: "lifetime", active: true });
+      await updateAppState(sql, { lastScanAt: Number.MIN_SAFE_INTEGER });
+    });
+
+    const result = await startRun(services, "new", options);
+    const written = result.outcome === "finished" || result.outcome === "nothingNew";
+    if (written) await exportJson(services, basename(out));
+    return { ...result, written, failures: await screenshotsWithStatus(db, "failed") };
+  } finally {
+    await rm(privateFolder, { recursive: true, force: true });
+  }
+}
+
+async function exportJson(services: Services, fileName: string): Promise<void> {
+  const file = await services.sharing.create(fileName, "application/json");
+  try {
+    await writeExport(services, { format: "json", documentId: null }, file);
+  } catch (error) {
+    await file.discard();
+    throw error;
+  }
+  await file.share();
+}
