@@ -1,24 +1,22 @@
-import { enclose } from "./geometry";
-import type { Page, Reading, Sentence } from "./types";
+import { removeLeftovers } from "./decoration/leftovers";
+import { removeDecoration } from "./decoration/removeDecoration";
+import { findEntries } from "./layout/entries";
+import { findRows } from "./layout/lines";
+import { findParagraphs } from "./layout/paragraphs";
+import { findSteps } from "./sections/steps";
+import { toSentences } from "./sections/toSentences";
+import { markCuts } from "./sentences/markCuts";
+import { findTitles } from "./titles/findTitles";
+import type { Page, Reading } from "./types";
 
-/** Turns the recognized lines of one screenshot into sectioned sentences. */
+/** Turns the recognized lines of one screenshot into sectioned sentences. See docs/reading.md. */
 export function readPage(page: Page): Reading {
-  const sentences = page.blocks.flatMap((block, index): Sentence[] =>
-    block.confidence < 0.5 || block.text.trim().length < 2 || block.y < page.height * 0.05
-      ? []
-      : [
-          {
-            text: block.text,
-            spans: [{ block: index, start: 0, end: block.text.length }],
-            boxes: [enclose([block])],
-            cutAtStart: false,
-            cutAtEnd: false,
-            section: /\d/.test(block.text) ? "conditions" : "key",
-            stepNumber: null,
-            stepList: null,
-            heading: null,
-          },
-        ],
-  );
-  return { sentences, titles: sentences.slice(0, 1).map((sentence) => sentence.text) };
+  const content = removeDecoration(findRows(page), page);
+  const { rows, screen } = content;
+  const entries = findEntries(findParagraphs(rows, screen), screen);
+  const units = removeLeftovers(findSteps(entries), screen);
+  return {
+    sentences: markCuts(toSentences(units, screen), content),
+    titles: findTitles(units, content),
+  };
 }

@@ -48,7 +48,10 @@ export interface Passage {
   cutAtEnd: boolean;
 }
 
-/** One sentence, one label with its value, or one whole numbered step. */
+/**
+ * One sentence, one label with its value, or one whole numbered step.
+ * A step's number is in its spans and boxes, but not in its text.
+ */
 export interface Sentence extends Passage {
   section: Section;
   stepNumber: number | null;

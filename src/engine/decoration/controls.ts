@@ -1,0 +1,68 @@
+import { centerX } from "../geometry";
+import type { Line, Row } from "../layout/model";
+import { shareLeftEdge } from "../layout/neighbours";
+import { findValues } from "../values/findValues";
+import { type Context, mayEndWrap, standsInText } from "./context";
+import {
+  isBareCount,
+  isControl,
+  isCount,
+  isDestination,
+  isLabelLike,
+  isNotice,
+  soundsLikeButton,
+} from "./wording";
+
+const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$|^(?:\S )?(?:home|홈) ?[>›»/]/i;
+const PAGER = /^(?:\S )?\d{1,3} \/ \d{1,3}$|^(?:\S )?\d+:\d\d ?\/ ?\d+:\d\d/;
+const COPYRIGHT = /^(?:©|copyright\b).*\d{4}/i;
+const SEPARATOR = / ?[·•|] ?/;
+/** A button in the middle stands this close to it, as a share of the image's width. */
+const CENTERED = 0.05;
+
+const isInterfaceWord = (text: string): boolean =>
+  isControl(text) || isDestination(text) || isCount(text);
+
+function isWordList(text: string): boolean {
+  const parts = text.split(SEPARATOR).filter(Boolean);
+  return parts.length > 1 && parts.every(isInterfaceWord);
+}
+
+const isPlainLabel = ({ text }: Line): boolean =>
+  isLabelLike(text) && (isCount(text) || isBareCount(text) || findValues(text).length === 0);
+
+/** Tabs, a row of buttons, or the counts under a post. */
+function isControlRow(row: Row): boolean {
+  if (row.length < 2 || !row.every(isPlainLabel)) return false;
+  const known = row.filter(({ text }) => isInterfaceWord(text) || soundsLikeButton(text)).length;
+  const counts = row.filter(({ text }) => isBareCount(text)).length;
+  if (counts > 0 && !row.some(({ text }) => isControl(text) || isCount(text))) return false;
+  return known + counts === row.length || (row.length > 2 && known >= row.length / 2 - 0.5);
+}
+
+/** A button has room around it: it is centred, or at the end of a row, and in line with no text. */
+function isLoneButton(line: Line, context: Context): boolean {
+  if (!soundsLikeButton(line.text) || !isPlainLabel(line)) return false;
+  const { left, right, above, below } = context.neighboursOf(line);
+  if (right || standsInText(line, context) || context.screen.isChat) return false;
+  if ([above, below].some((other) => other && shareLeftEdge(line, other))) return false;
+  return left
+    ? /기$|^[A-Z]/.test(line.text) && !isLabelLike(left.text.replace(/\d/, "."))
+    : centerX(line) / context.screen.width > 0.5 - CENTERED;
+}
+
+function isControlLine(line: Line, context: Context): boolean {
+  const { text } = line;
+  if (isCount(text) || isWordList(text)) return !mayEndWrap(line, context) || text.includes(",");
+  if (isNotice(text) || PAGER.test(text) || COPYRIGHT.test(text)) return !mayEndWrap(line, context);
+  if (BREADCRUMBS.test(text)) return line.y < context.screen.span * 0.6;
+  if (isControl(text)) return !standsInText(line, context) && !/[.!?]$/.test(text);
+  return isLoneButton(line, context);
+}
+
+/** Buttons, tabs, counts and what else an app writes around the content. */
+export function findControls(rows: Row[], context: Context): Line[] {
+  return rows.flatMap((row) =>
+    isControlRow(row) ? row : row.filter((line) => isControlLine(line, context)),
+  );
+}

@@ -1,0 +1,56 @@
+import { isCentered } from "../layout/columns";
+import type { Entry, Screen } from "../layout/model";
+import { shareLeftEdge } from "../layout/neighbours";
+import type { Unit } from "../sections/steps";
+import { findValues } from "../values/findValues";
+import { isSmall } from "./context";
+import { isBareCount, isClock, isDestination, isLabelLike } from "./wording";
+
+/** Says nothing by itself: one character, laughter, or numbers that had an icon. */
+function isFragment({ text, cells, tokens }: Entry): boolean {
+  if (
+    cells.every((cell) =>
+      cell.tokens.every(
+        (token) =>
+          isBareCount(token.text) || (token.text.length === 1 && !/[가-힣]/.test(token.text)),
+      ),
+    )
+  ) {
+    return cells.length > 1 || tokens.length < 3 || text.length < 12;
+  }
+  return (text.match(/[\p{L}\p{N}]/gu) ?? []).filter((c) => !/[ㄱ-ㅣ]/.test(c)).length < 2;
+}
+
+/** A few small words in line with nothing, such as a street's name on a map. */
+function isAdrift(entry: Entry, others: Entry[], screen: Screen): boolean {
+  return (
+    entry.cells.every((cell) => isLabelLike(cell.text) && isSmall(cell, screen)) &&
+    findValues(entry.text).length === 0 &&
+    !/[@./]/.test(entry.text) &&
+    !isCentered(entry, screen) &&
+    !others.some((other) => other !== entry && shareLeftEdge(entry, other))
+  );
+}
+
+/** A home screen or a lock screen: only names of apps, or a clock. */
+function isLauncher(entries: Entry[]): boolean {
+  const cells = entries.flatMap((entry) => entry.cells);
+  const apps = cells.filter((cell) => isDestination(cell.text)).length;
+  return (
+    cells.every((cell) => isClock(cell.text)) ||
+    (apps >= 4 &&
+      entries.filter((entry) => entry.cells.length > 2).length > 1 &&
+      cells.every((cell) => isLabelLike(cell.text)))
+  );
+}
+
+/** Takes out what shows as decoration only once labels have found their values. */
+export function removeLeftovers(units: Unit[], screen: Screen): Unit[] {
+  const entries = units.map((unit) => unit.entry);
+  if (isLauncher(entries)) return [];
+  return units.filter(
+    ({ entry, step }, i) =>
+      step ||
+      (!isFragment(entry) && !isAdrift(entry, entries.slice(Math.max(0, i - 4), i + 5), screen)),
+  );
+}

@@ -1,0 +1,51 @@
+import { bottom, centerY } from "../geometry";
+import type { Line, Row } from "../layout/model";
+import { areStacked } from "../layout/neighbours";
+import type { Context } from "./context";
+import { isAdvertMark, mentionsCookies } from "./wording";
+
+/** An advert's lines stand closer to each other than this, and to the content further. */
+const ADVERT_GAP_EM = 0.95;
+const ADVERT_ROWS = 4;
+const BANNER_LINES = 4;
+
+const gapBetween = (above: Row, below: Row): number =>
+  Math.min(...below.map((line) => line.y)) - Math.max(...above.map(bottom));
+
+/** The rows that stand close together with the marked one. A long run of them is content. */
+function advertAround(rows: Row[], marked: number, { screen }: Context): Row[] {
+  const touches = (upper: number): boolean => {
+    const [above, below] = [rows[upper], rows[upper + 1]];
+    return Boolean(above && below && gapBetween(above, below) < ADVERT_GAP_EM * screen.bodySize);
+  };
+  let [first, last] = [marked, marked];
+  while (last - marked <= ADVERT_ROWS && touches(last)) last++;
+  while (marked - first <= ADVERT_ROWS && touches(first - 1)) first--;
+  if (marked - first > 2) first = marked;
+  return last - first > ADVERT_ROWS ? [] : rows.slice(first, last + 1);
+}
+
+/** The line and the others of its block of text. */
+function blockAround(line: Line, { neighboursOf }: Context): Line[] {
+  const block = [line];
+  for (const side of ["above", "below"] as const) {
+    let last = line;
+    for (let n = 0; n < BANNER_LINES; n++) {
+      const next = neighboursOf(last)[side];
+      if (!next || !(side === "above" ? areStacked(next, last) : areStacked(last, next))) break;
+      block.push((last = next));
+    }
+  }
+  return block;
+}
+
+/** Adverts and cookie banners. */
+export function findOverlays(rows: Row[], context: Context): Line[] {
+  const { height, span } = context.screen;
+  return rows.flatMap((row, index) => {
+    const mark = row.find((line) => isAdvertMark(line.text));
+    if (mark) return [mark, ...advertAround(rows, index, context).flat()];
+    const banner = row.find((line) => centerY(line) > height - span && mentionsCookies(line.text));
+    return banner ? blockAround(banner, context) : [];
+  });
+}

@@ -1,0 +1,130 @@
+import { enclose, right } from "../geometry";
+import { endsSentence } from "../sentences/grammar";
+import { joinLines } from "../sentences/joinLines";
+import { findColumnEdges, isCentered, marginOf, widthWithNextWord } from "./columns";
+import { bodySizeOf, splitBefore } from "./lines";
+import type { Line, Paragraph, Row, Screen } from "./model";
+import {
+  findNeighbours,
+  type NeighboursOf,
+  pitchBetween,
+  shareCenter,
+  shareLeftEdge,
+  shareRightEdge,
+} from "./neighbours";
+import { findStacks, hangsUnder } from "./stacks";
+import { textOf } from "./tokens";
+import { continuesParagraph, type Fullness } from "./wraps";
+
+/** A pitch this many times the usual one sets two paragraphs apart. */
+const LOOSE_PITCH = 1.2;
+const USUAL_PITCH_EM = 1.55;
+/** Text narrower than this does not wrap unless something beside it makes it. */
+const NARROWEST_COLUMN_EM = 9;
+
+interface Layout {
+  screen: Screen;
+  neighboursOf: NeighboursOf;
+  columnEdgeOf: (line: Line) => number;
+  usualPitch: number;
+}
+
+/** The pitch of the page's wrapped prose: the lower third among long lines without an ending. */
+function findUsualPitch(stacks: Line[][], screen: Screen): number {
+  const pitches = stacks
+    .flatMap((stack) =>
+      stack.slice(1).flatMap((below, i) => {
+        const above = stack[i] as Line;
+        const isProse = above.w > screen.width / 2 && !endsSentence(above.text);
+        return isProse ? [pitchBetween(above, below)] : [];
+      }),
+    )
+    .sort((a, b) => a - b);
+  return pitches[Math.floor(pitches.length / 2)] ?? USUAL_PITCH_EM;
+}
+
+function fullnessOf(above: Line, below: Line, block: Line, layout: Layout): Fullness {
+  const width = widthWithNextWord(above, below);
+  const isRagged =
+    !shareLeftEdge(above, below) && (shareCenter(above, below) || shareRightEdge(above, below));
+  const reach = (isRagged && !hangsUnder(above, below) ? block.x : above.x) + width;
+  if (reach < right(block)) return "none";
+  const { left, right: next } = layout.neighboursOf(above);
+  if (next && reach > next.x - 2 * above.size && width > NARROWEST_COLUMN_EM * above.size)
+    return "margin";
+  if (isRagged && isCentered(above, layout.screen))
+    return width > 0.8 * layout.screen.width ? "margin" : "block";
+  if (reach > marginOf(above, layout.screen) && (left || width > NARROWEST_COLUMN_EM * above.size))
+    return "margin";
+  return reach > layout.columnEdgeOf(above) && width > NARROWEST_COLUMN_EM * above.size
+    ? "column"
+    : "block";
+}
+
+function splitStack(stack: Line[], layout: Layout): Line[][] {
+  const block = { ...(stack[0] as Line), ...enclose(stack) };
+  const fullness = stack.map((line, i) => {
+    const below = stack[i + 1];
+    return below ? fullnessOf(line, below, block, layout) : "none";
+  });
+  const endsLater: boolean[] = stack.map(() => false);
+  for (let i = stack.length - 1; i >= 0; i--) {
+    const { text } = stack[i] as Line;
+    endsLater[i] =
+      endsSentence(text) ||
+      /[a-z가-힣][.!?] /.test(text) ||
+      (fullness[i] !== "none" && endsLater[i + 1] === true);
+  }
+  const isHardBreak = (i: number): boolean =>
+    i < stack.length - 1 && fullness[i] === "none" && !endsSentence((stack[i] as Line).text);
+
+  let i = -1;
+  return splitBefore(stack, (below, above, paragraph) => {
+    i++;
+    const opening = paragraph[0] as Line;
+    const pitch = pitchBetween(above, below);
+    const ownPitch =
+      paragraph.length > 1 ? pitchBetween(paragraph.at(-2) as Line, above) : layout.usualPitch;
+    const [upper, lower, first] = [above, below, opening].map(layout.neighboursOf);
+    return !continuesParagraph({
+      above,
+      below,
+      opening,
+      fullness: fullness[i] as Fullness,
+      isCentered: shareCenter(above, below) && !shareLeftEdge(above, below),
+      isLoose: pitch > LOOSE_PITCH * ownPitch,
+      hangs: hangsUnder(opening, below) && !shareCenter(above, below),
+      bothHaveCells: Boolean(
+        ((upper?.left ?? first?.left) && lower?.left) ||
+        ((upper?.right ?? first?.right) && lower?.right),
+      ),
+      isInList: (i > 0 && above === opening && isHardBreak(i - 1)) || isHardBreak(i + 1),
+      sentenceEndsLater: endsLater[i + 1] === true,
+    });
+  });
+}
+
+/** Joins each line with those that it wrapped into. */
+export function findParagraphs(rows: Row[], screen: Screen): Paragraph[] {
+  const lines = rows.flat();
+  const neighboursOf = findNeighbours(rows);
+  const stacks = findStacks(rows, neighboursOf);
+  const layout = {
+    screen,
+    neighboursOf,
+    columnEdgeOf: findColumnEdges(lines, screen),
+    usualPitch: findUsualPitch(stacks, screen),
+  };
+  const groups = stacks.flatMap((stack) => splitStack(stack, layout));
+  const tokens = joinLines(groups);
+  return groups.map((group, i) => {
+    const own = tokens[i] ?? [];
+    return {
+      ...enclose(group),
+      lines: group,
+      tokens: own,
+      text: textOf(own),
+      size: bodySizeOf(group),
+    };
+  });
+}

@@ -1,0 +1,93 @@
+import { wordList } from "../wordList";
+
+/** Phrases that only an interface says. */
+export const controls = wordList(`
+  add to cart, add to bag, add to basket, add to trolley, add to list, add to wishlist,
+  add to calendar, add to wallet, add to apple wallet, add to google wallet, buy now, buy it now,
+  shop now, order now, book now, apply now, pay now, join now, learn more, read more, show more,
+  show less, see more, see less, see all, view all, view more, load more, show all, more info,
+  see translation, translate, translate post, sign in, sign up, sign out, log in, log out, login,
+  follow, following, follow back, unfollow, subscribe, subscribed, reply, reply all, forward, share,
+  repost, retweet, quote, like, comment, bookmark, copy, copy link, copy text, copy code, select text,
+  select all, clear all, pin, unpin, edit, edited, delete, dismiss, undo, install, download, print,
+  back to top, jump to recipe, get directions, get started, get tickets, make offer, checkout,
+  proceed to checkout, accept all, reject all, manage settings, mark as read, inbox, to me, online,
+  typing, active now, delivered, seen, read aloud, view in browser, open in app, open app, use app,
+  skip to content, write a review, not now, got a question, see details, view details, aa, cc, alt,
+  imessage, search, cancel, close, back, done, next, previous, skip, filter, filters, sort, sort by,
+  most relevant, top comments, newest first, verified purchase, helpful, report, pinned, op, live,
+  new, new arrival, best seller, bestseller, save, saved, join, joined, send, rsvp, upvote, award,
+  swipe up to open, press home to unlock, swipe to unlock, new messages, unread messages
+`);
+
+/** Names of tabs, screens and apps. They can be content too, so company or position decides. */
+export const destinations = wordList(`
+  home, explore, discover, browse, feed, for you, trending, timeline, popular, latest, top, all,
+  notifications, alerts, activity, updates, messages, chats, calls, contacts, profile, account, me,
+  you, settings, more, menu, library, favorites, favourites, wishlist, cart, bag, basket, orders,
+  shop, store, categories, deals, overview, details, about, reviews, photos, videos, posts, replies,
+  comments, media, info, description, specs, map, maps, directions, call, website, start, news,
+  events, groups, community, trips, tickets, wallet, calendar, camera, clock, weather, notes, mail,
+  music, files, reminders, folders, lists, recipes, ingredients, steps, method, nutrition, help, faq,
+  privacy, terms, terms of use, privacy policy, accessibility, contact, contact us, source, going,
+  interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm, accept,
+  decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message, chat
+`);
+
+/** Patterns. How a button's label begins. */
+export const buttonOpenings = wordList(`
+  add, apply, book, browse, buy, cancel, change, chat, check, choose, claim, compare, confirm,
+  contact, continue, copy, create, download, edit, email, enrol+, explore, find, get, go, hide, join,
+  jump, leave, load, manage, mark, message, open, order, pay, play, print, proceed, quote, rate, read,
+  redeem, register, remind, remove, renew, reply, report, request, reschedule, reserve, return, save,
+  scan, schedule, search, see, select, send, set, share, shop, show, sign, start, submit, subscribe,
+  swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit, watch, write, call, ask
+`);
+
+/** Patterns. The grey prompts of text fields. */
+export const prompts = wordList(`
+  (?:text |chat |rcs |sms )?message(?: [#@]?\\S+)?, imessage, search(?: \\S+)?(?: \\S+)?(?: \\S+)?,
+  (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
+  (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask anything, say something, start a message,
+  join the (?:conversation|discussion), what do you think, type here, your message, aa
+`);
+
+/** Patterns. Whole lines that an app or a site writes around what it shows. */
+export const notices = wordList(`
+  (?:view|see|show|read|load|hide) (?:all |more |previous |\\d+ )*(?:comments?|repl(?:y|ies)|reviews|answers|photos|thread),
+  liked by .*, last seen .*, active \\d.* ago, tap (?:here )?(?:for|to) .*, replying to @.*,
+  .* (?:is|are) typing, .* (?:joined|left) the (?:group|chat|channel), .*end-to-end encrypted.*,
+  .*all rights reserved.*, .*(?:our|the) newsletter.*, \\d+ (?:people )?found this helpful,
+  was this .*helpful, sent from my \\S+, swipe (?:up|left|right)\\b.*, last reply .*, unsubscribe.*
+`);
+
+export const cookieNotices = wordList(`uses? cookies, cookie (?:policy|settings|preferences)`);
+
+export const advertMarks = wordList(`ad, ads, advert, advertisement, sponsored, promoted`);
+
+/** What an app counts beside a post. */
+export const counted = wordList(`
+  like, likes, comment, comments, reply, replies, share, shares, view, views, repost, reposts,
+  retweets, quotes, bookmarks, saves, follower, followers, following, subscribers, member, members,
+  online, review, reviews, rating, ratings, vote, votes, upvotes, reactions, watching, sold, helpful,
+  answers, posts, participants, notes, claps, boosts, favorites, favourites, stars
+`);
+
+/** Words that may stand among counts. */
+export const countFillers = wordList(`k, m, from, and, of, out, all, more, new, q, o`);
+
+/** Patterns. How long ago something was posted. */
+export const ages = wordList(`
+  (?:\\d+|an?) ?(?:s|m|h|d|w|y|sec|min|hr|wk|mo|yr|second|minute|hour|day|week|month|year)s?\\.? ago,
+  just now, \\d\\d?(?:m|h|d|w|y|mo)
+`);
+
+/** The words of a time stamp or a day divider. */
+export const stampWords = wordList(`
+  am, pm, a, p, m, at, today, yesterday, now, read, seen, sent, delivered, edited, posted, st, nd, rd,
+  th, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun, monday, tuesday, wednesday, thursday,
+  friday, saturday, sunday, jan, feb, mar, apr, may, jun, jul, aug, sep, sept, oct, nov, dec,
+  january, february, march, april, june, july, august, september, october, november, december
+`);
+
+export const keyboardRows = wordList(`qwertyuiop, asdfghjkl, zxcvbnm`);

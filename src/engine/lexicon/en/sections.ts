@@ -1,0 +1,63 @@
+import { wordList } from "../wordList";
+
+/** Patterns. Warnings, prohibitions and exceptions, anywhere in a sentence. */
+export const cautions = wordList(`
+  caution, warning, beware, danger(?:ous)?, hazard(?:ous)?, toxic, prohibited, forbidden, banned,
+  be careful, take care (?:not|when|with), watch out, heads[ -]up, disqualif\\w+, ineligible,
+  non-?refundable, non-?transferable, forfeit\\w*, at your own risk, void, excluded, excludes, except,
+  (?:not|n't|never) (?:be )?(?:allowed|permitted|accepted|eligible|valid|suitable|refund\\w+|covered|included|recommended|responsible|liable|reimbursed|returned|considered|admitted|safe|available|guaranteed|transferable|supported|intended),
+  cannot, can't be, must not, mustn't, may not, should not, shouldn't, must never, should never,
+  no (?:refunds?|returns|exchanges|entry|parking|smoking|pets|exceptions), final sale, allerg\\w+,
+  keep (?:\\w+ )?(?:away|out of), will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away),
+  not for, may contain, risk of, subject to change, penalt(?:y|ies)
+`);
+
+/** Patterns. The same, but only at the start of a sentence or a clause. */
+export const cautionOpenings = wordList(`
+  do not, don'?t(?! (?:worry|miss|know|think|mind|have|really))  , never(?! mind), avoid, careful, important,
+  (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware, no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|inside|on site))
+`);
+
+/** Patterns. How a line that names a source begins. */
+export const sourceOpenings = wordList(`
+  (?:sources?|credits?|references?|photos?|via|citation|ref): , (?:recipe )?adapted from, (?:photos?|recipe|written|words) by,
+  via @, source\\b, courtesy of
+`);
+
+export const cautionHeadings = wordList(`
+  please note, important, important information, important notes, important notice, warning, warnings,
+  caution, cautions, precautions, safety, safety information, safety notes, safety warnings,
+  restrictions, exclusions, fine print, the fine print, small print, the small print, disclaimer,
+  things to avoid, what to avoid, not allowed, prohibited items, watch out, attention, allergens
+`);
+
+export const methodHeadings = wordList(`
+  instructions, directions, method, steps, preparation, procedure, how to make it, how to make
+`);
+
+export const referenceHeadings = wordList(`
+  sources, references, links, further reading, bibliography, useful links
+`);
+
+/** Headings that say nothing of the subject. */
+export const plainHeadings = wordList(`
+  ingredients, you will need, what you need, what you'll need, notes, tips, overview, summary, details,
+  description, about, about this item, about this product, about this event, product details, features,
+  key features, highlights, specifications, specs, at a glance, how to apply, how to enter,
+  how it works, how to use, what to do, eligibility, requirements, key dates, nutrition, reviews,
+  customer reviews, comments, order summary, information, equipment, good to know, introduction
+`);
+
+/** Names of facts, which may stand above their value. */
+export const labels = wordList(`
+  date, dates, time, when, where, date and time, date & time, venue, location, address, place, deadline,
+  price, cost, fee, entry fee, total, subtotal, amount, amount due, due date, balance, prize, hours,
+  opening hours, phone, email, website, contact, host, organizer, organiser, check-in, check-out,
+  checkout, guests, departs, arrives, departure, arrival, gate, seat, seats, boarding, flight, platform,
+  passenger, confirmation code, confirmation number, booking reference, order number, tracking number,
+  estimated delivery, prep, prep time, cook, cook time, total time, serves, servings, yield, calories,
+  duration, size, weight, colour, color, material, salary, pay, expires, valid until, difficulty
+`);
+
+/** The word before a step's number. */
+export const stepWords = wordList(`step`);

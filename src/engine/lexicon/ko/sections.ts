@@ -1,0 +1,45 @@
+import { wordList } from "../wordList";
+
+/** Patterns. Warnings, prohibitions and exceptions, anywhere in a sentence. */
+export const cautions = wordList(`
+  (?<![가-힣])주의(?!보), [가-힣]주의(?:하|해|바|!|$), 유의(?!미), 조심, 경고, 위험[하합해할이]?(?! ?요소), 금지, 엄금, 금물, 불가(?!피), 불허, 삼가, 자제,
+  제외, 무효, 실격, 과태료, 위약금, 불이익, 제한[됩될되], 수 ?없, 지 ?마(?![가-힣]), 지 ?마[세시십라요], 지 ?말[고아것 라기자], 면 ?안 ?[돼되됩됨된],
+  피[하해] ?[세주야], 절대, (?:받|되|드리|인정하|책임지|지원하|허용하|제공하)지 ?않, 취소[될됩됨], 취소 ?처리, 안 ?[돼됩됨], 환수, 견인, 어렵습니다
+`);
+
+/** Patterns. The same, but only at the start of a sentence. */
+export const cautionOpenings = wordList(`※, 단[\\x2c ], 다만, ⚠`);
+
+/** Patterns. How a line that names a source begins. */
+export const sourceOpenings = wordList(`
+  (?:사진 ?|자료 ?|레시피 ?|이미지 ?)?출처, 참고 ?(?:문헌|자료|도서), (?:자료|사진|원문|참고) ?[:=]
+`);
+
+/** Patterns. How such a heading ends. */
+export const cautionHeadings = wordList(`
+  [유주]의 ?사항, 주의, 경고, [유주]의(?:할)? ?점, 꼭 ?확인(?:하세요|해 ?주세요)?, 필독(?: ?사항)?, 금지 ?(?:사항|행위|물품|품목),
+  제한 ?사항, 제외 ?대상, [유주]의(?:하세요|해 ?주세요), 알아 ?두세요, 꼭 ?읽어 ?주세요
+`);
+
+export const methodHeadings = wordList(`
+  조리 순서, 조리 방법, 조리법, 만드는 법, 만드는 방법, 만드는 순서, 요리 순서, 조리 과정
+`);
+
+export const referenceHeadings = wordList(`출처, 참고 문헌, 참고 자료, 관련 링크`);
+
+/** Headings that say nothing of the subject. */
+export const plainHeadings = wordList(`
+  재료, 준비물, 준비 재료, 필수 재료, 요리 팁, 팁, 개요, 요약, 소개, 안내, 내용, 상세 내용, 상세 정보, 기본 정보, 상품 정보,
+  상품 설명, 제품 정보, 제품 사양, 주요 특징, 특징, 이용 안내, 이용 방법, 사용 방법, 사용법, 신청 방법, 신청 절차, 참여 방법,
+  접수 방법, 응모 방법, 지원 방법, 대표 메뉴, 영양 정보, 결제 정보, 주문 정보, 배송 정보, 예약 정보, 레시피, 기타
+`);
+
+/** Patterns. How the name of a fact ends, which may stand above its value. */
+export const labels = wordList(`
+  일시, 일자, 날짜, 시간, 기간, 기한, 마감, 마감일, 발표, 장소, 위치, 주소, 가격, 금액, 요금, 비용, 회비, 참가비, 수강료, 배송비,
+  상금, 합계, 대상, 자격, 인원, 정원, 주최, 주관, 문의, 문의처, 연락처, 번호, 좌석, 체크인, 체크아웃, 출발, 도착, 예정일, 난이도,
+  분량, 열량, 칼로리, 용량, 무게, 크기, 색상, 소재, 급여
+`);
+
+/** The word after a step's number. */
+export const stepWords = wordList(`단계`);

@@ -1,0 +1,18 @@
+/** Reads a table written as entries apart by commas. */
+export const wordList = (table: string): string[] =>
+  table
+    .split(",")
+    .map((entry) => entry.trim())
+    .filter(Boolean);
+
+/** Only the letters, in lower case, so that spacing, counts and icons do not hide a phrase. */
+export const lettersOf = (text: string): string => text.toLowerCase().replace(/\P{L}/gu, "");
+
+/** Tests whether a text is one of the phrases in the tables, and nothing more. */
+export function isOneOf(...tables: string[][]): (text: string) => boolean {
+  const phrases = new Set(tables.flat().map(lettersOf));
+  return (text) => phrases.has(lettersOf(text));
+}
+
+/** The tables' entries, which may be patterns, as alternatives for a regular expression. */
+export const anyOf = (...tables: string[][]): string => `(?:${tables.flat().join("|")})`;

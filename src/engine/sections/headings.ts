@@ -1,0 +1,64 @@
+import type { Entry, Screen } from "../layout/model";
+import * as en from "../lexicon/en/sections";
+import * as ko from "../lexicon/ko/sections";
+import { anyOf, isOneOf, lettersOf } from "../lexicon/wordList";
+import { endsWithStop } from "../sentences/grammar";
+import type { Section } from "../types";
+import { findValues } from "../values/findValues";
+
+const LONGEST_HEADING = 40;
+const LONGEST_KOREAN_LABEL = 8;
+/** Text this many times the body's size is a heading. */
+const HEADING_SIZE = 1.1;
+
+const isEnglishLabel = isOneOf(en.labels);
+const KOREAN_LABEL = new RegExp(`${anyOf(ko.labels)}$`);
+const isEnglishCautionHeading = isOneOf(en.cautionHeadings);
+const KOREAN_CAUTION_HEADING = new RegExp(
+  `(?:^|[^가-힣]|사용 ?시)${anyOf(ko.cautionHeadings)}[^가-힣]*$`,
+);
+const isMethodHeading = isOneOf(en.methodHeadings, ko.methodHeadings);
+const isReferenceHeading = isOneOf(en.referenceHeadings, ko.referenceHeadings);
+const isPlainHeading = isOneOf(en.plainHeadings, ko.plainHeadings);
+
+/** Whether a text is only the name of a fact, such as "Check-in" or "접수 기간". */
+export function namesFact(text: string): boolean {
+  if (text.length > LONGEST_HEADING || /\d/.test(text)) return false;
+  const letters = lettersOf(text);
+  return (
+    isEnglishLabel(text) || (letters.length <= LONGEST_KOREAN_LABEL && KOREAN_LABEL.test(letters))
+  );
+}
+
+export interface Heading {
+  text: string;
+  /** The section that the lines under it take. */
+  section: Section | null;
+  /** It only sorts what follows, as the document's own sections do, and so is no item. */
+  isGeneric: boolean;
+}
+
+function sectionNamedBy(text: string): Section | null {
+  if (isEnglishCautionHeading(text)) return "cautions";
+  if (
+    KOREAN_CAUTION_HEADING.test(text) &&
+    text.split(" ").length <= 5 &&
+    !/[가-힣] 주의$/.test(text)
+  )
+    return "cautions";
+  if (isMethodHeading(text)) return "method";
+  return isReferenceHeading(text) ? "references" : null;
+}
+
+export function headingOf(entry: Entry, screen: Screen): Heading | null {
+  const { text } = entry;
+  if (entry.cells.length > 1 || text.length > LONGEST_HEADING) return null;
+  const hasNumber = /\d/.test(text);
+  const section = hasNumber ? null : sectionNamedBy(text);
+  if (section || (isPlainHeading(text) && !hasNumber)) return { text, section, isGeneric: true };
+  if (endsWithStop(text) || findValues(text).length > 0) return null;
+  const isMarked = /:$|^[□■▶◆[【<]/.test(text);
+  return isMarked || entry.size > HEADING_SIZE * screen.bodySize
+    ? { text, section: null, isGeneric: false }
+    : null;
+}

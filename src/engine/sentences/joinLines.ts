@@ -1,0 +1,64 @@
+import { right } from "../geometry";
+import type { Line, Token } from "../layout/model";
+import { hangulAtStart, startsMidWord } from "./grammar";
+import { breaksWord } from "./spacing";
+
+/** Room for one more syllable, and for a syllable after a space with some to spare. */
+const ROOM_EM = { syllable: 0.95, word: 1.55 };
+/** The lengths of the runs of syllables by which a broken word is looked up on the page. */
+const LOOKUP_LENGTHS = [2, 3];
+
+/** Every short run of syllables inside the page's words. */
+function syllableRuns(paragraphs: Line[][]): Set<string> {
+  const runs = new Set<string>();
+  for (const { text } of paragraphs.flat()) {
+    for (const word of text.match(/[가-힣]{2,}/g) ?? []) {
+      for (const length of LOOKUP_LENGTHS) {
+        for (let i = 0; i + length <= word.length; i++) runs.add(word.slice(i, i + length));
+      }
+    }
+  }
+  return runs;
+}
+
+/** For each wrap of a paragraph, how much narrower its upper line is than the widest. */
+function roomAtWraps(lines: Line[]): number[] {
+  const edge = lines.reduce((furthest, line) => Math.max(furthest, right(line)), -Infinity);
+  return lines.slice(0, -1).map((line) => (edge - right(line)) / line.size);
+}
+
+/** Above zero where the lines show wrapping between words, below where they show it inside them. */
+function wordWrapEvidence(lines: Line[]): number {
+  return roomAtWraps(lines).reduce((sum, room, i) => {
+    const next = lines[i + 1]?.text ?? "";
+    if (room > ROOM_EM.word && hangulAtStart(next).length > 1) return sum + 1;
+    return startsMidWord(next) ? sum - 1 : sum;
+  }, 0);
+}
+
+/** Each paragraph's tokens, with those attached that the screen broke off a word. */
+export function joinLines(paragraphs: Line[][]): Token[][] {
+  const runs = syllableRuns(paragraphs);
+  const evidence = paragraphs.map(wordWrapEvidence);
+  const pageEvidence = evidence.reduce((sum, own) => sum + own, 0);
+  return paragraphs.map((lines, p) => {
+    const room = roomAtWraps(lines);
+    const keepsWords = (evidence[p] || pageEvidence) > 0;
+    let before = "";
+    return lines.flatMap(({ tokens }, i) => {
+      const [first, ...rest] = tokens as [Token, ...Token[]];
+      const hasRoom = (room[i - 1] ?? 0) > ROOM_EM.syllable;
+      const attached =
+        i > 0 &&
+        breaksWord({
+          before,
+          after: first.text,
+          hasRoom,
+          keepsWords,
+          isOnPage: (text) => runs.has(text),
+        });
+      before = rest.at(-1)?.text ?? (attached && before.length < 200 ? before : "") + first.text;
+      return [{ ...first, attached }, ...rest];
+    });
+  });
+}
