@@ -1,0 +1,44 @@
+import type { BackupControl, LanguageModel, TextReader } from "../../../modules/on-device/types";
+import { noOrganizer } from "../noOrganizer";
+import type { Platform, Sql, System } from "../types";
+import { type AlbumLibraries, createPhoneAlbum } from "./album";
+import type { Device } from "./device";
+import { type FileSystemLibrary, openDisk } from "./disk";
+import { openPhoneFiles } from "./files";
+import { createImages, type ManipulatorLibrary } from "./images";
+import { createAppleOrganizer } from "./organizer";
+import { createPhoneRecognizer } from "./recognizer";
+import { openPhoneSharing, type SharingLibraries } from "./sharing";
+import { createPhoneThumbnailer } from "./thumbnailer";
+
+/** Everything with native code behind it. */
+export interface PhoneLibraries extends AlbumLibraries, SharingLibraries {
+  device: Device;
+  system: System;
+  fileSystem: FileSystemLibrary;
+  manipulator: ManipulatorLibrary;
+  onDevice: TextReader & LanguageModel & BackupControl;
+  openSqlite(location: string): Promise<Sql>;
+}
+
+export async function assemblePhone(libraries: PhoneLibraries): Promise<Platform> {
+  const { device, system, onDevice } = libraries;
+  const isIos = device.os === "ios";
+  const disk = openDisk(libraries.fileSystem, system.uuid);
+  // Before anything is stored. The mark covers all that the folder will hold.
+  if (isIos) await onDevice.excludeFromBackup(disk.library.uri);
+
+  const images = createImages(libraries.manipulator, disk);
+  const parts = { ...libraries, disk, images };
+  return {
+    album: createPhoneAlbum(parts),
+    recognizer: createPhoneRecognizer({ device, disk, images, reader: onDevice }),
+    organizer: isIos ? createAppleOrganizer(onDevice) : noOrganizer,
+    files: openPhoneFiles(disk),
+    thumbnailer: createPhoneThumbnailer(disk, images),
+    sharing: openPhoneSharing(parts),
+    system,
+    // op-sqlite takes a plain path.
+    sql: await libraries.openSqlite(decodeURIComponent(disk.library.uri.slice("file://".length))),
+  };
+}

@@ -1,0 +1,1 @@
+export type Device = { os: "ios" } | { os: "android"; apiLevel: number };

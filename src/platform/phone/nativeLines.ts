@@ -1,0 +1,48 @@
+import type { NativeBox, NativeLine, NativeWord } from "../../../modules/on-device/types";
+import { enclose } from "../../engine/geometry";
+import type { Block, Box, Size, Word } from "../../engine/types";
+
+const READABLE = 0.5;
+/** Vision scores in steps, and gives this lowest one to noise and to correct Korean alike. */
+const VISION_LOWEST_STEP = 0.29;
+/** A Korean word, a number with a Korean unit, or a date, time or amount. */
+const WELL_FORMED = /[가-힣\d][가-힣]|\d[\d,.:/-]{2}\d/;
+
+export function blocksFromVision(lines: NativeLine[], { width, height }: Size): Block[] {
+  const toPixels = ({ x, y, w, h }: NativeBox): Box => ({
+    x: Math.round(x * width),
+    y: Math.round((1 - y - h) * height),
+    w: Math.round(w * width),
+    h: Math.round(h * height),
+  });
+  return toBlocks(lines, toPixels).map((block) =>
+    block.confidence >= VISION_LOWEST_STEP && WELL_FORMED.test(block.text)
+      ? { ...block, confidence: Math.max(block.confidence, READABLE) }
+      : block,
+  );
+}
+
+export function blocksFromMlKit(lines: NativeLine[]): Block[] {
+  return toBlocks(lines, (box) => box);
+}
+
+function toBlocks(lines: NativeLine[], toPixels: (box: NativeBox) => Box): Block[] {
+  const placed = ({ text, box }: NativeWord): Word[] =>
+    box && box.w > 0 && box.h > 0 ? [{ text: text.normalize("NFC"), ...toPixels(box) }] : [];
+
+  return lines
+    .filter(({ text }) => text.trim() !== "")
+    .map((line) => {
+      const words = line.words.flatMap(placed);
+      const [box = words.length > 0 ? enclose(words) : null] = placed(line);
+      // Failing keeps the original out of Cleanup, where dropping the line would lose it.
+      if (!box) throw new Error("The recognizer gave a line without a position");
+      const block = { ...box, text: line.text.normalize("NFC"), confidence: line.confidence };
+      return words.length === line.words.length && areDistinct(words) ? { ...block, words } : block;
+    });
+}
+
+/** Vision can answer with the whole line's box for each of its words. */
+function areDistinct(words: Word[]): boolean {
+  return words.length > 0 && new Set(words.map(({ x, y }) => `${x},${y}`)).size === words.length;
+}

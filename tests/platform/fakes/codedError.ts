@@ -1,0 +1,1 @@
+export const codedError = (code) => Object.assign(new Error(code), { code });

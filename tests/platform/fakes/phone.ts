@@ -1,0 +1,90 @@
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import { pathToFileURL } from "node:url";
+
+import { nodeSystem } from "../../../src/platform/node/system";
+import { assemblePhone } from "../../../src/platform/phone/assemble";
+import { fakeFileSystem } from "./fileSystem";
+import { fakeManipulator } from "./manipulator";
+import { fakeMediaLibrary } from "./mediaLibrary";
+import { fakeTextReader } from "./textReader";
+
+export const IOS = { os: "ios", name: "iOS" };
+export const ANDROID = { os: "android", apiLevel: 35, name: "Android 15" };
+export const OLD_ANDROID = { os: "android", apiLevel: 29, name: "Android 10" };
+
+/** The phone's adapters over fakes of their libraries, in a folder that ends with the test. */
+export async function fakePhone(t, device, onDeviceOverrides = {}) {
+  const root = fs.mkdtempSync(path.join(os.tmpdir(), "phone test "));
+  t.after(() => fs.rmSync(root, { recursive: true }));
+
+  const disk = fakeFileSystem(root);
+  const manipulator = fakeManipulator(disk.library);
+  const media = fakeMediaLibrary(device, root, disk.state.content);
+  const { drawLines, readText } = fakeTextReader(device);
+  const user = { shares: true, picks: null };
+  const clock = { now: Date.UTC(2026, 9, 1) };
+  const calls = [];
+  const record =
+    (name) =>
+    async (...args) =>
+      void calls.push([name, ...args]);
+
+  async function getDocumentAsync() {
+    if (!user.picks) return { canceled: true, assets: null };
+    const file = path.join(root, "picked.zip");
+    fs.writeFileSync(file, user.picks);
+    const uri = device.os === "ios" ? pathToFileURL(file).href : "content://downloads/document/7";
+    disk.state.content.set(uri, file);
+    return { canceled: false, assets: [{ uri }] };
+  }
+
+  async function open({ url, type, failOnCancel = true }) {
+    if (!user.shares && failOnCancel) throw new Error("User did not share");
+    const file = new disk.library.File(url);
+    if (user.shares) calls.push(["share", { name: file.name, type, bytes: await file.bytes() }]);
+    return { success: user.shares };
+  }
+
+  const launch = () =>
+    assemblePhone({
+      device,
+      system: { ...nodeSystem, now: () => clock.now },
+      fileSystem: disk.library,
+      manipulator: manipulator.library,
+      mediaLibrary: media.library,
+      copyAsync: media.copyAsync,
+      getDocumentAsync,
+      share: { open },
+      startActivityAsync: record("startActivity"),
+      linking: { openURL: record("openURL"), openSettings: record("openSettings") },
+      openSqlite: record("openSqlite"),
+      onDevice: {
+        readText,
+        ...(device.os === "ios" && { excludeFromBackup: record("excludeFromBackup") }),
+        ...onDeviceOverrides,
+      },
+    });
+
+  const cachedFiles = () =>
+    fs
+      .readdirSync(path.join(root, "Caches"), { recursive: true, withFileTypes: true })
+      .filter((entry) => entry.isFile())
+      .map(({ name }) => name);
+
+  return {
+    ...(await launch()),
+    launch,
+    root,
+    disk: disk.state,
+    images: manipulator.state,
+    media: media.state,
+    addPhoto: media.add,
+    drawLines,
+    user,
+    clock,
+    calls,
+    cachedFiles,
+  };
+}
