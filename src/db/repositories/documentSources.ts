@@ -34,3 +34,21 @@ export async function moveSources(
     [toId, fromId, JSON.stringify(screenshotIds)],
   );
 }
+
+export function allSources(sql: Sql): Promise<DocumentSource[]> {
+  return select(
+    sql,
+    "SELECT document_id AS documentId, screenshot_id AS screenshotId FROM document_sources",
+  );
+}
+
+export async function removeSources(
+  sql: Sql,
+  documentId: string,
+  screenshotIds: string[],
+): Promise<void> {
+  await sql.execute(
+    `DELETE FROM document_sources WHERE document_id = ? AND screenshot_id IN ${JSON_LIST}`,
+    [documentId, JSON.stringify(screenshotIds)],
+  );
+}

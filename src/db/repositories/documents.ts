@@ -76,3 +76,8 @@ export async function idsBuiltBefore(sql: Sql, engineVersion: number): Promise<s
 export async function markUneditedOutdated(sql: Sql): Promise<void> {
   await sql.execute(`UPDATE documents SET engine_version = 0 WHERE ${REBUILDABLE}`);
 }
+
+/** Their items and their lists of sources go too. */
+export async function removeAllDocuments(sql: Sql): Promise<void> {
+  await sql.execute("DELETE FROM documents");
+}

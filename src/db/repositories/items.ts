@@ -62,3 +62,9 @@ export async function removeItems(sql: Sql, documentId: string, ids: string[]): 
     JSON.stringify(ids),
   ]);
 }
+
+/** Those of the ids that an item of any document has. */
+export async function takenItemIds(sql: Sql, ids: string[]): Promise<string[]> {
+  const statement = `SELECT id FROM items WHERE id IN ${JSON_LIST}`;
+  return (await select<{ id: string }>(sql, statement, [JSON.stringify(ids)])).map(({ id }) => id);
+}

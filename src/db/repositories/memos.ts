@@ -1,7 +1,7 @@
 import type { Sql } from "../../platform/types";
 import type { Memo } from "../model";
 import { toSearchText } from "../searchText";
-import { select, upsert } from "../statements";
+import { JSON_LIST, select, upsert } from "../statements";
 
 function selectMemos(sql: Sql, condition: string, params: string[] = []): Promise<Memo[]> {
   return select(
@@ -42,4 +42,13 @@ export function saveMemos(sql: Sql, memos: Memo[]): Promise<void> {
       search_text: toSearchText(memo.text),
     })),
   );
+}
+
+/** With the deleted ones. */
+export function memosCreatedAt(sql: Sql, times: number[]): Promise<Memo[]> {
+  return selectMemos(sql, `created_at IN ${JSON_LIST}`, [JSON.stringify(times)]);
+}
+
+export async function removeAllMemos(sql: Sql): Promise<void> {
+  await sql.execute("DELETE FROM memos");
 }
