@@ -69,7 +69,12 @@ export function findTopBars(rows: Row[], screen: Screen): TopBars {
     if (!row.every((line) => fitsInBar(line, screen))) break;
     if (row.length > 1 && row.some(statesValue) && !row.some(isBarWord)) break;
     const followsAddress = above.some((line) => isWebAddress(line.text));
-    if (followsAddress && row.length === 1 && !row.some(isBarWord)) break;
+    if (
+      followsAddress &&
+      row.length === 1 &&
+      !row.every((line) => isLabelLike(line.text) && line.tokens.length < 3)
+    )
+      break;
     rowCount++;
     above = row.some((line) => isWebAddress(line.text)) ? row : undefined;
     if (above) continue;

@@ -1,6 +1,6 @@
 import { centerX } from "../geometry";
 import type { Line, Row } from "../layout/model";
-import { shareLeftEdge } from "../layout/neighbours";
+import { shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { findValues } from "../values/findValues";
 import { type Context, mayEndWrap, standsInText } from "./context";
 import {
@@ -45,7 +45,20 @@ function isLoneButton(line: Line, context: Context): boolean {
   if (!soundsLikeButton(line.text) || !isPlainLabel(line)) return false;
   const { left, right, above, below } = context.neighboursOf(line);
   if (right || standsInText(line, context) || context.screen.isChat) return false;
-  if ([above, below].some((other) => other && shareLeftEdge(line, other))) return false;
+  if (
+    below &&
+    below.y - line.y < 3.5 * line.size &&
+    (shareCenter(line, below) || shareLeftEdge(line, below))
+  )
+    return false;
+  if (above && shareLeftEdge(line, above)) return false;
+  if (
+    !left &&
+    /^(?:\S )?[A-Z][a-z]+ [a-z]/.test(line.text) &&
+    line.y > context.screen.height / 2 &&
+    (!above || line.y - above.y > 2.5 * line.size)
+  )
+    return true;
   return left
     ? /기$|^[A-Z]/.test(line.text) && !isLabelLike(left.text.replace(/\d/, "."))
     : centerX(line) / context.screen.width > 0.5 - CENTERED;
@@ -54,9 +67,13 @@ function isLoneButton(line: Line, context: Context): boolean {
 function isControlLine(line: Line, context: Context): boolean {
   const { text } = line;
   if (isCount(text) || isWordList(text)) return !mayEndWrap(line, context) || text.includes(",");
-  if (isNotice(text) || PAGER.test(text) || COPYRIGHT.test(text)) return !mayEndWrap(line, context);
+  if (COPYRIGHT.test(text)) return true;
+  if (isNotice(text) || PAGER.test(text)) return !mayEndWrap(line, context);
   if (BREADCRUMBS.test(text)) return line.y < context.screen.span * 0.6;
-  if (isControl(text)) return !standsInText(line, context) && !/[.!?]$/.test(text);
+  if (isControl(text)) {
+    const isSureControl = /[가-힣]{3}|^\S+ \S/.test(text);
+    return !(isSureControl ? mayEndWrap : standsInText)(line, context) && !/[.!?]$/.test(text);
+  }
   return isLoneButton(line, context);
 }
 

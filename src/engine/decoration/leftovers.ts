@@ -4,7 +4,7 @@ import { shareLeftEdge } from "../layout/neighbours";
 import type { Unit } from "../sections/steps";
 import { findValues } from "../values/findValues";
 import { isSmall } from "./context";
-import { isBareCount, isClock, isDestination, isLabelLike } from "./wording";
+import { isBareCount, isLabelLike } from "./wording";
 
 /** Says nothing by itself: one character, laughter, or numbers that had an icon. */
 function isFragment({ text, cells, tokens }: Entry): boolean {
@@ -32,22 +32,9 @@ function isAdrift(entry: Entry, others: Entry[], screen: Screen): boolean {
   );
 }
 
-/** A home screen or a lock screen: only names of apps, or a clock. */
-function isLauncher(entries: Entry[]): boolean {
-  const cells = entries.flatMap((entry) => entry.cells);
-  const apps = cells.filter((cell) => isDestination(cell.text)).length;
-  return (
-    cells.every((cell) => isClock(cell.text)) ||
-    (apps >= 4 &&
-      entries.filter((entry) => entry.cells.length > 2).length > 1 &&
-      cells.every((cell) => isLabelLike(cell.text)))
-  );
-}
-
 /** Takes out what shows as decoration only once labels have found their values. */
 export function removeLeftovers(units: Unit[], screen: Screen): Unit[] {
   const entries = units.map((unit) => unit.entry);
-  if (isLauncher(entries)) return [];
   return units.filter(
     ({ entry, step }, i) =>
       step ||

@@ -6,6 +6,7 @@ import type { Size } from "../types";
 import { findBottomBars, findTopBars } from "./bars";
 import { removeAccountNames } from "./captions";
 import { findControls } from "./controls";
+import { isLauncher } from "./launcher";
 import { findOverlays } from "./overlays";
 import { detachClock, findStamps, looksLikeChat } from "./stamps";
 
@@ -40,7 +41,7 @@ export function removeDecoration(pageRows: Row[], size: Size): Content {
   const topBars = findTopBars(allRows, screen);
   const underBars = allRows.slice(topBars.rowCount);
   const bottomBars = findBottomBars(underBars, screen);
-  const rows = without(underBars, bottomBars.lines);
+  const rows = isLauncher(underBars) ? [] : without(underBars, bottomBars.lines);
   const context = { screen, neighboursOf: findNeighbours(rows) };
   const decoration = [findOverlays, findControls, findStamps].flatMap((find) =>
     find(rows, context),

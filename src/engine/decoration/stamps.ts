@@ -40,7 +40,10 @@ export function looksLikeChat(rows: Row[], screen: Screen): boolean {
   );
   return (
     clocks.length >= CLOCKS_OF_A_CHAT ||
-    lines.some(({ text, y }) => y > screen.height / 2 && isPrompt(text) && MESSAGE_FIELD.test(text))
+    (lines.some(
+      ({ text, y }) => y > screen.height / 2 && isPrompt(text) && MESSAGE_FIELD.test(text),
+    ) &&
+      lines.every((line) => line.size < 1.35 * screen.bodySize || line.text.length < 6))
   );
 }
 

@@ -19,6 +19,8 @@ import { continuesParagraph, type Fullness } from "./wraps";
 /** A pitch this many times the usual one sets two paragraphs apart. */
 const LOOSE_PITCH = 1.2;
 const USUAL_PITCH_EM = 1.55;
+const DISPLAY_SIZE = 1.35;
+const SOON_LINES = 3;
 /** Text narrower than this does not wrap unless something beside it makes it. */
 const NARROWEST_COLUMN_EM = 9;
 
@@ -78,6 +80,7 @@ function splitStack(stack: Line[], layout: Layout): Line[][] {
   const isHardBreak = (i: number): boolean =>
     i < stack.length - 1 && fullness[i] === "none" && !endsSentence((stack[i] as Line).text);
 
+  const pitches = stack.slice(1).map((below, i) => pitchBetween(stack[i] as Line, below));
   let i = -1;
   return splitBefore(stack, (below, above, paragraph) => {
     i++;
@@ -93,6 +96,13 @@ function splitStack(stack: Line[], layout: Layout): Line[][] {
       fullness: fullness[i] as Fullness,
       isCentered: shareCenter(above, below) && !shareLeftEdge(above, below),
       isLoose: pitch > LOOSE_PITCH * ownPitch,
+      isTight:
+        [pitches[i - 1], pitches[i + 1]].some((other) => other !== undefined) &&
+        [pitches[i - 1], pitches[i + 1]].every((other = Infinity) => other > LOOSE_PITCH * pitch),
+      isDisplay: Math.min(above.size, below.size) > DISPLAY_SIZE * layout.screen.bodySize,
+      sentenceEndsSoon: stack
+        .slice(i + 1, i + 1 + SOON_LINES)
+        .some((line) => endsSentence(line.text)),
       hangs: hangsUnder(opening, below) && !shareCenter(above, below),
       bothHaveCells: Boolean(
         ((upper?.left ?? first?.left) && lower?.left) ||

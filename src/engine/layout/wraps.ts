@@ -5,6 +5,7 @@ import {
   endsPlainly,
   endsSentence,
   mayDangle,
+  mayEndOpenly,
   startsMidWord,
 } from "../sentences/grammar";
 import { continuesAddress } from "../sentences/spacing";
@@ -30,6 +31,10 @@ export interface LineBreak {
   isCentered: boolean;
   /** The lines stand further apart than the page's wrapped lines do. */
   isLoose: boolean;
+  /** They stand closer than the other lines of their block, as inside one entry of a list. */
+  isTight: boolean;
+  /** Large type, as on a poster, where one title is broken by hand. */
+  isDisplay: boolean;
   /** `below` is indented to the text after the opening line's bullet or number. */
   hangs: boolean;
   /** Each line has a cell of its own beside it, as the rows of a table do. */
@@ -38,12 +43,17 @@ export interface LineBreak {
   isInList: boolean;
   /** `below`, or the lines that fill on from it, come to a sentence's end. */
   sentenceEndsLater: boolean;
+  /** One of the next few lines ends a sentence, however they are broken. */
+  sentenceEndsSoon: boolean;
 }
 
 const startsLower = (text: string): boolean => /^\(?[a-z]/.test(text);
 const startsUpper = (text: string): boolean => /^[A-Z]/.test(text);
 const startsDigit = (text: string): boolean => /^[\d½⅓¼¾⅔]/.test(text);
 const endsInAmount = (text: string): boolean => /\d ?\S{0,4}$/.test(text.slice(-12));
+
+const isMarked = (text: string): boolean =>
+  /^[※*]/.test(text) || (markerOf(text)?.kind ?? "bare") !== "bare";
 
 function startsEntry({ above, below, fullness }: LineBreak): boolean {
   const kind = markerOf(below.text)?.kind;
@@ -79,18 +89,34 @@ export function continuesParagraph(lineBreak: LineBreak): boolean {
     );
   }
   const isOpen = endsOpenly(above.text);
+  const endsOnCounter =
+    fullness !== "none" &&
+    /(?:^|\s)[\d,./]+$/.test(before) &&
+    below.tokens.length === 1 &&
+    !startsDigit(below.text);
   const isList = lineBreak.isInList;
   const clues: [holds: boolean, weight: number][] = [
     [true, FULLNESS_WEIGHT[fullness]],
     [hangs, 4],
+    [fullness !== "none" && isMarked(opening.text), 2],
+    [lineBreak.isTight, 2],
+    [lineBreak.isDisplay && !endsInAmount(above.text) && !startsDigit(below.text), 4],
+    [
+      lineBreak.isCentered &&
+        lineBreak.sentenceEndsSoon &&
+        above.tokens.length > 2 &&
+        mayEndOpenly(above.text),
+      3,
+    ],
+    [endsOnCounter, 3],
     [isLoose, -3],
     [bothHaveCells, -4],
     [isList, -1],
     [dangles(above.text) && above.tokens.length > 3, 5],
     [dangles(above.text) && above.tokens.length <= 3, 2],
-    [mayDangle(above.text), 1],
+    [mayDangle(above.text) || (!isOpen && mayEndOpenly(above.text)), 1],
     [isOpen, 2],
-    [isOpen && fullness === "none" && lineBreak.sentenceEndsLater, 2],
+    [isOpen && fullness === "none" && lineBreak.sentenceEndsSoon, 2],
     [lineBreak.isCentered && fullness === "none", 2],
     [fullness !== "none" && startsMidWord(below.text), 3],
     [endsPlainly(above.text), -2],

@@ -15,6 +15,7 @@ export const endsPolitely = endingTest(`${anyOf(ko.politeEndings)}[~^ㅋㅎㅠ�
 export const endsPlainly = endingTest(`${anyOf(ko.plainEndings)}[~^ ]*`);
 /** A Korean particle or connecting ending. */
 export const endsOpenly = endingTest(anyOf(ko.openEndings));
+export const mayEndOpenly = endingTest(anyOf(ko.openEndings, ko.oftenOpenEndings));
 /** A comma, a hyphen or a word such as "the". */
 export const dangles = endingTest(`[,+(/~–]|\\p{L}-|(?:^| )${anyOf(en.danglers)}`);
 export const mayDangle = endingTest(` ${anyOf(en.weakDanglers)}`);

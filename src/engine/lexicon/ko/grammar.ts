@@ -8,7 +8,7 @@ export const politeEndings = wordList(`
 /** Patterns. Plain and note-style endings, which close a sentence only at the end of a line. */
 export const plainEndings = wordList(`
   [이한된는었았였했있없같않온간든난른겠]다, [있없했었았였않겠받]음, [가-힣]함, [가-힣]됨, [가-힣]임, 바람, 요망, 불가,
-  금지, 가능, 필수, 제외, 포함, 예정, 완료, 엄금, [가-힣]기, 것, [했었았였있없]어, 거야, 이야, [할갈볼줄올낼을]게, 하자, ㅋ, ㅎ, ㅠ, ㅜ
+  금지, 가능, 필수, 제외, 포함, 예정, 완료, 엄금, [가-힣][하되우이리내두넣보들르치키]기, 것, [했었았였있없]어, 거야, 이야, [할갈볼줄올낼을]게, 하자, ㅋ, ㅎ, ㅠ, ㅜ
 `);
 
 /** Patterns. Particles and connecting endings, after which a sentence goes on. */
@@ -17,6 +17,11 @@ export const openEndings = wordList(`
   [하되이으]며, [하되이있없않넣했었았리치키우르내가오주쓰두보먹받붓썰담깔씻]고, [해어아워여라져려쳐돼가와면]서, [는은인한]데, 지만,
   니까, [으이하되]니, 도록, [하되]거나, [하되]여, 하게, [가-힣][가-힣][한된할될], 위해, 대해, 통해, 따라, 및, 또는, 그리고, 경우, 때, 뒤
 `);
+
+/** Patterns. The same, though a noun may end so too. */
+export const oftenOpenEndings = wordList(
+  `[가-힣][고서면며게아어여워려져싸랑만한던든큼], 까지, 동안, 후`,
+);
 
 /** Patterns. How the rest of a word begins, and no word of its own. */
 export const wordTails = wordList(`
