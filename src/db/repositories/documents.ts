@@ -37,6 +37,15 @@ export async function findDocument(sql: Sql, id: string): Promise<TopicDocument 
   return (await selectDocuments(sql, "id = ?", [id]))[0] ?? null;
 }
 
+export async function findLiveDocument(sql: Sql, id: string | null): Promise<TopicDocument | null> {
+  if (id === null) return null;
+  return (await selectDocuments(sql, "id = ? AND deleted_at IS NULL", [id]))[0] ?? null;
+}
+
+export async function setDeletedAt(sql: Sql, id: string, deletedAt: number | null): Promise<void> {
+  await sql.execute("UPDATE documents SET deleted_at = ? WHERE id = ?", [deletedAt, id]);
+}
+
 /** Use `storeDocument`, which keeps the items and their summary in step. */
 export function saveDocument(
   sql: Sql,

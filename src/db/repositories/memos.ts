@@ -3,12 +3,17 @@ import type { Memo } from "../model";
 import { toSearchText } from "../searchText";
 import { JSON_LIST, select, upsert } from "../statements";
 
+export interface ListedMemo extends Memo {
+  documentTitle: string | null;
+}
+
+const MEMO_COLUMNS = `id, document_id AS documentId, text, created_at AS createdAt,
+  updated_at AS updatedAt, deleted_at AS deletedAt`;
+
 function selectMemos(sql: Sql, condition: string, params: string[] = []): Promise<Memo[]> {
   return select(
     sql,
-    `SELECT id, document_id AS documentId, text, created_at AS createdAt, updated_at AS updatedAt,
-       deleted_at AS deletedAt
-     FROM memos WHERE ${condition} ORDER BY created_at, id`,
+    `SELECT ${MEMO_COLUMNS} FROM memos WHERE ${condition} ORDER BY created_at, id`,
     params,
   );
 }
@@ -26,6 +31,21 @@ export function memosOfDocument(sql: Sql, documentId: string): Promise<Memo[]> {
 /** Finds a deleted memo too. */
 export async function findMemo(sql: Sql, id: string): Promise<Memo | null> {
   return (await selectMemos(sql, "id = ?", [id]))[0] ?? null;
+}
+
+export function listedMemos(sql: Sql): Promise<ListedMemo[]> {
+  return select(
+    sql,
+    `SELECT ${MEMO_COLUMNS}, (SELECT title FROM documents WHERE id = document_id) AS documentTitle
+     FROM memos WHERE deleted_at IS NULL ORDER BY updated_at DESC, id DESC`,
+  );
+}
+
+export async function moveMemos(sql: Sql, ids: string[], documentId: string | null): Promise<void> {
+  await sql.execute(`UPDATE memos SET document_id = ? WHERE id IN ${JSON_LIST}`, [
+    documentId,
+    JSON.stringify(ids),
+  ]);
 }
 
 export function saveMemos(sql: Sql, memos: Memo[]): Promise<void> {

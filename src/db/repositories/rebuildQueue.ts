@@ -1,7 +1,7 @@
 // The screenshots that a rebuild has yet to read again, kept so that it can resume.
 
 import type { Sql } from "../../platform/types";
-import { JSON_LIST, select } from "../statements";
+import { select } from "../statements";
 
 /** Oldest first. Those without text come last, once all the topics they might join are indexed. */
 export async function queueAllRecognized(sql: Sql): Promise<void> {
@@ -18,8 +18,6 @@ export async function queuedForRebuild(sql: Sql): Promise<string[]> {
   return (await select<{ id: string }>(sql, statement)).map((row) => row.id);
 }
 
-export async function removeFromRebuild(sql: Sql, screenshotIds: string[]): Promise<void> {
-  await sql.execute(`DELETE FROM rebuild_queue WHERE screenshot_id IN ${JSON_LIST}`, [
-    JSON.stringify(screenshotIds),
-  ]);
+export async function removeFromRebuild(sql: Sql, screenshotId: string): Promise<void> {
+  await sql.execute("DELETE FROM rebuild_queue WHERE screenshot_id = ?", [screenshotId]);
 }

@@ -1,0 +1,36 @@
+import type { Sql } from "../../platform/types";
+import type { DocumentSummary, TopicDocument } from "../model";
+import { select } from "../statements";
+
+export type LibraryCursor = Pick<TopicDocument, "updatedAt" | "id">;
+
+export interface LibraryRow extends LibraryCursor, DocumentSummary {
+  title: string;
+  sourceCount: number;
+  /** Of the first three sources. */
+  thumbnailPaths: string[];
+}
+
+export async function libraryRows(
+  sql: Sql,
+  after: LibraryCursor | null,
+  limit: number,
+): Promise<LibraryRow[]> {
+  const rows = await select<Omit<LibraryRow, "thumbnailPaths"> & { thumbnailPaths: string }>(
+    sql,
+    `SELECT id, title, updated_at AS updatedAt, key_fact AS keyFact, item_count AS itemCount,
+       conflict_count AS conflictCount,
+       (SELECT count(*) FROM document_sources WHERE document_id = documents.id) AS sourceCount,
+       (SELECT json_group_array(thumbnail_path) FROM (
+          SELECT thumbnail_path FROM document_sources JOIN screenshots ON screenshots.id = screenshot_id
+          WHERE document_id = documents.id AND thumbnail_path IS NOT NULL
+          ORDER BY captured_at LIMIT 3)) AS thumbnailPaths
+     FROM documents WHERE deleted_at IS NULL AND (updated_at, id) < (?, ?)
+     ORDER BY updated_at DESC, id DESC LIMIT ?`,
+    [after?.updatedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? "", limit],
+  );
+  return rows.map((row) => ({
+    ...row,
+    thumbnailPaths: JSON.parse(row.thumbnailPaths) as string[],
+  }));
+}

@@ -1,0 +1,46 @@
+import type { TopicDocument } from "../../db/model";
+import { findLiveDocument } from "../../db/repositories/documents";
+import { itemsOfDocuments } from "../../db/repositories/items";
+import { markConflicts } from "../../engine/conflicts/markConflicts";
+import type { Item } from "../../engine/types";
+import type { Sql, System } from "../../platform/types";
+import { LibraryError } from "../errors";
+import { storeDocument } from "../storeDocument";
+
+/** A document as it is stored, with its deleted items. */
+export interface OpenDocument {
+  document: TopicDocument;
+  items: Item[];
+}
+
+export async function openDocument(sql: Sql, id: string | null): Promise<OpenDocument> {
+  const document = await findLiveDocument(sql, id);
+  if (!document) throw new LibraryError("gone");
+  return { document, items: await itemsOfDocuments(sql, [document.id]) };
+}
+
+/** Stores the user's change, and brings conflicts and counts up to date. */
+export function saveEdit(
+  sql: Sql,
+  system: System,
+  opened: OpenDocument,
+  { items = opened.items, ...fields }: Partial<TopicDocument> & { items?: Item[] },
+): Promise<void> {
+  return storeDocument(
+    sql,
+    { ...opened.document, ...fields, userEdited: true, updatedAt: system.now() },
+    markConflicts(reopenUndecided(items), () => system.uuid()),
+    opened.items,
+  );
+}
+
+/** A conflict whose chosen item has left is open again, or all its values would stay set aside. */
+function reopenUndecided(items: Item[]): Item[] {
+  const kept = items.filter((item) => item.verdict === "kept" && item.deletedAt === null);
+  const decided = new Set(kept.map((item) => item.conflictGroupId));
+  return items.map((item) =>
+    item.verdict === "superseded" && !decided.has(item.conflictGroupId)
+      ? { ...item, verdict: null }
+      : item,
+  );
+}

@@ -1,0 +1,44 @@
+import { type SearchRow, searchRows, type SearchWord } from "../../db/repositories/searchRows";
+import { toSearchText } from "../../db/searchText";
+import type { Services } from "../services";
+import { parseQuery } from "./parseQuery";
+import { type Snippet, snippetOf } from "./snippet";
+
+export type SearchResult = Omit<SearchRow, "text"> & { snippet: Snippet };
+
+export interface SearchResults {
+  results: SearchResult[];
+  /** Whether a higher `limit` would find more. */
+  hasMore: boolean;
+}
+
+/**
+ * Finds the titles, memos and items, in that order, that hold every word of the query. A
+ * document's title may supply some of an item's words. Matches of the query as typed come before
+ * those of what its last syllable may become.
+ */
+export async function search({ db }: Services, input: string, limit = 50): Promise<SearchResults> {
+  const { typed, unfinished } = parseQuery(input);
+  if (typed.length === 0) return { results: [], hasMore: false };
+
+  const wide = await searchRows(db, unfinished ?? typed, limit + 1);
+  const hasMore = wide.length > limit;
+  // Only when the wide matches were cut short can an exact one be missing from them.
+  const exact =
+    unfinished && hasMore
+      ? await searchRows(db, typed, limit)
+      : wide.filter((row) => !unfinished || holdsAll(row, typed));
+
+  const exactIds = new Set(exact.map((row) => row.id));
+  const others = wide.filter((row) => !exactIds.has(row.id));
+  const results = [...exact, ...others].slice(0, limit).map(({ text, ...row }) => ({
+    ...row,
+    snippet: snippetOf(text, exactIds.has(row.id) ? typed : (unfinished ?? typed)),
+  }));
+  return { results, hasMore };
+}
+
+function holdsAll({ text, documentTitle }: SearchRow, words: SearchWord[]): boolean {
+  const places = [text, documentTitle ?? ""].map(toSearchText);
+  return words.every(({ stem }) => places.some((place) => place.includes(stem)));
+}
