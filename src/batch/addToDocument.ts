@@ -1,5 +1,5 @@
 import type { Screenshot, TopicDocument } from "../db/model";
-import { findDocument } from "../db/repositories/documents";
+import { findLiveDocument } from "../db/repositories/documents";
 import { saveSources } from "../db/repositories/documentSources";
 import { itemsOfDocuments } from "../db/repositories/items";
 import { markConflicts } from "../engine/conflicts/markConflicts";
@@ -26,9 +26,9 @@ export async function addToDocument(
   const match = await matchTopic(sql, reading, capturedAt);
 
   // The user may have deleted or merged the model's choice while it was thinking.
-  const advised = await findLive(sql, advice?.documentId ?? null);
+  const advised = await findLiveDocument(sql, advice?.documentId ?? null);
   const followsAdvice = advice !== null && (advice.documentId === null || advised !== null);
-  const existing = followsAdvice ? advised : await findLive(sql, match.documentId);
+  const existing = followsAdvice ? advised : await findLiveDocument(sql, match.documentId);
 
   const document: TopicDocument = existing ?? {
     id: newId(),
@@ -53,9 +53,4 @@ export async function addToDocument(
   await saveSources(sql, [{ documentId, screenshotId }]);
   await indexScreenshot(sql, screenshotId, reading, capturedAt);
   return { kind: existing ? "addedTo" : "made", documentId };
-}
-
-async function findLive(sql: Sql, id: string | null): Promise<TopicDocument | null> {
-  const document = id === null ? null : await findDocument(sql, id);
-  return document?.deletedAt === null ? document : null;
 }

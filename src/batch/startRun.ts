@@ -1,10 +1,9 @@
-import { screenshotsLeft } from "../billing/allowance";
 import type { Screenshot } from "../db/model";
-import { readEntitlement } from "../db/repositories/entitlement";
-import { countWithStatus, screenshotsWithStatus, setStatus } from "../db/repositories/screenshots";
+import { screenshotsWithStatus, setStatus } from "../db/repositories/screenshots";
 import { StorageError } from "../db/storageError";
 import { exclusively } from "../library/exclusively";
 import { sweepLooseFiles } from "../library/imageFiles";
+import { countWaiting, readAllowance } from "../library/overview";
 import type { Services } from "../library/services";
 import { createAdvisor } from "./modelAdvisor";
 import { organizeInOrder } from "./organizeInOrder";
@@ -39,22 +38,15 @@ export function startRun(
   });
 }
 
-export function countWaiting({ db }: Services): Promise<number> {
-  return countWithStatus(db, "pending", "processing");
-}
-
 async function run(
   services: Services,
   scope: RunScope,
   { signal, onProgress }: JobOptions,
   filings: Filed[],
 ): Promise<RunOutcome> {
-  const allowance = async (): Promise<number> =>
-    screenshotsLeft(await readEntitlement(services.db), services.system.now());
-
   await requireAccess(services);
   const queue = await queueOf(services, scope, signal);
-  let left = await allowance();
+  let { left } = await readAllowance(services);
   if (left === 0) return scope === "new" ? "nothingNew" : "allowanceSpent";
   if (queue === "albumEmpty") return queue;
   if (queue.length === 0) return "nothingNew";
@@ -74,7 +66,7 @@ async function run(
         report();
       },
     });
-    left = await allowance();
+    ({ left } = await readAllowance(services));
   }
   return left === 0 ? "allowanceSpent" : "finished";
 }

@@ -6,8 +6,8 @@ import type { Services } from "./services";
 const queues = new WeakMap<Database, LimitFunction>();
 
 /**
- * Runs long jobs one after another: a run, a rebuild, a backup, a restore, a deletion from the
- * album. Reads and edits go on meanwhile. A job must not start another.
+ * Runs long jobs one after another: a run, a rebuild, a backup, a restore.
+ * Reads and edits go on meanwhile. A job must not start another.
  */
 export function exclusively<T>({ db }: Services, job: () => Promise<T>): Promise<T> {
   const inTurn = queues.get(db) ?? pLimit(1);
