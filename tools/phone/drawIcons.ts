@@ -31,8 +31,8 @@ const COLOUR_MARK = `
 // Android tints a themed icon by its alpha alone, so the lines are cut out of the sheet.
 const STENCIL_MARK = `
   <mask id="lines"><rect ${SHEET} fill="#FFF"/><g stroke="#000">${LINES}</g></mask>
-  <rect ${SHEET_BEHIND} opacity="0.4" mask="url(#behind)"/>
-  <mask id="behind"><rect width="1024" height="1024" fill="#FFF"/><rect ${SHEET}/></mask>
+  <mask id="behind"><rect width="100%" height="100%" fill="#FFF"/><rect ${SHEET}/></mask>
+  <g mask="url(#behind)"><rect ${SHEET_BEHIND} opacity="0.4"/></g>
   <rect ${SHEET} mask="url(#lines)"/>`;
 
 interface Icon {

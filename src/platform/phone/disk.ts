@@ -49,10 +49,10 @@ export function removeIfPresent(entry: Directory | File): void {
   if (entry.exists) entry.delete();
 }
 
-export async function withScratchFile<T>(disk: Disk, use: (file: File) => Promise<T>): Promise<T> {
+export async function withScratchFile<T>(disk: Disk, work: (file: File) => Promise<T>): Promise<T> {
   const { uri } = disk.scratchFile();
   try {
-    return await use(new disk.File(uri));
+    return await work(new disk.File(uri));
   } finally {
     // A moved `File` points at its new place, so it is looked up afresh.
     removeIfPresent(new disk.File(uri));

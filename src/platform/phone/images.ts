@@ -11,12 +11,12 @@ export type ManipulatorLibrary = Pick<
 /** Decoded images, held on the native side. */
 export interface Images {
   /**
-   * Lends `use` the upright image, after an optional edit, and then frees its pixels.
+   * Lends `work` the upright image, after an optional edit, and then frees its pixels.
    * Rejects if it does not decode.
    */
   withImage<T>(
     source: string | ImageRef,
-    use: (image: ImageRef) => Promise<T>,
+    work: (image: ImageRef) => Promise<T>,
     edit?: (context: ImageManipulatorContext) => void,
   ): Promise<T>;
   toPng(image: ImageRef): Promise<Uint8Array>;
@@ -40,13 +40,13 @@ export function createImages(
   }
 
   return {
-    async withImage(source, use, edit) {
+    async withImage(source, work, edit) {
       const context = ImageManipulator.manipulate(source);
       let image: ImageRef | undefined;
       try {
         edit?.(context);
         image = await context.renderAsync();
-        return await use(image);
+        return await work(image);
       } finally {
         image?.release();
         context.release();
