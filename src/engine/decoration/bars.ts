@@ -6,6 +6,7 @@ import {
   isControl,
   isDestination,
   isLabelLike,
+  isPager,
   isPrompt,
   isStamp,
   isWebAddress,
@@ -62,6 +63,16 @@ export function findTopBars(rows: Row[], screen: Screen): TopBars {
   let rowCount = rows.slice(0, 4).findLastIndex((row) => isStatusBar(row, screen)) + 1;
   let title: Line | null = null;
   // Without a status bar the image was cropped, and may begin with content.
+  const [first] = rows;
+  if (
+    rowCount === 0 &&
+    first &&
+    first.length > 1 &&
+    topOf(first) < STATUS_BAR_DEPTH * screen.span &&
+    first.some((line) => isBarWord(line) || isPager(line.text))
+  ) {
+    return { rowCount: 1, title: null };
+  }
   let above = rows[rowCount - 1];
   while (above) {
     const row = rows[rowCount];
@@ -128,7 +139,14 @@ function isBottomBar(row: Row, screen: Screen, edge: number): boolean {
   if (worded.some((line) => isPrompt(line.text))) return true;
   if (row.length > 1 && worded.some(isAddress))
     return worded.every((l) => isAddress(l) || l.text.length < 5);
-  if (!worded.every((line) => isLabelLike(line.text) && !statesValue(line))) return false;
+  if (worded.some(statesValue)) return false;
+  if (
+    worded.length === 2 &&
+    isControl(worded[1]?.text ?? "") &&
+    soundsLikeButton(worded[0]?.text ?? "")
+  )
+    return true;
+  if (!worded.every((line) => isLabelLike(line.text))) return false;
   if (worded.length >= 3 && depth < TAB_BAR_DEPTH) return true;
   return (
     worded.length > 1 && worded.every((line) => isBarWord(line) || soundsLikeButton(line.text))

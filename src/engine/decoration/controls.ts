@@ -1,20 +1,23 @@
 import { centerX } from "../geometry";
 import type { Line, Row } from "../layout/model";
 import { shareCenter, shareLeftEdge } from "../layout/neighbours";
+import { namesFact } from "../sections/headings";
 import { findValues } from "../values/findValues";
 import { type Context, mayEndWrap, standsInText } from "./context";
 import {
+  isAge,
+  isStamp,
   isBareCount,
   isControl,
   isCount,
   isDestination,
   isLabelLike,
   isNotice,
+  isPager,
   soundsLikeButton,
 } from "./wording";
 
 const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$|^(?:\S )?(?:home|홈) ?[>›»/]/i;
-const PAGER = /^(?:\S )?\d{1,3} \/ \d{1,3}$|^(?:\S )?\d+:\d\d ?\/ ?\d+:\d\d/;
 const COPYRIGHT = /^(?:©|copyright\b).*\d{4}/i;
 const SEPARATOR = / ?[·•|] ?/;
 /** A button in the middle stands this close to it, as a share of the image's width. */
@@ -32,7 +35,14 @@ const isPlainLabel = ({ text }: Line): boolean =>
   isLabelLike(text) && (isCount(text) || isBareCount(text) || findValues(text).length === 0);
 
 /** Tabs, a row of buttons, or the counts under a post. */
-function isControlRow(row: Row): boolean {
+function isControlRow(wholeRow: Row): boolean {
+  const hasControl = wholeRow.some(({ text }) => isControl(text));
+  const row = wholeRow.filter(({ text }) => !(hasControl && (isAge(text) || isStamp(text))));
+  if (
+    row.length < wholeRow.length &&
+    row.every(({ text }) => isInterfaceWord(text) || isWordList(text))
+  )
+    return true;
   if (row.length < 2 || !row.every(isPlainLabel)) return false;
   const known = row.filter(({ text }) => isInterfaceWord(text) || soundsLikeButton(text)).length;
   const counts = row.filter(({ text }) => isBareCount(text)).length;
@@ -68,18 +78,32 @@ function isControlLine(line: Line, context: Context): boolean {
   const { text } = line;
   if (isCount(text) || isWordList(text)) return !mayEndWrap(line, context) || text.includes(",");
   if (COPYRIGHT.test(text)) return true;
-  if (isNotice(text) || PAGER.test(text)) return !mayEndWrap(line, context);
+  if (isNotice(text) || isPager(text)) return !mayEndWrap(line, context);
   if (BREADCRUMBS.test(text)) return line.y < context.screen.span * 0.6;
   if (isControl(text)) {
     const isSureControl = /[가-힣]{3}|^\S+ \S/.test(text);
-    return !(isSureControl ? mayEndWrap : standsInText)(line, context) && !/[.!?]$/.test(text);
+    return (
+      text.startsWith("[") ||
+      (!(isSureControl ? mayEndWrap : standsInText)(line, context) && !/[.!?]$/.test(text))
+    );
   }
   return isLoneButton(line, context);
 }
 
 /** Buttons, tabs, counts and what else an app writes around the content. */
 export function findControls(rows: Row[], context: Context): Line[] {
-  return rows.flatMap((row) =>
-    isControlRow(row) ? row : row.filter((line) => isControlLine(line, context)),
-  );
+  const labelsValue = (line: Line): boolean => {
+    const { below } = context.neighboursOf(line);
+    return (
+      namesFact(line.text) &&
+      below !== undefined &&
+      below.y - line.y < 2.5 * below.size &&
+      /\d/.test(below.text)
+    );
+  };
+  return rows
+    .filter((row) => !row.some(labelsValue))
+    .flatMap((row) =>
+      isControlRow(row) ? row : row.filter((line) => isControlLine(line, context)),
+    );
 }

@@ -3,12 +3,17 @@ import { isClock, isControl, isDestination, isLabelLike, isStamp } from "./wordi
 
 const APP_GRID = { rows: 3, columns: 3, knownNames: 4 };
 
-/** A home screen or a lock screen: only a grid of apps' names, or a clock and the day. */
+const DIAL_KEYS = 9;
+
+/** A home screen, a lock screen or a dial pad: only apps' names, a clock or keys. */
 export function isLauncher(rows: Row[]): boolean {
   const texts = rows.flat().map((line) => line.text);
   if (texts.some(isClock) && texts.length <= 3) {
     return texts.every((text) => isClock(text) || isStamp(text) || isControl(text));
   }
+  const keys = texts.filter((text) => /^(?:\S )?\d$/.test(text));
+  if (keys.length >= DIAL_KEYS)
+    return texts.every((text) => text.length < 4 || isDestination(text));
   return (
     texts.every(isLabelLike) &&
     texts.filter(isDestination).length >= APP_GRID.knownNames &&

@@ -1,13 +1,14 @@
 import { bottom, centerY } from "../geometry";
 import type { Line, Row } from "../layout/model";
 import { areStacked } from "../layout/neighbours";
-import type { Context } from "./context";
-import { isAdvertMark, mentionsCookies } from "./wording";
+import { type Context, standsInText } from "./context";
+import { headsSuggestions, isAdvertMark, mentionsCookies } from "./wording";
 
 /** An advert's lines stand closer to each other than this, and to the content further. */
 const ADVERT_GAP_EM = 0.95;
 const ADVERT_ROWS = 4;
 const BANNER_LINES = 4;
+const SUGGESTION_ROWS = 6;
 
 const gapBetween = (above: Row, below: Row): number =>
   Math.min(...below.map((line) => line.y)) - Math.max(...above.map(bottom));
@@ -39,12 +40,21 @@ function blockAround(line: Line, { neighboursOf }: Context): Line[] {
   return block;
 }
 
-/** Adverts and cookie banners. */
+/** A heading over suggestions, and the cards side by side under it. */
+function suggestionsFrom(rows: Row[], heading: number): Row[] {
+  const cards = rows.slice(heading + 1, heading + 1 + SUGGESTION_ROWS);
+  const end = cards.findIndex((row) => row.length < 2);
+  return [rows[heading] as Row, ...(end < 0 ? cards : cards.slice(0, end))];
+}
+
+/** Adverts, suggestions and cookie banners. */
 export function findOverlays(rows: Row[], context: Context): Line[] {
   const { height, span } = context.screen;
   return rows.flatMap((row, index) => {
     const mark = row.find((line) => isAdvertMark(line.text));
     if (mark) return [mark, ...advertAround(rows, index, context).flat()];
+    if (row[0] && headsSuggestions(row[0].text) && !standsInText(row[0], context))
+      return suggestionsFrom(rows, index).flat();
     const banner = row.find((line) => centerY(line) > height - span && mentionsCookies(line.text));
     return banner ? blockAround(banner, context) : [];
   });

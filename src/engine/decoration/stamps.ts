@@ -10,6 +10,7 @@ import {
   isAge,
   isBareCount,
   isClock,
+  isControl,
   isCount,
   isLabelLike,
   isPrompt,
@@ -116,7 +117,8 @@ function isPostingStamp(line: Line, context: Context): boolean {
     (other) =>
       other && !isCount(other.text) && other.size < line.size * 1.1 && !isSmall(other, screen),
   );
-  const leadsRow = !left && next && !isCount(next.text);
+  const leadsRow =
+    !left && next && !isCount(next.text) && !isControl(next.text.split(/ [·•] /)[0] ?? "");
   return isSmall(line, screen) && !isInTable && !leadsRow;
 }
 

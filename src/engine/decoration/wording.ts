@@ -29,6 +29,7 @@ export const isDestination = phraseTest(isOneOf(en.destinations, ko.destinations
 export const isAdvertMark = phraseTest(isOneOf(en.advertMarks, ko.advertMarks));
 export const isPrompt = patternTest(`^${anyOf(en.prompts, ko.prompts)}$`);
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);
+export const headsSuggestions = patternTest(`^${anyOf(en.suggestions, ko.suggestions)}$`);
 export const mentionsCookies = patternTest(anyOf(en.cookieNotices, ko.cookieNotices));
 export const isAge = patternTest(`^${anyOf(en.ages, ko.ages)}$`);
 export const endsWithAge = patternTest(`[ ·•]${anyOf(en.ages, ko.ages)}$`);
@@ -38,6 +39,10 @@ export const soundsLikeButton = patternTest(
 
 export const isClock = patternTest(
   String.raw`^(?:오[전후] ?)?\d\d?[:.]\d\d(?: ?[ap]\.?m)?(?: ?[v✓✔/]+)?$`,
+);
+/** The place in a gallery or a video, or its speed: "2 / 5", "18:42 / 51:07", "1.25x". */
+export const isPager = patternTest(
+  String.raw`^(?:\d{1,3} / \d{1,3}|[\d:]{4,8} ?/ ?\d+:[\d:]{2,5}|[012]\.\d\d?x)$`,
 );
 export const isWebAddress = patternTest(String.raw`^(?:https?://)?[\w-]+(?:\.[\w-]+)+(?:/\S*)?$`);
 

@@ -88,7 +88,13 @@ function areTiles(upper: Band, lower: Band | undefined, next: Band | undefined):
     )
       return false;
     if (isLabel(value) && namesFact(textIn(value))) return false;
-    return namesFact(textIn(label)) && growth > 0.88 && !textIn(value).includes(": ");
+    if (textIn(value).includes(": ")) return false;
+    return namesFact(textIn(label))
+      ? growth > 0.88
+      : growth > 1.08 &&
+          isBrief(value) &&
+          !namesItsValue(value) &&
+          findValues(textIn(value)).length > 0;
   }
   if (upper.every(isLabel)) {
     const headsTable = areAligned(lower, next) && !next.every(isLabel);

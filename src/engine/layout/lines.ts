@@ -21,8 +21,11 @@ const SHORT_WIDTH_EM = 4;
 export function lineOf(tokens: Token[]): Line {
   const { x, y, w, h } = enclose(tokens);
   const text = textOf(tokens);
+  // A lone first character may be an icon, a bullet or a badge, of any size.
+  const words =
+    tokens.length > 1 && /^[^가-힣]$/.test(tokens[0]?.text ?? "") ? tokens.slice(1) : tokens;
   const size = Math.min(
-    Math.max(w / textWidth(text), h * SIZE_PER_HEIGHT.least),
+    Math.max(enclose(words).w / textWidth(textOf(words)), h * SIZE_PER_HEIGHT.least),
     h * SIZE_PER_HEIGHT.most,
   );
   return { x, y, w, h, tokens, text, size };
@@ -86,7 +89,9 @@ export function findRows(page: Page): Row[] {
   return splitBefore(lines.sort(byPosition), startsRow).map((row) =>
     joinPieces(
       row.sort((a, b) => a.x - b.x),
-      (left, next) => next.x - right(left) < WORD_GAP_EM * left.size && haveSameSize(left, next),
+      (left, next) =>
+        next.x - right(left) < WORD_GAP_EM * Math.min(left.size, next.size) &&
+        haveSameSize(left, next),
     ),
   );
 }

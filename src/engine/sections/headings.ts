@@ -12,10 +12,11 @@ const LONGEST_KOREAN_LABEL = 8;
 const HEADING_SIZE = 1.1;
 
 const isEnglishLabel = isOneOf(en.labels);
+const isEnglishLabelHead = isOneOf(en.labelHeads);
 const KOREAN_LABEL = new RegExp(`${anyOf(ko.labels)}$`);
-const isEnglishCautionHeading = isOneOf(en.cautionHeadings);
-const KOREAN_CAUTION_HEADING = new RegExp(
-  `(?:^|[^가-힣]|사용 ?시)${anyOf(ko.cautionHeadings)}[^가-힣]*$`,
+const isCautionHeading = isOneOf(en.cautionHeadings, ko.cautionHeadings);
+const CAUTION_HEADING_ENDING = new RegExp(
+  `^(?:\\S+ ){0,4}\\S*${anyOf(ko.cautionHeadingEndings)}[^가-힣]*$`,
 );
 const isMethodHeading = isOneOf(en.methodHeadings, ko.methodHeadings);
 const isReferenceHeading = isOneOf(en.referenceHeadings, ko.referenceHeadings);
@@ -26,7 +27,9 @@ export function namesFact(text: string): boolean {
   if (text.length > LONGEST_HEADING || /\d/.test(text)) return false;
   const letters = lettersOf(text);
   return (
-    isEnglishLabel(text) || (letters.length <= LONGEST_KOREAN_LABEL && KOREAN_LABEL.test(letters))
+    isEnglishLabel(text) ||
+    (text.split(" ").length <= 3 && isEnglishLabelHead(text.slice(text.lastIndexOf(" ") + 1))) ||
+    (letters.length <= LONGEST_KOREAN_LABEL && KOREAN_LABEL.test(letters))
   );
 }
 
@@ -38,14 +41,8 @@ export interface Heading {
   isGeneric: boolean;
 }
 
-function sectionNamedBy(text: string): Section | null {
-  if (isEnglishCautionHeading(text)) return "cautions";
-  if (
-    KOREAN_CAUTION_HEADING.test(text) &&
-    text.split(" ").length <= 5 &&
-    !/[가-힣] 주의$/.test(text)
-  )
-    return "cautions";
+export function sectionNamedBy(text: string): Section | null {
+  if (isCautionHeading(text) || CAUTION_HEADING_ENDING.test(text)) return "cautions";
   if (isMethodHeading(text)) return "method";
   return isReferenceHeading(text) ? "references" : null;
 }

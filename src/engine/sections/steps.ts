@@ -1,6 +1,7 @@
-import { bottom } from "../geometry";
+import { bottom, right } from "../geometry";
 import { entryOf } from "../layout/entries";
 import type { Entry, Token } from "../layout/model";
+import { hangsUnder } from "../layout/stacks";
 import { endsSentence } from "../sentences/grammar";
 import { type Marker, markerOf, partAt } from "./markers";
 
@@ -8,6 +9,7 @@ import { type Marker, markerOf, partAt } from "./markers";
 const STEP_GAP_EM = 1.1;
 /** A number on a line of its own stands at most this far over its text. */
 const BADGE_GAP_EM = 2.5;
+const BADGE_SPACE_EM = 0.65;
 const SHORTEST_STEP_WORDS = 3;
 
 export interface Step {
@@ -51,6 +53,18 @@ function joinBadges(entries: Entry[]): Entry[] {
   return joined;
 }
 
+/** Whether a number stands in a column of its own beside a sentence, or further from it than a space. */
+function isSetApart({ cells, tokens: [number, word], size, text }: Entry): boolean {
+  const lines = cells.flatMap((cell) => cell.lines);
+  const [first, second] = lines;
+  if (!number || !word || !(endsSentence(text) || lines.length > cells.length || text.length > 18))
+    return false;
+  return (
+    word.x - right(number) > BADGE_SPACE_EM * size ||
+    Boolean(first && second && hangsUnder(first, second))
+  );
+}
+
 /** A bare number leads a step if an instruction follows it, and it is a badge or one of a run. */
 function findBareSteps(entries: Entry[]): Set<Entry> {
   const candidates = entries.filter((entry) => {
@@ -76,9 +90,7 @@ function findBareSteps(entries: Entry[]): Set<Entry> {
       (entry, i) =>
         follows(candidates[i - 1], entry) ||
         follows(entry, candidates[i + 1]) ||
-        (entry.cells.length > 1 &&
-          entry.tokens.length > SHORTEST_STEP_WORDS + 1 &&
-          endsSentence(entry.text)),
+        (entry.tokens.length > SHORTEST_STEP_WORDS + 1 && isSetApart(entry)),
     ),
   );
 }

@@ -1,5 +1,7 @@
 import type { Content } from "../decoration/removeDecoration";
 import type { Entry } from "../layout/model";
+import { titleEndings } from "../lexicon/ko/sections";
+import { anyOf } from "../lexicon/wordList";
 import { headingOf } from "../sections/headings";
 import { markerOf } from "../sections/markers";
 import type { Unit } from "../sections/steps";
@@ -12,6 +14,12 @@ const TITLE_SIZE = { first: 1.08, later: 1.25 };
 /** A title stands among this many first entries. */
 const FIRST_ENTRIES = 6;
 const MOST_TITLES = 3;
+
+const KOREAN_TITLE = new RegExp(`${anyOf(titleEndings)}$`);
+
+/** Worded as the name of a notice, or with a capital on every longer word. */
+const soundsLikeTitle = (text: string): boolean =>
+  KOREAN_TITLE.test(text) || (/^[A-Z]/.test(text) && !/(?:^| )[a-z]{4}|[가-힣]/.test(text));
 
 function mayName(entry: Entry, content: Content): boolean {
   const { text } = entry;
@@ -44,7 +52,7 @@ export function findTitles(units: Unit[], content: Content): string[] {
     if (/^\[.{6,}\]$/.test(entry.text)) return [{ text: entry.text, score: 1 }];
     const isCaption =
       i === 0 &&
-      !isChat &&
+      (!isChat || soundsLikeTitle(entry.text)) &&
       size > 0.9 &&
       entry.tokens.length > 2 &&
       !endsWithStop(entry.text) &&

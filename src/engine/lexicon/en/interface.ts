@@ -31,7 +31,8 @@ export const destinations = wordList(`
   music, files, reminders, folders, lists, recipes, ingredients, steps, method, nutrition, help, faq,
   privacy, terms, terms of use, privacy policy, accessibility, contact, contact us, source, going,
   interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm, accept,
-  decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message, chat
+  decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message, chat,
+  yes, no, maybe, keypad, recents, voicemail, dms
 `);
 
 /** Patterns. How a button's label begins. */
@@ -59,6 +60,12 @@ export const notices = wordList(`
   .* (?:is|are) typing, .* (?:joined|left) the (?:group|chat|channel), .*end-to-end encrypted.*,
   .*all rights reserved.*, .*(?:our|the) newsletter.*, \\d+ (?:people )?found this helpful,
   was this .*helpful, sent from my \\S+, swipe (?:up|left|right)\\b.*, last reply .*, unsubscribe.*
+`);
+
+/** Patterns. Headings over what the app suggests next. */
+export const suggestions = wordList(`
+  you (?:may|might) also (?:like|enjoy), (?:more|related|similar|recommended|suggested|other|popular|trending) (?:recipes|posts|articles|stories|items|products|videos|events|listings|jobs|for you|like this),
+  (?:customers|people) also .*, frequently bought together, up next, read next, more from (?!@).*, more to explore
 `);
 
 export const cookieNotices = wordList(`uses? cookies, cookie (?:policy|settings|preferences)`);

@@ -28,7 +28,8 @@ export const cautionHeadings = wordList(`
   please note, important, important information, important notes, important notice, warning, warnings,
   caution, cautions, precautions, safety, safety information, safety notes, safety warnings,
   restrictions, exclusions, fine print, the fine print, small print, the small print, disclaimer,
-  things to avoid, what to avoid, not allowed, prohibited items, watch out, attention, allergens
+  things to avoid, what to avoid, not allowed, prohibited items, watch out, attention, allergens,
+  house rules, before you go, know before you go, terms and conditions, terms & conditions
 `);
 
 export const methodHeadings = wordList(`
@@ -58,6 +59,11 @@ export const labels = wordList(`
   estimated delivery, prep, prep time, cook, cook time, total time, serves, servings, yield, calories,
   duration, size, weight, colour, color, material, salary, pay, expires, valid until, difficulty
 `);
+
+/** Last words that make a few words the name of a fact. */
+export const labelHeads = wordList(
+  `date, time, fee, prize, price, limit, number, code, total, paid, due, deadline, amount`,
+);
 
 /** The word before a step's number. */
 export const stepWords = wordList(`step`);

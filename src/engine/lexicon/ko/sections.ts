@@ -3,7 +3,7 @@ import { wordList } from "../wordList";
 /** Patterns. Warnings, prohibitions and exceptions, anywhere in a sentence. */
 export const cautions = wordList(`
   (?<![가-힣])주의(?!보), [가-힣]주의(?:하|해|바|!|$), 유의(?!미), 조심, 경고, 위험[하합해할이]?(?! ?요소), 금지, 엄금, 금물, 불가(?!피), 불허, 삼가, 자제,
-  제외, 무효, 실격, 과태료, 위약금, 불이익, 제한[됩될되], 수 ?없, 지 ?마(?![가-힣]), 지 ?마[세시십라요], 지 ?말[고아것 라기자], 면 ?안 ?[돼되됩됨된],
+  제외, 무효, 실격, 과태료, 위약금, 불이익, 제한[됩될되], 수 ?없, 지 ?마(?![가-힣]), 지 ?마[세시십라요], 지 ?말[고아것 라기자래랬], 안 ?되[니고며는], 면 ?안 ?[돼되됩됨된],
   피[하해] ?[세주야], 절대, (?:받|되|드리|인정하|책임지|지원하|허용하|제공하)지 ?않, 취소[될됩됨], 취소 ?처리, 안 ?[돼됩됨], 환수, 견인, 어렵습니다
 `);
 
@@ -15,11 +15,15 @@ export const sourceOpenings = wordList(`
   (?:사진 ?|자료 ?|레시피 ?|이미지 ?)?출처, 참고 ?(?:문헌|자료|도서), (?:자료|사진|원문|참고) ?[:=]
 `);
 
-/** Patterns. How such a heading ends. */
 export const cautionHeadings = wordList(`
-  [유주]의 ?사항, 주의, 경고, [유주]의(?:할)? ?점, 꼭 ?확인(?:하세요|해 ?주세요)?, 필독(?: ?사항)?, 금지 ?(?:사항|행위|물품|품목),
-  제한 ?사항, 제외 ?대상, [유주]의(?:하세요|해 ?주세요), 알아 ?두세요, 꼭 ?읽어 ?주세요
+  주의, 경고, 필독, 필독 사항, 꼭 확인, 꼭 확인하세요, 꼭 확인해 주세요, 확인해 주세요, 주의하세요, 주의해 주세요, 유의하세요,
+  알아 두세요, 꼭 알아 두세요, 꼭 읽어 주세요, 제한 사항, 제외 대상, 금지 사항, 금지 행위, 반입 금지 물품, 이런 점은 주의하세요
 `);
+
+/** Patterns. How a longer heading over cautions ends, as in "사용 시 주의사항". */
+export const cautionHeadingEndings = wordList(
+  `[유주]의 ?사항(?: ?안내)?, [유주]의(?:할)? ?점, 확인 ?사항`,
+);
 
 export const methodHeadings = wordList(`
   조리 순서, 조리 방법, 조리법, 만드는 법, 만드는 방법, 만드는 순서, 요리 순서, 조리 과정
@@ -40,6 +44,11 @@ export const labels = wordList(`
   상금, 합계, 대상, 자격, 인원, 정원, 주최, 주관, 문의, 문의처, 연락처, 번호, 좌석, 체크인, 체크아웃, 출발, 도착, 예정일, 난이도,
   분량, 열량, 칼로리, 용량, 무게, 크기, 색상, 소재, 급여
 `);
+
+/** How the name of a notice or a post ends. */
+export const titleEndings = wordList(
+  `안내, 공지, 공고, 알림, 모집, 공모전, 후기, 레시피, 정리, 만들기`,
+);
 
 /** The word after a step's number. */
 export const stepWords = wordList(`단계`);
