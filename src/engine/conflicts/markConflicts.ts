@@ -1,19 +1,48 @@
-import type { Item } from "../types";
+import type { Item, Verdict } from "../types";
+import { type Claim, claimOf } from "./claims";
+import { differ, groupClaims } from "./groupClaims";
+import { Sources } from "./sources";
 
+type Mark = Pick<Item, "conflictGroupId" | "verdict">;
+
+const UNMARKED: Mark = { conflictGroupId: null, verdict: null };
+
+/** A newcomer shares the verdict on its value. A value that the user never saw reopens the question. */
+function verdictsOf(group: Claim[]): (Verdict | null)[] {
+  const judged = group.filter((claim) => claim.item.verdict !== null);
+  const verdicts = group.map((claim) => {
+    if (claim.item.verdict !== null) return claim.item.verdict;
+    const alike = judged
+      .filter((other) => !differ(claim, other))
+      .map((other) => other.item.verdict);
+    return alike.includes("kept") ? "kept" : (alike[0] ?? null);
+  });
+  const answers = new Set(judged.map((claim) => claim.item.conflictGroupId));
+  const isResolved = answers.size === 1 && verdicts.includes("kept") && !verdicts.includes(null);
+  return isResolved ? verdicts : verdicts.map(() => null);
+}
+
+/** Gives one group id to the items that state different values for one thing, and clears the rest. */
 export function markConflicts(items: Item[], newId: () => string): Item[] {
-  const groupIds = new Map<string, string>();
+  const claims = items
+    .flatMap((item) => claimOf(item) ?? [])
+    .sort((a, b) => a.item.order - b.item.order);
+  const marks = new Map<Item, Mark>();
+  const takenIds = new Set<string>();
+  for (const group of groupClaims(claims, new Sources(items))) {
+    const heldIds = group.map((claim) => claim.item.conflictGroupId);
+    const conflictGroupId = heldIds.find((id) => id !== null && !takenIds.has(id)) ?? newId();
+    takenIds.add(conflictGroupId);
+    const verdicts = verdictsOf(group);
+    group.forEach(({ item }, position) =>
+      marks.set(item, { conflictGroupId, verdict: verdicts[position] ?? null }),
+    );
+  }
   return items.map((item) => {
-    if (item.label === null || item.deletedAt !== null) return item;
-    const peers = items.filter((other) => other.deletedAt === null && other.label === item.label);
-    if (peers.every((other) => other.value === item.value)) {
-      return item.conflictGroupId === null
-        ? item
-        : { ...item, conflictGroupId: null, verdict: null };
-    }
-    const id =
-      groupIds.get(item.label) ?? peers.find((p) => p.conflictGroupId)?.conflictGroupId ?? newId();
-    groupIds.set(item.label, id);
-    return item.conflictGroupId === id ? item : { ...item, conflictGroupId: id };
+    const mark = marks.get(item) ?? UNMARKED;
+    const isUnchanged =
+      item.conflictGroupId === mark.conflictGroupId && item.verdict === mark.verdict;
+    return isUnchanged || item.deletedAt !== null ? item : { ...item, ...mark };
   });
 }
 

@@ -1,35 +1,21 @@
-import { findValues } from "../values/findValues";
+import { readStatement } from "./readStatement";
 
-/** The general labels, which the interface translates. Any other label is the screen's own words. */
-export const KNOWN_LABELS = [
-  "deadline",
-  "announcement",
-  "opening",
-  "date",
-  "time",
-  "endTime",
-  "hours",
-  "place",
-  "price",
-  "listPrice",
-  "fee",
-  "shipping",
-  "deposit",
-  "discount",
-  "prize",
-  "capacity",
-  "duration",
-] as const;
+export { KNOWN_LABELS, type KnownLabel } from "./labels";
 
 export interface Fact {
+  /** One of `KNOWN_LABELS`, or the sentence's own words. */
   label: string;
+  /** Normalized, so that two spellings give one value. */
   value: string;
+  /** Where the value's words stand in the text. */
   start: number;
   end: number;
 }
 
+/** What a sentence states, if it gives a value for something. */
 export function describeFact(text: string, heading?: string | null): Fact | null {
-  const date = findValues(text).find((value) => value.kind === "date");
-  if (!date || !/deadline|마감/i.test(`${heading ?? ""} ${text}`)) return null;
-  return { label: "deadline", value: date.normalized, start: date.start, end: date.end };
+  const statement = readStatement(text, heading ?? "");
+  if (!statement) return null;
+  const { known, tier, words, value, start, end } = statement;
+  return { label: known && !(tier && words) ? known : words, value, start, end };
 }

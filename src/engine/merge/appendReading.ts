@@ -1,5 +1,8 @@
 import { describeFact } from "../facts/describeFact";
 import type { Item, Reading } from "../types";
+import { withSightings } from "./entries";
+import { weave } from "./weave";
+import { keyOf } from "./wording";
 
 export interface AppendIds {
   documentId: string;
@@ -7,35 +10,54 @@ export interface AppendIds {
   newId: () => string;
 }
 
-export function appendReading(items: Item[], reading: Reading, ids: AppendIds): Item[] {
-  const result = [...items];
-  let order = items.reduce((last, item) => Math.max(last, item.order), -1);
-  for (const { section, stepNumber, stepList, heading, ...passage } of reading.sentences) {
-    const sighting = { ...passage, screenshotId: ids.screenshotId };
-    const position = items.findIndex((item) => item.originalText === passage.text);
-    const twin = result[position];
-    if (twin) {
-      result[position] = { ...twin, sightings: [...twin.sightings, sighting] };
-      continue;
-    }
-    const fact = describeFact(passage.text, heading);
-    result.push({
-      id: ids.newId(),
-      documentId: ids.documentId,
-      section,
-      text: passage.text,
-      originalText: passage.text,
-      order: ++order,
-      stepNumber,
-      stepList: stepList === null ? null : `${ids.screenshotId}:${stepList}`,
-      label: fact?.label ?? null,
-      value: fact?.value ?? null,
-      sightings: [sighting],
-      conflictGroupId: null,
-      verdict: null,
-      userEdited: false,
-      deletedAt: null,
-    });
+function itemsOf(reading: Reading, { documentId, screenshotId, newId }: AppendIds): Item[] {
+  const items = new Map<string, Item>();
+  for (const {
+    section,
+    stepNumber,
+    stepList,
+    heading,
+    text,
+    spans,
+    boxes,
+    cutAtStart,
+    cutAtEnd,
+  } of reading.sentences) {
+    const sighting = { text, spans, boxes, cutAtStart, cutAtEnd, screenshotId };
+    const { label = null, value = null } = describeFact(text, heading) ?? {};
+    // An amount under two headings, such as sugar for the dough and for the glaze, is two facts.
+    const identity = [keyOf(text), stepList, stepNumber, value && heading].join("\n");
+    const repeated = items.get(identity);
+    items.set(
+      identity,
+      repeated
+        ? withSightings(repeated, [sighting])
+        : {
+            id: newId(),
+            documentId,
+            section,
+            text,
+            originalText: text,
+            order: items.size,
+            stepNumber,
+            stepList: stepList === null ? null : `${screenshotId}:${stepList}`,
+            label,
+            value,
+            sightings: [sighting],
+            conflictGroupId: null,
+            verdict: null,
+            userEdited: false,
+            deletedAt: null,
+          },
+    );
   }
-  return result;
+  return [...items.values()];
+}
+
+/**
+ * A document's whole item list once a screenshot is added, in reading order. Unchanged items are
+ * the same objects, and a piece that gave way to its whole form may be gone.
+ */
+export function appendReading(items: Item[], reading: Reading, ids: AppendIds): Item[] {
+  return weave(items, itemsOf(reading, ids));
 }

@@ -1,39 +1,86 @@
-export type ValueKind = "date" | "time" | "money" | "percent" | "quantity";
+import { find as findLinks } from "linkifyjs";
 
-export interface Value {
-  kind: ValueKind;
-  start: number;
-  end: number;
-  normalized: string;
+import { AMOUNTS, COUNTS, LOOSE_AMOUNTS, SPELLED_AMOUNTS } from "./amounts";
+import { DATES, LOOSE_DATES, WEEKDAYS } from "./dates";
+import * as english from "./english";
+import * as korean from "./korean";
+import { LOOSE_TIMES, TIME_NAMES, TIMES } from "./times";
+import { anyOf, type Spelling, type Value } from "./value";
+
+export type { Value, ValueKind } from "./value";
+
+// Where two spellings fit the same words, the earlier one wins.
+const IN_FIGURES = [
+  ...DATES,
+  ...TIMES,
+  ...AMOUNTS,
+  ...LOOSE_AMOUNTS,
+  ...LOOSE_DATES,
+  ...LOOSE_TIMES,
+  ...COUNTS,
+];
+const IN_WORDS = [WEEKDAYS, TIME_NAMES, ...SPELLED_AMOUNTS];
+const ALL_SPELLINGS = [...IN_FIGURES, ...IN_WORDS];
+
+const RANGE_SIGN = new RegExp(
+  `^\\.? ?(?:[-~]|${anyOf([...english.RANGE_WORDS, ...korean.RANGE_WORDS])}) ?$`,
+  "i",
+);
+
+export const isRangeSign = (words: string): boolean => RANGE_SIGN.test(plainCharacters(words));
+
+/** Full-width signs and the many dashes and spaces as ASCII, at the same positions. */
+function plainCharacters(text: string): string {
+  return text.replace(
+    /[\uff01-\uff5e\uffe0-\uffe6\u2010-\u2015\u2212\u223c\u301c]|[^\S ]/g,
+    (character) => {
+      if (/\s/.test(character)) return " ";
+      if (character >= "\uff01") return character.normalize("NFKC").charAt(0);
+      return character > "\u2212" ? "~" : "-";
+    },
+  );
 }
 
-const MONTH = "(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]{0,6}\\.?";
-const PATTERNS: [ValueKind, RegExp][] = [
-  [
-    "date",
-    new RegExp(
-      `\\d{4}[./-] ?\\d{1,2}[./-] ?\\d{1,2}|\\d{1,2}월 ?\\d{1,2}일|\\b\\d{1,2}/\\d{1,2}\\b|\\b${MONTH} \\d{1,2}\\b|\\b\\d{1,2} ${MONTH}`,
-      "gi",
-    ),
-  ],
-  ["time", /\d{1,2}(?::\d\d)? ?[ap]\.?m\b\.?|\d{1,2}:\d\d|\d{1,2}시(?!간)/gi],
-  ["money", /[$£€₩]\d[\d,.]{0,14}|\d[\d,]{0,14} ?[만천억]? ?원/g],
-  ["percent", /\d[\d.]{0,5} ?%/g],
-  [
-    "quantity",
-    /\d[\d,.]{0,9} ?(?:(?:k?g|ml|l|[ckm]?m|cups?|tbsp|tsp|min|minutes?|hours?|days?)\b|개|명|분|시간|일|큰술|작은술|컵|장|인분)/gi,
-  ],
-];
-
-/** The dates, times, amounts and quantities in a text, in order and without overlap. */
-export function findValues(text: string): Value[] {
+function claimValues(text: string, spellings: Spelling[]): Value[] {
   const values: Value[] = [];
-  for (const [kind, pattern] of PATTERNS) {
-    for (const { 0: words, index: start } of text.matchAll(pattern)) {
-      const end = start + words.length;
-      if (values.some((other) => other.start < end && start < other.end)) continue;
-      values.push({ kind, start, end, normalized: words.toLowerCase().replace(/[\s,]/g, "") });
+  const claimed = new Uint8Array(text.length);
+  if (/[a-z]\.[a-z]{2,}\/|\w@\w/i.test(text)) {
+    for (const link of findLinks(text)) claimed.fill(1, link.start, link.end);
+  }
+  for (const { kind, pattern, normalize } of spellings) {
+    pattern.lastIndex = 0;
+    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+      const [start, end] = [match.index, pattern.lastIndex];
+      if (claimed.subarray(start, end).includes(1)) {
+        pattern.lastIndex = start + 1;
+        continue;
+      }
+      const normalized = normalize(match.groups ?? {}, text);
+      if (normalized === null) continue;
+      claimed.fill(1, start, end);
+      values.push({ kind, start, end, normalized });
     }
   }
   return values.sort((a, b) => a.start - b.start);
+}
+
+function joinAsRange(from: Value, to: Value, text: string): Value | null {
+  const [first, unit] = from.normalized.split(" ");
+  const [last, lastUnit] = to.normalized.split(" ");
+  if (from.kind !== to.kind || unit !== lastUnit || `${first}${last}`.includes("~")) return null;
+  if (!RANGE_SIGN.test(text.slice(from.end, to.start))) return null;
+  return { ...from, end: to.end, normalized: `${first}~${to.normalized}` };
+}
+
+/** The dates, times, amounts and quantities in a text, in order and without overlap. */
+export function findValues(text: string): Value[] {
+  const plain = plainCharacters(text);
+  const values: Value[] = [];
+  for (const value of claimValues(plain, /[\d¼-¾⅓-⅛]/.test(plain) ? ALL_SPELLINGS : IN_WORDS)) {
+    const previous = values.at(-1);
+    const range = previous && joinAsRange(previous, value, plain);
+    if (range) values.pop();
+    values.push(range ?? value);
+  }
+  return values;
 }

@@ -1,0 +1,77 @@
+import type { FactWords } from "./labels";
+
+const PLACE_NOUN =
+  "(?:[Vv]enue|VENUE|[Ll]ocation|LOCATION|[Mm]eeting (?:point|place|spot)|[Aa]ddress)";
+const PLACE_NAME =
+  "(?<value>(?:[A-Z]|room |\\d+ [A-Z])[\\w'’&.-]*(?: (?:(?:of|the|de|&) )?[A-Z\\d][\\w'’&.-]*){0,6}(?: (?:hall|room|library|cafe|park|gym|centre|center|station|entrance))?)";
+
+export const ENGLISH: FactWords = {
+  cues: {
+    announcement: "announce\\w*|results?|winners?|notified|notifications?|decisions?|shortlist\\w*",
+    deadline:
+      "deadlines?|due|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|got|open|accepted) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
+    hours: "(?:opening |business |office |store )?hours|open(?: daily)?",
+    opening: "opens|opening|doors(?: open)?|gates open|on sale",
+    endTime: "close[sd]?|closing(?: time)?|ends?|end time|finish(?:es)?|shuts?|until|till",
+    date: "dates?|when|held|takes? place|happening|scheduled|start(?:s|ing)?|begins?|(?:is|are|it['’]?s|be)(?: now)? on|see you|meet(?:ing)?",
+    time: "(?:start )?time|when|start(?:s|ing)?|begins?|kicks? ?-?off|(?:is|are|it['’]?s|be)(?: now)? at|see you|meet(?:ing)?",
+    listPrice:
+      "list price|rrp|msrp|(?:regular|original|retail|full|usual) price|originally|normally|usually|reg\\.|was",
+    shipping: "shipping|delivery|postage|p&p",
+    deposit: "deposit",
+    discount: "off|discount\\w*|save|savings?|coupon",
+    prize: "prizes?|awards?|winners?(?: gets?| receives?)?|wins?|grants?|funding|stipend",
+    fee: "fees?|entry|admission|tickets?|dues|tuition|registration|to (?:enter|join)",
+    price: "price[sd]?|costs?|paid|asking|sells?|selling|going for|on sale|charg(?:es?|ing)|listed",
+    capacity:
+      "capacity|limit(?:ed)?|cap(?:ped)?|max(?:imum)?|party size|room for|spots|places|seats",
+    duration: "duration|takes?|lasts?|time|length|runtime|long",
+  },
+  tiers: {
+    "": "adults?|standard|general|grand|first (?:prize|place)|1st (?:prize|place)|top prize",
+    second: "(?:second|2nd) (?:prize|place|round)|runners?[- ]up|round (?:2|two)",
+    third: "(?:third|3rd) (?:prize|place|round)|round (?:3|three)",
+    early: "early[- ]?bird|advance|presale",
+    late: "late|(?:at|on) the door",
+    student: "students?|concessions?",
+    child: "child(?:ren)?|kids?|juniors?",
+    senior: "seniors?",
+    nonMember: "non-?members?",
+    member: "members?",
+    premium: "vip|premium|express",
+    weekend: "weekends?",
+    weekday: "weekdays?",
+    yearly: "annual(?:ly)?|yearly|(?:per|a) year",
+    total: "(?:sub)?total|altogether",
+    refund: "refunds?|cancel\\w*",
+    extra: "spare|extra|additional|replacement|used|refurbished|second-?hand",
+  },
+  fillers:
+    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|rate|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?",
+  synonyms: [
+    "weight weighs weigh heavy",
+    "capacity holds hold fits volume",
+    "temperature temp oven bake preheat roast",
+    "departure departs depart leaves leave leaving",
+    "arrival arrives arrive lands land",
+    "serves servings makes yield yields",
+    "salary pay pays wage",
+    "height tall",
+    "width wide",
+    "warranty guarantee",
+    "dose dosage",
+  ],
+  clauseBreaks:
+    "\\b(?:and|but|so|because|since|though|although|which|that|if|said|says|say|think|heard|told \\w+|confirmed)\\b",
+  change:
+    "now|moved?|moving|chang(?:e[ds]?|ing)|pushed|extended|postponed|rescheduled|delayed|brought forward|switched|updated?|correction|revised|actually|instead|(?:went|gone) (?:up|down)|dropped|raised|lowered|reduced|increased|new",
+  beforeOldValue:
+    "\\b(?:not(?: at| on)?|instead of|rather than|was|were|used to be|(?:up|down) from|originally|previously)",
+  places: [
+    `^\\W{0,3}(?:New )?(?:${PLACE_NOUN}|Where|WHERE|Place|PLACE)(?: ?[:|–-] ?| (?!I )(?=[A-Z\\d]))(?<value>.{2,80})`,
+    `\\b${PLACE_NOUN}\\b[^.,]{0,40}?(?: is(?: now)?| will be| (?:changed|moved|switched) to|:) (?:at |in )?(?<value>[^,;!(]{2,60}?)(?= (?:now|instead|not|because|this|since|and|but|so)\\b|[,;!(]|$)`,
+    `\\b(?:[Mm]eet(?:ing)?(?: up| us| me)?|held|takes? place|happening|hosted|(?:[Ii]t|[Ww]e)(?:['’]s|['’]re| is| are| will be|['’]ll be))(?: now| actually)? (?:at|in|outside) (?:the )?${PLACE_NAME}`,
+    `\\b(?:[Mm]oved|[Mm]oving|relocated|switched)(?: \\w+){0,5}? to (?:the )?${PLACE_NAME}`,
+  ],
+  codes: "gate|seat|platform|room|terminal|password|passcode|pin|code|locker|table|flight",
+};

@@ -1,0 +1,53 @@
+import { addTo, type Entry } from "./entries";
+import { isMisreadOf } from "./wording";
+
+// A misread sentence is looked up by either end, among the latest entries that share it.
+const END_LENGTH = 5;
+const CANDIDATES_PER_END = 16;
+
+const endsOf = ({ key }: Entry): string[] => [
+  `${key.slice(0, END_LENGTH)}…`,
+  `…${key.slice(-END_LENGTH)}`,
+];
+
+const areOneStep = ({ item: a }: Entry, { item: b }: Entry): boolean =>
+  a.stepNumber === null || b.stepNumber === null || a.stepNumber === b.stepNumber;
+
+/** Pairs each arriving entry with the held one that has the same words, each held entry at most once. */
+export function findTwins(
+  held: Entry[],
+  arriving: Entry[],
+  canPair: (held: Entry, arriving: Entry) => boolean,
+): Map<Entry, Entry> {
+  const index = new Map<string, Entry[]>(
+    arriving.flatMap((entry) => [entry.key, ...endsOf(entry)].map((key) => [key, []])),
+  );
+  for (const entry of held) {
+    for (const key of [entry.key, ...endsOf(entry)]) if (index.has(key)) addTo(index, key, entry);
+  }
+
+  const twins = new Map<Entry, Entry>();
+  const taken = new Set<Entry>();
+  const pairAll = (candidatesOf: (entry: Entry) => Entry[]): void => {
+    for (const entry of arriving) {
+      if (twins.has(entry)) continue;
+      const twin = candidatesOf(entry).find(
+        (other) => !taken.has(other) && areOneStep(entry, other) && canPair(other, entry),
+      );
+      if (!twin) continue;
+      twins.set(entry, twin);
+      taken.add(twin);
+    }
+  };
+  const sameWords = (entry: Entry): Entry[] => index.get(entry.key) ?? [];
+  pairAll((entry) =>
+    sameWords(entry).filter((other) => other.item.stepNumber === entry.item.stepNumber),
+  );
+  pairAll(sameWords);
+  pairAll((entry) =>
+    endsOf(entry)
+      .flatMap((end) => index.get(end)?.slice(-CANDIDATES_PER_END) ?? [])
+      .filter((other) => !taken.has(other) && isMisreadOf(entry, other)),
+  );
+  return twins;
+}

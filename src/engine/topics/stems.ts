@@ -1,0 +1,59 @@
+import { anyOf } from "../values/value";
+import * as english from "./english";
+import * as korean from "./korean";
+
+const PARTICLE = new RegExp(`(?<=[가-힣]{2})${anyOf(korean.PARTICLES)}{1,3}$`);
+const FUNCTION_WORDS = new Set([...english.FUNCTION_WORDS, ...korean.FUNCTION_WORDS]);
+// Hangul that clings to a figure or a Latin word is its unit or particle.
+const WORD = /[\p{Script=Latin}\d][\p{Script=Latin}\d'-]{0,40}[가-힣]{0,6}|\p{L}{1,40}/gu;
+
+export const isKorean = (word: string): boolean => /[가-힣]/.test(word);
+
+/** Text in the one form that comparisons use. */
+export const fold = (text: string): string =>
+  text.normalize("NFKC").toLowerCase().replace(/[’‘]/g, "'");
+
+function englishStem(word: string): string {
+  const singular = word.replace(/'s?$/, "").replace(/(?<=\w{2}[^siu])s$|(?<=\w{3}ie)s$/, "");
+  return singular
+    .replace(/(?<=\w{4})(?:ing|ed)$/, "")
+    .replace(/(?<=\w{3})(?:ie|y)$/, "i")
+    .replace(/(?<=\w{3})e$/, "");
+}
+
+/** The part of a folded word that stays the same in every sentence. Null if the word names nothing. */
+export function stemOf(word: string): string | null {
+  if (FUNCTION_WORDS.has(word)) return null;
+  if (!isKorean(word))
+    return /\d/.test(word) ? word.replaceAll("-", "") : word.length > 1 ? englishStem(word) : null;
+  const noun = word.replace(korean.VERB_SUFFIX, "");
+  const stem = noun.replace(PARTICLE, "");
+  if (stem === word && korean.PREDICATE_ENDING.test(word)) return null;
+  return FUNCTION_WORDS.has(stem) ? null : stem;
+}
+
+/** A model name such as FG-400 is one word, and "mid-century" is two. */
+function splitWord(word: string): string[] {
+  if (/^\d/.test(word)) return [word];
+  const latin = word.replace(/(?<=[^가-힣])[가-힣]+$/, "");
+  return /\d/.test(latin) ? [latin] : latin.split("-");
+}
+
+/** The stems of a text's meaningful words, in order. */
+export function stemsOf(text: string): string[] {
+  const stems: string[] = [];
+  for (const word of fold(text).match(WORD) ?? []) {
+    for (const part of splitWord(word)) {
+      const stem = stemOf(part);
+      if (stem) stems.push(stem);
+    }
+  }
+  return stems;
+}
+
+/** Stems as a text to search with `mentions`. Korean spaces its compounds freely, so those spaces go. */
+export const asSearchable = (stems: string[]): string =>
+  ` ${stems.join(" ").replace(/(?<=[가-힣]) (?=[가-힣])/g, "")} `;
+
+export const mentions = (searchable: string, stem: string): boolean =>
+  searchable.includes(isKorean(stem) ? stem : ` ${stem} `);

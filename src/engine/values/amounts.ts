@@ -1,0 +1,151 @@
+import * as english from "./english";
+import * as korean from "./korean";
+import {
+  DECIMAL,
+  FIGURE,
+  formatNumber,
+  FRACTION,
+  parseNumber,
+  SCALED,
+  SPELLED_SCALED,
+} from "./numbers";
+import { anyOf, type Spelling, type ValueKind } from "./value";
+
+interface Unit {
+  base: string;
+  factor: number;
+}
+
+// Not within a word, a longer number or a model name such as FG-400. 제5회 is an ordinal.
+const START = "(?<![\\w#]|\\d[.,:/]|[a-z]-|(?<![가-힣])제 ?)";
+const RANGE_START = `(?:(?<from>${FIGURE})(?: ?[-~] ?| to ))?`;
+const SIGNED = `(?:(?<=^|[ (])(?<minus>-)(?=[\\d.]+ ?[°℃℉도]))?`;
+// In "2 달군 팬에", a step's badge stands before a word that only begins like a unit.
+const UNIT_END =
+  "(?!(?<=[a-z])[a-z\\d]|(?<=(?<![\\d,])\\d\\d? [가-힣])(?![은는이가을를에씩간])[가-힣])";
+
+function unitsBySpelling(tables: english.Units[]): Map<string, Unit> {
+  const units = new Map<string, Unit>();
+  for (const [base, rows] of tables.flatMap((table) => Object.entries(table))) {
+    for (const [factor, spellings] of rows) {
+      for (const spelling of spellings.split(" "))
+        units.set(spelling.replaceAll("_", " "), { base, factor });
+    }
+  }
+  return units;
+}
+
+function formatAmount(from: string | undefined, to: number, { base, factor }: Unit): string {
+  const end = formatNumber(to * factor);
+  if (from === undefined) return `${end} ${base}`;
+  // In 3~5만 원 the scale belongs to both ends.
+  const scale = to >= 1e4 && parseNumber(from) * 1e4 <= to && to % 1e4 === 0 ? 1e4 : 1;
+  return `${formatNumber(parseNumber(from) * scale * factor)}~${end} ${base}`;
+}
+
+const spelling = (kind: ValueKind, source: string, normalize: Spelling["normalize"]): Spelling => ({
+  kind,
+  pattern: new RegExp(source, "gi"),
+  normalize,
+});
+
+/** A number, written as `number` says, and then one of the tables' units. */
+function withUnit(
+  kind: ValueKind,
+  number: string,
+  tables: english.Units[],
+  unless = "(?!)",
+): Spelling {
+  const units = unitsBySpelling(tables);
+  return spelling(
+    kind,
+    `${number}[ -]?(?!${unless})(?<unit>${anyOf([...units.keys()])})${UNIT_END}`,
+    ({ from, to = "", minus, unit = "" }) => {
+      const known = unit === "G" ? undefined : units.get(unit.toLowerCase());
+      return known ? formatAmount(from, parseNumber(to) * (minus ? -1 : 1), known) : null;
+    },
+  );
+}
+
+const FIGURES = `${SIGNED}${START}${RANGE_START}(?<to>${FIGURE})\\+?`;
+const SIGN = anyOf(Object.keys(english.CURRENCY_SIGNS));
+const NAMING_WORDS = english.NAMING_WORDS.flatMap((word) => [
+  word,
+  word.charAt(0).toUpperCase() + word.slice(1),
+]);
+
+export const AMOUNTS: Spelling[] = [
+  spelling(
+    "money",
+    `(?<![a-z])(?<sign>${SIGN}) ?(?:(?<from>${DECIMAL})[-~])?(?<to>${DECIMAL})(?:(?: (?=\\w{2}))?(?<scale>${anyOf(Object.keys(english.SCALES))})\\b)?`,
+    ({ sign = "", from, to = "", scale = "" }) =>
+      formatAmount(from, parseNumber(to), {
+        base: english.CURRENCY_SIGNS[sign.toLowerCase()] ?? sign,
+        factor: english.SCALES[scale.toLowerCase()] ?? 1,
+      }),
+  ),
+  withUnit("money", FIGURES, [english.CURRENCIES, korean.CURRENCIES], "won['’]t"),
+  withUnit("percent", FIGURES, [english.PERCENT, korean.PERCENT], "(?<= )프로|프로[그젝필]"),
+  spelling(
+    "quantity",
+    `${START}(?<hours>\\d{1,2}) ?(?:시간|h|hrs?|hours?) ?(?:(?<minutes>\\d{1,2}) ?(?:분|(?:m|mins?|minutes?)\\b)|반(?![납드품입]))`,
+    ({ hours, minutes = "30" }) => `${Number(hours) * 60 + Number(minutes)} min`,
+  ),
+  withUnit(
+    "quantity",
+    FIGURES,
+    [english.MEASURES, korean.MEASURES, korean.COUNTERS],
+    `${anyOf(korean.NAMING_SUFFIXES)}|(?<=\\b(?:19|20)\\d\\d)년`,
+  ),
+];
+
+/** A figure before any English noun. Case matters: a capital starts a name, as in a street address. */
+function counting(figure: string): Spelling {
+  return {
+    kind: "quantity",
+    pattern: new RegExp(
+      `${START}(?<![A-Z\\d]-|[a-z][A-Z][a-z]{0,9} |\\b${anyOf(NAMING_WORDS)} )${RANGE_START}(?<to>${figure})\\+?[ -](?!${anyOf(english.UNCOUNTED_WORDS)}\\b)(?<noun>[a-z]{2,20})\\b`,
+      "g",
+    ),
+    normalize({ from, to = "", noun = "" }) {
+      if (/^(?:19|20)\d\d$|^0\d|^\d{3}-\d{4}$/.test(from ? `${from}-${to}` : to)) return null;
+      return formatAmount(from, parseNumber(to), { base: noun.replace(/s$/, ""), factor: 1 });
+    },
+  };
+}
+
+/** Amounts without a known unit after them. */
+export const LOOSE_AMOUNTS: Spelling[] = [
+  spelling(
+    "money",
+    `${START}(?<to>${SCALED})(?<=[만억천])`,
+    ({ to = "" }) => `${parseNumber(to)} KRW`,
+  ),
+  spelling(
+    "quantity",
+    `(?<=(?<![a-z])(?<word>${anyOf(Object.keys(english.COUNTING_WORDS))}):? ?)${RANGE_START}(?<to>${DECIMAL})(?![\\w/]|[.:]\\d)`,
+    ({ word = "", from, to = "" }) =>
+      formatAmount(from, parseNumber(to), {
+        base: english.COUNTING_WORDS[word.toLowerCase()] ?? "piece",
+        factor: 1,
+      }),
+  ),
+  counting(FRACTION),
+];
+
+export const COUNTS: Spelling[] = [counting(DECIMAL)];
+
+export const SPELLED_AMOUNTS: Spelling[] = [
+  withUnit(
+    "money",
+    `(?<![\\d가-힣])(?<to>${SPELLED_SCALED})`,
+    [{ KRW: [[1, "원"]] }],
+    "원[하해인래칙]",
+  ),
+  withUnit(
+    "quantity",
+    `(?<![a-z가-힣-])(?<to>${anyOf(Object.keys({ ...english.NUMBER_WORDS, ...korean.NUMBER_WORDS }))})(?=[ -]|[가-힣])`,
+    [english.MEASURES, korean.MEASURES],
+    "in\\.|(?:person|day|second)\\b|[개달명](?![가-힣]?(?:$|[^가-힣]))",
+  ),
+];

@@ -1,0 +1,28 @@
+export type ValueKind = "date" | "time" | "money" | "percent" | "quantity";
+
+/** The characters `start` to `end` (exclusive) of a text, and what they say. */
+export interface Value {
+  kind: ValueKind;
+  start: number;
+  end: number;
+  /**
+   * One spelling for all: `2027-03-10`, `--03-10` without a year, `---10` without a month, `sat`,
+   * `19:30`, `300000 KRW`, `30 %`, `1500 ml`. A range is `from~to`, and a doubt `this|that`.
+   */
+  normalized: string;
+}
+
+/** One way to write a value. `normalize` answers null for a match that only looks like one. */
+export interface Spelling {
+  kind: ValueKind;
+  pattern: RegExp;
+  normalize(parts: Partial<Record<string, string>>, text: string): string | null;
+}
+
+/** A pattern for any of the words, longest first so that none hides another. */
+export function anyOf(words: readonly string[]): string {
+  const escaped = words.map((word) => word.replace(/[.*+?^${}()|[\]\\]/g, "\\$&"));
+  return `(?:${escaped.sort((a, b) => b.length - a.length).join("|")})`;
+}
+
+export const twoDigits = (number: number): string => String(number).padStart(2, "0");
