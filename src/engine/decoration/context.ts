@@ -1,4 +1,4 @@
-import type { Line, Screen } from "../layout/model";
+import type { Line, Run, Screen } from "../layout/model";
 import { areStacked, type NeighboursOf, shareCenter, shareLeftEdge } from "../layout/neighbours";
 
 /** Under this share of the body's size, text is an aside. */
@@ -10,8 +10,8 @@ export interface Context {
   neighboursOf: NeighboursOf;
 }
 
-export const isSmall = (line: Line, screen: Screen): boolean =>
-  line.size < SMALL_TEXT * screen.bodySize;
+export const isSmall = (line: Run, screen: Screen, share: number = SMALL_TEXT): boolean =>
+  line.size < share * screen.bodySize;
 
 const inOneBlock = (above: Line, below: Line): boolean =>
   areStacked(above, below) &&

@@ -22,6 +22,8 @@ const COPYRIGHT = /^(?:©|copyright\b).*\d{4}/i;
 const SEPARATOR = / ?[·•|] ?/;
 /** A button in the middle stands this close to it, as a share of the image's width. */
 const CENTERED = 0.05;
+/** Against the body's size. Anything larger is a title. */
+const LARGEST_BUTTON_TEXT = 1.25;
 
 const isInterfaceWord = (text: string): boolean =>
   isControl(text) || isDestination(text) || isCount(text);
@@ -37,7 +39,9 @@ const isPlainLabel = ({ text }: Line): boolean =>
 /** Tabs, a row of buttons, or the counts under a post. */
 function isControlRow(wholeRow: Row): boolean {
   const hasControl = wholeRow.some(({ text }) => isControl(text));
-  const row = wholeRow.filter(({ text }) => !(hasControl && (isAge(text) || isStamp(text))));
+  const row = wholeRow.filter(
+    ({ text }) => !(hasControl && (isAge(text) || isAge(`${text} ago`) || isStamp(text))),
+  );
   if (
     row.length < wholeRow.length &&
     row.every(({ text }) => isInterfaceWord(text) || isWordList(text))
@@ -52,7 +56,12 @@ function isControlRow(wholeRow: Row): boolean {
 
 /** A button has room around it: it is centred, or at the end of a row, and in line with no text. */
 function isLoneButton(line: Line, context: Context): boolean {
-  if (!soundsLikeButton(line.text) || !isPlainLabel(line)) return false;
+  if (
+    !soundsLikeButton(line.text) ||
+    !isPlainLabel(line) ||
+    line.size > LARGEST_BUTTON_TEXT * context.screen.bodySize
+  )
+    return false;
   const { left, right, above, below } = context.neighboursOf(line);
   if (right || standsInText(line, context) || context.screen.isChat) return false;
   if (

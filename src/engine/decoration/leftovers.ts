@@ -1,6 +1,7 @@
 import { isCentered } from "../layout/columns";
 import type { Entry, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
+import { markerOf } from "../sections/markers";
 import type { Unit } from "../sections/steps";
 import { findValues } from "../values/findValues";
 import { isSmall } from "./context";
@@ -8,6 +9,8 @@ import { isBareCount, isLabelLike } from "./wording";
 
 /** Says nothing by itself: one character, laughter, or numbers that had an icon. */
 function isFragment({ text, cells, tokens }: Entry): boolean {
+  const marker = markerOf(text);
+  if (marker?.kind === "step" && marker.length === text.length) return true;
   if (
     cells.every((cell) =>
       cell.tokens.every(

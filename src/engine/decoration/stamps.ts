@@ -22,10 +22,15 @@ const LONGEST_BYLINE_WORDS = 8;
 /** A stamp at the end of a message's line is at most this share of the message's size. */
 const INLINE_STAMP_SIZE = 0.85;
 /** A name stands this close above its stamp or its message. */
-const NAME_GAP_EM = 1.6;
+const NAME_GAP_EM = { bubble: 1.6, text: 0.65 };
+const NAME_SIZE = 0.94;
+/** Text beside a profile picture begins at least this far in, as a share of the width. */
+const AVATAR_WIDTH = 0.11;
 
 const MESSAGE_FIELD = /message|메[시세]지/i;
 const HANDLE = /^@[\w.]+$/;
+const NAME_AND_STAMP =
+  /^\S+(?: \S+)? (?:Today at|Yesterday at|오늘|어제) (?:오[전후] )?\d\d?:\d\d(?: ?[AP]M)?$/;
 const MINUTES = /^(?:\S )?\d\d? ?min$/;
 
 /** A chat has a field for a message, or small clocks that are in no column of times. */
@@ -70,6 +75,7 @@ export function detachClock(line: Line): Line[] {
 function isByline(line: Line, screen: Screen): boolean {
   const { text, tokens } = line;
   if (tokens.length > LONGEST_BYLINE_WORDS + 4) return false;
+  if (screen.isChat && NAME_AND_STAMP.test(text) && isSmall(line, screen, 0.98)) return true;
   const parts = text.split(/ ?[·•|] ?/).filter(Boolean);
   if (endsWithAge(text) && tokens.length <= LONGEST_BYLINE_WORDS && !/[.!?]$/.test(text)) {
     const isShortAge = /\d[a-z]{1,2}$/.test(text);
@@ -125,17 +131,23 @@ function isPostingStamp(line: Line, context: Context): boolean {
 const isNameLike = ({ text, tokens }: Line): boolean =>
   isLabelLike(text) && tokens.length <= 3 && findValues(text).length === 0;
 
-/** In a chat a sender's name is small, and stands just above the message. */
-function isSender(line: Line, { screen, neighboursOf }: Context): boolean {
-  const { below, left } = neighboursOf(line);
+/** A name stands just above its message or comment: smaller than it, or with a clock beside it. */
+function isSender(line: Line, context: Context): boolean {
+  const { screen, neighboursOf } = context;
+  const { below, left, right: next } = neighboursOf(line);
+  if (!below || left || !isNameLike(line) || namesFact(line.text) || mayEndWrap(line, context))
+    return false;
+  const gap = (below.y - bottom(line)) / below.size;
+  const isSmaller = line.size < NAME_SIZE * below.size;
+  if (screen.isChat && isSmaller && isSmall(line, screen)) return gap < NAME_GAP_EM.bubble;
+  if (gap > NAME_GAP_EM.text || !shareLeftEdge(line, below) || line.x < AVATAR_WIDTH * screen.width)
+    return false;
+  if (next) return screen.isChat && isStamp(next.text) && next.x - right(line) < line.size;
   return (
-    screen.isChat &&
-    isNameLike(line) &&
-    isSmall(line, screen) &&
-    !left &&
-    below !== undefined &&
-    line.size < 0.92 * below.size &&
-    below.y - bottom(line) < NAME_GAP_EM * below.size
+    isSmaller &&
+    line.tokens.length <= 2 &&
+    below.size < 1.1 * screen.bodySize &&
+    !isLabelLike(below.text)
   );
 }
 
@@ -144,7 +156,7 @@ function authorOf(stamp: Line, { screen, neighboursOf }: Context): Line[] {
   if (screen.isChat) return [];
   const { left, above } = neighboursOf(stamp);
   if (left) return isNameLike(left) && stamp.x - right(left) < 2 * left.size ? [left] : [];
-  const isIndented = above && above.x > screen.width * 0.11 && shareLeftEdge(above, stamp);
+  const isIndented = above && above.x > screen.width * AVATAR_WIDTH && shareLeftEdge(above, stamp);
   const overAuthor = above && neighboursOf(above).above;
   const standsFirst = above && (!overAuthor || above.y - bottom(overAuthor) > above.size);
   return isIndented &&

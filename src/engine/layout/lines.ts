@@ -17,6 +17,9 @@ const SIZE_PER_HEIGHT = { least: 0.6, most: 1.7 };
 const SAME_SIZE = { long: 1.16, short: 1.32 };
 const SHORT_WIDTH_EM = 4;
 
+/** A character that icons are often read as, before other words. */
+const ICON_FIRST = /^[<=•©®QO] /;
+
 /** Heights vary with the letters and the recognizer, so the size comes from the words' widths. */
 export function lineOf(tokens: Token[]): Line {
   const { x, y, w, h } = enclose(tokens);
@@ -91,7 +94,8 @@ export function findRows(page: Page): Row[] {
       row.sort((a, b) => a.x - b.x),
       (left, next) =>
         next.x - right(left) < WORD_GAP_EM * Math.min(left.size, next.size) &&
-        haveSameSize(left, next),
+        haveSameSize(left, next) &&
+        !ICON_FIRST.test(next.text),
     ),
   );
 }

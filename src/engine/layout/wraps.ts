@@ -100,12 +100,18 @@ export function continuesParagraph(lineBreak: LineBreak): boolean {
     [hangs, 4],
     [fullness !== "none" && isMarked(opening.text), 2],
     [lineBreak.isTight, 2],
-    [lineBreak.isDisplay && !endsInAmount(above.text) && !startsDigit(below.text), 4],
+    [
+      lineBreak.isDisplay &&
+        !endsInAmount(above.text) &&
+        !startsDigit(below.text) &&
+        !/\d\S{0,2}$/.test(below.text),
+      4,
+    ],
     [
       lineBreak.isCentered &&
         lineBreak.sentenceEndsSoon &&
-        above.tokens.length > 2 &&
-        mayEndOpenly(above.text),
+        above.tokens.length > (mayEndOpenly(above.text) ? 2 : 4) &&
+        !/\d|:/.test(above.text.slice(-8)),
       3,
     ],
     [endsOnCounter, 3],

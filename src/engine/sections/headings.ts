@@ -18,6 +18,7 @@ const isCautionHeading = isOneOf(en.cautionHeadings, ko.cautionHeadings);
 const CAUTION_HEADING_ENDING = new RegExp(
   `^(?:\\S+ ){0,4}\\S*${anyOf(ko.cautionHeadingEndings)}[^가-힣]*$`,
 );
+const isAmountHeading = isOneOf(en.amountHeadings, ko.amountHeadings);
 const isMethodHeading = isOneOf(en.methodHeadings, ko.methodHeadings);
 const isReferenceHeading = isOneOf(en.referenceHeadings, ko.referenceHeadings);
 const isPlainHeading = isOneOf(en.plainHeadings, ko.plainHeadings);
@@ -43,6 +44,7 @@ export interface Heading {
 
 export function sectionNamedBy(text: string): Section | null {
   if (isCautionHeading(text) || CAUTION_HEADING_ENDING.test(text)) return "cautions";
+  if (isAmountHeading(text)) return "conditions";
   if (isMethodHeading(text)) return "method";
   return isReferenceHeading(text) ? "references" : null;
 }

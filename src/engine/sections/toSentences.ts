@@ -28,14 +28,14 @@ function leavesHeading(last: Unit, entry: Entry): boolean {
 export function toSentences(units: Unit[], screen: Screen): Sentence[] {
   let heading: Heading | null = null;
   let last: Unit | null = null;
-  const sentenceOf = (words: Token[], marker: Token[] = []): Sentence => {
+  const sentenceOf = (entry: Entry, words: Token[], marker: Token[] = []): Sentence => {
     const text = textOf(words);
     return {
       text,
       ...locate([...marker, ...words]),
       cutAtStart: false,
       cutAtEnd: false,
-      section: sectionOf(text, heading?.section ?? null),
+      section: sectionOf(text, heading?.section ?? null, entry.cells.length > 1),
       stepNumber: null,
       stepList: null,
       heading: heading?.text ?? null,
@@ -48,7 +48,7 @@ export function toSentences(units: Unit[], screen: Screen): Sentence[] {
     if (step) {
       return [
         {
-          ...sentenceOf(step.words, step.marker),
+          ...sentenceOf(entry, step.words, step.marker),
           section: "method",
           stepNumber: step.number,
           stepList: step.list,
@@ -65,11 +65,11 @@ export function toSentences(units: Unit[], screen: Screen): Sentence[] {
         entry.size > 1.15 * screen.bodySize)
     ) {
       heading = null;
-      const sentences = own.isGeneric ? [] : [sentenceOf(words)];
+      const sentences = own.isGeneric ? [] : [sentenceOf(entry, words)];
       [heading, last] = [{ ...own, text: textOf(words) }, null];
       return sentences;
     }
     const parts = entry.cells.length > 1 ? [words] : splitSentences(words, screen.isChat);
-    return parts.filter((part) => part.length > 0).map((part) => sentenceOf(part));
+    return parts.filter((part) => part.length > 0).map((part) => sentenceOf(entry, part));
   });
 }

@@ -25,7 +25,7 @@ export interface Wrap {
 
 export function continuesAddress(before: string, after: string): boolean {
   if (
-    !ADDRESS.test(before) ||
+    !(ADDRESS.test(before) || (/\w\.\w*$/.test(before) && ADDRESS.test(before + after))) ||
     !ADDRESS_PART.test(after) ||
     (ADDRESS.test(after) && /^(?:http|www)/.test(after))
   )

@@ -59,7 +59,8 @@ export const notices = wordList(`
   liked by .*, last seen .*, active \\d.* ago, tap (?:here )?(?:for|to) .*, replying to @.*,
   .* (?:is|are) typing, .* (?:joined|left) the (?:group|chat|channel), .*end-to-end encrypted.*,
   .*all rights reserved.*, .*(?:our|the) newsletter.*, \\d+ (?:people )?found this helpful,
-  was this .*helpful, sent from my \\S+, swipe (?:up|left|right)\\b.*, last reply .*, unsubscribe.*
+  was this .*helpful, sent from my \\S+, swipe (?:up|left|right)\\b.*, last reply .*, unsubscribe.*,
+  (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
 
 /** Patterns. Headings over what the app suggests next. */

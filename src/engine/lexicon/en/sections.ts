@@ -9,12 +9,13 @@ export const cautions = wordList(`
   cannot, can't be, must not, mustn't, may not, should not, shouldn't, must never, should never,
   no (?:refunds?|returns|exchanges|entry|parking|smoking|pets|exceptions), final sale, allerg\\w+,
   keep (?:\\w+ )?(?:away|out of), will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away),
-  not for, may contain, risk of, subject to change, penalt(?:y|ies)
+  not for, may contain, risk of, subject to change, penalt(?:y|ies),
+  (?:we|you|they) can't, be fined, scam
 `);
 
 /** Patterns. The same, but only at the start of a sentence or a clause. */
 export const cautionOpenings = wordList(`
-  do not, don'?t(?! (?:worry|miss|know|think|mind|have|really))  , never(?! mind), avoid, careful, important,
+  do not, don'?t(?! (?:worry|miss|know|think|mind|have|really))  , never(?! (?:mind|\\w+ed|worn|been)\\b), avoid, careful, important,
   (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware, no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|inside|on site))
 `);
 
@@ -32,6 +33,8 @@ export const cautionHeadings = wordList(`
   house rules, before you go, know before you go, terms and conditions, terms & conditions
 `);
 
+export const amountHeadings = wordList(`ingredients`);
+
 export const methodHeadings = wordList(`
   instructions, directions, method, steps, preparation, procedure, how to make it, how to make
 `);
@@ -42,7 +45,7 @@ export const referenceHeadings = wordList(`
 
 /** Headings that say nothing of the subject. */
 export const plainHeadings = wordList(`
-  ingredients, you will need, what you need, what you'll need, notes, tips, overview, summary, details,
+  you will need, what you need, what you'll need, notes, tips, overview, summary, details,
   description, about, about this item, about this product, about this event, product details, features,
   key features, highlights, specifications, specs, at a glance, how to apply, how to enter,
   how it works, how to use, what to do, eligibility, requirements, key dates, nutrition, reviews,
@@ -64,6 +67,9 @@ export const labels = wordList(`
 export const labelHeads = wordList(
   `date, time, fee, prize, price, limit, number, code, total, paid, due, deadline, amount`,
 );
+
+/** Labels whose value is a place, so that its numbers count nothing. */
+export const placeLabels = wordList(`address, location, venue, where, place`);
 
 /** The word before a step's number. */
 export const stepWords = wordList(`step`);

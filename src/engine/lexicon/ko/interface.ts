@@ -27,7 +27,7 @@ export const destinations = wordList(`
 
 /** Patterns. How a button's label ends. */
 export const buttonEndings = wordList(`
-  하기, 보기, 받기, 가기, 쓰기, 담기, 열기, 찾기, 걸기, 짓기, 달기, 듣기, 읽기, 풀기, 보내기, 남기기, 만들기,
+  하기, 보기, 받기, 가기, 쓰기, 담기, 열기, 찾기, 걸기, 짓기, 달기, 듣기, 읽기, 풀기, 보내기, 남기기,
   선택, 저장, 추가, 등록, 다운로드, 공유, 복사, 조회, 변경, 시작, 설정, 문의, 신청, 예약, 취소, 결제, 구매,
   확인, 요청, 이동, 작성, 관리
 `);
@@ -41,7 +41,8 @@ export const prompts = wordList(`
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
 export const notices = wordList(`
   (?:댓글|답글|리뷰|후기) ?[\\d\\x2c]* ?개? ?(?:모두|더|전체)? ?보기, .*님이 (?:들어왔|나갔|입장|퇴장|.*초대했|좋아합).*,
-  .*명이 좋아합니다, .*무단 ?전재.*, .*님에게 보내는 답글, .*명에게 도움.*, .*더 ?보기, .*바로 ?가기, .*하러 ?가기
+  .*명이 좋아합니다, .*무단 ?전재.*, .*님에게 보내는 답글, .*명에게 도움.*, .*더 ?보기, .*바로 ?가기, .*하러 ?가기,
+  (?:마지막 ?)?(?:수정|편집)된? ?(?:시간|날짜).*
 `);
 
 /** Patterns. Headings over what the app suggests next. */

@@ -4,7 +4,7 @@ import { wordList } from "../wordList";
 export const cautions = wordList(`
   (?<![가-힣])주의(?!보), [가-힣]주의(?:하|해|바|!|$), 유의(?!미), 조심, 경고, 위험[하합해할이]?(?! ?요소), 금지, 엄금, 금물, 불가(?!피), 불허, 삼가, 자제,
   제외, 무효, 실격, 과태료, 위약금, 불이익, 제한[됩될되], 수 ?없, 지 ?마(?![가-힣]), 지 ?마[세시십라요], 지 ?말[고아것 라기자래랬], 안 ?되[니고며는], 면 ?안 ?[돼되됩됨된],
-  피[하해] ?[세주야], 절대, (?:받|되|드리|인정하|책임지|지원하|허용하|제공하)지 ?않, 취소[될됩됨], 취소 ?처리, 안 ?[돼됩됨], 환수, 견인, 어렵습니다
+  피[하해] ?[세주야], 절대, (?:받|되|드리|인정하|책임지|지원하|허용하|제공하)지 ?않, 취소[될됩됨], 취소 ?처리, 안 ?[돼됩됨], 안 ?된[대다], 금합니다, 금식, 환수, 견인, 어렵습니다
 `);
 
 /** Patterns. The same, but only at the start of a sentence. */
@@ -25,6 +25,10 @@ export const cautionHeadingEndings = wordList(
   `[유주]의 ?사항(?: ?안내)?, [유주]의(?:할)? ?점, 확인 ?사항`,
 );
 
+export const amountHeadings = wordList(
+  `재료, 주재료, 부재료, 기본 재료, 준비 재료, 필수 재료, 양념 재료`,
+);
+
 export const methodHeadings = wordList(`
   조리 순서, 조리 방법, 조리법, 만드는 법, 만드는 방법, 만드는 순서, 요리 순서, 조리 과정
 `);
@@ -33,9 +37,10 @@ export const referenceHeadings = wordList(`출처, 참고 문헌, 참고 자료,
 
 /** Headings that say nothing of the subject. */
 export const plainHeadings = wordList(`
-  재료, 준비물, 준비 재료, 필수 재료, 요리 팁, 팁, 개요, 요약, 소개, 안내, 내용, 상세 내용, 상세 정보, 기본 정보, 상품 정보,
+  준비물, 요리 팁, 팁, 개요, 요약, 소개, 안내, 내용, 상세 내용, 상세 정보, 기본 정보, 상품 정보,
   상품 설명, 제품 정보, 제품 사양, 주요 특징, 특징, 이용 안내, 이용 방법, 사용 방법, 사용법, 신청 방법, 신청 절차, 참여 방법,
-  접수 방법, 응모 방법, 지원 방법, 대표 메뉴, 영양 정보, 결제 정보, 주문 정보, 배송 정보, 예약 정보, 레시피, 기타
+  접수 방법, 응모 방법, 지원 방법, 대표 메뉴, 영양 정보, 결제 정보, 주문 정보, 배송 정보, 예약 정보, 레시피, 기타,
+  설명
 `);
 
 /** Patterns. How the name of a fact ends, which may stand above its value. */
@@ -49,6 +54,9 @@ export const labels = wordList(`
 export const titleEndings = wordList(
   `안내, 공지, 공고, 알림, 모집, 공모전, 후기, 레시피, 정리, 만들기`,
 );
+
+/** Labels whose value is a place, so that its numbers count nothing. */
+export const placeLabels = wordList(`주소, 위치, 장소, 배송지`);
 
 /** The word after a step's number. */
 export const stepWords = wordList(`단계`);
