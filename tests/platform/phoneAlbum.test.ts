@@ -96,12 +96,12 @@ for (const device of [IOS, ANDROID]) {
   });
 
   test(`${device.name}: a HEIF original is read as PNG, leaving no temporary file`, async (t) => {
-    const { album, addPhoto, cachedFiles, images } = await fakePhone(t, device);
+    const { album, addPhoto, temporaryFiles, images } = await fakePhone(t, device);
     const create = { width: 32, height: 64, channels: 3, background: "white" };
     const bytes = await sharp({ create }).heif({ compression: "av1" }).toBuffer();
     const { format, width, height } = await sharp(await album.read(addPhoto({ bytes }))).metadata();
     assert.deepEqual({ format, width, height }, { format: "png", width: 32, height: 64 });
-    assert.deepEqual([cachedFiles(), images.unreleased.size], [[], 0]);
+    assert.deepEqual([temporaryFiles(), images.unreleased.size], [[], 0]);
   });
 }
 

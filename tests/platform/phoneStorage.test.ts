@@ -18,12 +18,12 @@ test("iOS: the database and the copies go into a folder already excluded from ba
 });
 
 test("a full disk fails the write and keeps the old file", async (t) => {
-  const { files, disk, cachedFiles } = await fakePhone(t, ANDROID);
+  const { files, disk, temporaryFiles } = await fakePhone(t, ANDROID);
   const file = await stored(files, [1, 2, 3]);
   disk.roomLeft = 2;
   await assert.rejects(files.write(file, Uint8Array.of(4, 5, 6)));
   assert.deepEqual(await files.read(file), Uint8Array.of(1, 2, 3));
-  assert.deepEqual([cachedFiles(), disk.openHandles], [[], 0]);
+  assert.deepEqual([temporaryFiles(), disk.openHandles], [[], 0]);
 });
 
 test("the next launch completes a replacement that was cut off", async (t) => {
@@ -43,7 +43,7 @@ test("a path cannot leave its folder", async (t) => {
 });
 
 test("reading and thumbnailing decode once each, and leave no pixels or files behind", async (t) => {
-  const { files, recognizer, thumbnailer, drawLines, images, cachedFiles } = await fakePhone(
+  const { files, recognizer, thumbnailer, drawLines, images, temporaryFiles } = await fakePhone(
     t,
     IOS,
   );
@@ -52,7 +52,7 @@ test("reading and thumbnailing decode once each, and leave no pixels or files be
   await thumbnailer.thumbnail(file);
   assert.equal(images.decodes, 2);
   await assert.rejects(recognizer.recognize(await stored(files, [1])));
-  assert.deepEqual([cachedFiles(), images.unreleased.size], [[], 0]);
+  assert.deepEqual([temporaryFiles(), images.unreleased.size], [[], 0]);
 });
 
 async function exportOnce(sharing) {
@@ -64,44 +64,44 @@ async function exportOnce(sharing) {
 }
 
 test("iOS: an export is gone once the sheet closes, shared or not", async (t) => {
-  const { sharing, user, cachedFiles } = await fakePhone(t, IOS);
+  const { sharing, user, temporaryFiles } = await fakePhone(t, IOS);
   for (user.shares of [true, false]) {
     assert.equal(await exportOnce(sharing), user.shares);
-    assert.deepEqual(cachedFiles(), []);
+    assert.deepEqual(temporaryFiles(), []);
   }
 });
 
 test("Android: an export stays a day for the receiving app", async (t) => {
-  const { sharing, clock, launch, cachedFiles } = await fakePhone(t, ANDROID);
+  const { sharing, clock, launch, temporaryFiles } = await fakePhone(t, ANDROID);
   await exportOnce(sharing);
   clock.now += 23 * HOUR;
   await launch();
-  assert.deepEqual(cachedFiles(), ["notes-a.md"]);
+  assert.deepEqual(temporaryFiles(), ["notes-a.md"]);
   clock.now += HOUR;
   await launch();
-  assert.deepEqual(cachedFiles(), []);
+  assert.deepEqual(temporaryFiles(), []);
 });
 
 for (const device of [IOS, ANDROID]) {
   test(`${device.name}: a discarded export and a closed or abandoned archive leave nothing`, async (t) => {
-    const { sharing, user, launch, cachedFiles, root } = await fakePhone(t, device);
+    const { sharing, user, launch, temporaryFiles, root } = await fakePhone(t, device);
     await (await sharing.create("backup.zip", "application/zip")).discard();
     user.picks = Uint8Array.of(1);
     await (await sharing.pick()).close();
-    assert.deepEqual(cachedFiles(), []);
+    assert.deepEqual(temporaryFiles(), []);
     // On iOS that file is the picker's copy. On Android it is the user's own.
     assert.equal(fs.existsSync(path.join(root, "picked.zip")), device === ANDROID);
 
     await sharing.pick();
     await launch();
-    assert.deepEqual(cachedFiles(), []);
+    assert.deepEqual(temporaryFiles(), []);
   });
 }
 
 test("Android: an archive that does not fit is an error, and leaves no partial copy", async (t) => {
-  const { sharing, user, disk, cachedFiles } = await fakePhone(t, ANDROID);
+  const { sharing, user, disk, temporaryFiles } = await fakePhone(t, ANDROID);
   user.picks = Uint8Array.of(1, 2);
   disk.roomLeft = 1;
   await assert.rejects(sharing.pick());
-  assert.deepEqual(cachedFiles(), []);
+  assert.deepEqual(temporaryFiles(), []);
 });

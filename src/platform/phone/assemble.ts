@@ -28,6 +28,11 @@ export async function assemblePhone(libraries: PhoneLibraries): Promise<Platform
   // Before anything is stored. The mark covers all that the folder will hold.
   if (isIos) await onDevice.excludeFromBackup(disk.library.uri);
 
+  const plainPath = decodeURIComponent(disk.library.uri.slice("file://".length));
+  const sql = await libraries.openSqlite(plainPath);
+  // SQLite finds no temporary folder on some Android versions, so large sorts and updates would fail.
+  if (!isIos) await sql.execute("PRAGMA temp_store = MEMORY");
+
   const images = createImages(libraries.manipulator, disk);
   const parts = { ...libraries, disk, images };
   return {
@@ -38,7 +43,6 @@ export async function assemblePhone(libraries: PhoneLibraries): Promise<Platform
     thumbnailer: createPhoneThumbnailer(disk, images),
     sharing: openPhoneSharing(parts),
     system,
-    // op-sqlite takes a plain path.
-    sql: await libraries.openSqlite(decodeURIComponent(disk.library.uri.slice("file://".length))),
+    sql,
   };
 }

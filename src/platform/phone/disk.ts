@@ -21,18 +21,18 @@ const MANIPULATOR_FOLDER = "ImageManipulator";
 export function openDisk(fileSystem: FileSystemLibrary, uuid: () => string): Disk {
   const { Directory, File, FileMode, Paths } = fileSystem;
   const library = new Directory(Paths.document, "library");
-  const scratch = new Directory(Paths.cache, "scratch");
+  // Not in the cache, which the system may empty in the middle of a restore.
+  const scratch = new Directory(library, ".scratch");
   removeIfPresent(scratch);
   removeIfPresent(new Directory(Paths.cache, MANIPULATOR_FOLDER));
-  ensureFolder(library);
+  ensureFolder(scratch);
   return {
     Directory,
     File,
     FileMode,
     Paths,
     library,
-    // The system may empty the cache while the app runs.
-    scratchFile: () => new File(ensureFolder(scratch), uuid()),
+    scratchFile: () => new File(scratch, uuid()),
   };
 }
 

@@ -47,7 +47,7 @@ export function readAnswer({ text, titles, choices }: Question, answer: ModelAns
   return { title, existing };
 }
 
-/** Every number must be in the source, and most words: a title may add one such as "recipe". */
+/** Every number of the title must be in the source, and most of its words. */
 function isDrawnFrom(source: string, title: string): boolean {
   const numbers = new Set(source.match(/\d+/g));
   if (title.match(/\d+/g)?.some((number) => !numbers.has(number))) return false;

@@ -59,7 +59,10 @@ export async function fakePhone(t, device, onDeviceOverrides = {}) {
       share: { open },
       startActivityAsync: record("startActivity"),
       linking: { openURL: record("openURL"), openSettings: record("openSettings") },
-      openSqlite: record("openSqlite"),
+      async openSqlite(location) {
+        calls.push(["openSqlite", location]);
+        return { execute: record("execute") };
+      },
       onDevice: {
         readText,
         ...(device.os === "ios" && { excludeFromBackup: record("excludeFromBackup") }),
@@ -67,9 +70,11 @@ export async function fakePhone(t, device, onDeviceOverrides = {}) {
       },
     });
 
-  const cachedFiles = () =>
-    fs
-      .readdirSync(path.join(root, "Caches"), { recursive: true, withFileTypes: true })
+  const temporaryFiles = () =>
+    ["Caches", "Documents/library/.scratch", "Documents/library/.staging"]
+      .flatMap((folder) =>
+        fs.readdirSync(path.join(root, folder), { recursive: true, withFileTypes: true }),
+      )
       .filter((entry) => entry.isFile())
       .map(({ name }) => name);
 
@@ -85,6 +90,6 @@ export async function fakePhone(t, device, onDeviceOverrides = {}) {
     user,
     clock,
     calls,
-    cachedFiles,
+    temporaryFiles,
   };
 }
