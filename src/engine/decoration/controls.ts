@@ -3,7 +3,7 @@ import type { Line, Row } from "../layout/model";
 import { shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { namesFact } from "../sections/headings";
 import { findValues } from "../values/findValues";
-import { type Context, mayEndWrap, standsInText } from "./context";
+import { type Context, isSmall, mayEndWrap, standsInText } from "./context";
 import {
   isAge,
   isStamp,
@@ -14,6 +14,7 @@ import {
   isLabelLike,
   isNotice,
   isPager,
+  soundsLikeTab,
   soundsLikeButton,
 } from "./wording";
 
@@ -40,7 +41,11 @@ const isPlainLabel = ({ text }: Line): boolean =>
 function isControlRow(wholeRow: Row): boolean {
   const hasControl = wholeRow.some(({ text }) => isControl(text));
   const row = wholeRow.filter(
-    ({ text }) => !(hasControl && (isAge(text) || isAge(`${text} ago`) || isStamp(text))),
+    ({ text }) =>
+      !(
+        hasControl &&
+        (isAge(text) || isAge(`${text} ago`) || isAge(`${text} 전`) || isStamp(text))
+      ),
   );
   if (
     row.length < wholeRow.length &&
@@ -48,7 +53,10 @@ function isControlRow(wholeRow: Row): boolean {
   )
     return true;
   if (row.length < 2 || !row.every(isPlainLabel)) return false;
-  const known = row.filter(({ text }) => isInterfaceWord(text) || soundsLikeButton(text)).length;
+  const known = row.filter(
+    ({ text }) =>
+      isInterfaceWord(text) || soundsLikeButton(text) || (row.length > 2 && soundsLikeTab(text)),
+  ).length;
   const counts = row.filter(({ text }) => isBareCount(text)).length;
   if (counts > 0 && !row.some(({ text }) => isControl(text) || isCount(text))) return false;
   return known + counts === row.length || (row.length > 2 && known >= row.length / 2 - 0.5);
@@ -89,6 +97,13 @@ function isControlLine(line: Line, context: Context): boolean {
   if (COPYRIGHT.test(text)) return true;
   if (isNotice(text) || isPager(text)) return !mayEndWrap(line, context);
   if (BREADCRUMBS.test(text)) return line.y < context.screen.span * 0.6;
+  if (
+    /\p{L} ?[>›]$/u.test(text) &&
+    !text.includes("<") &&
+    isPlainLabel(line) &&
+    isSmall(line, context.screen)
+  )
+    return !context.neighboursOf(line).left;
   if (isControl(text)) {
     const isSureControl = /[가-힣]{3}|^\S+ \S/.test(text);
     return (

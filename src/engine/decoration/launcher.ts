@@ -1,7 +1,7 @@
 import type { Row } from "../layout/model";
 import { isClock, isControl, isDestination, isLabelLike, isStamp } from "./wording";
 
-const APP_GRID = { rows: 3, columns: 3, knownNames: 4 };
+const APP_GRID = { rows: 2, columns: 4, knownNames: 4 };
 
 const DIAL_KEYS = 9;
 
@@ -13,7 +13,10 @@ export function isLauncher(rows: Row[]): boolean {
   }
   const keys = texts.filter((text) => /^(?:\S )?\d$/.test(text));
   if (keys.length >= DIAL_KEYS)
-    return texts.every((text) => text.length < 4 || isDestination(text));
+    return texts.every(
+      (text) =>
+        text.length < 4 || isDestination(text) || isControl(text) || /^[A-Z ]{3,7}$/.test(text),
+    );
   return (
     texts.every(isLabelLike) &&
     texts.filter(isDestination).length >= APP_GRID.knownNames &&

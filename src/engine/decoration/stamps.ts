@@ -30,7 +30,7 @@ const AVATAR_WIDTH = 0.11;
 const MESSAGE_FIELD = /message|메[시세]지/i;
 const HANDLE = /^@[\w.]+$/;
 const NAME_AND_STAMP =
-  /^\S+(?: \S+)? (?:Today at|Yesterday at|오늘|어제) (?:오[전후] )?\d\d?:\d\d(?: ?[AP]M)?$/;
+  /^\S+(?: \S+)? (?:(Today at|Yesterday at|오늘|어제) )?(?:오[전후] )?\d\d?:\d\d(?: ?[AP]M)?$/;
 const MINUTES = /^(?:\S )?\d\d? ?min$/;
 
 /** A chat has a field for a message, or small clocks that are in no column of times. */
@@ -75,7 +75,8 @@ export function detachClock(line: Line): Line[] {
 function isByline(line: Line, screen: Screen): boolean {
   const { text, tokens } = line;
   if (tokens.length > LONGEST_BYLINE_WORDS + 4) return false;
-  if (screen.isChat && NAME_AND_STAMP.test(text) && isSmall(line, screen, 0.98)) return true;
+  const header = screen.isChat ? NAME_AND_STAMP.exec(text) : null;
+  if (header && isSmall(line, screen, header[1] ? 0.98 : undefined)) return true;
   const parts = text.split(/ ?[·•|] ?/).filter(Boolean);
   if (endsWithAge(text) && tokens.length <= LONGEST_BYLINE_WORDS && !/[.!?]$/.test(text)) {
     const isShortAge = /\d[a-z]{1,2}$/.test(text);

@@ -26,6 +26,7 @@ const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu)
 
 export const isControl = phraseTest(isOneOf(en.controls, ko.controls));
 export const isDestination = phraseTest(isOneOf(en.destinations, ko.destinations));
+export const soundsLikeTab = patternTest(`^\\S{0,4}${anyOf(ko.destinationEndings)}$`);
 export const isAdvertMark = phraseTest(isOneOf(en.advertMarks, ko.advertMarks));
 export const isPrompt = patternTest(`^${anyOf(en.prompts, ko.prompts)}$`);
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);

@@ -1,4 +1,4 @@
-import { bottom, centerY, enclose, overlapX, overlapY } from "../geometry";
+import { bottom, enclose, overlapX, overlapY } from "../geometry";
 import { namesFact } from "../sections/headings";
 import { markerOf } from "../sections/markers";
 import { endsSentence } from "../sentences/grammar";
@@ -14,6 +14,9 @@ const LABEL_GAP_EM = 1.5;
 /** Cells share at least this much of the shorter one's height. */
 const BAND_OVERLAP = 0.3;
 const MOST_COLUMNS = 12;
+/** Where the second of two equal columns begins, as shares of the width. */
+const SECOND_COLUMN = { from: 0.48, to: 0.62 };
+const COUNTED_THING = /^[\d½⅓⅔¼¾][\d½⅓⅔¼¾./]* [a-z]{3}/;
 
 /** Paragraphs that stand one under another within a band. */
 type Cell = Paragraph[];
@@ -114,7 +117,7 @@ function readBand(band: Band, screen: Screen): Paragraph[][] {
   const marker = markerOf(textIn(first));
   const isBadge = marker?.length === textIn(first).length;
   if (isBadge) return [band.flat()];
-  if (screen.isChat && centerY(first[0] as Paragraph) < 0) return apart;
+
   if (
     band.every(namesItsValue) &&
     band.every((cell) => /^\D/.test(textIn(cell)) || !isBrief(cell)) &&
@@ -122,6 +125,10 @@ function readBand(band: Band, screen: Screen): Paragraph[][] {
   )
     return apart;
   if (band.length === 2) {
+    const start = (second[0] as Paragraph).x / screen.width;
+    const isGrid = start > SECOND_COLUMN.from && start < SECOND_COLUMN.to;
+    if (isGrid && band.every((cell) => namesItsValue(cell) || COUNTED_THING.test(textIn(cell))))
+      return apart;
     const isValue = isBrief(second) && hasNumber(second) && !namesItsValue(second);
     return isBrief(first) || isValue ? [band.flat()] : apart;
   }

@@ -21,6 +21,10 @@ const SHORT_WIDTH_EM = 4;
 const ICON_FIRST = /^[<=•©®QO] /;
 
 /** Heights vary with the letters and the recognizer, so the size comes from the words' widths. */
+const fontSizeOf = (tokens: Token[]): number =>
+  tokens.reduce((sum, token) => sum + token.w, 0) /
+  tokens.reduce((sum, token) => sum + textWidth(token.text), 0);
+
 export function lineOf(tokens: Token[]): Line {
   const { x, y, w, h } = enclose(tokens);
   const text = textOf(tokens);
@@ -28,7 +32,7 @@ export function lineOf(tokens: Token[]): Line {
   const words =
     tokens.length > 1 && /^[^가-힣]$/.test(tokens[0]?.text ?? "") ? tokens.slice(1) : tokens;
   const size = Math.min(
-    Math.max(enclose(words).w / textWidth(textOf(words)), h * SIZE_PER_HEIGHT.least),
+    Math.max(fontSizeOf(words), h * SIZE_PER_HEIGHT.least),
     h * SIZE_PER_HEIGHT.most,
   );
   return { x, y, w, h, tokens, text, size };
@@ -55,8 +59,7 @@ export function splitBefore<T>(
 }
 
 function splitCells(tokens: Token[]): Line[] {
-  const ink = tokens.reduce((sum, token) => sum + token.w, 0);
-  const size = ink / tokens.reduce((sum, token) => sum + textWidth(token.text), 0);
+  const size = fontSizeOf(tokens);
   return splitBefore(tokens, (token, last) => token.x - right(last) > CELL_GAP_EM * size).map(
     lineOf,
   );

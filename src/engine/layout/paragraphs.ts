@@ -1,6 +1,7 @@
 import { enclose, right } from "../geometry";
 import { endsSentence } from "../sentences/grammar";
 import { joinLines } from "../sentences/joinLines";
+import type { Box } from "../types";
 import { findColumnEdges, isCentered, marginOf, widthWithNextWord } from "./columns";
 import { bodySizeOf, splitBefore } from "./lines";
 import type { Line, Paragraph, Row, Screen } from "./model";
@@ -20,6 +21,7 @@ import { continuesParagraph, type Fullness } from "./wraps";
 const LOOSE_PITCH = 1.2;
 const USUAL_PITCH_EM = 1.55;
 const DISPLAY_SIZE = 1.35;
+const CELL_PADDING_EM = 2;
 const SOON_LINES = 3;
 /** Text narrower than this does not wrap unless something beside it makes it. */
 const NARROWEST_COLUMN_EM = 9;
@@ -45,29 +47,39 @@ function findUsualPitch(stacks: Line[][], screen: Screen): number {
   return pitches[Math.floor(pitches.length / 2)] ?? USUAL_PITCH_EM;
 }
 
-function fullnessOf(above: Line, below: Line, block: Line, layout: Layout): Fullness {
+function fullnessOf(
+  above: Line,
+  below: Line,
+  block: Box,
+  nextCellX: number,
+  layout: Layout,
+): Fullness {
   const width = widthWithNextWord(above, below);
   const isRagged =
     !shareLeftEdge(above, below) && (shareCenter(above, below) || shareRightEdge(above, below));
   const reach = (isRagged && !hangsUnder(above, below) ? block.x : above.x) + width;
   if (reach < right(block)) return "none";
-  const { left, right: next } = layout.neighboursOf(above);
-  if (next && reach > next.x - 2 * above.size && width > NARROWEST_COLUMN_EM * above.size)
+  const { left } = layout.neighboursOf(above);
+  const isWide = width > NARROWEST_COLUMN_EM * above.size;
+  if (
+    reach > nextCellX - CELL_PADDING_EM * above.size &&
+    (isWide || !layout.neighboursOf(below).right)
+  )
     return "margin";
   if (isRagged && isCentered(above, layout.screen))
     return width > 0.8 * layout.screen.width ? "margin" : "block";
-  if (reach > marginOf(above, layout.screen) && (left || width > NARROWEST_COLUMN_EM * above.size))
-    return "margin";
-  return reach > layout.columnEdgeOf(above) && width > NARROWEST_COLUMN_EM * above.size
-    ? "column"
-    : "block";
+  if (reach > marginOf(above, layout.screen) && (left || isWide)) return "margin";
+  return reach > layout.columnEdgeOf(above) && isWide ? "column" : "block";
 }
 
 function splitStack(stack: Line[], layout: Layout): Line[][] {
-  const block = { ...(stack[0] as Line), ...enclose(stack) };
+  const block = enclose(stack);
+  let nextCellX = Infinity;
   const fullness = stack.map((line, i) => {
     const below = stack[i + 1];
-    return below ? fullnessOf(line, below, block, layout) : "none";
+    const next = layout.neighboursOf(line).right;
+    if (next || right(line) > nextCellX) nextCellX = next?.x ?? Infinity;
+    return below ? fullnessOf(line, below, block, nextCellX, layout) : "none";
   });
   const endsLater: boolean[] = stack.map(() => false);
   for (let i = stack.length - 1; i >= 0; i--) {

@@ -107,6 +107,7 @@ export function continuesParagraph(lineBreak: LineBreak): boolean {
         !/\d\S{0,2}$/.test(below.text),
       4,
     ],
+    [/^[$£€₩]/.test(below.text) && below.tokens.length === 1 && !endsSentence(below.text), -2],
     [
       lineBreak.isCentered &&
         lineBreak.sentenceEndsSoon &&

@@ -53,7 +53,8 @@ export function headingOf(entry: Entry, screen: Screen): Heading | null {
   const { text } = entry;
   if (entry.cells.length > 1 || text.length > LONGEST_HEADING) return null;
   const hasNumber = /\d/.test(text);
-  const section = hasNumber ? null : sectionNamedBy(text);
+  // A Korean heading may be followed by its English.
+  const section = hasNumber ? null : sectionNamedBy(text.replace(/(?<=[가-힣]) [A-Za-z ]+$/, ""));
   if (section || (isPlainHeading(text) && !hasNumber)) return { text, section, isGeneric: true };
   if (endsWithStop(text) || findValues(text).length > 0) return null;
   const isMarked = /:$|^[□■▶◆[【<]/.test(text);

@@ -33,7 +33,7 @@ const pointsElsewhere = (text: string): boolean =>
 /** A number that stands as a word in a short fact, as in "Seats 24", is a quantity without a unit. */
 const namesNumber = (text: string): boolean =>
   text.length <= LONGEST_FACT &&
-  /(?:^| )\d[\d.,/~–-]*(?:[가-힣]{1,2}|[A-Z])?(?: |$)/.test(text) &&
+  /(?:^| )\d[\d.,/~–-]*(?:[가-힣]{1,3}|[A-Z])?(?: |$)/.test(text) &&
   !PLACE.test(text);
 
 /** The section of a sentence that is no numbered step, given the one that its heading names. */

@@ -88,6 +88,7 @@ function findBareSteps(entries: Entry[]): Set<Entry> {
   return new Set(
     candidates.filter(
       (entry, i) =>
+        entry.text.startsWith("0") ||
         follows(candidates[i - 1], entry) ||
         follows(entry, candidates[i + 1]) ||
         (entry.tokens.length > SHORTEST_STEP_WORDS + 1 && isSetApart(entry)),

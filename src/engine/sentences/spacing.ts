@@ -47,6 +47,7 @@ function breaksKoreanWord({ before, after, hasRoom, keepsWords, isOnPage }: Wrap
     [startsMidWord(tail), 5],
     [isOnPage(head.slice(-2) + tail.slice(0, head.length > 1 ? 1 : 2)), 3],
     [isLone && !shortWords.has(head), 3],
+    [tail === "이" && !endsOpenly(head), 2],
     [isLone && shortWords.has(head) && tail.length === 1, 0.5],
     [/^[된될할한]$/.test(tail) && /[이가을를게]$/.test(head) && !isLone, -5],
     [tail.length === 1 && !shortWords.has(tail), 2],

@@ -48,7 +48,16 @@ export function findTitles(units: Unit[], content: Content): string[] {
     const size = entry.size / bodySize;
     const leads = firstProse < 0 || i <= firstProse;
     if (size > (leads ? TITLE_SIZE.first : TITLE_SIZE.later))
-      return [{ text: entry.text, score: size + Math.min(entry.text.length, 20) / 100 - i / 50 }];
+      return [
+        {
+          text: entry.text,
+          score:
+            size +
+            Math.min(entry.text.length, 20) / 100 -
+            i / 20 -
+            findValues(entry.text).length / 10,
+        },
+      ];
     if (/^\[.{6,}\]$/.test(entry.text)) return [{ text: entry.text, score: 1 }];
     const isCaption =
       i === 0 &&

@@ -17,7 +17,8 @@ export const controls = wordList(`
   imessage, search, cancel, close, back, done, next, previous, skip, filter, filters, sort, sort by,
   most relevant, top comments, newest first, verified purchase, helpful, report, pinned, op, live,
   new, new arrival, best seller, bestseller, save, saved, join, joined, send, rsvp, upvote, award,
-  swipe up to open, press home to unlock, swipe to unlock, new messages, unread messages
+  swipe up to open, press home to unlock, swipe to unlock, new messages, unread messages,
+  enter passcode, emergency, emergency call
 `);
 
 /** Names of tabs, screens and apps. They can be content too, so company or position decides. */
@@ -50,7 +51,8 @@ export const prompts = wordList(`
   (?:text |chat |rcs |sms )?message(?: [#@]?\\S+)?, imessage, search(?: \\S+)?(?: \\S+)?(?: \\S+)?,
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
   (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask anything, say something, start a message,
-  join the (?:conversation|discussion), what do you think, type here, your message, aa
+  join the (?:conversation|discussion), what do you think, type here, your message, aa,
+  what are you looking for, where to
 `);
 
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
@@ -66,7 +68,8 @@ export const notices = wordList(`
 /** Patterns. Headings over what the app suggests next. */
 export const suggestions = wordList(`
   you (?:may|might) also (?:like|enjoy), (?:more|related|similar|recommended|suggested|other|popular|trending) (?:recipes|posts|articles|stories|items|products|videos|events|listings|jobs|for you|like this),
-  (?:customers|people) also .*, frequently bought together, up next, read next, more from (?!@).*, more to explore
+  (?:customers|people) also .*, frequently bought together, up next, read next, more from (?!@).*, more to explore,
+  goes well with, pairs well with, complete the look, recently viewed, (?:others|shoppers) also .*, more by .*
 `);
 
 export const cookieNotices = wordList(`uses? cookies, cookie (?:policy|settings|preferences)`);

@@ -10,13 +10,14 @@ export const cautions = wordList(`
   no (?:refunds?|returns|exchanges|entry|parking|smoking|pets|exceptions), final sale, allerg\\w+,
   keep (?:\\w+ )?(?:away|out of), will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away),
   not for, may contain, risk of, subject to change, penalt(?:y|ies),
-  (?:we|you|they) can't, be fined, scam
+  (?:we|you|they) can't, be fined, scam,
+  (?:not|n't) (?:allow|accept|permit)
 `);
 
 /** Patterns. The same, but only at the start of a sentence or a clause. */
 export const cautionOpenings = wordList(`
   do not, don'?t(?! (?:worry|miss|know|think|mind|have|really))  , never(?! (?:mind|\\w+ed|worn|been)\\b), avoid, careful, important,
-  (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware, no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|inside|on site))
+  (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware, no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site))
 `);
 
 /** Patterns. How a line that names a source begins. */

@@ -11,7 +11,8 @@ export const controls = wordList(`
   길찾기, 글쓰기, 다운로드, 인쇄, 앱 열기, 앱으로 보기, 최신순, 인기순, 등록순, 추천순, 필터, 읽음, 안읽음,
   수정됨, 전송됨, 접수중, 모집중, 판매중, 예약중, 진행중, 작성자, 가가, 받은편지함, 받은메일함, 도움돼요,
   Web발신, 알림톡 도착, 여기까지 읽으셨습니다, 온라인, 고정됨,
-  더 보기
+  더 보기,
+  암호 입력, 긴급상황, 긴급전화
 `);
 
 /** Names of tabs, screens and apps. They can be content too, so company or position decides. */
@@ -24,6 +25,9 @@ export const destinations = wordList(`
   확인, 이전, 다음, 등록, 신청, 담기, 폴더,
   키패드, 최근기록, 연락처
 `);
+
+/** How a longer tab's name ends. */
+export const destinationEndings = wordList(`정보, 후기, 리뷰, 문의, 안내, 소개, 목록, 내역`);
 
 /** Patterns. How a button's label ends. */
 export const buttonEndings = wordList(`
@@ -47,7 +51,7 @@ export const notices = wordList(`
 
 /** Patterns. Headings over what the app suggests next. */
 export const suggestions = wordList(`
-  (?:추천|관련|비슷한|인기|연관|다른) ?(?:레시피|상품|글|기사|영상|동영상|게시물|공고|매물|콘텐츠), 함께 ?(?:본|보면|구매한|많이).*, 이런 .*어때요, 많이 ?본 .*
+  (?:추천|관련|비슷한|인기|연관|다른) ?(?:레시피|상품|글|기사|영상|동영상|게시물|공고|매물|콘텐츠), .*함께 ?(?:본|보면|구매한|많이|볼).*(?:상품|글|영상|레시피|매물|공고), .*의 ?다른 ?(?:글|물품|상품|레시피|영상), 최근 ?본 .*, 이런 .*어때요, 많이 ?본 .*
 `);
 
 export const cookieNotices = wordList(`쿠키를 사용, 쿠키 (?:정책|설정)`);
