@@ -18,5 +18,6 @@ export function readPage(page: Page): Reading {
   return {
     sentences: markCuts(toSentences(units, screen), content),
     titles: findTitles(units, content),
+    ...(content.barTitle !== null && { barTitle: content.barTitle }),
   };
 }

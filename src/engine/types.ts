@@ -66,6 +66,8 @@ export interface Reading {
   sentences: Sentence[];
   /** Lines that could name the subject, best first. Empty in the middle of a scroll. */
   titles: string[];
+  /** The name in the top bar: of a chat, of a page or only of the app. A title of last resort. */
+  barTitle?: string;
 }
 
 /** One place where an item was seen, with the words as they stood there. */
