@@ -14,7 +14,7 @@ test("iOS: the database and the copies go into a folder already excluded from ba
   const [[first, excludedUri], [second, databaseFolder]] = calls;
   assert.deepEqual([first, second], ["excludeFromBackup", "openSqlite"]);
   assert.equal(databaseFolder, fileURLToPath(excludedUri));
-  assert.ok((await files.displayUri(await stored(files, [1]))).startsWith(`${excludedUri}/`));
+  assert.ok((await files.displayUri(await stored(files, [1]))).startsWith(excludedUri));
 });
 
 test("a full disk fails the write and keeps the old file", async (t) => {

@@ -30,7 +30,7 @@ export async function assemblePhone(libraries: PhoneLibraries): Promise<Platform
 
   const plainPath = decodeURIComponent(disk.library.uri.slice("file://".length));
   const sql = await libraries.openSqlite(plainPath);
-  // SQLite finds no temporary folder on some Android versions, so large sorts and updates would fail.
+  // Through Android 12, SQLite finds no temporary folder, so large sorts and updates would fail.
   if (!isIos) await sql.execute("PRAGMA temp_store = MEMORY");
 
   const images = createImages(libraries.manipulator, disk);

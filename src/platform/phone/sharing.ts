@@ -38,7 +38,8 @@ export function openPhoneSharing({
   return {
     async create(fileName, mimeType) {
       const folder = ensureFolder(new disk.Directory(outbox, `${system.now()}-${system.uuid()}`));
-      const file = new disk.File(folder, fileName.replace(/[/\\]/g, "-"));
+      // The library's own joining leaves brackets unescaped, which its native side cannot parse.
+      const file = new disk.File(folder.uri + encodeURIComponent(fileName.replace(/[/\\]/g, "-")));
       file.create();
       let mayBeInUse = false;
       const discard = async (): Promise<void> => {

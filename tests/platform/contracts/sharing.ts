@@ -8,10 +8,13 @@ import { test } from "node:test";
 export function sharingContract(open) {
   test("the shared file has its name and every chunk in order", async (t) => {
     const { sharing, receive } = await open(t);
-    const file = await sharing.create("공모전 100% #1.md", "text/markdown");
+    const file = await sharing.create("[공지] 공모전 100% #1.md", "text/markdown");
     for (const chunk of [[1, 2], [], [3]]) await file.append(Uint8Array.from(chunk));
     const { name, bytes } = await receive(async () => assert.equal(await file.share(), true));
-    assert.deepEqual({ name, bytes }, { name: "공모전 100% #1.md", bytes: Uint8Array.of(1, 2, 3) });
+    assert.deepEqual(
+      { name, bytes },
+      { name: "[공지] 공모전 100% #1.md", bytes: Uint8Array.of(1, 2, 3) },
+    );
     await file.discard();
   });
 

@@ -21,10 +21,16 @@ export function fakeFileSystem(root) {
 
   class Entry {
     constructor(first, ...names) {
-      const base = first.uri ?? first;
-      this.uri = isContent(base)
-        ? base
-        : pathToFileURL(path.join(fileURLToPath(base), ...names)).href;
+      const url = new URL(first.uri ?? first);
+      const escaped = names.map((name) => name.replace(/[%?#]/g, encodeURIComponent));
+      url.pathname = path.posix.join(
+        url.pathname,
+        ...escaped,
+        this instanceof Directory ? "/" : "",
+      );
+      // The library leaves these unescaped, and Java's URI class refuses them.
+      if (/[[\]|^]/.test(url.href)) throw new Error("Illegal character in path");
+      this.uri = url.href;
     }
     get path() {
       return isContent(this.uri) ? state.content.get(this.uri) : fileURLToPath(this.uri);
