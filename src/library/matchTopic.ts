@@ -1,43 +1,63 @@
-import { topicOf } from "../engine/topics/topicOf";
+import {
+  clearProfiles,
+  findCandidates,
+  findPostings,
+  saveProfile,
+} from "../db/repositories/topicIndex";
+import { chooseTopic, likeliestSerials, type TopicMatch } from "../engine/topics/chooseTopic";
+import {
+  type Profile,
+  profileOf,
+  termOf,
+  termsToIndex,
+  termsToLookUp,
+} from "../engine/topics/profile";
 import type { Reading } from "../engine/types";
 import type { Sql } from "../platform/types";
 
-export interface TopicMatch {
-  documentId: string | null;
-  title: string;
-  topicTerms: string[];
-  likeliest: { id: string; title: string }[];
+export type { TopicMatch };
+
+// A reading is matched and then indexed, and both need its profile.
+const profiles = new WeakMap<Reading, Profile>();
+
+function profileFor(reading: Reading): Profile {
+  const profile = profiles.get(reading) ?? profileOf(reading);
+  profiles.set(reading, profile);
+  return profile;
 }
 
+/** The live document that a screenshot belongs in, if any, and the title and terms that its document should have. */
 export async function matchTopic(
   sql: Sql,
   reading: Reading,
-  _capturedAt: number,
+  capturedAt: number,
 ): Promise<TopicMatch> {
-  const topic = topicOf([reading]);
-  const rows = await sql.execute(
-    `SELECT d.id, d.title FROM topic_postings p
-     JOIN document_sources s ON s.screenshot_id = p.screenshot_id
-     JOIN documents d ON d.id = s.document_id AND d.deleted_at IS NULL
-     WHERE p.term = ? LIMIT 1`,
-    [topic.title],
+  const profile = profileFor(reading);
+  const { postings, total } = await findPostings(sql, termsToLookUp(profile));
+  const candidates = await findCandidates(sql, likeliestSerials(profile, postings), capturedAt);
+  const theirTerms = candidates.flatMap(({ profile: { subject }, document }) => [
+    ...subject.terms,
+    ...document.topicTerms,
+  ]);
+  const more =
+    candidates.length > 0
+      ? (await findPostings(sql, [...new Set(theirTerms.map(termOf))])).postings
+      : [];
+  const counts = new Map(
+    [...postings, ...more].map(({ term, documentCount }) => [term, documentCount]),
   );
-  const likeliest = rows.map((row) => ({ id: String(row.id), title: String(row.title) }));
-  return { ...topic, documentId: likeliest[0]?.id ?? null, likeliest };
+  return chooseTopic(profile, capturedAt, candidates, { counts, total });
 }
 
-export async function indexScreenshot(
+/** Makes a screenshot findable by later ones. Call after its document's source row is stored. */
+export function indexScreenshot(
   sql: Sql,
   screenshotId: string,
   reading: Reading,
-  _capturedAt: number,
+  capturedAt: number,
 ): Promise<void> {
-  await sql.execute("INSERT OR IGNORE INTO topic_postings VALUES (?, ?)", [
-    topicOf([reading]).title,
-    screenshotId,
-  ]);
+  const profile = profileFor(reading);
+  return saveProfile(sql, screenshotId, capturedAt, profile, termsToIndex(profile));
 }
 
-export async function clearTopicIndex(sql: Sql): Promise<void> {
-  await sql.execute("DELETE FROM topic_postings");
-}
+export const clearTopicIndex: (sql: Sql) => Promise<void> = clearProfiles;

@@ -46,7 +46,7 @@ function wordingOf(text: string): Wording {
 const asKnown = (label: string): KnownLabel | undefined =>
   KNOWN_LABELS.find((known) => known === label);
 
-export function claimOf(item: Item): Claim | null {
+function claimOf(item: Item): Claim | null {
   if (item.label === null || item.value === null || item.deletedAt !== null) return null;
   const { known, subject, tier, isRow, isChange, searchable } = wordingOf(item.text);
   return {
@@ -65,3 +65,26 @@ export function claimOf(item: Item): Claim | null {
 
 export const shareSource = (a: Claim, b: Claim): boolean =>
   a.screenshotIds.some((id) => b.screenshotIds.includes(id));
+
+const isBarePrice = (claim: Claim): boolean =>
+  claim.known === "price" && claim.isRow && claim.subject.length === 0;
+const amountOf = (claim: Claim): number => Number(claim.value[0]?.from[0]);
+
+/** The claims among the items, in reading order. */
+export function claimsOf(items: Item[]): Claim[] {
+  const claims = items
+    .flatMap((item) => claimOf(item) ?? [])
+    .sort((a, b) => a.item.order - b.item.order);
+  // A shop strikes out its list price beside the lower one, and recognition sees no strike.
+  return claims.map((claim, position) => {
+    const isStruckOut = [claims[position - 1], claims[position + 1]].some(
+      (other) =>
+        other &&
+        isBarePrice(claim) &&
+        isBarePrice(other) &&
+        shareSource(claim, other) &&
+        amountOf(other) < amountOf(claim),
+    );
+    return isStruckOut ? { ...claim, known: "listPrice" } : claim;
+  });
+}

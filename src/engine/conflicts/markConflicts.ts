@@ -1,5 +1,5 @@
 import type { Item, Verdict } from "../types";
-import { type Claim, claimOf } from "./claims";
+import { type Claim, claimsOf } from "./claims";
 import { differ, groupClaims } from "./groupClaims";
 import { Sources } from "./sources";
 
@@ -24,12 +24,9 @@ function verdictsOf(group: Claim[]): (Verdict | null)[] {
 
 /** Gives one group id to the items that state different values for one thing, and clears the rest. */
 export function markConflicts(items: Item[], newId: () => string): Item[] {
-  const claims = items
-    .flatMap((item) => claimOf(item) ?? [])
-    .sort((a, b) => a.item.order - b.item.order);
   const marks = new Map<Item, Mark>();
   const takenIds = new Set<string>();
-  for (const group of groupClaims(claims, new Sources(items))) {
+  for (const group of groupClaims(claimsOf(items), new Sources(items))) {
     const heldIds = group.map((claim) => claim.item.conflictGroupId);
     const conflictGroupId = heldIds.find((id) => id !== null && !takenIds.has(id)) ?? newId();
     takenIds.add(conflictGroupId);

@@ -107,7 +107,7 @@ function statementAbout(
     (/^(?: each)? (?:for|of) /.test(after) ||
       (!known && !/[가-힣]/.test(before + after.charAt(0))));
   const ownWords =
-    namesAfter || !trimmed(before)
+    (namesAfter && !(trimmed(before) && subjectIn(after, measure).length < 2)) || !trimmed(before)
       ? wordsOf(after).slice(0, LABEL_WORDS)
       : wordsOf(before).slice(-LABEL_WORDS);
   const countedNoun = /\d[ -]([a-z]+)$/.exec(text.slice(start, end))?.[1] ?? "";

@@ -11,10 +11,9 @@ export interface Entry extends Worded {
 }
 
 export function entryOf(item: Item, position: number): Entry {
-  const isStep = item.stepNumber !== null;
-  const key = keyOf(item.originalText, isStep);
+  const key = keyOf(item.originalText);
   const shows = (sighting: Sighting, end: "startsWith" | "endsWith"): boolean =>
-    sighting.text === item.originalText || key[end](keyOf(sighting.text, isStep));
+    sighting.text === item.originalText || key[end](keyOf(sighting.text));
   return {
     item,
     position,

@@ -41,7 +41,7 @@ function isPieceOf(piece: Entry, whole: Entry, isNeighbour: boolean): boolean {
     );
   return (
     (isNeighbour || piece.key.length >= SHORTEST_FAR_PIECE) &&
-    (keepsMeaning || wasWrapped || isNeighbour)
+    (keepsMeaning || wasWrapped || position === "start")
   );
 }
 

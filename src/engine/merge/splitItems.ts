@@ -9,19 +9,12 @@ interface Passage {
 }
 
 /** The passage with the sighting worked in, or null if the two share no words. */
-function extended(
-  { text, sightings }: Passage,
-  sighting: Sighting,
-  isStep: boolean,
-): Passage | null {
+function extended({ text, sightings }: Passage, sighting: Sighting): Passage | null {
   const [known, seen] = [
-    { text, key: keyOf(text, isStep) },
-    { text: sighting.text, key: keyOf(sighting.text, isStep) },
+    { text, key: keyOf(text) },
+    { text: sighting.text, key: keyOf(sighting.text) },
   ];
-  const isKnown =
-    known.key.includes(seen.key) ||
-    keyOf(text).includes(keyOf(seen.text)) ||
-    isMisreadOf(known, seen);
+  const isKnown = known.key.includes(seen.key) || isMisreadOf(known, seen);
   const longer = isKnown
     ? text
     : (joinAtOverlap(text, seen.text) ?? joinAtOverlap(seen.text, text));
@@ -35,7 +28,7 @@ function passagesOf(sightings: Sighting[], item: Item): Passage[] {
   for (const sighting of [...sightings].sort(
     (a, b) => isWhole(b) - isWhole(a) || b.text.length - a.text.length,
   )) {
-    const grown = passages.map((passage) => extended(passage, sighting, item.stepNumber !== null));
+    const grown = passages.map((passage) => extended(passage, sighting));
     const position = grown.findIndex((passage) => passage !== null);
     passages[position < 0 ? passages.length : position] = grown[position] ?? {
       text: sighting.text,

@@ -19,7 +19,11 @@ function neighboursOf(
   twins: Map<Entry, Entry>,
   position: number,
 ): Neighbours {
-  const neighbours: Neighbours = new Set();
+  // Without a twin, a scroll's first line can still continue the document's last, or the reverse.
+  const neighbours: Neighbours = new Set([
+    ...(position === 0 ? held.slice(-1) : []),
+    ...(position === arriving.length - 1 ? held.slice(0, 1) : []),
+  ]);
   for (const direction of [1, -1]) {
     const distance = [1, 2, 3].find((steps) =>
       twins.has(arriving[position - direction * steps] as Entry),

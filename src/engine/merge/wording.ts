@@ -1,7 +1,6 @@
 import { fold } from "../topics/stems";
 import { findValues } from "../values/findValues";
 
-const STEP_MARKER = /^\W{0,3}(?:step ?)?\d{1,2}(?: ?단계)?(?![\d]|[.,/]\d)/;
 // Signs count where they change a number: 1.5 is not 15, and $5 is not £5.
 const INSIGNIFICANT = /(?!(?<=\d)[./:~–-]\d|(?<=^| )-\d)[^\p{L}\p{N}$£€₩¥%]/gu;
 const NEGATION =
@@ -20,11 +19,8 @@ const MISREADINGS = [
 ] as const;
 const SHORTEST_OVERLAP = 8;
 
-/** A text without its spacing, case, punctuation or step number, which vary between two readings. */
-export function keyOf(text: string, isStep = false): string {
-  const folded = fold(isStep ? text.replace(/^[①-⑳❶-❿]/, "$& ") : text);
-  return (isStep ? folded.replace(STEP_MARKER, "") : folded).replace(INSIGNIFICANT, "") || folded;
-}
+/** A text without its spacing, case and punctuation, which vary between two readings. */
+export const keyOf = (text: string): string => fold(text).replace(INSIGNIFICANT, "") || text;
 
 export const negationsIn = (text: string): number => fold(text).match(NEGATION)?.length ?? 0;
 

@@ -1,0 +1,66 @@
+import { joinAtOverlap } from "../merge/wording";
+import type { Line, Profile } from "./profile";
+
+/** How two screenshots lie on one page. */
+export interface Overlap {
+  /** Letters that end one screenshot and begin the other, as after a scroll. */
+  scrolled: number;
+  /** The share of the shorter screenshot's letters that the other has too. */
+  repeated: number;
+}
+
+const SAME_OFFSET = 12;
+/** A cut sentence, a bar's title or a misread line may stand between the overlap and the screen's edge. */
+const STRAY_LINES = 2;
+const SHORTEST_CUT = 8;
+
+const lettersIn = (lines: Line[]): number => lines.reduce((sum, [, length]) => sum + length, 0);
+
+interface SharedLine {
+  upper: number;
+  lower: number;
+  length: number;
+  offset: number;
+}
+
+function sharedLines(upper: Profile, lower: Profile): SharedLine[] {
+  const positions = new Map(upper.lines.map(([hash], position) => [hash, position]));
+  return lower.lines.flatMap(([hash, length, y], position) => {
+    const above = positions.get(hash);
+    return above === undefined
+      ? []
+      : [{ upper: above, lower: position, length, offset: (upper.lines[above]?.[2] ?? 0) - y }];
+  });
+}
+
+/** The letters that moved up together from the foot of `upper` to the head of `lower`. */
+function scrolledLetters(upper: Profile, lower: Profile): number {
+  const shared = sharedLines(upper, lower);
+  const moved = shared.filter(({ offset }) => offset > SAME_OFFSET);
+  const middle = moved.map(({ offset }) => offset).sort((a, b) => a - b)[moved.length >> 1] ?? 0;
+  const run = moved.filter(({ offset }) => Math.abs(offset - middle) <= SAME_OFFSET);
+  const [first, last] = [run[0], run.at(-1)];
+  if (!first || !last) return cutLetters(upper.tail, lower.head);
+  const slack = STRAY_LINES + shared.length - moved.length;
+  const reachesEdges = first.lower <= slack && upper.lines.length - 1 - last.upper <= slack;
+  return reachesEdges ? run.reduce((sum, line) => sum + line.length, 0) : 0;
+}
+
+/** The letters shared by a sentence that the screen's edge cut. */
+function cutLetters(tail: string, head: string): number {
+  const joined = tail.endsWith(head)
+    ? tail
+    : head.startsWith(tail)
+      ? head
+      : joinAtOverlap(tail, head);
+  const letters = joined === null ? 0 : tail.length + head.length - joined.length;
+  return letters >= SHORTEST_CUT ? letters : 0;
+}
+
+export function overlapOf(a: Profile, b: Profile): Overlap {
+  const shared = sharedLines(a, b).reduce((sum, line) => sum + line.length, 0);
+  return {
+    scrolled: Math.max(scrolledLetters(a, b), scrolledLetters(b, a)),
+    repeated: shared / Math.max(1, Math.min(lettersIn(a.lines), lettersIn(b.lines))),
+  };
+}

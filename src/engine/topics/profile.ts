@@ -1,0 +1,111 @@
+import { find as findLinks } from "linkifyjs";
+
+import { keyOf } from "../merge/wording";
+import type { Reading, Sentence } from "../types";
+import { findValues } from "../values/findValues";
+import { asSearchable, isKorean, stemsOf } from "./stems";
+import { type Subject, subjectOf } from "./subject";
+
+/** A sentence's fingerprint, its length, and how far down the image it stands. */
+export type Line = [hash: string, length: number, y: number];
+
+/** What topic matching keeps of a screenshot. */
+export interface Profile {
+  subject: Subject;
+  /** The stems of each sentence, joined by spaces. */
+  sentences: string[];
+  lines: Line[];
+  /** The first and last sentences' letters, which a scroll may have cut. */
+  head: string;
+  tail: string;
+  /** The numbers of the first and last steps, or 0. */
+  steps: [first: number, last: number];
+  /** Addresses, handles, dates and amounts of money. */
+  particulars: string[];
+}
+
+// Of a long stitched screenshot, only the two ends are kept.
+const SENTENCES_EACH_END = 40;
+const LONGEST_SENTENCE = 400;
+const KOREAN_TERM_LENGTH = 3;
+
+function hashOf(key: string): string {
+  let hash = 0x811c9dc5;
+  for (let i = 0; i < key.length; i++) hash = Math.imul(hash ^ key.charCodeAt(i), 0x01000193);
+  return `=${(hash >>> 0).toString(36)}${key.length.toString(36)}`;
+}
+
+function particularsOf({ text, section }: Sentence): string[] {
+  if (section === "references") {
+    const addresses = findLinks(text).map((link) =>
+      link.value.replace(/^https?:\/\/|www\.|\/.*/g, ""),
+    );
+    return [...addresses, ...(text.match(/(?<!\S)@[\w.]+/g) ?? [])].map(
+      (address) => `@${address.toLowerCase()}`,
+    );
+  }
+  if (section !== "conditions") return [];
+  return findValues(text).flatMap(({ kind, normalized }) => {
+    const day = kind === "date" ? /\d\d-\d\d(?=$|[|~])/.exec(normalized)?.[0] : undefined;
+    return day ?? (kind === "money" ? normalized : []);
+  });
+}
+
+export function profileOf(reading: Reading): Profile {
+  const all = reading.sentences;
+  const kept = all.filter(
+    (_, position) => position < SENTENCES_EACH_END || position >= all.length - SENTENCES_EACH_END,
+  );
+  const keys = kept.map(({ text }) => keyOf(text.slice(0, LONGEST_SENTENCE)));
+  const steps = all.flatMap((sentence) => sentence.stepNumber ?? []);
+  const prose = kept.map(({ text }) =>
+    text.slice(0, LONGEST_SENTENCE).replace(/\S*(?:\w\.[a-z]{2,}\b|@\w)\S*/g, ""),
+  );
+  return {
+    subject: subjectOf(reading),
+    sentences: [
+      ...new Set([...reading.titles, ...prose].map((text) => stemsOf(text).join(" "))),
+    ].filter(Boolean),
+    lines: keys.map((key, position) => [
+      hashOf(key),
+      key.length,
+      Math.round(kept[position]?.boxes.at(-1)?.y ?? 0),
+    ]),
+    head: keys[0] ?? "",
+    tail: keys.at(-1) ?? "",
+    steps: [steps[0] ?? 0, steps.at(-1) ?? 0],
+    particulars: [...new Set(kept.flatMap(particularsOf))],
+  };
+}
+
+export const searchableOf = (profile: Profile): string =>
+  profile.sentences.map((stems) => asSearchable(stems.split(" "))).join("\n");
+
+export const stemsIn = (profile: Profile): string[] => [
+  ...new Set(profile.sentences.flatMap((stems) => stems.split(" "))),
+];
+
+/** A stem as the index holds it. Korean words that begin alike are one term. */
+export const termOf = (stem: string): string =>
+  isKorean(stem) ? stem.slice(0, KOREAN_TERM_LENGTH) : stem;
+
+export const pairsOf = (stems: string[]): string[] =>
+  stems.slice(1).map((stem, position) => `${stems[position]} ${stem}`);
+
+function plainTerms(profile: Profile): string[] {
+  const words = stemsIn(profile).filter((stem) => stem.length > 1 && !/^\d/.test(stem));
+  return [...words.map(termOf), ...profile.lines.map(([hash]) => hash), ...profile.particulars];
+}
+
+/** The terms to file a screenshot under. Pairs of its subject's words stay rare however large the library grows. */
+export const termsToIndex = (profile: Profile): string[] => [
+  ...new Set([...plainTerms(profile), ...pairsOf(profile.subject.terms)]),
+];
+
+/** The terms under which a screenshot on the same topic could be filed. */
+export const termsToLookUp = (profile: Profile): string[] => [
+  ...new Set([
+    ...termsToIndex(profile),
+    ...profile.sentences.flatMap((stems) => pairsOf(stems.split(" "))),
+  ]),
+];

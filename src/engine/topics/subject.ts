@@ -1,0 +1,74 @@
+import type { Reading } from "../types";
+import { findValues } from "../values/findValues";
+import * as english from "./english";
+import * as korean from "./korean";
+import { stemsOf } from "./stems";
+
+/** What a screenshot is about. */
+export interface Subject {
+  title: string;
+  /** A few stems of the subject's name, in order. */
+  terms: string[];
+  /** The screen itself gave the title. Otherwise it is a name or a sentence from the text. */
+  isTitled: boolean;
+}
+
+const MOST_TERMS = 8;
+const TERMS_OF_A_STATEMENT = 3;
+const LONGEST_QUOTED_TITLE = 48;
+const SENTENCES_TO_SEARCH = 6;
+
+const FRAMING = new Set(stemsOf([...english.FRAMING_WORDS, ...korean.FRAMING_WORDS].join(" ")));
+// A tag before a title names the board or the shop: [모아몰], [Sale].
+const LEADING_TAG = /^[[(【][^\])】]{1,10}[\])】]\s*(?=\S.{5})/;
+const PROPER_NAME = /\b[A-Z][\w'’-]+(?: (?:(?:of|de|&|No\.) )?[A-Z\d][\w'’-]*){1,5}/g;
+
+function withoutValues(text: string): string {
+  return findValues(text)
+    .filter((value) => value.kind !== "quantity" || value.normalized.endsWith(" month"))
+    .reduceRight((rest, { start, end }) => `${rest.slice(0, start)} ${rest.slice(end)}`, text);
+}
+
+function termsOf(name: string): string[] {
+  const stems = stemsOf(withoutValues(name.replace(LEADING_TAG, "")));
+  return [...new Set(stems)]
+    .filter((stem) => !FRAMING.has(stem) && !/^\D$/.test(stem))
+    .slice(0, MOST_TERMS);
+}
+
+function shortened(sentence: string): string {
+  const words = sentence.replace(/^[^\p{L}\p{N}[("“]+|[.\s]+$/gu, "") || sentence;
+  if (words.length <= LONGEST_QUOTED_TITLE) return words;
+  return `${words.slice(0, LONGEST_QUOTED_TITLE).replace(/[\s,]+\S*$|[\ud800-\udbff]$/, "")}…`;
+}
+
+/** For a screen without a title: a name that its opening mentions, or its first full statement. */
+function quotedSubject(reading: Reading): Subject {
+  const prose = reading.sentences
+    .filter((sentence) => sentence.section !== "references")
+    .slice(0, SENTENCES_TO_SEARCH);
+  for (const { text } of prose) {
+    const names = (text.match(PROPER_NAME) ?? []).filter(
+      (name) => name !== text && termsOf(name).length >= TERMS_OF_A_STATEMENT,
+    );
+    if (names[0])
+      return { title: names[0].replace(/^The /, ""), terms: termsOf(names[0]), isTitled: false };
+  }
+  const statement =
+    prose.find(
+      ({ text, section }) => section === "key" && termsOf(text).length >= TERMS_OF_A_STATEMENT,
+    ) ??
+    prose.find(({ text }) => termsOf(text).length >= TERMS_OF_A_STATEMENT) ??
+    prose.find(({ text }) => termsOf(text).length > 1) ??
+    reading.sentences[0];
+  const text = statement?.text ?? "";
+  return { title: shortened(text), terms: termsOf(text), isTitled: false };
+}
+
+export function subjectOf(reading: Reading): Subject {
+  const title =
+    reading.titles.find((candidate) => termsOf(candidate).length > 0) ?? reading.titles[0];
+  return title === undefined
+    ? quotedSubject(reading)
+    : { title, terms: termsOf(title), isTitled: true };
+}

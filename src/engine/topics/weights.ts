@@ -1,0 +1,32 @@
+import * as english from "./english";
+import * as korean from "./korean";
+import { termOf } from "./profile";
+import { stemsOf } from "./stems";
+
+/** In how many documents each term occurs, out of about how many. */
+export interface Frequencies {
+  counts: Map<string, number>;
+  total: number;
+}
+
+const COMMON = new Set(
+  stemsOf(
+    [english, korean].flatMap((words) => [...words.COMMON_WORDS, ...words.FRAMING_WORDS]).join(" "),
+  ),
+);
+const COMMON_WEIGHT = 0.3;
+// A small library says little about what is rare, so it counts as this much larger.
+const ASSUMED_DOCUMENTS = 30;
+
+/** From 1 for a term of one document, down to 0 for a term of all. */
+export function rarity(term: string, { counts, total }: Frequencies): number {
+  return Math.max(0, 1 - Math.log(counts.get(term) ?? 1) / Math.log(total + ASSUMED_DOCUMENTS));
+}
+
+export const isCommon = (stem: string): boolean =>
+  COMMON.has(stem) || stem.length < 2 || /^\d/.test(stem);
+
+/** How much it says that two screenshots share this stem. */
+export function weightOf(stem: string, frequencies: Frequencies): number {
+  return (isCommon(stem) ? COMMON_WEIGHT : 1) * rarity(termOf(stem), frequencies);
+}
