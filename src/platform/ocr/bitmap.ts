@@ -16,10 +16,28 @@ export const createBitmap = (width: number, height: number): Bitmap => ({
   data: new Uint8Array(width * height),
 });
 
-export function toGrey({ width, height, data }: Rgba): Bitmap {
-  const grey = createBitmap(width, height);
-  for (let i = 0; i < grey.data.length; i++) {
-    grey.data[i] = (77 * data[4 * i]! + 150 * data[4 * i + 1]! + 29 * data[4 * i + 2]!) >> 8;
+export function toGrey(image: Rgba): Bitmap {
+  const { data } = image;
+  const grey = createBitmap(image.width, image.height);
+  const shades = grey.data;
+  let opacity = 255;
+  for (let i = 0, at = 0; i < shades.length; i++, at += 4) {
+    shades[i] = (77 * data[at]! + 150 * data[at + 1]! + 29 * data[at + 2]!) >> 8;
+    opacity &= data[at + 3]!;
   }
+  if (opacity < 255) flatten(shades, data);
   return grey;
+}
+
+/** Lays a transparent image on white or black, whichever shows what borders on its clear parts. */
+function flatten(shades: Uint8Array, rgba: Rgba["data"]): void {
+  const isSolid = (i: number): boolean => rgba[4 * i + 3]! >= 128;
+  let lightness = 0;
+  for (let i = 1; i < shades.length; i++) {
+    if (isSolid(i) !== isSolid(i - 1)) lightness += shades[isSolid(i) ? i : i - 1]! - 160;
+  }
+  const backdrop = lightness > 0 ? 0 : 255;
+  for (let i = 0; i < shades.length; i++) {
+    shades[i] = backdrop + ((shades[i]! - backdrop) * rgba[4 * i + 3]!) / 255;
+  }
 }

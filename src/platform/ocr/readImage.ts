@@ -1,38 +1,52 @@
-import type { Block, Box, Size } from "../../engine/types";
+import { enclose } from "../../engine/geometry";
+import type { Block, Size } from "../../engine/types";
 import { joinStrips, planStrips, type Strip } from "../strips";
-import { type Rgba, toGrey } from "./bitmap";
-import type { Tesseract } from "./tesseract";
+import { readNumber, ringedForm, withRingedNumber } from "./badges";
+import { type Bitmap, type Rgba, toGrey } from "./bitmap";
+import { liftInk } from "./ink";
+import { findLines } from "./lines";
+import { findMarks } from "./marks";
+import { isSyllable } from "./shapes";
+import type { Language, Tesseract } from "./tesseract";
+import { transcribe } from "./transcribe";
+import { onBand, toBlock } from "./words";
 
 /** A decoded, upright image. */
 export interface Picture extends Size {
   pixels(strip: Strip): Rgba;
 }
 
-interface Found {
-  text: string;
-  confidence: number;
-  bbox: { x0: number; y0: number; x1: number; y1: number };
-}
-interface Layout {
-  blocks: { paragraphs: { lines: (Found & { words: Found[] })[] }[] }[];
-}
-
-const boxOf = ({ bbox }: Found): Box => ({
-  x: bbox.x0,
-  y: bbox.y0,
-  w: bbox.x1 - bbox.x0,
-  h: bbox.y1 - bbox.y0,
-});
-
 export function readImage(picture: Picture, tesseract: Tesseract): Block[] {
-  const read = (strip: Strip): Block[] =>
-    (JSON.parse(tesseract(toGrey(picture.pixels(strip)))) as Layout).blocks
-      .flatMap((block) => block.paragraphs.flatMap((paragraph) => paragraph.lines))
-      .map((line) => ({
-        ...boxOf(line),
-        text: line.words.map((word) => word.text).join(" "),
-        confidence: line.confidence / 100,
-        words: line.words.map((word) => ({ ...boxOf(word), text: word.text })),
-      }));
-  return joinStrips(planStrips(picture).map((strip) => ({ ...strip, blocks: read(strip) })));
+  const strips = planStrips(picture).map((strip) => ({
+    ...strip,
+    blocks: readStrip(toGrey(picture.pixels(strip)), tesseract),
+  }));
+  return joinStrips(strips).sort((a, b) => a.y - b.y || a.x - b.x);
+}
+
+function readStrip(grey: Bitmap, tesseract: Tesseract): Block[] {
+  // The longest lines come first, as they show the language most surely.
+  const lines = findLines(findMarks(grey)).sort((a, b) => b.marks.length - a.marks.length);
+  const blocks: Block[] = [];
+  const rings: Block[] = [];
+  let expected: Language = "eng";
+  for (const { marks, badge } of lines) {
+    const ink = liftInk(marks, grey);
+    if (ink.cells.length === 0) continue;
+
+    const number = readNumber(tesseract, ink);
+    if (number) {
+      const { y, h } = enclose(ink.cells);
+      const word = { text: number.text, ...onBand(enclose(ink.cells), { top: y, height: h }) };
+      const ringed = badge && ringedForm(number.text, marks[0]!, badge);
+      if (ringed) rings.push({ ...ringed, confidence: number.confidence, words: [ringed] });
+      else blocks.push({ ...word, confidence: number.confidence, words: [word] });
+      continue;
+    }
+    const block = toBlock(transcribe(tesseract, ink, expected), ink);
+    if (!block) continue;
+    if (block.confidence > 0.8 && [...block.text].filter(isSyllable).length >= 2) expected = "kor";
+    blocks.push(block);
+  }
+  return rings.reduce(withRingedNumber, blocks);
 }

@@ -1,11 +1,13 @@
 import { gunzipSync } from "fflate";
 import { relaxedSimd, simd } from "wasm-feature-detect";
 
+import { type Alphabet, readAlphabet } from "./alphabet";
 import type { Bitmap } from "./bitmap";
 
 export const LANGUAGES = ["kor", "eng"] as const;
 export type Language = (typeof LANGUAGES)[number];
 
+/** Fastest first. */
 export const CORES = [
   "tesseract-core-relaxedsimd-lstm",
   "tesseract-core-simd-lstm",
@@ -13,42 +15,114 @@ export const CORES = [
 ] as const;
 
 interface BaseApi {
-  Init(dataPath: null, language: string, engineMode: number): number;
-  SetVariable(name: string, value: string): boolean;
+  Init(dataPath: null, language: string, engineMode: number, configPath: string): number;
   SetImageFile(): number;
   Recognize(monitor: null): number;
-  GetJSONText(): string;
+  GetHOCRText(page: number): string;
 }
 
 export interface Core {
-  FS: { writeFile(path: string, bytes: Uint8Array): void };
+  FS: {
+    writeFile(path: string, content: Uint8Array | string): void;
+    unlink(path: string): void;
+  };
   TessBaseAPI: new () => BaseApi;
 }
 
 export interface TesseractAssets {
   core(name: string): Promise<Core>;
-  /** The gzipped model. */
+  /** The gzipped `.traineddata` file. */
   model(language: Language): Promise<Uint8Array>;
 }
 
-export type Tesseract = (image: Bitmap) => string;
+/** What a model sees in one narrow slice of a line. The letter "" is no letter. */
+export type Step = { letter: string; chance: number }[];
+
+/** Runs one model over one line of dark text on white, as tall as the model's input. */
+export type Tesseract = (language: Language, line: Bitmap) => Step[];
+
+const LSTM_ONLY = 1;
+const RAW_LINE = 13;
+/** No layout analysis and no dictionaries: only the network, with its outputs at every step. */
+const CONFIG = `
+tessedit_pageseg_mode ${RAW_LINE}
+tessedit_do_invert 0
+user_defined_dpi 300
+load_system_dawg 0
+load_punc_dawg 0
+load_number_dawg 0
+lstm_choice_mode 1
+lstm_choice_iterations 0
+`;
 
 export async function startTesseract(assets: TesseractAssets): Promise<Tesseract> {
   const core = await assets.core(CORES[(await relaxedSimd()) ? 0 : (await simd()) ? 1 : 2]);
-  for (const language of LANGUAGES) {
-    core.FS.writeFile(`${language}.traineddata`, gunzipSync(await assets.model(language)));
+  core.FS.writeFile("/config", CONFIG);
+
+  async function load(language: Language): Promise<{ api: BaseApi; alphabet: Alphabet }> {
+    const model = gunzipSync(await assets.model(language));
+    const path = `${language}.traineddata`;
+    core.FS.writeFile(path, model);
+    const api = new core.TessBaseAPI();
+    if (api.Init(null, language, LSTM_ONLY, "/config") !== 0) {
+      throw new Error(`The ${language} language data did not load`);
+    }
+    core.FS.unlink(path);
+    return { api, alphabet: readAlphabet(model) };
   }
-  const api = new core.TessBaseAPI();
-  if (api.Init(null, "kor+eng", 1) !== 0) throw new Error("The language data did not load");
-  api.SetVariable("tessedit_pageseg_mode", "11");
-  return ({ width, height, data }) => {
-    const header = new TextEncoder().encode(`P5 ${width} ${height} 255\n`);
-    const file = new Uint8Array(header.length + data.length);
-    file.set(header);
-    file.set(data, header.length);
-    core.FS.writeFile("/input", file);
-    api.SetImageFile();
-    api.Recognize(null);
-    return api.GetJSONText();
+  const [kor, eng] = await Promise.all([load("kor"), load("eng")]);
+
+  return (language, line) => {
+    const { api, alphabet } = { kor, eng }[language];
+    core.FS.writeFile("/input", toPgm(line));
+    if (api.SetImageFile() !== 0 || api.Recognize(null) !== 0) {
+      throw new Error("Tesseract could not read a line");
+    }
+    return parseSteps(api.GetHOCRText(0), alphabet);
   };
+}
+
+function toPgm({ width, height, data }: Bitmap): Uint8Array {
+  const header = new TextEncoder().encode(`P5 ${width} ${height} 255\n`);
+  const file = new Uint8Array(header.length + data.length);
+  file.set(header);
+  file.set(data, header.length);
+  return file;
+}
+
+const ENTITIES: Record<string, string> = {
+  "&lt;": "<",
+  "&gt;": ">",
+  "&amp;": "&",
+  "&quot;": '"',
+  "&#39;": "'",
+};
+
+/** hOCR is the only output that holds the steps. */
+function parseSteps(hocr: string, { letters, outputs }: Alphabet): Step[] {
+  const steps = hocr
+    .split("id='timestep")
+    .slice(1)
+    .map((step) =>
+      Array.from(step.matchAll(/x_confs (\d+)'>(.*?)<\/span>/g), ([, percent, name]) => ({
+        letter: letters[outputs.get(ENTITIES[name!] ?? name!) ?? -1] ?? "",
+        chance: (Number(percent) + 0.5) / 100,
+      })),
+    );
+  nameLastLetter(steps, letters.at(-1)!);
+  return steps;
+}
+
+/**
+ * Tesseract prints a model's last letter (é, or a final ㅎ) as a blank. It shows as a second blank
+ * on the steps where it rises and falls, and as the only one at its peak between them.
+ */
+function nameLastLetter(steps: Step[], letter: string): void {
+  const blanks = steps.map((step) => step.filter((choice) => choice.letter === ""));
+  const isSlope = (choices: Step): boolean => choices.length > 1;
+  blanks.forEach(([first, second], at) => {
+    const isPeak = isSlope(blanks[at - 1] ?? []) && blanks.slice(at + 1, at + 3).some(isSlope);
+    if (second) second.letter = letter;
+    else if (first && isPeak) first.letter = letter;
+  });
 }

@@ -1,0 +1,92 @@
+import { right } from "../../engine/geometry";
+import type { Box } from "../../engine/types";
+import type { Band } from "./band";
+import type { Ink } from "./ink";
+import { plainForm } from "./lookalikes";
+import { drawScaled } from "./resample";
+import { spell } from "./spelling";
+import type { Language, Tesseract } from "./tesseract";
+import { T } from "./tune";
+
+/** One recognized character. */
+export interface Guess {
+  text: string;
+  /** Roughly its middle, in image coordinates. */
+  x: number;
+  chance: number;
+  /** Whether the model saw a space before it. */
+  spaced: boolean;
+}
+
+/** Each model's input height, the width of its steps, and where it expects the band. */
+const INPUTS = {
+  kor: {
+    height: 48,
+    stride: 3,
+    band: T("KB", 23),
+    middle: T("KM", 23),
+    margin: T("KG", 8),
+    stretch: T("KS", 1),
+  },
+  eng: {
+    height: 36,
+    stride: 3,
+    band: T("EB", 22),
+    middle: T("EM", 16),
+    margin: T("EG", 4),
+    stretch: T("ES", 1),
+  },
+};
+
+const END_MARGIN = T("EM2", 8);
+
+export interface Attempt {
+  language: Language;
+  band: Band;
+  /** Scales the text against its usual size, and its width against its height. */
+  zoom?: number;
+  stretch?: number;
+}
+
+/** Reads some neighbouring cells of a line with one model. */
+export function guess(
+  tesseract: Tesseract,
+  ink: Ink,
+  cells: readonly Box[],
+  attempt: Attempt,
+): Guess[] {
+  const { language, band, zoom = 1, stretch = 1 } = attempt;
+  const input = INPUTS[language];
+  const scaleY = (input.band * zoom) / band.height;
+  const scaleX = scaleY * input.stretch * stretch;
+  const [left, end] = [cells[0]!.x, right(cells.at(-1)!)];
+  const width = Math.ceil((end - left) * scaleX) + input.margin + END_MARGIN;
+  const start = left - input.margin / scaleX;
+  const view = {
+    x: start - ink.x,
+    y: band.top + band.height / 2 - input.middle / scaleY - ink.y,
+    w: width / scaleX,
+    h: input.height / scaleY,
+  };
+  const image = drawScaled(
+    ink.coverage,
+    view,
+    Math.max(left - ink.x - 1, 0),
+    Math.min(end - ink.x + 1, ink.w),
+    { width, height: input.height },
+  );
+
+  const spelled = spell(tesseract(language, image));
+  return spelled.flatMap(({ text, first, last, chance }, at) =>
+    text === " "
+      ? []
+      : [
+          {
+            text: plainForm(text),
+            chance,
+            x: start + (((first + last) / 2 + 0.5) * input.stride) / scaleX,
+            spaced: spelled[at - 1]?.text === " ",
+          },
+        ],
+  );
+}

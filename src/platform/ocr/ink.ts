@@ -1,0 +1,91 @@
+import { bottom, enclose, right } from "../../engine/geometry";
+import type { Box } from "../../engine/types";
+import { type Bitmap, createBitmap } from "./bitmap";
+import type { Mark } from "./marks";
+
+/** The marks of one line alone, lifted off their ground: 0 is bare and 255 is full ink. */
+export interface Ink extends Box {
+  coverage: Bitmap;
+  /** The stretches of inked columns, left to right, in image coordinates. */
+  cells: Box[];
+  /** The cells cut into narrow pieces, between any two of which a character may end. */
+  slices: Box[];
+}
+
+/** JPEG ripples and gradients stay within this share of the contrast. */
+const NOISE = 0.08;
+const INKED = 100;
+const SLICES_PER_HEIGHT = 7;
+/** In line heights. No letter has a longer stroke. */
+const LONGEST_STROKE = 2.5;
+
+export function liftInk(marks: readonly Mark[], grey: Bitmap): Ink {
+  const tight = enclose(marks);
+  const box = {
+    ...tight,
+    w: Math.min(tight.w + 1, grey.width - tight.x),
+    h: Math.min(tight.h + 1, grey.height - tight.y),
+  };
+  const coverage = createBitmap(box.w, box.h);
+  for (const mark of marks) {
+    const gain = 255 / ((mark.ink - mark.ground) * (1 - 2 * NOISE));
+    const zero = mark.ground + (mark.ink - mark.ground) * NOISE;
+    const [last, lowest] = [
+      Math.min(right(mark), right(box) - 1),
+      Math.min(bottom(mark), bottom(box) - 1),
+    ];
+    for (let y = mark.y; y <= lowest; y++) {
+      for (let x = mark.x; x <= last; x++) {
+        const at = (y - box.y) * box.w + x - box.x;
+        const value = Math.min((grey.data[y * grey.width + x]! - zero) * gain, 255);
+        if (value > coverage.data[at]!) coverage.data[at] = value;
+      }
+    }
+  }
+  if (marks.some((mark) => mark.w > LONGEST_STROKE * box.h)) eraseRules(coverage);
+  const columns = inkedColumns(coverage, box);
+  const slices = joinTouching(columns, Math.max(box.h / SLICES_PER_HEIGHT, 2));
+  return { ...box, coverage, slices, cells: joinTouching(slices) };
+}
+
+/** Removes underlines and strike-throughs, but not the strokes that cross them. */
+function eraseRules({ width, height, data }: Bitmap): void {
+  const ruled = new Uint8Array(data.length);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0, start = 0; x <= width; x++) {
+      if (x < width && data[y * width + x]! > 30) continue;
+      if (x - start > LONGEST_STROKE * height) ruled.fill(1, y * width + start, y * width + x);
+      start = x + 1;
+    }
+  }
+  for (let at = 0; at < data.length; at++) {
+    if (!ruled[at]) continue;
+    let below = at;
+    while (ruled[below]) below += width;
+    data[at] = Math.min(data[at - width] ?? 0, data[below] ?? 0);
+  }
+}
+
+function inkedColumns({ width, height, data }: Bitmap, origin: Box): Box[] {
+  const columns: Box[] = [];
+  for (let x = 0; x < width; x++) {
+    let [top, lowest] = [0, height - 1];
+    while (top < height && data[top * width + x]! < INKED) top++;
+    if (top === height) continue;
+    while (data[lowest * width + x]! < INKED) lowest--;
+    columns.push({ x: origin.x + x, y: origin.y + top, w: 1, h: lowest + 1 - top });
+  }
+  return columns;
+}
+
+/** Joins boxes that follow each other without a gap, until they are `widest` wide. */
+export function joinTouching(boxes: readonly Box[], widest = Infinity): Box[] {
+  const joined: Box[] = [];
+  for (const box of boxes) {
+    const open = joined.at(-1);
+    if (open && right(open) === box.x && open.w < widest)
+      joined[joined.length - 1] = enclose([open, box]);
+    else joined.push(box);
+  }
+  return joined;
+}

@@ -1,0 +1,169 @@
+import { bottom, centerX, centerY, right } from "../../engine/geometry";
+import type { Box } from "../../engine/types";
+import type { Bitmap } from "./bitmap";
+import { indexBoxes } from "./clusters";
+import { type Outline, traceOutlines } from "./outlines";
+
+/** A letter, a part of one, or a few that touch. Some icons and specks pass for marks too. */
+export interface Mark extends Outline {
+  /** The shades of the mark and of what it lies on. */
+  ink: number;
+  ground: number;
+  /** The share of its surroundings that is plain ground. Low in photos. */
+  calm: number;
+  /** The share of its box that is inked. */
+  fill: number;
+  /** The share of its box that is neither ink nor ground. High in emoji and photos. */
+  shading: number;
+  /** How many strokes a row or a column crosses on average. About 1 for a blob or a bar. */
+  crossings: number;
+  /** The same for rows alone. It grows with each letter that touches the next. */
+  stems: number;
+  /** The small circle or square around it, as on a step's number. */
+  badge: Mark | null;
+}
+
+const FAINTEST_INK = 28;
+/** In shorter sides of the image, but never less than `TALLEST_IN_PIXELS`. */
+const TALLEST = 0.25;
+const TALLEST_IN_PIXELS = 200;
+const RAYS = [-1, 0, 1]
+  .flatMap((dx) => [-1, 0, 1].map((dy) => ({ dx, dy })))
+  .filter(({ dx, dy }) => dx || dy);
+
+/** The marks that may be text: without the holes of letters, or the buttons and bubbles around them. */
+export function findMarks(grey: Bitmap): Mark[] {
+  const { outlines, labels } = traceOutlines(grey);
+  const tallest = Math.max(Math.min(grey.width, grey.height) * TALLEST, TALLEST_IN_PIXELS);
+  const marks = outlines
+    .filter(({ w, h }) => h <= tallest && w >= 2 && h >= 2 && w + h > 4)
+    .map((outline) => measure(outline, grey))
+    .filter(({ ink, ground }) => ink !== ground);
+
+  const encloses = (outer: Mark, inner: Mark): boolean =>
+    holds(outer, inner) &&
+    RAYS.every(({ dx, dy }) => {
+      let [x, y] = [Math.floor(centerX(inner)), Math.floor(centerY(inner))];
+      for (
+        ;
+        x >= outer.x && x < right(outer) && y >= outer.y && y < bottom(outer);
+        x += dx, y += dy
+      ) {
+        const at = y * grey.width + x;
+        // A diagonal ray could slip between two pixels of a thin outline.
+        if (labels[at] === outer.label || labels[at + dx] === outer.label) return true;
+      }
+      return false;
+    });
+
+  const search = indexBoxes(marks);
+  const dropped = new Set<Mark>();
+  for (const outer of marks) {
+    if (outer.h < 8) continue;
+    const inside = search(outer).filter((inner) => encloses(outer, inner));
+    if (inside.some((inner) => isContent(inner, outer))) {
+      dropped.add(outer);
+      if (outer.w > 1.25 * outer.h || outer.h > 1.25 * outer.w) continue;
+      for (const inner of inside) if (inner.h > 0.25 * outer.h) inner.badge ??= outer;
+    } else {
+      for (const inner of inside) if (isInverse(inner, outer)) dropped.add(inner);
+    }
+  }
+  return marks.filter(
+    (mark) => !dropped.has(mark) && Math.abs(mark.ink - mark.ground) >= FAINTEST_INK,
+  );
+}
+
+const holds = (outer: Box, inner: Box): boolean =>
+  inner.x > outer.x &&
+  inner.y > outer.y &&
+  right(inner) < right(outer) &&
+  bottom(inner) < bottom(outer);
+
+/** Whether `inner` lies on `outer` itself, as a hole or a button's label does, or on its ground. */
+const isInverse = (inner: Mark, outer: Mark): boolean =>
+  Math.abs(inner.ground - outer.ground) > Math.abs(inner.ground - outer.ink);
+
+/** Tells a label on a button, or a digit in a ring, from the hole of a letter. */
+function isContent(inner: Mark, outer: Mark): boolean {
+  if (inner.h < 7 || outer.w < 0.8 * outer.h) return false;
+  if (!isInverse(inner, outer)) return inner.h > 0.3 * outer.h || inner.crossings > 1.2;
+  if (outer.fill < 0.6) return false;
+  if (inner.crossings > 1.25)
+    return inner.h > 0.3 * outer.h || outer.crossings < 1.8 || outer.w > 2 * outer.h;
+  const isCentered = Math.abs(centerX(inner) - centerX(outer)) < 0.1 * outer.w;
+  const isLikeOne =
+    inner.w < 0.65 * inner.h && inner.w * inner.h * inner.fill < 0.1 * outer.w * outer.h;
+  return isCentered && isLikeOne && inner.h > 0.28 * outer.h && outer.w < 1.25 * outer.h;
+}
+
+function measure(outline: Outline, grey: Bitmap): Mark {
+  const { width, data } = grey;
+  // An outline starts one pixel before its ink.
+  const { label, x, y, w, h } = outline;
+  const around = surroundings(outline, grey).sort();
+  const ground = around[around.length >> 1]!;
+
+  let [darkest, lightest] = [255, 0];
+  for (let row = y; row < y + h; row++) {
+    for (let at = row * width + x, end = at + w; at < end; at++) {
+      const shade = data[at]!;
+      if (shade < darkest) darkest = shade;
+      if (shade > lightest) lightest = shade;
+    }
+  }
+  const ink = ground - darkest > lightest - ground ? darkest : lightest;
+  const contrast = Math.abs(ink - ground);
+
+  let [inked, shaded, rowStarts, columnStarts] = [0, 0, 0, 0];
+  const isInk = (at: number): boolean => 2 * Math.abs(data[at]! - ink) < contrast;
+  for (let row = y + 1; row < y + h; row++) {
+    for (let at = row * width + x + 1, end = at + w - 1; at < end; at++) {
+      const distance = Math.abs(data[at]! - ink);
+      if (4 * distance > contrast && 8 * Math.abs(data[at]! - ground) > contrast) shaded++;
+      if (2 * distance >= contrast) continue;
+      inked++;
+      if (!isInk(at - 1)) rowStarts++;
+      if (!isInk(at - width)) columnStarts++;
+    }
+  }
+  let plain = 0;
+  for (const shade of around) if (6 * Math.abs(shade - ground) <= contrast) plain++;
+
+  const area = (w - 1) * (h - 1);
+  return {
+    label,
+    x,
+    y,
+    w,
+    h,
+    ink,
+    ground,
+    calm: plain / around.length,
+    fill: inked / area,
+    shading: shaded / area,
+    crossings: Math.max(rowStarts / (h - 1), columnStarts / (w - 1)),
+    stems: rowStarts / (h - 1),
+    badge: null,
+  };
+}
+
+/** The shades on a frame just outside the box. */
+function surroundings(box: Box, { width, height, data }: Bitmap): Uint8Array {
+  const [left, top] = [Math.max(box.x - 1, 0), Math.max(box.y - 1, 0)];
+  const [last, lowest] = [
+    Math.min(right(box) + 1, width - 1),
+    Math.min(bottom(box) + 1, height - 1),
+  ];
+  const shades = new Uint8Array(2 * (last - left + lowest - top));
+  let count = 0;
+  for (let x = left; x < last; x++) {
+    shades[count++] = data[top * width + x]!;
+    shades[count++] = data[lowest * width + x + 1]!;
+  }
+  for (let y = top; y < lowest; y++) {
+    shades[count++] = data[(y + 1) * width + left]!;
+    shades[count++] = data[y * width + last]!;
+  }
+  return shades;
+}

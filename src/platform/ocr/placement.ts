@@ -1,0 +1,118 @@
+import { bottom, right } from "../../engine/geometry";
+import type { Box } from "../../engine/types";
+import type { Band } from "./band";
+import type { Guess } from "./guesses";
+import { isSyllable, misfit, shapeOf } from "./shapes";
+
+/** A recognized character on its ink: the slices `from` up to `to` of its line. */
+export interface Glyph extends Box {
+  text: string;
+  chance: number;
+  spaced: boolean;
+  from: number;
+  to: number;
+  /** How badly the ink suits the character. */
+  misfit: number;
+}
+
+interface Path {
+  cost: number;
+  glyph: Glyph | null;
+  previous: Path | null;
+}
+
+/** In band heights: how far from its ink a model may place a character, and the widest of them. */
+const DRIFT = 1.1;
+const WIDEST = 1.9;
+const CUT_THROUGH_INK = 0.35;
+const UNREAD_SLICE = 0.6;
+const UNREAD_SPECK = 0.2;
+
+/**
+ * Lays guesses on the slices `from` up to `to`, in order, so that each covers ink of its own shape.
+ * A guess that no ink accounts for is left out, and ink that no guess accounts for is left bare.
+ */
+export function place(
+  guesses: readonly Guess[],
+  slices: readonly Box[],
+  from: number,
+  to: number,
+  band: Band,
+): Glyph[] {
+  // The best way to have placed the guesses so far, by the slice at which it ends.
+  let paths = new Map<number, Path>([[from, { cost: 0, glyph: null, previous: null }]]);
+  const offer = (into: Map<number, Path>, end: number, path: Path): void => {
+    if (path.cost < (into.get(end)?.cost ?? Infinity)) into.set(end, path);
+  };
+  const skipUntil = (x: number): void => {
+    for (let at = Math.min(...paths.keys()); at < to && slices[at]!.x < x; at++) {
+      const path = paths.get(at);
+      if (path)
+        offer(paths, at + 1, {
+          ...path,
+          cost: path.cost + (slices[at]!.h < 0.4 * band.height ? UNREAD_SPECK : UNREAD_SLICE),
+        });
+    }
+  };
+  const cutCost = (at: number): number =>
+    at > from && at < to && right(slices[at - 1]!) === slices[at]!.x ? CUT_THROUGH_INK : 0;
+
+  for (const guess of guesses) {
+    const reach = DRIFT * band.height;
+    const shape = shapeOf(guess.text);
+    const hasParts = isSyllable(guess.text) || /[^\w.,]/.test(guess.text);
+    skipUntil(guess.x + reach);
+    const next = new Map<number, Path>();
+    const latest = Math.max(...paths.keys());
+    for (const [start, path] of paths) {
+      if (start < latest && slices[start]!.x < guess.x - reach - WIDEST * band.height) continue;
+      offer(next, start, { ...path, cost: path.cost + 3 * guess.chance });
+      if (start === to || slices[start]!.x > guess.x + reach) continue;
+
+      const { x } = slices[start]!;
+      let [top, base, gaps] = [Infinity, -Infinity, 0];
+      for (let end = start + 1; end <= to; end++) {
+        const slice = slices[end - 1]!;
+        if (end > start + 1) {
+          if (right(slice) - x > WIDEST * band.height) break;
+          const gap = (slice.x - right(slices[end - 2]!)) / band.height;
+          if (gap > 0)
+            gaps += (hasParts ? 0 : 0.4) + 12 * Math.max(gap - (hasParts ? 0.25 : 0.05), 0);
+        }
+        top = Math.min(top, slice.y);
+        base = Math.max(base, bottom(slice));
+        const box = { x, y: top, w: right(slice) - x, h: base - top };
+        const unfit = misfit(shape, box, band) + gaps;
+        const distance = (x + box.w / 2 - guess.x) / band.height;
+        const cost =
+          path.cost +
+          Math.min(unfit, 1 + unfit / 4) +
+          gaps +
+          cutCost(start) +
+          cutCost(end) +
+          2 * distance ** 2;
+        if (cost >= (next.get(end)?.cost ?? Infinity)) continue;
+        const { text, chance, spaced } = guess;
+        const glyph = {
+          x,
+          y: top,
+          w: box.w,
+          h: box.h,
+          text,
+          chance,
+          spaced,
+          from: start,
+          to: end,
+          misfit: unfit,
+        };
+        next.set(end, { cost, glyph, previous: path });
+      }
+    }
+    paths = next;
+  }
+  skipUntil(Infinity);
+
+  const glyphs: Glyph[] = [];
+  for (let path = paths.get(to); path?.glyph; path = path.previous!) glyphs.push(path.glyph);
+  return glyphs.reverse();
+}

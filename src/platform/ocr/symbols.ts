@@ -1,0 +1,104 @@
+import { right } from "../../engine/geometry";
+import type { Box } from "../../engine/types";
+import type { Band } from "./band";
+import type { Ink } from "./ink";
+import type { Glyph } from "./placement";
+import { misfit, shapeOf } from "./shapes";
+import { best } from "./statistics";
+
+/** Whether a point of a symbol's box is inked. Both coordinates run from -1 to 1. */
+type Figure = (x: number, y: number) => boolean;
+
+function star(x: number, y: number): boolean {
+  const [across, up] = [0.95 * x, 0.1 - 0.9 * y];
+  const sides = [0, 1, 2, 3, 4].map((side) => side * 0.4 * Math.PI);
+  return (
+    sides.filter((angle) => across * Math.sin(angle) + up * Math.cos(angle) > 0.37).length <= 1
+  );
+}
+
+const SOLIDS: Record<string, Figure> = {
+  "★": star,
+  "●": (x, y) => x * x + y * y < 1,
+  "■": () => true,
+  "▶": (x, y) => x < 1 - 2 * Math.abs(y),
+  "▲": (x, y) => y > 2 * Math.abs(x) - 1,
+  "▼": (x, y) => y < 1 - 2 * Math.abs(x),
+  "◆": (x, y) => Math.abs(x) + Math.abs(y) < 1,
+};
+const GRID = 12;
+const POINTS = Array.from({ length: GRID * GRID }, (_, i) => ({
+  x: (2 * (i % GRID) + 1) / GRID - 1,
+  y: (2 * Math.floor(i / GRID) + 1) / GRID - 1,
+}));
+
+/** The punctuation and signs of a line that their shape alone identifies, most of which no model knows. */
+export function findSymbols(ink: Ink, band: Band): Glyph[] {
+  let to = 0;
+  return ink.cells.flatMap((cell, at) => {
+    const from = to;
+    while (to < ink.slices.length && ink.slices[to]!.x < right(cell)) to++;
+    const gapAfter = (ink.cells[at + 1]?.x ?? Infinity) - right(cell);
+    const leads = at === 0 && gapAfter > 0.3 * band.height;
+    const speck = speckIn(cell, band);
+    const text = speck ?? signIn(cell, ink, band, leads);
+    return text
+      ? [{ ...cell, text, chance: speck ? 0.85 : 1, spaced: false, from, to, misfit: 0 }]
+      : [];
+  });
+}
+
+function speckIn(cell: Box, band: Band): string | null {
+  const isRound = cell.w < 1.5 * cell.h && cell.h < 1.5 * cell.w;
+  const misfitAs = (speck: string): number => misfit(shapeOf(speck), cell, band);
+  const text = best([...(isRound ? ".,·•" : ",-—_")], (speck) => -misfitAs(speck));
+  return misfitAs(text) < 0.5 ? text : null;
+}
+
+function signIn(cell: Box, ink: Ink, band: Band, leads: boolean): string | null {
+  if (cell.w < 0.45 * band.height || cell.h < 0.3 * band.height) return null;
+  const isInked: Figure = (x, y) => {
+    const column = Math.min(Math.floor(((x + 1) / 2) * cell.w), cell.w - 1);
+    const row = Math.min(Math.floor(((y + 1) / 2) * cell.h), cell.h - 1);
+    return ink.coverage.data[(cell.y - ink.y + row) * ink.w + cell.x - ink.x + column]! > 100;
+  };
+  const share = (holds: Figure, within: Figure): number => {
+    const points = POINTS.filter(({ x, y }) => within(x, y));
+    return points.filter(({ x, y }) => holds(x, y)).length / points.length;
+  };
+  if (isArrow(cell, isInked)) return "→";
+  if (cell.w > 1.25 * cell.h || cell.h > 1.25 * cell.w) return null;
+
+  const likeness = (figure: Figure): number =>
+    share(
+      (x, y) => figure(x, y) && isInked(x, y),
+      (x, y) => figure(x, y) || isInked(x, y),
+    );
+  if (isInked(0, 0) && isInked(0.15, 0.15) && isInked(-0.15, 0.15)) {
+    const [text, figure] = best(Object.entries(SOLIDS), ([, solid]) => likeness(solid));
+    if (likeness(figure) > (text === "★" ? 0.76 : text === "■" ? 0.93 : 0.85)) return text;
+  }
+
+  // An empty circle or square is a bullet or a check box only where it leads a line.
+  if (!leads || Math.abs(cell.w - cell.h) > 0.07 * cell.h + 1 || ink.cells.length < 3) return null;
+  if (share(isInked, (x, y) => x * x + y * y < 0.45) > 0) return null;
+  const reaches = (x: number, y: number, from: number, until: number): boolean =>
+    [0, 1, 2, 3, 4, 5, 6].some((i) =>
+      isInked(x * (from + ((until - from) * i) / 6), y * (from + ((until - from) * i) / 6)),
+    );
+  if (![-1, 1].every((side) => reaches(side, 0, 0.8, 1) && reaches(0, side, 0.8, 1))) return null;
+  const corners = (from: number, until: number): boolean =>
+    [-1, 1].every((x) => reaches(x, -1, from, until) && reaches(x, 1, from, until));
+  return corners(0.8, 1) ? "□" : corners(0.55, 0.75) ? "○" : null;
+}
+
+/** A shaft along the middle, with a head at its right end only. */
+function isArrow({ w, h }: Box, isInked: Figure): boolean {
+  if (w < h || w > 3 * h) return false;
+  const along = [-0.9, -0.7, -0.5, -0.3, -0.1, 0.1, 0.3, 0.5, 0.7, 0.85];
+  const hasShaft = along.every((x) => isInked(x, 0) || isInked(x, -0.08) || isInked(x, 0.08));
+  const isBare = (x: number): boolean =>
+    [0.45, 0.7, 0.95].every((y) => !isInked(x, y) && !isInked(x, -y));
+  const hasBarb = (y: number): boolean => along.some((x) => x > 0 && isInked(x, y));
+  return hasShaft && [-0.9, -0.7, -0.5, 0.95].every(isBare) && hasBarb(-0.65) && hasBarb(0.65);
+}

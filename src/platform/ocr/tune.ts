@@ -1,0 +1,2 @@
+export const T = (name: string, value: number): number =>
+  Number(globalThis.process?.env[name] ?? value);
