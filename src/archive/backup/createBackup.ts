@@ -85,6 +85,7 @@ async function writeBackup(
     await advance(screenshot.copy.byteSize);
   }
   await writer.finish();
+  options.onProgress?.(1);
   return flawedImages;
 }
 

@@ -121,7 +121,7 @@ async function itemsOfNewSources(
   { items, knownIds }: Incoming,
   documentId: string,
 ): Promise<Item[]> {
-  const added = withoutSources(items, knownIds);
+  const added = withoutSources(items, knownIds, newId);
   const ids = added.map(({ id }) => id);
   const taken = new Set(await takenItemIds(sql, ids));
   return added.map((item) => ({ ...item, documentId, id: taken.has(item.id) ? newId() : item.id }));

@@ -16,7 +16,9 @@ export async function mergeMemos(merging: Merging, memos: Memo[]): Promise<void>
     const ours = versions.find(({ id }) => id === memo.id);
     if (!ours) return [theirs];
     if (theirs.deletedAt !== null) return [];
-    if (versions.some((version) => version.deletedAt === null && holds(version, theirs))) return [];
+    const holder = versions.find((version) => version.deletedAt === null && holds(version, theirs));
+    // Deleting a document sets its memos loose, and the merge has brought the document back.
+    if (holder) return holder.documentId === null ? [{ ...holder, documentId }] : [];
     return [holds(theirs, ours) ? theirs : { ...theirs, id: newId() }];
   });
   await saveMemos(sql, merged);

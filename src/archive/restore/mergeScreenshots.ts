@@ -1,8 +1,6 @@
 import type { Screenshot } from "../../db/model";
 import { saveRecognitions } from "../../db/repositories/recognitions";
 import { saveScreenshots, setReviewed } from "../../db/repositories/screenshots";
-import { readPage } from "../../engine/readPage";
-import { indexScreenshot } from "../../library/matchTopic";
 import type { ScreenshotRecord } from "../backupFormat";
 import type { Merging } from "./merging";
 import { stagedPaths } from "./stageImages";
@@ -15,20 +13,15 @@ export async function mergeScreenshots(
   merging: Merging,
   records: ScreenshotRecord[],
 ): Promise<void> {
-  const { sql, homes, indexed } = merging;
+  const { sql, homes } = merging;
   for (const record of records) {
     const id = merging.screenshotId(record.id);
     if (homes.has(id)) {
       if (record.reviewed) await setReviewed(sql, id, true);
       continue;
     }
-    const { text, blocks, image } = record;
-    const screenshot = toScreenshot(merging, id, record);
-    await saveScreenshots(sql, [screenshot]);
-    await saveRecognitions(sql, [{ screenshotId: id, text, blocks }]);
-    if (record.status === "noText" || indexed.has(id)) continue;
-    const reading = readPage({ width: image.width, height: image.height, blocks });
-    await indexScreenshot(sql, id, reading, screenshot.capturedAt);
+    await saveScreenshots(sql, [toScreenshot(merging, id, record)]);
+    await saveRecognitions(sql, [{ screenshotId: id, text: record.text, blocks: record.blocks }]);
   }
 }
 

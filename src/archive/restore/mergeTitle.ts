@@ -1,10 +1,10 @@
 import type { TopicDocument } from "../../db/model";
+import { findDocument } from "../../db/repositories/documents";
 import { sourcesOfDocuments } from "../../db/repositories/documentSources";
 import { memosOfDocument, saveMemos } from "../../db/repositories/memos";
-import { recognitionsOf } from "../../db/repositories/recognitions";
 import { screenshotsById } from "../../db/repositories/screenshots";
-import { readPage } from "../../engine/readPage";
 import { topicOf } from "../../engine/topics/topicOf";
+import { storedReadings } from "../../library/storedReadings";
 import { fitTitle } from "../../library/title";
 import type { Sql } from "../../platform/types";
 import type { Merging } from "./merging";
@@ -17,6 +17,8 @@ export async function mergeTitle(
   theirSourceIds: string[],
 ): Promise<string> {
   if (ours.title === theirs.title || !theirs.userEdited) return ours.title;
+  // The user gave this title up here, by merging its document into another.
+  if ((await findDocument(sql, theirs.id))?.title === theirs.title) return ours.title;
   const ourSourceIds = (await sourcesOfDocuments(sql, [ours.id])).map((s) => s.screenshotId);
   const chosenByApp = await engineTitles(sql, [...ourSourceIds, ...theirSourceIds]);
   if (chosenByApp.has(theirs.title)) return ours.title;
@@ -30,16 +32,8 @@ export async function mergeTitle(
 }
 
 async function engineTitles(sql: Sql, screenshotIds: string[]): Promise<Set<string>> {
-  const titles = new Set<string>();
-  for (const { id, copy } of await screenshotsById(sql, screenshotIds)) {
-    const [recognition] = await recognitionsOf(sql, [id]);
-    if (!copy || !recognition) continue;
-    const reading = readPage({
-      width: copy.width,
-      height: copy.height,
-      blocks: recognition.blocks,
-    });
-    titles.add(fitTitle(topicOf([reading]).title));
-  }
-  return titles;
+  const stored = await storedReadings(sql, await screenshotsById(sql, screenshotIds));
+  const readings = stored.map(({ reading }) => reading);
+  const topics = [topicOf(readings), ...readings.map((reading) => topicOf([reading]))];
+  return new Set(topics.map(({ title }) => fitTitle(title)));
 }

@@ -15,8 +15,6 @@ export interface Merging {
   screenshotId: (backupId: string) => string;
   /** The document of each screenshot that stays where it is. The backup places the rest. */
   homes: Map<string, string>;
-  /** The screenshots that the topic index already holds. */
-  indexed: Set<string>;
   /** The document here that stands for each of the backup's, filled in as they are merged. */
   documentIds: Map<string, string>;
 }
@@ -36,15 +34,13 @@ export async function startMerging(
       held.get(checksum)?.id ?? (taken.has(id) ? newId() : id),
     ]),
   );
-  const homes = await readHomes(sql);
   return {
     sql,
     now: system.now(),
     newId,
     held,
     screenshotId: (backupId) => screenshotIds.get(backupId) ?? backupId,
-    homes,
-    indexed: new Set(homes.keys()),
+    homes: await readHomes(sql),
     documentIds: new Map(),
   };
 }

@@ -56,9 +56,10 @@ export async function readCatalogue(reader: BackupReader, advance: Advance): Pro
   const isMemoShown = new Map<string, boolean>();
   for await (const memos of reader.records("memos", advance)) {
     for (const { id, documentId, deletedAt } of memos) {
-      const isInView = documentId === null || isDocumentShown.get(documentId);
-      requireSound(!isMemoShown.has(id) && isInView !== undefined);
-      isMemoShown.set(id, deletedAt === null && isInView === true);
+      requireSound(
+        !isMemoShown.has(id) && (documentId === null || isDocumentShown.has(documentId)),
+      );
+      isMemoShown.set(id, deletedAt === null);
     }
   }
 

@@ -1,10 +1,10 @@
 // Where only the backup's side edited a document, that side is taken whole: its grouping as well as
 // its words. The unedited documents here give up the screenshots in question first.
 
-import { findDocument } from "../../db/repositories/documents";
+import { findDocument, findLiveDocument } from "../../db/repositories/documents";
 import { removeSources, sourcesOfDocuments } from "../../db/repositories/documentSources";
 import { itemsOfDocuments } from "../../db/repositories/items";
-import { memosOfDocument, saveMemos } from "../../db/repositories/memos";
+import { memosOfDocument, moveMemos } from "../../db/repositories/memos";
 import { markConflicts } from "../../engine/conflicts/markConflicts";
 import { storeDocument } from "../../library/storeDocument";
 import { type Merging, readHomes } from "./merging";
@@ -33,10 +33,11 @@ export async function releaseSources(merging: Merging, backupIds: string[]): Pro
 
     const stored = await itemsOfDocuments(sql, [documentId]);
     if ((await sourcesOfDocuments(sql, [documentId])).length > 0) {
-      await storeDocument(sql, document, markConflicts(withoutSources(stored, ids), newId), stored);
+      const remaining = markConflicts(withoutSources(stored, ids, newId), newId);
+      await storeDocument(sql, document, remaining, stored);
     } else {
       await storeDocument(sql, { ...document, deletedAt: now }, [], stored);
-      if (document.deletedAt === null) emptied.push({ documentId, screenshotId: ids[0] });
+      emptied.push({ documentId, screenshotId: ids[0] });
     }
   }
   return emptied;
@@ -47,12 +48,9 @@ export async function rehomeMemos({ sql }: Merging, emptied: Emptied[]): Promise
   if (emptied.length === 0) return;
   const homes = await readHomes(sql);
   for (const { documentId, screenshotId } of emptied) {
-    if ((await findDocument(sql, documentId))?.deletedAt === null) continue;
+    if (await findLiveDocument(sql, documentId)) continue;
     const home = homes.get(screenshotId) ?? null;
-    const memos = await memosOfDocument(sql, documentId);
-    await saveMemos(
-      sql,
-      memos.map((memo) => ({ ...memo, documentId: home })),
-    );
+    const memoIds = (await memosOfDocument(sql, documentId)).map(({ id }) => id);
+    await moveMemos(sql, memoIds, home);
   }
 }

@@ -1,6 +1,8 @@
-import { allScreenshots } from "../../db/repositories/screenshots";
+import { allScreenshots, screenshotsById } from "../../db/repositories/screenshots";
 import { sweepLooseFiles } from "../../library/imageFiles";
+import { indexScreenshot } from "../../library/matchTopic";
 import type { Services } from "../../library/services";
+import { storedReadings } from "../../library/storedReadings";
 import { totalSize } from "../backupFormat";
 import { type Advance, type ArchiveOptions, namingFullDisk, runAlone, trackProgress } from "../job";
 import { clearLibrary } from "./clearLibrary";
@@ -10,10 +12,12 @@ import { mergeMemos } from "./mergeMemos";
 import { mergeScreenshots } from "./mergeScreenshots";
 import { type Merging, startMerging } from "./merging";
 import { rehomeMemos, releaseSources } from "./releaseSources";
-import { scheduleRebuild } from "./scheduleRebuild";
 import { requireSpaceToRestore, stageImages } from "./stageImages";
 
 export type RestoreMode = "merge" | "replace";
+
+/** Progress counts bytes, and indexing one screenshot takes about as long as copying this many. */
+const INDEXING_WORK = 500_000;
 
 /** All or nothing. Rejects with an `ArchiveError` where the cause is known. */
 export function restoreBackup(
@@ -28,7 +32,8 @@ export function restoreBackup(
     await sweepLooseFiles(services);
     const local = await allScreenshots(db);
     await requireSpaceToRestore(services, reader, catalogue.images, local);
-    const advance = trackProgress(totalSize([...reader.files.values()]), options);
+    const work = totalSize([...reader.files.values()]) + catalogue.images.length * INDEXING_WORK;
+    const advance = trackProgress(work, options);
     await stageImages(services, reader, catalogue.images, local, advance);
     await db.transaction(async (sql) => {
       if (mode === "replace") await clearLibrary(sql, catalogue.images);
@@ -60,5 +65,20 @@ async function mergeRecords(
   }
   await rehomeMemos(merging, emptied);
   for await (const memos of reader.records("memos", advance)) await mergeMemos(merging, memos);
-  await scheduleRebuild(merging.sql);
+  for (const { screenshotId } of catalogue.images) {
+    await indexIfNew(merging, merging.screenshotId(screenshotId));
+    await advance(INDEXING_WORK);
+  }
+}
+
+/** The topic index is derived, so a backup does not hold it. */
+async function indexIfNew({ sql, homes }: Merging, id: string): Promise<void> {
+  if (homes.has(id)) return;
+  for (const { screenshot, reading } of await storedReadings(
+    sql,
+    await screenshotsById(sql, [id]),
+  )) {
+    if (screenshot.status !== "noText")
+      await indexScreenshot(sql, id, reading, screenshot.capturedAt);
+  }
 }

@@ -1,0 +1,41 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { shareExport } from "../../src/archive/export/shareExport";
+import { deviceWith, documentOf } from "../durability/device";
+import { livedInDevice } from "../durability/livedIn";
+import { WORDS } from "./words";
+
+const library = livedInDevice();
+
+async function exported(device, format, documentId) {
+  assert.equal(await shareExport(device, { format, documentId, words: WORDS }), true);
+  const { fileName, bytes } = device.sharing.shared.pop();
+  return { fileName, text: Buffer.from(bytes).toString() };
+}
+
+for (const [format, extension] of Object.entries({ markdown: "md", csv: "csv", json: "json" })) {
+  test(`${format} of everything holds edits and memos, and nothing deleted`, async () => {
+    const { fileName, text } = await exported(await library, format, null);
+    assert.match(fileName, new RegExp(`^documents-[\\d-]+\\.${extension}$`));
+    for (const words of ["three photographers", "March 10", "밥을 넣고", "tripod", "두부"]) {
+      assert.ok(text.includes(words), words);
+    }
+    assert.match(text, /superseded/i);
+    assert.doesNotMatch(text, /by letter|closed doors|bicycle|Never mind/);
+  });
+
+  test(`${format} of one document is named after it and holds nothing else`, async () => {
+    const device = await library;
+    const { document } = await documentOf(device, "contest");
+    const { fileName, text } = await exported(device, format, document.id);
+    assert.equal(fileName, `사진 공모전 2027.${extension}`);
+    assert.match(text, /tripod/);
+    assert.doesNotMatch(text, /김치|두부/);
+  });
+}
+
+test("an empty library gives valid JSON", async () => {
+  const { documents, memos } = JSON.parse((await exported(await deviceWith(), "json", null)).text);
+  assert.deepEqual([documents, memos], [[], []]);
+});
