@@ -69,6 +69,8 @@ export async function createTestServices(device: TestDevice = {}): Promise<TestS
 
 /** The same device after the app was closed or killed: an open transaction is lost. */
 export async function relaunch(services: TestServices): Promise<TestServices> {
-  await services.sql.execute("ROLLBACK").catch(() => {});
+  // A savepoint opens a transaction if there is none, so the rollback cannot fail.
+  await services.sql.execute("SAVEPOINT relaunch");
+  await services.sql.execute("ROLLBACK");
   return { ...services, db: await openDatabase(services.sql) };
 }
