@@ -1,6 +1,6 @@
 import type { KnownLabel } from "../facts/labels";
 import { mentions } from "../topics/stems";
-import type { Likeness } from "../values/compareValues";
+import { familyOf, type Likeness } from "../values/compareValues";
 import { type Claim, shareSource } from "./claims";
 import type { Sources } from "./sources";
 
@@ -25,6 +25,9 @@ const PLAIN_LABELS: (KnownLabel | null)[] = [
   "capacity",
   "duration",
 ];
+/** A page gives many grams or minutes, but seldom two wattages or two counts of photos. */
+const EVERYDAY_MEASURE =
+  /^(?:moment|code|%|[A-Z]{3}|g|oz|ml|fl\.oz|cup|tsp|mm|inch|min|day|month|piece|large|small|medium)$/;
 const LIKENESS_POINTS: Record<Likeness, number> = { same: 1, near: 1, far: 0, remote: -2 };
 
 function labelPoints(a: Claim, b: Claim): number | null {
@@ -34,19 +37,22 @@ function labelPoints(a: Claim, b: Claim): number | null {
     );
     return a.known === b.known || areRelated ? 3 : null;
   }
-  if (!a.known && !b.known) return 1;
+  if (!a.known && !b.known) return EVERYDAY_MEASURE.test(familyOf(a.value)) ? 1 : 3;
   const [labelled, plain] = a.known ? [a, b] : [b, a];
   return PLAIN_LABELS.includes(labelled.known) || plain.isChange ? 2 : 0;
 }
 
 function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
   const [brief, full] = a.subject.length <= b.subject.length ? [a, b] : [b, a];
-  if (full.subject.length === 0) return 1;
+  if (full.subject.length === 0) return a.known || b.known ? 1 : 2;
   const foundIn = (claim: Claim, other: Claim): number =>
     claim.subject.filter((stem) => mentions(other.searchable, stem)).length;
   const [briefFound, fullFound] = [foundIn(brief, full), foundIn(full, brief)];
   if (fullFound === full.subject.length) return brief.subject.length === 0 ? 3 : 4;
-  if (brief.subject.length === 0) return sources.speaksOf(brief, full.subject) ? 1 : 0;
+  if (brief.subject.length === 0) {
+    const isOneOfAKind = !full.isRow && full.known !== null && !PLAIN_LABELS.includes(full.known);
+    return isOneOfAKind || sources.speaksOf(brief, full.subject) ? 1 : 0;
+  }
   // Two rows that differ by a word, such as Latte and Iced latte, are two things.
   if (a.isRow && b.isRow) return -2;
   if (briefFound === brief.subject.length) return 3;

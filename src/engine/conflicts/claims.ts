@@ -82,6 +82,8 @@ export function claimsOf(items: Item[]): Claim[] {
         other &&
         isBarePrice(claim) &&
         isBarePrice(other) &&
+        other.tier === "" &&
+        !/\p{L}{2}/u.test(claim.item.text) &&
         shareSource(claim, other) &&
         amountOf(other) < amountOf(claim),
     );

@@ -47,7 +47,7 @@ export const ENGLISH: FactWords = {
     extra: "spare|extra|additional|replacement|used|refurbished|second-?hand",
   },
   fillers:
-    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|rate|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?",
+    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?",
   synonyms: [
     "weight weighs weigh heavy",
     "capacity holds hold fits volume",
@@ -63,6 +63,8 @@ export const ENGLISH: FactWords = {
   ],
   clauseBreaks:
     "\\b(?:and|but|so|because|since|though|although|which|that|if|said|says|say|think|heard|told \\w+|confirmed)\\b",
+  asides:
+    "^.*\\b(?:it|them|mine|ours|these|this one)\\b|\\b(?:i|we|you|they|he|she|there)(?:['’]\\w+)?(?: (?:can|could|will|have|had|are|just|only|also|all|now|actually|must|need to|have to|should))* \\w+|^(?:just )?(?:\\w+ed|got|bought|saw|found)(?= (?:a|an|the|my|one|for|up|at)\\b)|\\b(?:on|at|from) (?:the )?\\w+ (?=is|are|for|$)",
   change:
     "now|moved?|moving|chang(?:e[ds]?|ing)|pushed|extended|postponed|rescheduled|delayed|brought forward|switched|updated?|correction|revised|actually|instead|(?:went|gone) (?:up|down)|dropped|raised|lowered|reduced|increased|new",
   beforeOldValue:

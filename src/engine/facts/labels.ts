@@ -35,6 +35,8 @@ export interface FactWords {
   /** Groups of words that name one property. */
   synonyms: string[];
   clauseBreaks: string;
+  /** Words of a clause that are not its subject: a pronoun with its verb, or a where and when. */
+  asides: string;
   /** Says that a value has changed. */
   change: string;
   /** Stands right before, or right after, a value that no longer holds. */

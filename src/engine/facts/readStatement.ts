@@ -42,7 +42,7 @@ const wordsOf = (text: string): string[] => trimmed(text).split(/\s+/).filter(Bo
 
 function isRowLabel(before: string, after: string): boolean {
   const prose =
-    /\b(?:is|are|was|be|it|i|we|you|they|to|at)\b|['’]s |[은는가을를] |[요다야래어]\W*$/i;
+    /\b(?:is|are|was|be|it|i|we|you|they|the|at)\b|['’]s |[은는가을를] |[요다야래어자]\W*$|[a-z]{3}[.!]$/i;
   return (
     wordsOf(before).length <= LABEL_WORDS &&
     wordsOf(after).length <= LABEL_WORDS &&
@@ -74,7 +74,9 @@ function labelOf(
 ): KnownLabel | null {
   const { measure } = value;
   if (/^ off\b|^ ?할인/i.test(after) && !/^ ?할인가/.test(after)) return "discount";
-  const near = cuedLabel(before, measure) ?? cuedLabel(after, measure);
+  const near =
+    cuedLabel(before, measure) ??
+    cuedLabel(measure === "people" ? text.slice(value.start) : after, measure);
   if (near === "time" && measure === "date") return "date";
   if (near === "hours" && !value.value.includes("~"))
     return after.startsWith("까지") || /(?:until|till) $/.test(before) ? "endTime" : "opening";
@@ -105,17 +107,23 @@ function statementAbout(
   const namesAfter =
     leading.length === 0 &&
     (/^(?: each)? (?:for|of) /.test(after) ||
-      (!known && !/[가-힣]/.test(before + after.charAt(0))));
+      (!known && !trimmed(before) && !/^[가-힣]/.test(after)));
+  const subject = namesAfter ? subjectIn(after, measure) : leading;
   const ownWords =
-    (namesAfter && !(trimmed(before) && subjectIn(after, measure).length < 2)) || !trimmed(before)
+    namesAfter || !trimmed(before)
       ? wordsOf(after).slice(0, LABEL_WORDS)
       : wordsOf(before).slice(-LABEL_WORDS);
   const countedNoun = /\d[ -]([a-z]+)$/.exec(text.slice(start, end))?.[1] ?? "";
   return {
-    known,
+    known: known ?? (measure === "money" && subject.length === 0 ? "price" : null),
     words: ownWords.join(" ") || countedNoun,
-    subject: namesAfter ? subjectIn(after, measure) : leading,
-    tier: tierIn(`${before} ${after}`),
+    subject,
+    tier: tierIn(
+      [
+        ...wordsOf(before).slice(-LABEL_WORDS - 1),
+        ...wordsOf(after).slice(0, LABEL_WORDS - 1),
+      ].join(" "),
+    ),
     isRow,
     isChange: CHANGE.test(text),
     value: value.value,
@@ -180,7 +188,8 @@ export function readStatement(sentence: string, heading = ""): Statement | null 
     const isMain =
       statement.known !== null && statement.known !== "discount" && statement.known !== "listPrice";
     const weight =
-      (isMain ? 20 : statement.known ? 10 : 0) + MEASURES_BY_WEIGHT.indexOf(value.measure);
+      (isMain ? 20 : statement.known ? 10 : 0) +
+      MEASURES_BY_WEIGHT.indexOf(value.value.includes("°") ? "people" : value.measure);
     if (weight > bestWeight && (statement.known || statement.words))
       [best, bestWeight] = [statement, weight];
   }

@@ -45,6 +45,7 @@ const NOT_SUBJECT = new RegExp(
   `(?:${inEitherLanguage((words) => [words.fillers, words.change, ...Object.values(words.tiers)].join("|"))})[가-힣]*`,
   "gi",
 );
+const ASIDES = new RegExp(`${ENGLISH.asides}|${KOREAN.asides}`, "gi");
 const SYNONYMS = new Map(
   [...ENGLISH.synonyms, ...KOREAN.synonyms].flatMap((group) =>
     stemsOf(group).map((stem, _, [first]) => [stem, first ?? stem] as const),
@@ -95,6 +96,10 @@ const ANY_CUE = new Map(
 
 /** What the words speak of, once all that merely labels a value is taken out. */
 export function subjectIn(words: string, measure: Measure): string[] {
-  const rest = words.replace(ANY_CUE.get(measure) ?? "", " ").replace(NOT_SUBJECT, " ");
+  const rest = words
+    .replace(ANY_CUE.get(measure) ?? "", " ")
+    .trimStart()
+    .replace(ASIDES, " ")
+    .replace(NOT_SUBJECT, " ");
   return [...new Set(meaningsOf(rest))].filter((stem) => !/^\d/.test(stem));
 }

@@ -13,12 +13,25 @@ export type Neighbours = Set<Entry>;
 const SHORTEST_FAR_PIECE = 10;
 const SHORTEST_UNFLAGGED_PIECE = 6;
 
+/** Whether the piece's lines are as wide as some of the whole's, as when both show one page. */
+function hasLinesOf(piece: Entry, whole: Entry): boolean {
+  const [lines, wholeLines] = [piece.item.sightings[0].boxes, whole.item.sightings[0].boxes];
+  return (
+    lines.length > 0 &&
+    lines.length < wholeLines.length &&
+    lines.every((line) =>
+      wholeLines.some(({ x, w }) => Math.abs(x - line.x) + Math.abs(w - line.w) < line.h / 2),
+    )
+  );
+}
+
 function isPieceOf(piece: Entry, whole: Entry, isNeighbour: boolean): boolean {
   const position = positionIn(whole.key, piece.key);
   if (position === null) return false;
   const { stepNumber } = piece.item;
   if (stepNumber !== null && whole.item.stepNumber !== null && stepNumber !== whole.item.stepNumber)
     return false;
+  if (hasLinesOf(piece, whole)) return true;
   // The lower lines of a step, read without its number, can be several sentences.
   if (
     isNeighbour &&

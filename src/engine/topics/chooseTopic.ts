@@ -51,7 +51,9 @@ function continuation(evidence: Evidence, profile: Profile, other: Profile, apar
   const [upper, lower] = apart >= 0 ? [other, profile] : [profile, other];
   if (!inOneSitting || lower.subject.isTitled) return 0;
   const stepsRunOn = upper.steps[1] > 0 && lower.steps[0] === upper.steps[1] + 1;
-  return (Number(stepsRunOn) * 2 + evidence.named + evidence.words + evidence.phrases) / 3;
+  return (
+    (Number(stepsRunOn) * 1.5 + evidence.named + 0.2 * evidence.words + 0.3 * evidence.phrases) / 2
+  );
 }
 
 function mention(evidence: Evidence): number {
@@ -63,6 +65,12 @@ function mention(evidence: Evidence): number {
   return (
     (evidence.named * (0.5 + evidence.jaccard / 2) + (evidence.isPhrase ? 0.6 : 0) + support) / 1.8
   );
+}
+
+/** Without titles to compare, it takes shared turns of phrase as well as a shared date, sum or address. */
+function coincidence(evidence: Evidence, profile: Profile, other: Profile): number {
+  if ((profile.subject.isTitled && other.subject.isTitled) || evidence.particulars === 0) return 0;
+  return (evidence.named + evidence.phrases + evidence.particulars + 0.1 * evidence.words) / 3.5;
 }
 
 export function chooseTopic(
@@ -82,6 +90,7 @@ export function chooseTopic(
       );
       const score = Math.max(
         mention(evidence),
+        coincidence(evidence, profile, candidate.profile),
         continuation(evidence, profile, candidate.profile, capturedAt - candidate.capturedAt),
       );
       return { ...candidate, score };

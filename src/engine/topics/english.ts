@@ -53,3 +53,6 @@ export const COMMON_WORDS = words(`
   use used video visit wait walk warm warranty watch water wednesday weekend weekly weight white whole window
   winter wireless work workshop world write
 `);
+
+/** Pairs that are one word, so that a check-in is not a check-out. */
+export const PHRASAL_NOUN = /\b(check|pick|drop|kick|take|move)[- ](in|out|up|off)\b/g;

@@ -42,7 +42,7 @@ function splitWord(word: string): string[] {
 /** The stems of a text's meaningful words, in order. */
 export function stemsOf(text: string): string[] {
   const stems: string[] = [];
-  for (const word of fold(text).match(WORD) ?? []) {
+  for (const word of fold(text).replace(english.PHRASAL_NOUN, "$1$2").match(WORD) ?? []) {
     for (const part of splitWord(word)) {
       const stem = stemOf(part);
       if (stem) stems.push(stem);

@@ -62,7 +62,9 @@ function quotedSubject(reading: Reading): Subject {
     prose.find(({ text }) => termsOf(text).length > 1) ??
     reading.sentences[0];
   const text = statement?.text ?? "";
-  return { title: shortened(text), terms: termsOf(text), isTitled: false };
+  // An ingredient or a step says too little about the whole page to match others by.
+  const namesNothing = statement?.section === "method" || /^\d/.test(text);
+  return { title: shortened(text), terms: namesNothing ? [] : termsOf(text), isTitled: false };
 }
 
 export function subjectOf(reading: Reading): Subject {
