@@ -29,18 +29,7 @@ export function saveEdit(
   return storeDocument(
     sql,
     { ...opened.document, ...fields, userEdited: true, updatedAt: system.now() },
-    markConflicts(reopenUndecided(items), () => system.uuid()),
+    markConflicts(items, () => system.uuid()),
     opened.items,
-  );
-}
-
-/** A conflict whose chosen item has left is open again, or all its values would stay set aside. */
-function reopenUndecided(items: Item[]): Item[] {
-  const kept = items.filter((item) => item.verdict === "kept" && item.deletedAt === null);
-  const decided = new Set(kept.map((item) => item.conflictGroupId));
-  return items.map((item) =>
-    item.verdict === "superseded" && !decided.has(item.conflictGroupId)
-      ? { ...item, verdict: null }
-      : item,
   );
 }
