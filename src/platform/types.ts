@@ -14,8 +14,25 @@ export interface AlbumPage {
   next: string | null;
 }
 
+export interface IntakeResult {
+  added: number;
+  /** Files that were not images. */
+  skipped: number;
+  /** Images that the browser could not read or had no room for. */
+  failed: number;
+}
+
+/** How images enter an album that starts empty. */
+export interface AlbumIntake {
+  addSamples(): Promise<void>;
+  /** Reports each pick or drop. Returns a function that stops listening. */
+  subscribe(listener: (result: IntakeResult) => void): () => void;
+}
+
 /** The screenshots in the user's photo album. */
 export interface Album {
+  /** Only the browser has one. */
+  readonly intake?: AlbumIntake;
   access(): Promise<AlbumAccess>;
   requestAccess(): Promise<AlbumAccess>;
   /** Lets the user widen a limited selection. In the browser, picks image files. */

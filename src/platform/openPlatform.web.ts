@@ -1,0 +1,32 @@
+import { expoSystem } from "./expoSystem";
+import { noOrganizer } from "./noOrganizer";
+import { openSqlite } from "./opSqlite";
+import type { Platform } from "./types";
+import { createWebAlbum } from "./web/album";
+import { claimTab } from "./web/claimTab";
+import { watchDroppedFiles } from "./web/dropFiles";
+import { createWebFiles } from "./web/files";
+import { createWebRecognizer } from "./web/recognizer";
+import { webSharing } from "./web/sharing";
+import { createWebThumbnailer } from "./web/thumbnailer";
+
+export async function openPlatform(): Promise<Platform> {
+  await claimTab();
+  const sql = await openSqlite();
+  // Without this, the browser may clear the library when it runs short of space.
+  void navigator.storage.persist();
+
+  const files = createWebFiles();
+  const album = createWebAlbum(expoSystem);
+  watchDroppedFiles((dropped) => void album.add(dropped));
+  return {
+    album,
+    files,
+    sql,
+    recognizer: createWebRecognizer(files),
+    thumbnailer: createWebThumbnailer(files),
+    organizer: noOrganizer,
+    sharing: webSharing,
+    system: expoSystem,
+  };
+}
