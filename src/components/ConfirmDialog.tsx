@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+
+import { DialogCard } from "./DialogCard";
+import { Overlay } from "./Overlay";
+import { Text } from "./Text";
+
+interface Props {
+  title: string;
+  detail?: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  onAnswer: (confirmed: boolean) => void;
+}
+
+export function ConfirmDialog({ title, detail, confirmLabel, destructive, onAnswer }: Props) {
+  const { t } = useTranslation();
+  return (
+    <Overlay label={title} onDismiss={() => onAnswer(false)}>
+      <DialogCard
+        title={title}
+        answers={[
+          { label: t("common.cancel"), onPress: () => onAnswer(false) },
+          {
+            label: confirmLabel,
+            kind: destructive ? "danger" : "primary",
+            onPress: () => onAnswer(true),
+          },
+        ]}
+      >
+        {detail && <Text tone="inkSoft">{detail}</Text>}
+      </DialogCard>
+    </Overlay>
+  );
+}

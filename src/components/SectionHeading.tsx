@@ -1,0 +1,35 @@
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Text } from "./Text";
+
+interface Props {
+  title: string;
+  aside?: string;
+  level?: number;
+}
+
+export function SectionHeading({ title, aside, level = 2 }: Props) {
+  return (
+    <View style={styles.row}>
+      <Text variant="overline" tone="inkFaint" role="heading" aria-level={level}>
+        {title}
+      </Text>
+      {aside && (
+        <Text variant="meta" tone="inkFaint">
+          {aside}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: 12,
+    paddingTop: 18,
+  },
+});

@@ -1,0 +1,2 @@
+/** The haptics library has no browser version. */
+export function playLongPressHaptic(): void {}

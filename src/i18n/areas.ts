@@ -1,0 +1,10 @@
+export { common } from "./strings/common";
+export { document } from "./strings/document";
+export { editing } from "./strings/editing";
+export { exporting } from "./strings/exporting";
+export { failure } from "./strings/failure";
+export { labels } from "./strings/labels";
+export { library } from "./strings/library";
+export { run } from "./strings/run";
+export { sections } from "./strings/sections";
+export { viewer } from "./strings/viewer";

@@ -1,0 +1,38 @@
+import { bilingual } from "../translation";
+
+export const common = bilingual({
+  en: {
+    back: "Back",
+    close: "Close",
+    cancel: "Cancel",
+    save: "Save",
+    undo: "Undo",
+    retry: "Try again",
+    more: "More",
+    loading: "Loading",
+    progress: "{{done}} / {{total}}",
+    notSaved: "That didn’t work, and nothing changed. Check your free space and try again.",
+    discardTitle: "Discard your changes?",
+    discard: "Discard",
+    keepEditing: "Keep editing",
+    toLibrary: "Go to Library",
+    noSuchPage: "There is no such page",
+  },
+  ko: {
+    back: "뒤로",
+    close: "닫기",
+    cancel: "취소",
+    save: "저장",
+    undo: "되돌리기",
+    retry: "다시 시도",
+    more: "더 보기",
+    loading: "불러오는 중",
+    progress: "{{done}} / {{total}}",
+    notSaved: "처리하지 못했어요. 바뀐 내용은 없어요. 저장 공간을 확인하고 다시 시도해 주세요.",
+    discardTitle: "수정한 내용을 버릴까요?",
+    discard: "버리기",
+    keepEditing: "계속 수정",
+    toLibrary: "보관함으로 가기",
+    noSuchPage: "없는 화면이에요",
+  },
+});

@@ -1,0 +1,43 @@
+import { bilingual } from "../translation";
+
+/** The engine's general labels. */
+export const labels = bilingual({
+  en: {
+    deadline: "Deadline",
+    announcement: "Announcement",
+    opening: "Opening",
+    date: "Date",
+    time: "Time",
+    endTime: "End time",
+    hours: "Hours",
+    place: "Place",
+    price: "Price",
+    listPrice: "List price",
+    fee: "Fee",
+    shipping: "Shipping",
+    deposit: "Deposit",
+    discount: "Discount",
+    prize: "Prize",
+    capacity: "Capacity",
+    duration: "Duration",
+  },
+  ko: {
+    deadline: "마감",
+    announcement: "발표",
+    opening: "시작",
+    date: "날짜",
+    time: "시간",
+    endTime: "종료 시간",
+    hours: "운영 시간",
+    place: "장소",
+    price: "가격",
+    listPrice: "정가",
+    fee: "비용",
+    shipping: "배송비",
+    deposit: "보증금",
+    discount: "할인",
+    prize: "상금",
+    capacity: "인원",
+    duration: "소요 시간",
+  },
+});

@@ -1,0 +1,47 @@
+import { bilingual } from "../translation";
+
+export const run = bilingual({
+  en: {
+    start: "Organize latest 100",
+    working: "Organizing",
+    rebuilding: "Re-organizing",
+    stopping: "Stopping",
+    stop: "Stop",
+    outcome: {
+      stopped: "Stopped. The rest wait for the next run.",
+      albumEmpty: "No screenshots found.",
+      nothingNew: "Every screenshot is already organized.",
+      lowStorage: "Paused: less than 200 MB is free. Make room, then organize again.",
+      storageError: "Paused: saving failed. Check your free space, then organize again.",
+    },
+    made_one: "{{count}} document made",
+    made_other: "{{count}} documents made",
+    addedTo_one: "{{count}} document added to",
+    addedTo_other: "{{count}} documents added to",
+    alreadyKnown_one: "{{count}} already in the library",
+    alreadyKnown_other: "{{count}} already in the library",
+    noText_one: "{{count}} without text",
+    noText_other: "{{count}} without text",
+    failed_one: "{{count}} failed (retry in Settings)",
+    failed_other: "{{count}} failed (retry in Settings)",
+  },
+  ko: {
+    start: "최근 100장 정리",
+    working: "정리 중",
+    rebuilding: "다시 정리 중",
+    stopping: "멈추는 중",
+    stop: "멈추기",
+    outcome: {
+      stopped: "멈췄어요. 나머지는 다음에 이어서 정리해요.",
+      albumEmpty: "스크린샷을 찾지 못했어요.",
+      nothingNew: "모든 스크린샷을 이미 정리했어요.",
+      lowStorage: "남은 공간이 200MB보다 적어 잠시 멈췄어요. 공간을 확보하고 다시 정리해 주세요.",
+      storageError: "저장하지 못해 잠시 멈췄어요. 저장 공간을 확인하고 다시 정리해 주세요.",
+    },
+    made_other: "새 문서 {{count}}개",
+    addedTo_other: "내용이 추가된 문서 {{count}}개",
+    alreadyKnown_other: "이미 보관함에 있음 {{count}}장",
+    noText_other: "글자 없음 {{count}}장",
+    failed_other: "실패 {{count}}장(설정에서 다시 시도)",
+  },
+});

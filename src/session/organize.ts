@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import { create } from "zustand";
+
+import { startRun } from "../batch/startRun";
+import type { JobOptions, RunResult, RunScope } from "../batch/types";
+import { runJob } from "./jobs";
+import type { Session } from "./openSession";
+
+/** The last run's result, until the user dismisses it or starts another. */
+export const useRunResult = create<{ result: RunResult | null }>(() => ({ result: null }));
+
+export function dismissRunResult(): void {
+  useRunResult.setState({ result: null });
+}
+
+/** Runs a batch with live progress, then reports it and opens what its outcome calls for. */
+export async function organize(session: Session, scope: RunScope): Promise<void> {
+  const asked = scope !== "new";
+  let foundWork = false;
+
+  async function run({ signal, onProgress }: JobOptions): Promise<RunResult> {
+    if (asked) dismissRunResult();
+    await session.billing.getEntitlement();
+    return startRun(session, scope, {
+      signal,
+      onProgress(progress) {
+        foundWork = true;
+        onProgress?.(progress);
+      },
+    });
+  }
+
+  const result = await runJob("working", run, { quiet: !asked });
+  if (!asked && !foundWork) return;
+  useRunResult.setState({ result });
+  if (result.outcome === "allowanceSpent") router.navigate("/paywall");
+  if (result.outcome === "noAccess") router.navigate("/permission");
+}

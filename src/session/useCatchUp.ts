@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent } from "react";
+import { AppState } from "react-native";
+
+import { rebuildIfOutdated } from "../batch/rebuild";
+import { runJob, stopJob } from "./jobs";
+import type { Session } from "./openSession";
+import { organize } from "./organize";
+import { usePreferences } from "./preferences";
+import { refreshQueries } from "./queryClient";
+import { useWrite } from "./useWrite";
+
+const inBackground = (): boolean => AppState.currentState === "background";
+
+async function catchUp(session: Session): Promise<void> {
+  if (inBackground()) return;
+  const { outcome } = await runJob("rebuilding", (options) => rebuildIfOutdated(session, options), {
+    quiet: true,
+  });
+  if (outcome === "finished" && !inBackground()) await organize(session, "new");
+}
+
+/** Organizes new screenshots at launch and on each return, and stops work in the background. */
+export function useCatchUp(): void {
+  const write = useWrite();
+  const onboarded = usePreferences((preferences) => preferences.onboarded);
+  const onForeground = useEffectEvent(() => {
+    // Photo access, the album and the subscription can all change while the app is away.
+    refreshQueries();
+    void write(catchUp);
+  });
+
+  useEffect(() => {
+    if (!onboarded) return;
+    onForeground();
+    // iOS also passes through "inactive" for each system prompt, which is no departure.
+    let away = inBackground();
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "background") stopJob();
+      if (state === "active" && away) onForeground();
+      if (state !== "inactive") away = state === "background";
+    });
+    return () => subscription.remove();
+  }, [onboarded]);
+}
