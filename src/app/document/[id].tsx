@@ -1,0 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from "../../components/ErrorScreen";
+export { DocumentScreen as default } from "../../screens/document/DocumentScreen";

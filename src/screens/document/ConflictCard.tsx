@@ -1,0 +1,96 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Icon } from "../../components/Icon";
+import { Tappable } from "../../components/Tappable";
+import { Text } from "../../components/Text";
+import { describeFact, KNOWN_LABELS } from "../../engine/facts/describeFact";
+import type { Item } from "../../engine/types";
+import { useDates } from "../../i18n/useDates";
+import { radius, TOUCH_TARGET } from "../../styles/tokens";
+import { type ItemActions, ItemPressable } from "./ItemPressable";
+
+interface Props {
+  sides: Item[];
+  /** When an item's words were last seen in a screenshot. */
+  lastSeenAt: (item: Item) => number;
+  actions: ItemActions;
+}
+
+function valueWords({ text }: Item): string | null {
+  const fact = describeFact(text);
+  const words = fact ? text.slice(fact.start, fact.end) : text;
+  return words === text ? null : words;
+}
+
+export function ConflictCard({ sides, lastSeenAt, actions }: Props) {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const oldestFirst = [...sides].sort((a, b) => lastSeenAt(a) - lastSeenAt(b));
+  const [runnerUp, newest] = oldestFirst.slice(-2);
+  const newer = newest && runnerUp && lastSeenAt(newest) > lastSeenAt(runnerUp) ? newest : null;
+  const label = KNOWN_LABELS.find((known) => known === sides[0]?.label);
+
+  return (
+    <View testID="conflict" style={styles.card}>
+      <View style={styles.header}>
+        <Icon name="alert-triangle" size={16} tone="warning" />
+        <Text variant="label" tone="warning" style={styles.warning}>
+          {label
+            ? t("document.differs", { label: t(`labels.${label}`) })
+            : t("document.valuesDiffer")}
+        </Text>
+        <Tappable style={styles.resolve} onPress={() => sides[0] && actions.resolve(sides[0])}>
+          <Text variant="label" style={styles.link}>
+            {t("document.resolve")}
+          </Text>
+        </Tappable>
+      </View>
+      <View style={styles.sides}>
+        {oldestFirst.map((side) => {
+          const value = valueWords(side);
+          const day = dates.day(lastSeenAt(side));
+          return (
+            <ItemPressable key={side.id} item={side} actions={actions} style={styles.side}>
+              {value && <Text variant="figure">{value}</Text>}
+              <Text variant="detail" tone={value ? "inkSoft" : "ink"} style={styles.sentence}>
+                {side.text}
+              </Text>
+              <Text variant="meta" tone="inkFaint">
+                {side === newer ? `${day} · ${t("document.newer")}` : day}
+              </Text>
+            </ItemPressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    marginVertical: 8,
+    paddingHorizontal: 10,
+    paddingBottom: 10,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: theme.warningEdge,
+    backgroundColor: theme.warningWash,
+  },
+  header: { flexDirection: "row", alignItems: "center", gap: 8, paddingLeft: 4 },
+  warning: { flex: 1 },
+  resolve: { minHeight: TOUCH_TARGET, justifyContent: "center", paddingHorizontal: 4 },
+  link: { textDecorationLine: "underline" },
+  sides: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  side: {
+    flexBasis: "40%",
+    flexGrow: 1,
+    gap: 4,
+    padding: 10,
+    borderRadius: radius.inset,
+    backgroundColor: theme.paper,
+    _web: { userSelect: "none" },
+  },
+  sentence: { flexGrow: 1 },
+}));

@@ -1,0 +1,52 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { BackButton } from "../../components/BackButton";
+import { IconButton } from "../../components/IconButton";
+import { Loading } from "../../components/Loading";
+import { NotFoundScreen } from "../../components/NotFoundScreen";
+import { Screen } from "../../components/Screen";
+import { openMemo, openSource } from "../../session/routes";
+import { useDocument } from "../../session/useDocument";
+import { DocumentPaper } from "./DocumentPaper";
+import { DocumentMenu } from "./editing/DocumentMenu";
+import { ItemEditor, type ItemTask } from "./editing/ItemEditor";
+import type { ItemActions } from "./ItemPressable";
+
+export function DocumentScreen() {
+  const { t } = useTranslation();
+  const { id, itemId } = useLocalSearchParams<{ id: string; itemId?: string }>();
+  const view = useDocument(id);
+  const [task, setTask] = useState<ItemTask | null>(null);
+  if (view === null) {
+    return <NotFoundScreen title={t("document.gone")} detail={t("document.goneDetail")} />;
+  }
+
+  const actions: ItemActions = {
+    open: (item) => openSource(id, { itemId: item.id }),
+    showMenu: (item, top) => setTask({ item, top, step: "menu" }),
+    resolve: (item) => setTask({ item, top: 0, step: "resolve" }),
+  };
+
+  return (
+    <Screen
+      bar={
+        <>
+          <BackButton />
+          <View style={{ flex: 1 }} />
+          <IconButton
+            icon="plus"
+            label={t("document.addMemo")}
+            onPress={() => openMemo({ documentId: id })}
+          />
+          {view && <DocumentMenu view={view} />}
+        </>
+      }
+    >
+      {view ? <DocumentPaper view={view} targetId={itemId} actions={actions} /> : <Loading />}
+      {view && task && <ItemEditor items={view.items} task={task} onChange={setTask} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { type Item, type Section, SECTIONS } from "../../engine/types";
+
+export type DocumentRow = { key: string } & (
+  | { kind: "heading"; section: Section }
+  | { kind: "empty" }
+  | { kind: "item"; item: Item; startsAnotherList: boolean }
+  | { kind: "conflict"; sides: Item[] }
+);
+
+export const isInOpenConflict = (item: Item): boolean =>
+  item.conflictGroupId !== null && item.verdict === null;
+
+/** The sides of the item's open conflict, or the item alone. */
+export function sidesOf(items: Item[], item: Item): Item[] {
+  if (!isInOpenConflict(item)) return [item];
+  return items.filter(
+    (other) => other.conflictGroupId === item.conflictGroupId && isInOpenConflict(other),
+  );
+}
+
+/** Each open conflict stands once: at its first side under Conditions, else at its first side. */
+function conflictsByHost(items: Item[]): Map<Item, Item[]> {
+  const groups = new Map<string | null, Item[]>();
+  for (const item of items.filter(isInOpenConflict)) {
+    groups.set(item.conflictGroupId, [...(groups.get(item.conflictGroupId) ?? []), item]);
+  }
+  const hosts = new Map<Item, Item[]>();
+  for (const sides of groups.values()) {
+    const host = sides.find((side) => side.section === "conditions") ?? sides[0];
+    if (host) hosts.set(host, sides);
+  }
+  return hosts;
+}
+
+/** All five headings, each followed by its items or by an empty mark. `items` is in display order. */
+export function documentRows(items: Item[]): DocumentRow[] {
+  const conflicts = conflictsByHost(items);
+  return SECTIONS.flatMap((section): DocumentRow[] => {
+    const shown = items.filter(
+      (item) => item.section === section && (!isInOpenConflict(item) || conflicts.has(item)),
+    );
+    const body = shown.map((item, index): DocumentRow => {
+      const sides = conflicts.get(item);
+      if (sides) return { key: item.id, kind: "conflict", sides };
+      const startsAnotherList = index > 0 && item.stepList !== shown[index - 1]?.stepList;
+      return { key: item.id, kind: "item", item, startsAnotherList };
+    });
+    return [
+      { key: section, kind: "heading", section },
+      ...(body.length > 0 ? body : [{ key: `${section} empty`, kind: "empty" } as const]),
+    ];
+  });
+}
+
+export function rowHolds(row: DocumentRow, itemId: string | undefined): boolean {
+  if (row.kind === "item") return row.item.id === itemId;
+  return row.kind === "conflict" && row.sides.some((side) => side.id === itemId);
+}

@@ -1,0 +1,90 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { goBack } from "../../../components/BackButton";
+import { ExportChoices } from "../../../components/ExportChoices";
+import { IconButton } from "../../../components/IconButton";
+import { ListRow } from "../../../components/ListRow";
+import { Sheet } from "../../../components/Sheet";
+import { Text } from "../../../components/Text";
+import { MAX_TITLE_LENGTH, type Screenshot } from "../../../db/model";
+import type { DocumentView } from "../../../library/documentView";
+import { deleteDocument, renameDocument } from "../../../library/edit/documents";
+import { splitOffSource } from "../../../library/edit/splitOffSource";
+import { openDocument } from "../../../session/routes";
+import { useSession } from "../../../session/SessionContext";
+import { showToast } from "../../../session/toasts";
+import { useUndoable } from "../../../session/useUndoable";
+import { useWrite } from "../../../session/useWrite";
+import { SourceStrip } from "../SourceStrip";
+import { MergeFlow } from "./MergeFlow";
+import { TextPrompt } from "./TextPrompt";
+
+type Step = "menu" | "rename" | "merge" | "split" | "export";
+
+/** The button that opens the whole document's actions, and the steps that they lead to. */
+export function DocumentMenu({ view: { document, sources } }: { view: DocumentView }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const write = useWrite();
+  const undoable = useUndoable();
+  const [step, setStep] = useState<Step | null>(null);
+  // A sheet that is sliding away must not close the step that replaced it.
+  const closer = (own: Step) => (): void => setStep((now) => (now === own ? null : now));
+
+  function split(source: Screenshot): void {
+    setStep(null);
+    void write(async () => {
+      const id = await splitOffSource(session, document.id, source.id);
+      const action = { label: t("editing.open"), run: () => openDocument(id) };
+      showToast({ text: t("editing.splitDone"), action });
+    });
+  }
+
+  async function remove(): Promise<void> {
+    setStep(null);
+    const done = t("editing.documentDeleted");
+    if (await undoable(done, () => deleteDocument(session, document.id))) goBack();
+  }
+
+  return (
+    <>
+      <IconButton icon="more-horizontal" label={t("common.more")} onPress={() => setStep("menu")} />
+      <Sheet open={step === "menu"} title={document.title} onClose={closer("menu")}>
+        <ListRow icon="edit-2" label={t("editing.rename")} onPress={() => setStep("rename")} />
+        <ListRow icon="git-merge" label={t("editing.merge")} onPress={() => setStep("merge")} />
+        {sources.length > 1 && (
+          <ListRow icon="scissors" label={t("editing.split")} onPress={() => setStep("split")} />
+        )}
+        <ListRow icon="share" label={t("editing.export")} onPress={() => setStep("export")} />
+        <ListRow
+          destructive
+          icon="trash-2"
+          label={t("editing.deleteDocument")}
+          detail={t("editing.deleteHint")}
+          onPress={() => void remove()}
+        />
+      </Sheet>
+      <Sheet open={step === "split"} title={t("editing.split")} onClose={closer("split")}>
+        <Text variant="detail" tone="inkSoft">
+          {t("editing.splitHint")}
+        </Text>
+        <SourceStrip sources={sources} onPress={split} />
+      </Sheet>
+      <Sheet open={step === "export"} title={t("editing.export")} onClose={closer("export")}>
+        <ExportChoices documentId={document.id} onDone={closer("export")} />
+      </Sheet>
+      {step === "merge" && <MergeFlow document={document} onClose={closer("merge")} />}
+      {step === "rename" && (
+        <TextPrompt
+          title={t("editing.rename")}
+          label={t("editing.titleField")}
+          initial={document.title}
+          limit={MAX_TITLE_LENGTH}
+          onSave={(title) => renameDocument(session, document.id, title)}
+          onClose={closer("rename")}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useTranslation } from "react-i18next";
+
+import { type Item, type Section, SECTIONS } from "../../../engine/types";
+import { reopenConflict } from "../../../library/edit/conflicts";
+import { deleteItem, editItem, MAX_ITEM_LENGTH, moveItem } from "../../../library/edit/items";
+import { useSession } from "../../../session/SessionContext";
+import { useUndoable } from "../../../session/useUndoable";
+import { useWrite } from "../../../session/useWrite";
+import { isInOpenConflict, sidesOf } from "../documentRows";
+import { type Choice, LiftedMenu } from "./LiftedMenu";
+import { ResolveDialog } from "./ResolveDialog";
+import { TextPrompt } from "./TextPrompt";
+
+export interface ItemTask {
+  item: Item;
+  top: number;
+  step: "menu" | "edit" | "move" | "resolve";
+}
+
+interface Props {
+  items: Item[];
+  task: ItemTask;
+  onChange: (task: ItemTask | null) => void;
+}
+
+/** An item's long-press menu, and the steps that it leads to. */
+export function ItemEditor({ items, task, onChange }: Props) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const write = useWrite();
+  const undoable = useUndoable();
+  const { item, top, step } = task;
+  const sides = sidesOf(items, item);
+  const close = (): void => onChange(null);
+  const goTo = (next: ItemTask["step"]) => (): void => onChange({ ...task, step: next });
+
+  if (step === "resolve") return <ResolveDialog sides={sides} onClose={close} />;
+  if (step === "edit") {
+    return (
+      <TextPrompt
+        multiline
+        title={t("editing.editTitle")}
+        label={t("editing.itemField")}
+        initial={item.text}
+        limit={MAX_ITEM_LENGTH}
+        onSave={(text) => editItem(session, item.id, text)}
+        onClose={close}
+      />
+    );
+  }
+
+  // The sides of a conflict show together, so they move together.
+  const moveTo = (section: Section): Promise<boolean> =>
+    write(() => Promise.all(sides.map((side) => moveItem(session, side.id, section))));
+  const closing = (change: () => Promise<boolean>) => (): void => {
+    close();
+    void change();
+  };
+
+  const destinations = SECTIONS.filter((section) => section !== item.section).map(
+    (section): Choice => ({
+      label: t(`sections.${section}`),
+      icon: "arrow-right",
+      onPress: closing(() => moveTo(section)),
+    }),
+  );
+  const menu: Choice[] = [
+    { label: t("editing.edit"), icon: "edit-2", onPress: goTo("edit") },
+    { label: t("editing.move"), icon: "arrow-right", onPress: goTo("move") },
+    {
+      label: t("editing.deleteItem"),
+      icon: "trash-2",
+      onPress: closing(() =>
+        undoable(t("editing.itemDeleted"), () => deleteItem(session, item.id)),
+      ),
+    },
+  ];
+  if (isInOpenConflict(item)) {
+    menu.push({ label: t("editing.resolve"), icon: "check", onPress: goTo("resolve") });
+  } else if (item.conflictGroupId !== null) {
+    const onPress = closing(() => write(() => reopenConflict(session, item.id)));
+    menu.push({ label: t("editing.reopen"), icon: "rotate-ccw", onPress });
+  }
+
+  return (
+    <LiftedMenu
+      text={item.text}
+      top={top}
+      choices={step === "move" ? destinations : menu}
+      onClose={close}
+    />
+  );
+}

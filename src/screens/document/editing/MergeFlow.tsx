@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConfirmDialog } from "../../../components/ConfirmDialog";
+import { DocumentPicker, type PickedDocument } from "../../../components/DocumentPicker";
+import type { TopicDocument } from "../../../db/model";
+import { mergeDocuments } from "../../../library/edit/mergeDocuments";
+import { showToast } from "../../../session/toasts";
+import { useWrite } from "../../../session/useWrite";
+
+export function MergeFlow({ document, onClose }: { document: TopicDocument; onClose: () => void }) {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const [target, setTarget] = useState<PickedDocument | null>(null);
+
+  async function mergeInto({ id }: PickedDocument): Promise<void> {
+    if (!(await write((session) => mergeDocuments(session, document.id, id)))) return;
+    router.replace({ pathname: "/document/[id]", params: { id } });
+    showToast({ text: t("editing.merged") });
+  }
+
+  if (!target) {
+    return (
+      <DocumentPicker
+        title={t("editing.merge")}
+        exceptId={document.id}
+        onPick={setTarget}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <ConfirmDialog
+      title={t("editing.mergeConfirm", { from: document.title, into: target.title })}
+      confirmLabel={t("editing.mergeAction")}
+      onAnswer={(confirmed) => {
+        onClose();
+        if (confirmed) void mergeInto(target);
+      }}
+    />
+  );
+}

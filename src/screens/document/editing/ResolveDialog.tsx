@@ -1,0 +1,46 @@
+import { useTranslation } from "react-i18next";
+
+import { DialogCard } from "../../../components/DialogCard";
+import { ListRow } from "../../../components/ListRow";
+import { Overlay } from "../../../components/Overlay";
+import { Text } from "../../../components/Text";
+import type { Item } from "../../../engine/types";
+import { keepBoth, resolveConflict } from "../../../library/edit/conflicts";
+import { useWrite } from "../../../session/useWrite";
+
+export function ResolveDialog({ sides, onClose }: { sides: Item[]; onClose: () => void }) {
+  const { t } = useTranslation();
+  const write = useWrite();
+
+  function answer(verdict: typeof resolveConflict, side: Item | undefined): void {
+    onClose();
+    if (side) void write((session) => verdict(session, side.id));
+  }
+
+  return (
+    <Overlay label={t("editing.resolve")} onDismiss={onClose}>
+      <DialogCard
+        title={t("editing.resolve")}
+        answers={[
+          { label: t("common.cancel"), onPress: onClose },
+          {
+            label: t(sides.length > 2 ? "editing.keepAll" : "editing.keepBoth"),
+            onPress: () => answer(keepBoth, sides[0]),
+          },
+        ]}
+      >
+        <Text variant="detail" tone="inkSoft">
+          {t("editing.resolveHint")}
+        </Text>
+        {sides.map((side) => (
+          <ListRow
+            key={side.id}
+            icon="circle"
+            label={side.text}
+            onPress={() => answer(resolveConflict, side)}
+          />
+        ))}
+      </DialogCard>
+    </Overlay>
+  );
+}

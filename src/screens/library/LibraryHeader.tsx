@@ -1,0 +1,68 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { FREE_SCREENSHOTS } from "../../billing/allowance";
+import { Button } from "../../components/Button";
+import { Notice } from "../../components/Notice";
+import { Text } from "../../components/Text";
+import { countWaiting, readAllowance } from "../../library/overview";
+import { refreshQueries } from "../../session/queryClient";
+import { useRead } from "../../session/useRead";
+import { useWrite } from "../../session/useWrite";
+import { MARGIN } from "../../styles/tokens";
+
+/** The title, the free counter, and whatever keeps screenshots from being organized. */
+export function LibraryHeader() {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const allowance = useRead(["allowance"], readAllowance);
+  const waiting = useRead(["waiting"], countWaiting) ?? 0;
+  const access = useRead(["access"], ({ album }) => album.access());
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titleRow}>
+        <Text variant="display" role="heading" aria-level={1}>
+          {t("library.title")}
+        </Text>
+        {allowance?.plan === "free" && (
+          <Text variant="meta" tone="inkFaint">
+            {t("library.freeLeft", { left: allowance.left, total: FREE_SCREENSHOTS })}
+          </Text>
+        )}
+      </View>
+      {allowance?.left === 0 && waiting > 0 && (
+        <Notice text={t("library.waiting", { count: waiting })}>
+          <Button label={t("library.unlock")} onPress={() => router.push("/paywall")} />
+        </Notice>
+      )}
+      {access === "limited" && (
+        <Notice text={t("library.limited")}>
+          <Button
+            label={t("library.selectMore")}
+            onPress={() => void write(({ album }) => album.selectMore()).then(refreshQueries)}
+          />
+        </Notice>
+      )}
+      {(access === "denied" || access === "undetermined") && (
+        <Notice warning text={t("library.noAccess")}>
+          <Button label={t("library.allowAccess")} onPress={() => router.push("/permission")} />
+        </Notice>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 10, paddingHorizontal: MARGIN, paddingBottom: 12 },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    columnGap: 12,
+    paddingHorizontal: 4,
+  },
+});

@@ -1,0 +1,41 @@
+import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Loading } from "../../components/Loading";
+import { Screen } from "../../components/Screen";
+import { DocumentCard } from "./DocumentCard";
+import { EmptyLibrary } from "./EmptyLibrary";
+import { LibraryBar } from "./LibraryBar";
+import { LibraryHeader } from "./LibraryHeader";
+import { RunDock } from "./RunDock";
+import { useIntakeReports } from "./useIntakeReports";
+import { useLibraryRows } from "./useLibraryRows";
+
+const DOCK_CLEARANCE = 160;
+
+export function LibraryScreen() {
+  const { rows, loadMore } = useLibraryRows();
+  useIntakeReports();
+
+  return (
+    <Screen bar={<LibraryBar />}>
+      <FlashList
+        data={rows}
+        keyExtractor={(row) => row.id}
+        renderItem={({ item }) => <DocumentCard row={item} />}
+        onEndReached={loadMore}
+        // New documents arrive at the top, where the user should see them.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={<LibraryHeader />}
+        ListEmptyComponent={rows ? <EmptyLibrary /> : <Loading />}
+        ListFooterComponent={<View style={styles.clearance} />}
+      />
+      <RunDock />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((_theme, runtime) => ({
+  clearance: { height: runtime.insets.bottom + DOCK_CLEARANCE },
+}));

@@ -1,0 +1,88 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Button } from "../../components/Button";
+import { IconButton } from "../../components/IconButton";
+import { ProgressPill } from "../../components/ProgressPill";
+import { Text } from "../../components/Text";
+import { stopJob, useJob } from "../../session/jobs";
+import { dismissRunResult, organize, useRunResult } from "../../session/organize";
+import { useSession } from "../../session/SessionContext";
+import { dismissToast } from "../../session/toasts";
+import { useWrite } from "../../session/useWrite";
+import { MARGIN, radius } from "../../styles/tokens";
+import { describeResult } from "./describeResult";
+
+/** The main button, which becomes the progress bar, with the last run's result above it. */
+export function RunDock() {
+  const { t } = useTranslation();
+  const { album } = useSession();
+  const write = useWrite();
+  const { job } = useJob();
+  const { result } = useRunResult();
+  const report = result && describeResult(result, t);
+
+  function start(): void {
+    dismissToast();
+    void write((session) => organize(session, "latest"));
+  }
+
+  return (
+    <View pointerEvents="box-none" style={styles.dock}>
+      {report && !job ? (
+        <View style={styles.report}>
+          <Text variant="detail" role="status" style={styles.grow}>
+            {report}
+          </Text>
+          <IconButton icon="x" label={t("common.close")} onPress={dismissRunResult} />
+        </View>
+      ) : null}
+      {job ? (
+        <ProgressPill
+          label={t(`run.${job.kind}`)}
+          done={job.done}
+          total={job.total}
+          onStop={stopJob}
+        />
+      ) : (
+        <View style={styles.buttons}>
+          <Button kind="primary" label={t("run.start")} style={styles.grow} onPress={start} />
+          {album.intake && (
+            <Button
+              kind="primary"
+              icon="plus"
+              label={t("library.add")}
+              aria-label={t("library.addImages")}
+              onPress={() => void write(() => album.selectMore())}
+            />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  dock: {
+    position: "absolute",
+    left: MARGIN,
+    right: MARGIN,
+    bottom: runtime.insets.bottom + MARGIN,
+    gap: 8,
+  },
+  report: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    padding: 6,
+    paddingLeft: 20,
+    borderRadius: radius.sheet + 4,
+    borderWidth: 1,
+    borderColor: theme.hairline,
+    backgroundColor: theme.inset,
+    boxShadow: "0 4px 16px rgba(12, 10, 9, 0.12)",
+  },
+  buttons: { flexDirection: "row", gap: 8 },
+  grow: { flex: 1 },
+}));

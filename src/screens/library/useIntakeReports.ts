@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { dismissRunResult } from "../../session/organize";
+import { useSession } from "../../session/SessionContext";
+import { showToast } from "../../session/toasts";
+
+/** Says what became of the files that the user picked or dropped. */
+export function useIntakeReports(): void {
+  const { t } = useTranslation();
+  const { intake } = useSession().album;
+
+  useEffect(
+    () =>
+      intake?.subscribe(({ added, skipped, failed }) => {
+        const sentences = [
+          added > 0 && t("library.added", { count: added }),
+          skipped > 0 && t("library.skipped", { count: skipped }),
+          failed > 0 && t("library.notAdded", { count: failed }),
+        ];
+        dismissRunResult();
+        showToast({ text: sentences.filter(Boolean).join(" ") });
+      }),
+    [intake, t],
+  );
+}

@@ -1,0 +1,72 @@
+import { Image } from "expo-image";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+
+import type { Box } from "../../engine/types";
+import { type Frame, restingScale } from "./camera";
+import { Highlight } from "./Highlight";
+import { useCamera } from "./useCamera";
+import { useDesktopControls } from "./useDesktopControls";
+import { useStageGestures } from "./useStageGestures";
+
+interface Props {
+  uri: string | undefined;
+  frame: Frame;
+  boxes: Box[];
+  onTap: (x: number, y: number, reach: number) => void;
+  onBroken: () => void;
+}
+
+/** One screenshot that the user can move and zoom, with the boxes lit. */
+export function ImageStage({ uri, frame, boxes, onTap, onBroken }: Props) {
+  const { t } = useTranslation();
+  const stage = useRef<View>(null);
+  const rig = useCamera(boxes, frame);
+  const gestures = useStageGestures(rig, frame, onTap);
+  useDesktopControls(stage, rig, frame);
+
+  // Laid out at its resting size in whole points, which layout rounding then leaves alone.
+  const { camera } = rig;
+  const { image } = frame;
+  const width = Math.ceil(image.width * restingScale(frame));
+  const height = Math.ceil(image.height * restingScale(frame));
+  const placement = useAnimatedStyle(() => {
+    const { scale, x, y } = camera.get();
+    return {
+      transform: [
+        { translateX: x },
+        { translateY: y },
+        { scaleX: (image.width * scale) / width },
+        { scaleY: (image.height * scale) / height },
+      ],
+    };
+  });
+
+  return (
+    <GestureDetector gesture={gestures}>
+      <View ref={stage} collapsable={false} testID="stage" style={frame.stage}>
+        <Animated.View
+          pointerEvents="none"
+          style={[{ position: "absolute", width, height, transformOrigin: "top left" }, placement]}
+        >
+          {uri && (
+            <Image
+              source={{ uri }}
+              accessibilityLabel={t("viewer.image")}
+              contentFit="fill"
+              allowDownscaling={false}
+              cachePolicy="none"
+              loading="eager"
+              onError={onBroken}
+              style={{ width, height }}
+            />
+          )}
+        </Animated.View>
+        {boxes.length > 0 && <Highlight boxes={boxes} camera={camera} frame={frame} />}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Notice } from "../../components/Notice";
+import { Text } from "../../components/Text";
+import { MARGIN } from "../../styles/tokens";
+import { useSource } from "./useSource";
+
+/** The recognized text, in place of an image that cannot be shown. */
+export function MissingCopy({ screenshotId }: { screenshotId: string }) {
+  const { t } = useTranslation();
+  const source = useSource(screenshotId);
+  return (
+    <ScrollView tabIndex={0}>
+      <View style={styles.page}>
+        <Notice warning title={t("viewer.copyMissing")} text={t("viewer.copyMissingDetail")} />
+        <Text tone="darkroom" selectable>
+          {source?.text}
+        </Text>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ page: { gap: 16, padding: MARGIN } });
