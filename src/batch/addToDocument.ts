@@ -44,9 +44,16 @@ export async function addToDocument(
   const documentId = document.id;
   const stored = existing ? await itemsOfDocuments(sql, [documentId]) : [];
   const appended = appendReading(stored, reading, { documentId, screenshotId, newId });
+  const mode = followsAdvice ? "ai" : document.mode;
+  // A document begun in mid-scroll gets its real title once a screenshot shows it.
+  const topic = mode === "basic" &&
+    !document.userEdited && {
+      title: fitTitle(match.title) || document.title,
+      topicTerms: match.topicTerms,
+    };
   await storeDocument(
     sql,
-    { ...document, updatedAt: now, mode: followsAdvice ? "ai" : document.mode },
+    { ...document, ...topic, mode, updatedAt: now },
     markConflicts(appended, newId),
     stored,
   );

@@ -1,5 +1,9 @@
 import type { Screenshot } from "../db/model";
-import { screenshotsWithStatus, setStatus } from "../db/repositories/screenshots";
+import {
+  removeScreenshots,
+  screenshotsWithStatus,
+  setStatus,
+} from "../db/repositories/screenshots";
 import { StorageError } from "../db/storageError";
 import { exclusively } from "../library/exclusively";
 import { sweepLooseFiles } from "../library/imageFiles";
@@ -36,6 +40,19 @@ export function startRun(
     }
     return { outcome, ...tally(filings), waiting: await countWaiting(services) };
   });
+}
+
+/**
+ * Call after the user stops a run, or the next launch would resume it and spend the allowance.
+ * The photos stay in the album, and wait for the button.
+ */
+export function clearQueue(services: Services): Promise<void> {
+  return exclusively(services, () =>
+    services.db.transaction(async (sql) => {
+      const ids = (await screenshotsWithStatus(sql, "pending")).map(({ id }) => id);
+      await removeScreenshots(sql, ids);
+    }),
+  );
 }
 
 async function run(

@@ -4,6 +4,7 @@ export function toSearchText(text: string): string {
     .normalize("NFKC")
     .toLowerCase()
     .replace(/[\s\p{Cc}\p{Cf}]+/gu, "")
+    .replace(/ς/g, "σ")
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');
 }

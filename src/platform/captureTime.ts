@@ -1,5 +1,5 @@
 const DATE = String.raw`(?<!\d)(?<year>20\d\d)[-_.]?(?<month>\d\d)[-_.]?(?<day>\d\d)`;
-const SEPARATOR = String.raw`(?:[-_.T]|\s(?:at\s)?)?`;
+const SEPARATOR = String.raw`(?:[-_.T\s](?:at[_\s])?)?`;
 const TIME = String.raw`(?<hour>\d\d|\d(?=[-_.:]))[-_.:]?(?<minute>\d\d)[-_.:]?(?<second>\d\d)`;
 const NAMED_TIME = new RegExp(
   String.raw`${DATE}${SEPARATOR}(?:(?<before>오전|오후)\s?)?${TIME}(?:[\s_]?(?<after>[AP]M)\b)?`,

@@ -45,10 +45,12 @@ const memoQuery = (words: Holds[]): string =>
    ORDER BY memos.updated_at DESC`;
 
 // CROSS JOIN makes SQLite walk the documents newest first, and stop once it has enough rows.
+// An item that only repeats the title is left to the title's own result.
 const itemQuery = (words: Holds[]): string =>
   `SELECT 'item' AS kind, items.id, document_id AS documentId, title AS documentTitle, section, text
    FROM documents CROSS JOIN items ON document_id = documents.id
    WHERE documents.deleted_at IS NULL AND items.deleted_at IS NULL AND ${itemCondition(words)}
+     AND items.search_text <> documents.search_text
    ORDER BY updated_at DESC, documents.id DESC, position`;
 
 function itemCondition(words: Holds[]): string {

@@ -1,13 +1,14 @@
 // Each function takes any one item of the conflict.
 
 import type { Item, Verdict } from "../../engine/types";
+import { compareValues, parseValue } from "../../engine/values/compareValues";
 import type { Services } from "../services";
 import { changeItems } from "./changeItems";
 
 /** Keeps the item, with any that agree with it, and sets the others aside. */
 export function resolveConflict(services: Services, chosenItemId: string): Promise<void> {
   return answer(services, chosenItemId, (item, chosen) =>
-    item.value === chosen.value ? "kept" : "superseded",
+    item === chosen || agree(item, chosen) ? "kept" : "superseded",
   );
 }
 
@@ -19,13 +20,19 @@ export function reopenConflict(services: Services, itemId: string): Promise<void
   return answer(services, itemId, () => null);
 }
 
+function agree(a: Item, b: Item): boolean {
+  return compareValues(parseValue(a.value ?? ""), parseValue(b.value ?? "")) === "same";
+}
+
 async function answer(
   services: Services,
   itemId: string,
   verdictOn: (item: Item, target: Item) => Verdict | null,
 ): Promise<void> {
   await changeItems(services, itemId, (item, target) =>
-    item.conflictGroupId !== null && item.conflictGroupId === target.conflictGroupId
+    item.deletedAt === null &&
+    item.conflictGroupId !== null &&
+    item.conflictGroupId === target.conflictGroupId
       ? { ...item, verdict: verdictOn(item, target) }
       : item,
   );

@@ -1,0 +1,146 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { assemble, disassemble } from "es-hangul";
+import fc from "fast-check";
+
+import { deleteDocument, renameDocument } from "../../src/library/edit/documents";
+import { deleteItem, editItem } from "../../src/library/edit/items";
+import { deleteMemo, saveMemo } from "../../src/library/memos";
+import { search } from "../../src/library/search/search";
+import { contest, notice, recipe } from "../support/scenes";
+import { libraryOf, viewWith } from "../support/testLibrary";
+
+/** Each result's snippet, with its matches in ‹marks›. */
+async function found(services, query, limit) {
+  const { results } = await search(services, query, limit);
+  return results.map(({ snippet: { text, matches } }) =>
+    matches.reduceRight(
+      (marked, { start, end }) =>
+        `${marked.slice(0, start)}‹${marked.slice(start, end)}›${marked.slice(end)}`,
+      text,
+    ),
+  );
+}
+
+async function withMemos(...texts) {
+  const services = await libraryOf();
+  for (const text of texts) {
+    services.clock.advance(1);
+    await saveMemo(services, { documentId: null, text });
+  }
+  return services;
+}
+
+test("titles, memos and items are found, each with where it leads", async () => {
+  const services = await libraryOf(recipe);
+  const { id: documentId, item } = await viewWith(services, "Season the stew");
+  const memo = await saveMemo(services, { documentId, text: "Stew freezes well" });
+
+  const { results } = await search(services, "STEW");
+
+  const place = { documentId, documentTitle: "Quick Lentil Stew" };
+  assert.deepEqual(
+    results.map(({ snippet: _snippet, ...result }) => result),
+    [
+      { kind: "title", id: documentId, section: null, ...place },
+      { kind: "memo", id: memo.id, section: null, ...place },
+      { kind: "item", id: item.id, section: "method", ...place },
+    ],
+  );
+});
+
+test("case, spacing, width and the order of words do not matter", async () => {
+  const services = await withMemos("Café au lait, 접수 마감", "Don’t forget");
+  assert.deepEqual(await found(services, "접수마감 CAFÉ"), ["‹Café› au lait, ‹접수 마감›"]);
+  assert.deepEqual(await found(services, " ＬＡＩＴ\t마감 ".normalize("NFD")), [
+    "Café au ‹lait›, 접수 ‹마감›",
+  ]);
+  assert.deepEqual(await found(services, "don't"), ["‹Don’t› forget"]);
+  assert.deepEqual(await found(services, "lait forget"), []);
+  assert.deepEqual(await found(services, "  "), []);
+});
+
+test("a word is found inside a longer Korean word, and a title can supply the other", async () => {
+  const services = await libraryOf(notice, contest("3/10"));
+  assert.deepEqual(await found(services, "마감"), ["접수‹마감›일은 4월 2일입니다."]);
+  assert.deepEqual(await found(services, "harbor deadline"), ["‹Deadline›: 3/10"]);
+});
+
+test("characters that mean something to SQL or a pattern are plain", async () => {
+  const texts = ["50%", "a_b", "it's", '"x"', "y*", "z?", "[w]", "c\\d", "(e|f)"];
+  const services = await withMemos(...texts.map((text) => `${text}감`), "500 axb yy zz w 감");
+  for (const text of texts) {
+    assert.deepEqual(await found(services, text), [`‹${text}›감`]);
+    assert.deepEqual(await found(services, `${text}ㄱ`), [`‹${text}감›`]);
+  }
+});
+
+test("a word stays found at every keystroke of typing it", async () => {
+  const syllable = fc.integer({ min: 0xac00, max: 0xd7a3 }).map((c) => String.fromCharCode(c));
+  const services = await libraryOf();
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: syllable, minLength: 1, maxLength: 3 }), async (word) => {
+      await saveMemo(services, { id: "memo", documentId: null, text: `see ${word}.` });
+      const keys = [...disassemble(word)];
+      for (let typed = 1; typed <= keys.length; typed++) {
+        const field = assemble(keys.slice(0, typed));
+        assert.match((await found(services, field))[0] ?? "", /‹/, `${field} for ${word}`);
+      }
+    }),
+    { seed: 4, numRuns: 60, examples: [["마감"], ["닭갈비"], ["달걀"], ["과외"], ["없어"]] },
+  );
+});
+
+test("what was typed comes before what it may become, and a space ends the syllable", async () => {
+  const services = await withMemos("감자", "가면", "가문", "강물", "가마");
+  assert.deepEqual(await found(services, "감"), ["‹감›자", "‹가마›", "‹가문›", "‹가면›"]);
+  assert.deepEqual(await found(services, "감", 2), ["‹감›자", "‹가마›"]);
+  assert.equal((await search(services, "감", 3)).hasMore, true);
+  assert.equal((await search(services, "감", 4)).hasMore, false);
+  assert.deepEqual(await found(services, "감 "), ["‹감›자"]);
+  assert.deepEqual(await found(services, "감ㅈㆍ"), ["‹감자›"]);
+});
+
+test("a snippet of a long text shows the match, and cuts no emoji in two", async () => {
+  const services = await withMemos(`${"🍜".repeat(500)}\nneedle ${"🍜".repeat(500)}`);
+  const [snippet] = await found(services, "needle");
+  assert.match(snippet, /^…(🍜)+ ‹needle› (🍜)+…$/u);
+  assert.ok(snippet.length < 130);
+});
+
+test("any piece of any text finds that text", async () => {
+  const services = await libraryOf();
+  const pieces = fc.array(fc.string({ unit: "grapheme-composite", minLength: 1, maxLength: 4 }), {
+    minLength: 3,
+    maxLength: 3,
+  });
+  await fc.assert(
+    fc.asyncProperty(pieces, async ([before, query, after]) => {
+      fc.pre(/\p{L}/u.test(query));
+      await saveMemo(services, { id: "m", documentId: null, text: before + query + after });
+      assert.equal((await found(services, query)).length, 1);
+    }),
+    {
+      seed: 5,
+      numRuns: 200,
+      examples: [[["", "ΟΔΟΣ", "ΤΡΩΜΑ"]], [["x", "long ".repeat(900), "y"]]],
+    },
+  );
+});
+
+test("search follows renames, edits and deletes", async () => {
+  const services = await libraryOf(contest("3/10"));
+  const { id, item } = await viewWith(services, "coast");
+  await renameDocument(services, id, "Lighthouse prize");
+  await editItem(services, item.id, "Locals only.");
+  assert.deepEqual(await found(services, "coast"), []);
+  assert.deepEqual(await found(services, "lighthouse"), ["‹Lighthouse› prize"]);
+  assert.deepEqual(await found(services, "locals"), ["‹Locals› only."]);
+
+  await deleteItem(services, item.id);
+  await deleteMemo(services, (await saveMemo(services, { documentId: id, text: "locals" })).id);
+  assert.deepEqual(await found(services, "locals"), []);
+  await deleteDocument(services, id);
+  assert.deepEqual(await found(services, "i"), []);
+});
