@@ -48,7 +48,7 @@ function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
   const foundIn = (claim: Claim, other: Claim): number =>
     claim.subject.filter((stem) => mentions(other.searchable, stem)).length;
   const [briefFound, fullFound] = [foundIn(brief, full), foundIn(full, brief)];
-  if (fullFound === full.subject.length) return brief.subject.length === 0 ? 3 : 4;
+  if (fullFound === full.subject.length) return 4;
   if (brief.subject.length === 0) {
     const isOneOfAKind = !full.isRow && full.known !== null && !PLAIN_LABELS.includes(full.known);
     return isOneOfAKind || sources.speaksOf(brief, full.subject) ? 1 : 0;

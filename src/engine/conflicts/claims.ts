@@ -1,5 +1,5 @@
-import { KNOWN_LABELS, type KnownLabel } from "../facts/labels";
-import { readStatement, type Statement } from "../facts/readStatement";
+import { KNOWN_LABELS, type KnownLabel, type Statement } from "../facts/labels";
+import { readStatement } from "../facts/readStatement";
 import { meaningsOf } from "../facts/vocabulary";
 import { asSearchable } from "../topics/stems";
 import type { Item } from "../types";

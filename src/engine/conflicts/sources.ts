@@ -24,7 +24,9 @@ export class Sources {
     let searchable = this.searchables.get(screenshotId);
     if (searchable === undefined) {
       const prose =
-        this.itemsByScreenshot.get(screenshotId)?.filter((item) => item.label === null) ?? [];
+        this.itemsByScreenshot
+          .get(screenshotId)
+          ?.filter((item) => item.label === null || item.section === "key") ?? [];
       searchable = asSearchable(prose.flatMap((item) => meaningsOf(item.originalText)));
       this.searchables.set(screenshotId, searchable);
     }

@@ -10,13 +10,13 @@ export const ENGLISH: FactWords = {
     announcement: "announce\\w*|results?|winners?|notified|notifications?|decisions?|shortlist\\w*",
     deadline:
       "deadlines?|due|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|got|open|accepted) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
-    hours: "(?:opening |business |office |store )?hours|open(?: daily)?",
+    hours: "(?:opening |business |office |store )?hours|(?<!doors |gates )open(?: daily)?",
     opening: "opens|opening|doors(?: open)?|gates open|on sale",
     endTime: "close[sd]?|closing(?: time)?|ends?|end time|finish(?:es)?|shuts?|until|till",
     date: "dates?|when|held|takes? place|happening|scheduled|start(?:s|ing)?|begins?|(?:is|are|it['’]?s|be)(?: now)? on|see you|meet(?:ing)?",
     time: "(?:start )?time|when|start(?:s|ing)?|begins?|kicks? ?-?off|(?:is|are|it['’]?s|be)(?: now)? at|see you|meet(?:ing)?",
     listPrice:
-      "list price|rrp|msrp|(?:regular|original|retail|full|usual) price|originally|normally|usually|reg\\.|was",
+      "list price|rrp|msrp|(?:regular|original|retail|full|usual) price|originally|normally|usually|reg\\.|^was",
     shipping: "shipping|delivery|postage|p&p",
     deposit: "deposit",
     discount: "off|discount\\w*|save|savings?|coupon",
@@ -27,6 +27,7 @@ export const ENGLISH: FactWords = {
       "capacity|limit(?:ed)?|cap(?:ped)?|max(?:imum)?|party size|room for|spots|places|seats",
     duration: "duration|takes?|lasts?|time|length|runtime|long",
   },
+  suffixes: { discount: "off" },
   tiers: {
     "": "adults?|standard|general|grand|first (?:prize|place)|1st (?:prize|place)|top prize",
     second: "(?:second|2nd) (?:prize|place|round)|runners?[- ]up|round (?:2|two)",
@@ -47,7 +48,7 @@ export const ENGLISH: FactWords = {
     extra: "spare|extra|additional|replacement|used|refurbished|second-?hand",
   },
   fillers:
-    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?",
+    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?",
   synonyms: [
     "weight weighs weigh heavy",
     "capacity holds hold fits volume",
@@ -65,15 +66,25 @@ export const ENGLISH: FactWords = {
     "\\b(?:and|but|so|because|since|though|although|which|that|if|said|says|say|think|heard|told \\w+|confirmed)\\b",
   asides:
     "^.*\\b(?:it|them|mine|ours|these|this one)\\b|\\b(?:i|we|you|they|he|she|there)(?:['’]\\w+)?(?: (?:can|could|will|have|had|are|just|only|also|all|now|actually|must|need to|have to|should))* \\w+|^(?:just )?(?:\\w+ed|got|bought|saw|found)(?= (?:a|an|the|my|one|for|up|at)\\b)|\\b(?:on|at|from) (?:the )?\\w+ (?=is|are|for|$)",
+  prose: "\\b(?:is|are|was|be|it|i|we|you|they|the|at)\\b|['’]s |[a-z]{3}[.!]$",
+  subjectFollows: "(?: each)? (?:for|of) ",
+  beforeChangedRange:
+    "\\b(?:mov|chang|push|extend|postpon|reschedul|delay|forward|switch|drop|rais|lower|reduc|increas|up\\b|down\\b).* from ",
+  momentJoints: "at|on|from|by",
+  nameFillers: "'s\\b|\\bthe\\b",
   change:
     "now|moved?|moving|chang(?:e[ds]?|ing)|pushed|extended|postponed|rescheduled|delayed|brought forward|switched|updated?|correction|revised|actually|instead|(?:went|gone) (?:up|down)|dropped|raised|lowered|reduced|increased|new",
   beforeOldValue:
     "\\b(?:not(?: at| on)?|instead of|rather than|was|were|used to be|(?:up|down) from|originally|previously)",
-  places: [
+  namedPlaces: [
     `^\\W{0,3}(?:New )?(?:${PLACE_NOUN}|Where|WHERE|Place|PLACE)(?: ?[:|–-] ?| (?!I )(?=[A-Z\\d]))(?<value>.{2,80})`,
     `\\b${PLACE_NOUN}\\b[^.,]{0,40}?(?: is(?: now)?| will be| (?:changed|moved|switched) to|:) (?:at |in )?(?<value>[^,;!(]{2,60}?)(?= (?:now|instead|not|because|this|since|and|but|so)\\b|[,;!(]|$)`,
-    `\\b(?:[Mm]eet(?:ing)?(?: up| us| me)?|held|takes? place|happening|hosted|(?:[Ii]t|[Ww]e)(?:['’]s|['’]re| is| are| will be|['’]ll be))(?: now| actually)? (?:at|in|outside) (?:the )?${PLACE_NAME}`,
     `\\b(?:[Mm]oved|[Mm]oving|relocated|switched)(?: \\w+){0,5}? to (?:the )?${PLACE_NAME}`,
   ],
+  meetingPlaces: [
+    "\\b[Mm]eet(?: up| us| me)? (?:at|in|outside|by) the (?<value>[a-z]+(?: (?!at|on|in|for|and|to|instead|now)[a-z]+)?)",
+    `\\b(?:[Mm]eet(?:ing)?(?: up| us| me)?|held|takes? place|happening|hosted|(?:[Ii]t|[Ww]e)(?:['’]s|['’]re| is| are| will be|['’]ll be))(?: now| actually)? (?:at|in|outside) (?:the )?${PLACE_NAME}`,
+  ],
+  codeJoints: " is(?: now)?| (?:has )?changed to| number| no\\.",
   codes: "gate|seat|platform|room|terminal|password|passcode|pin|code|locker|table|flight",
 };

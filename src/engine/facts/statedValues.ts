@@ -1,7 +1,13 @@
 import { formatDayOfMonth, weekdayIn } from "../values/dates";
 import { findValues, isRangeSign, type Value } from "../values/findValues";
 import type { Measure } from "./labels";
-import { AFTER_OLD_VALUE, BEFORE_OLD_VALUE, CHANGE } from "./vocabulary";
+import {
+  AFTER_DAY_OF_MONTH,
+  AFTER_OLD_VALUE,
+  BEFORE_CHANGED_RANGE,
+  BEFORE_OLD_VALUE,
+  MOMENT_JOINT,
+} from "./vocabulary";
 
 export interface StatedValue {
   measure: Measure;
@@ -10,90 +16,75 @@ export interface StatedValue {
   end: number;
 }
 
-const MOMENT_JOINT = /^[.,]? ?(?:at|from|by|@|[·|-])? ?$/i;
-const DAY_OF_MONTH_ENDING = /^(?:까지|로|에|이[래야에고]|입니다)/;
-
-const isMoment = ({ measure }: StatedValue): boolean => measure === "date" || measure === "time";
-const isWeekday = ({ value }: StatedValue): boolean => /^[a-z~]+$/.test(value);
+const MEASURES_BY_UNIT = new Map<string | undefined, Measure>([
+  ["person", "people"],
+  ["min", "span"],
+  ["day", "span"],
+  ["month", "span"],
+  ["°C", "temperature"],
+  ["°F", "temperature"],
+  ["°", "temperature"],
+]);
 
 function stated({ kind, normalized, start, end }: Value, text: string): StatedValue {
   const words = text.slice(start, end);
   if (kind === "date") {
-    const weekday = /^[^~]*\d[^~]*$/.test(normalized) ? weekdayIn(words) : null;
+    const isOneDay = /\d/.test(normalized) && !normalized.includes("~");
+    const weekday = isOneDay ? weekdayIn(words) : null;
     return { measure: kind, value: weekday ? `${normalized}, ${weekday}` : normalized, start, end };
   }
   if (kind !== "quantity") return { measure: kind, value: normalized, start, end };
   // 15일까지 is a day of the month far more often than a span of 15 days.
   const day =
     /^\d+일$/.test(words) &&
-    DAY_OF_MONTH_ENDING.test(text.slice(end)) &&
+    AFTER_DAY_OF_MONTH.test(text.slice(end)) &&
     formatDayOfMonth(Number.parseInt(words));
   if (day) return { measure: "date", value: day, start, end };
-  const measure = normalized.endsWith(" person")
-    ? "people"
-    : / (?:min|day|month)$/.test(normalized)
-      ? "span"
-      : "quantity";
-  return { measure, value: normalized, start, end };
+  return {
+    measure: MEASURES_BY_UNIT.get(normalized.split(" ")[1]) ?? "quantity",
+    value: normalized,
+    start,
+    end,
+  };
 }
 
 /** A day and its hour are one value. Of a period from one such moment to another, the end counts. */
-function joinMoments(values: StatedValue[], text: string): StatedValue[] {
-  const joined: StatedValue[] = [];
-  for (const next of values) {
-    const last = joined.at(-1);
-    const between =
-      last && isMoment(last) && isMoment(next) ? text.slice(last.end, next.start) : null;
-    if (!last || between === null) {
-      joined.push(next);
-    } else if (
-      last.measure !== next.measure &&
-      !(last.value.includes(":") && last.measure === "date") &&
-      MOMENT_JOINT.test(between.replace(/^ on/, ""))
-    ) {
-      const [day, hour] = last.measure === "date" ? [last, next] : [next, last];
-      joined[joined.length - 1] = {
-        measure: isWeekday(day) ? "time" : "date",
-        value: `${day.value}, ${hour.value}`,
-        start: last.start,
-        end: next.end,
-      };
-    } else if (isRangeSign(between)) {
-      joined[joined.length - 1] = { ...next, start: last.start };
-    } else {
-      joined.push(next);
-    }
+function joined(first: StatedValue, second: StatedValue, text: string): StatedValue | null {
+  if ([first, second].some(({ measure }) => measure !== "date" && measure !== "time")) return null;
+  const between = text.slice(first.end, second.start);
+  const [day, hour] = first.measure === "date" ? [first, second] : [second, first];
+  if (
+    day.measure === "date" &&
+    !day.value.includes(":") &&
+    hour.measure === "time" &&
+    MOMENT_JOINT.test(between)
+  ) {
+    const measure = /\d/.test(day.value) ? "date" : "time";
+    return { measure, value: `${day.value}, ${hour.value}`, start: first.start, end: second.end };
   }
-  return joined;
+  return isRangeSign(between) ? { ...second, start: first.start } : null;
 }
 
 /** In "moved from 7pm to 8pm" the two ends are an old value and a new one, not a range. */
-function newEnd(value: StatedValue, text: string): StatedValue {
-  const joint = text.slice(value.start, value.end).indexOf(" to ");
-  const before = text.slice(0, value.start);
-  if (
-    joint < 0 ||
-    !/\bfrom $/i.test(before) ||
-    !CHANGE.test(before.replace(/\b(?:now|new)\b/gi, ""))
-  )
-    return value;
-  return {
-    ...value,
-    value: value.value.replace(/[^ ]*~/, ""),
-    start: value.start + joint + " to ".length,
-  };
+function withoutOldEnd(value: StatedValue, text: string): StatedValue {
+  const joint = /(?<= to )/.exec(text.slice(value.start, value.end));
+  if (!joint || !BEFORE_CHANGED_RANGE.test(text.slice(0, value.start))) return value;
+  return { ...value, value: value.value.replace(/[^ ]*~/, ""), start: value.start + joint.index };
 }
 
 /** The values that a sentence asserts, without those that it says no longer hold. */
 export function statedValues(text: string): StatedValue[] {
-  const values = joinMoments(
-    findValues(text).map((value) => stated(value, text)),
-    text,
-  ).map((value) => newEnd(value, text));
+  const values: StatedValue[] = [];
+  for (const found of findValues(text)) {
+    const value = withoutOldEnd(stated(found, text), text);
+    const last = values.at(-1);
+    const moment = last && joined(last, value, text);
+    if (moment) values.pop();
+    values.push(moment ?? value);
+  }
   const current = values.filter(
     ({ start, end }) =>
-      !BEFORE_OLD_VALUE.test(text.slice(Math.max(0, start - 20), start)) &&
-      !AFTER_OLD_VALUE.test(text.slice(end)),
+      !BEFORE_OLD_VALUE.test(text.slice(0, start)) && !AFTER_OLD_VALUE.test(text.slice(end)),
   );
   return current.length > 0 ? current : values;
 }

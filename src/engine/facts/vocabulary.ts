@@ -3,103 +3,145 @@ import { ENGLISH } from "./english";
 import { KOREAN } from "./korean";
 import type { FactWords, KnownLabel, Measure } from "./labels";
 
-type CuedLabel = keyof FactWords["cues"];
+type Choice = (words: FactWords) => string | undefined;
 
-/** English words stand alone, while Korean ones carry particles. */
-const inEitherLanguage = (pick: (words: FactWords) => string | undefined): string =>
-  `(?<![a-z])(?:${pick(ENGLISH) ?? "(?!)"})(?![a-z])|${pick(KOREAN) ?? "(?!)"}`;
+const LANGUAGES = [ENGLISH, KOREAN];
+const NOTHING = "(?!)";
+
+/** The chosen pattern of every language, as alternatives. */
+const patternOf = (choose: Choice): string =>
+  `(?:${LANGUAGES.map((words) => choose(words) ?? NOTHING).join("|")})`;
+
+/** The same for lists of words. English ones stand alone, while Korean ones carry particles. */
+const wordsPattern = (choose: Choice): string =>
+  `(?:(?<![a-z])(?:${choose(ENGLISH) ?? NOTHING})(?![a-z])|${choose(KOREAN) ?? NOTHING})`;
 
 /** The labels that each kind of value can have, the most particular first. */
-const LABELS_BY_MEASURE: Record<Measure, CuedLabel[]> = {
+const LABELS_BY_MEASURE: Record<Measure, (keyof FactWords["cues"])[]> = {
   date: ["announcement", "deadline", "opening", "date", "time"],
   time: ["announcement", "hours", "opening", "endTime", "deadline", "time"],
   money: ["listPrice", "shipping", "deposit", "prize", "fee", "price", "discount"],
   percent: ["deposit", "discount"],
   people: ["capacity"],
   span: ["duration"],
+  temperature: [],
   quantity: [],
 };
 
 const CUES = new Map(
-  Object.values(LABELS_BY_MEASURE)
-    .flat()
-    .map((label) => [
+  Object.entries(LABELS_BY_MEASURE).map(([measure, labels]) => [
+    measure,
+    labels.map((label) => ({
       label,
-      new RegExp(
-        inEitherLanguage((words) => words.cues[label]),
+      cue: new RegExp(
+        wordsPattern((words) => words.cues[label]),
         "i",
       ),
-    ]),
+      suffix: new RegExp(`^ ?${wordsPattern((words) => words.suffixes[label])}`, "i"),
+    })),
+  ]),
 );
-const TIERS = Object.keys({ ...ENGLISH.tiers, ...KOREAN.tiers }).map(
-  (tier) =>
-    [
-      tier,
-      new RegExp(
-        inEitherLanguage((words) => words.tiers[tier]),
-        "i",
-      ),
-    ] as const,
+const ANY_CUE = new Map(
+  [...CUES].map(([measure, cues]) => [
+    measure,
+    new RegExp(`(?:${cues.map(({ cue }) => cue.source).join("|") || NOTHING})[가-힣]*`, "gi"),
+  ]),
 );
+const TIERS = Object.keys({ ...ENGLISH.tiers, ...KOREAN.tiers })
+  .filter(Boolean)
+  .map((tier) => ({
+    tier,
+    pattern: new RegExp(
+      wordsPattern((words) => words.tiers[tier]),
+      "i",
+    ),
+  }));
 const NOT_SUBJECT = new RegExp(
-  `(?:${inEitherLanguage((words) => [words.fillers, words.change, ...Object.values(words.tiers)].join("|"))})[가-힣]*`,
+  `${wordsPattern((words) => [words.fillers, words.change, ...Object.values(words.tiers)].join("|"))}[가-힣]*`,
   "gi",
 );
-const ASIDES = new RegExp(`${ENGLISH.asides}|${KOREAN.asides}`, "gi");
+const ASIDES = new RegExp(
+  patternOf((words) => words.asides),
+  "gi",
+);
+const PROSE = new RegExp(
+  patternOf((words) => words.prose),
+  "i",
+);
 const SYNONYMS = new Map(
-  [...ENGLISH.synonyms, ...KOREAN.synonyms].flatMap((group) =>
+  LANGUAGES.flatMap((words) => words.synonyms).flatMap((group) =>
     stemsOf(group).map((stem, _, [first]) => [stem, first ?? stem] as const),
   ),
 );
 
 export const CHANGE = new RegExp(
-  inEitherLanguage((words) => words.change),
+  wordsPattern((words) => words.change),
   "i",
 );
 export const CLAUSE_BREAK = new RegExp(
-  `[;!?()]|, | [-–—·|/] |${ENGLISH.clauseBreaks}|${KOREAN.clauseBreaks}`,
-  "gi",
+  `[;!?()]|, | [-–—·|/] |${patternOf((words) => words.clauseBreaks)}`,
+  "i",
 );
+export const SUBJECT_FOLLOWS = new RegExp(`^${patternOf((words) => words.subjectFollows)}`, "i");
 export const BEFORE_OLD_VALUE = new RegExp(
-  `(?:${ENGLISH.beforeOldValue}|${KOREAN.beforeOldValue}):? $`,
+  `${patternOf((words) => words.beforeOldValue)}:? $`,
   "i",
 );
-export const AFTER_OLD_VALUE = new RegExp(`^(?:${KOREAN.afterOldValue})`);
-export const PLACES = [...ENGLISH.places, ...KOREAN.places].map((source) => new RegExp(source));
+export const AFTER_OLD_VALUE = new RegExp(`^${patternOf((words) => words.afterOldValue)}`);
+export const BEFORE_CHANGED_RANGE = new RegExp(
+  `${patternOf((words) => words.beforeChangedRange)}$`,
+  "i",
+);
+export const MOMENT_JOINT = new RegExp(
+  `^[.,]? ?(?:${patternOf((words) => words.momentJoints)}|[@·|-])? ?$`,
+  "i",
+);
+export const AFTER_DAY_OF_MONTH = new RegExp(`^${patternOf((words) => words.afterDayOfMonth)}`);
+export const NAME_FILLER = new RegExp(`${patternOf((words) => words.nameFillers)}|['.]`, "g");
 export const CODE = new RegExp(
-  `(?<label>${inEitherLanguage((words) => words.codes)})(?:[은는이가]| is(?: now)?| (?:has )?changed to| number| no\\.)?:? (?<value>[a-z#*]{0,12}-?\\d[\\w#*]{0,15})`,
+  `(?<label>${wordsPattern((words) => words.codes)})${patternOf((words) => words.codeJoints)}?:? (?<value>[a-z#*]{0,12}-?\\d[\\w#*]{0,15})`,
   "i",
 );
+export const PLACES = {
+  namedPlaces: LANGUAGES.flatMap((words) => words.namedPlaces).map((source) => new RegExp(source)),
+  meetingPlaces: LANGUAGES.flatMap((words) => words.meetingPlaces).map(
+    (source) => new RegExp(source),
+  ),
+};
+
+/** The most words that a label has. */
+export const LABEL_WORDS = 4;
+
+export const wordsOf = (text: string): string[] =>
+  text
+    .replace(/^[^\p{L}\p{N}]+|[^\p{L}\p{N}]+$/gu, "")
+    .split(" ")
+    .filter(Boolean);
+
+/** Whether the words around a value are only its label. */
+export const isRowLabel = (before: string, after: string): boolean =>
+  wordsOf(before).length <= LABEL_WORDS &&
+  wordsOf(after).length <= LABEL_WORDS &&
+  !PROSE.test(`${before} ${after}`);
 
 /** The label that the words call for, for a value of this kind. */
-export function cuedLabel(words: string, measure: Measure): KnownLabel | null {
-  return LABELS_BY_MEASURE[measure].find((label) => CUES.get(label)?.test(words)) ?? null;
-}
+export const cuedLabel = (words: string, measure: Measure): KnownLabel | null =>
+  CUES.get(measure)?.find(({ cue }) => cue.test(words))?.label ?? null;
+
+export const suffixLabel = (after: string, measure: Measure): KnownLabel | null =>
+  CUES.get(measure)?.find(({ suffix }) => suffix.test(after))?.label ?? null;
 
 /** The tier that the words name. The ordinary one, such as adults or the first prize, is "". */
 export const tierIn = (words: string): string =>
-  TIERS.find(([tier, pattern]) => tier && pattern.test(words))?.[0] ?? "";
+  TIERS.find(({ pattern }) => pattern.test(words))?.tier ?? "";
 
 /** The stems of a text, with one stem for all the words that name one property. */
 export const meaningsOf = (text: string): string[] =>
   stemsOf(text).map((stem) => SYNONYMS.get(stem) ?? stem);
 
-const ANY_CUE = new Map(
-  Object.entries(LABELS_BY_MEASURE).map(([measure, labels]) => [
-    measure,
-    new RegExp(
-      `(?:${labels.map((label) => CUES.get(label)?.source).join("|") || "(?!)"})[가-힣]*`,
-      "gi",
-    ),
-  ]),
-);
-
 /** What the words speak of, once all that merely labels a value is taken out. */
 export function subjectIn(words: string, measure: Measure): string[] {
-  const rest = words
-    .replace(ANY_CUE.get(measure) ?? "", " ")
-    .trimStart()
-    .replace(ASIDES, " ")
-    .replace(NOT_SUBJECT, " ");
+  const uncued = words.replace(ANY_CUE.get(measure) ?? "", " ").trimStart();
+  const rest = uncued.replace(ASIDES, " ").replace(NOT_SUBJECT, " ");
   return [...new Set(meaningsOf(rest))].filter((stem) => !/^\d/.test(stem));
 }
