@@ -24,7 +24,7 @@ export const ENGLISH: FactWords = {
     fee: "fees?|entry|admission|tickets?|dues|tuition|registration|to (?:enter|join)",
     price: "price[sd]?|costs?|paid|asking|sells?|selling|going for|on sale|charg(?:es?|ing)|listed",
     capacity:
-      "capacity|limit(?:ed)?|cap(?:ped)?|max(?:imum)?|party size|room for|spots|places|seats",
+      "capacity|limit(?:ed)?|cap(?:ped)?|max(?:imum)?|(?:party|class|team|group) size|room for|spots|places|seats",
     duration: "duration|takes?|lasts?|time|length|runtime|long",
   },
   suffixes: { discount: "off" },

@@ -4,6 +4,8 @@ import { isMisreadOf } from "./wording";
 // A misread sentence is looked up by either end, among the latest entries that share it.
 const END_LENGTH = 5;
 const CANDIDATES_PER_END = 16;
+// In fewer letters one letter can be the whole point, as in 배추 and 부추, so the place must agree too.
+const SHORTEST_ANYWHERE = 20;
 
 const endsOf = ({ key }: Entry): string[] => [
   `${key.slice(0, END_LENGTH)}…`,
@@ -44,10 +46,19 @@ export function findTwins(
     sameWords(entry).filter((other) => other.item.stepNumber === entry.item.stepNumber),
   );
   pairAll(sameWords);
+  const inSamePlace = (entry: Entry): Entry[] =>
+    [1, -1].flatMap((step) => {
+      const beside = arriving[entry.position - step];
+      return held[((beside && twins.get(beside))?.position ?? Number.NaN) + step] ?? [];
+    });
+  const withSameEnd = (entry: Entry): Entry[] =>
+    entry.key.normalize("NFD").length < SHORTEST_ANYWHERE
+      ? []
+      : endsOf(entry).flatMap((end) => index.get(end)?.slice(-CANDIDATES_PER_END) ?? []);
   pairAll((entry) =>
-    endsOf(entry)
-      .flatMap((end) => index.get(end)?.slice(-CANDIDATES_PER_END) ?? [])
-      .filter((other) => !taken.has(other) && isMisreadOf(entry, other)),
+    [...inSamePlace(entry), ...withSameEnd(entry)].filter(
+      (other) => !taken.has(other) && isMisreadOf(entry, other),
+    ),
   );
   return twins;
 }

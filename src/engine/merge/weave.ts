@@ -19,10 +19,12 @@ function neighboursOf(
   twins: Map<Entry, Entry>,
   position: number,
 ): Neighbours {
-  // Without a twin, a scroll's first line can still continue the document's last, or the reverse.
+  // Without a twin, a scroll's first lines can still continue the document's last, or the reverse.
   const neighbours: Neighbours = new Set([
-    ...(position === 0 ? held.slice(-1) : []),
-    ...(position === arriving.length - 1 ? held.slice(0, 1) : []),
+    ...(position < NEIGHBOURS_EACH_SIDE ? held.slice(-NEIGHBOURS_EACH_SIDE) : []),
+    ...(position >= arriving.length - NEIGHBOURS_EACH_SIDE
+      ? held.slice(0, NEIGHBOURS_EACH_SIDE)
+      : []),
   ]);
   for (const direction of [1, -1]) {
     const distance = [1, 2, 3].find((steps) =>

@@ -6,7 +6,7 @@ const INSIGNIFICANT = /(?!(?<=\d)[./:~–-]\d|(?<=^| )-\d)[^\p{L}\p{N}$£€₩�
 const NEGATION =
   /\b(?:no|not|non|never|cannot|without)\b|n't|(?<![가-힣])[안못] |[않없]|아[니닌님닙]|불가|금지|제외|마세요|말 것/g;
 
-const SHORTEST_MISREAD = 12;
+const SHORTEST_MISREAD = 5;
 const LETTERS_PER_MISREAD = 10;
 const LETTERS_TO_RESUME = 3;
 // A letter read as another, as two, as none, or two letters read as one ("rn" as "m").
@@ -51,6 +51,16 @@ function differByLoneLetters(a: string, b: string): boolean {
     [i, j] = [i + skip[0], j + skip[1]];
   }
   return true;
+}
+
+/** Whether two words differ in one letter. */
+export function isOneLetterOff(a: string, b: string): boolean {
+  if (a.length !== b.length) return false;
+  const [these, those] = [a.normalize("NFD"), b.normalize("NFD")];
+  const differences = these
+    .split("")
+    .filter((letter, position) => letter !== those[position]).length;
+  return these.length > SHORTEST_MISREAD && these.length === those.length && differences === 1;
 }
 
 export interface Worded {

@@ -1,5 +1,7 @@
-import { type Evidence, evidenceFor, sideOf } from "./evidence";
+import { evidenceFor } from "./evidence";
 import { type Profile, termOf } from "./profile";
+import { coincidenceScore, continuationScore, mentionScore } from "./scores";
+import { sideOf } from "./sides";
 import { asTopic, type Topic } from "./topicOf";
 import type { Frequencies } from "./weights";
 
@@ -24,10 +26,10 @@ export interface TopicMatch extends Topic {
   likeliest: { id: string; title: string }[];
 }
 
+type Scored = Candidate & { score: number };
+
 const MOST_CANDIDATES = 8;
 const SUBJECT_BOOST = 3;
-const JACCARD_TO_JOIN = 0.35;
-const ONE_SITTING = 3 * 60_000;
 
 /** The profiles worth a close look: those that share the most rare terms, above all of a subject. */
 export function likeliestSerials(profile: Profile, postings: Posting[]): number[] {
@@ -43,70 +45,62 @@ export function likeliestSerials(profile: Profile, postings: Posting[]): number[
     .map(([serial]) => serial);
 }
 
-function continuation(evidence: Evidence, profile: Profile, other: Profile, apart: number): number {
-  const inOneSitting = Math.abs(apart) <= ONE_SITTING;
-  if (evidence.scrolled >= (inOneSitting && !evidence.areRivals ? 6 : 40)) return 4;
-  if (evidence.areRivals) return 0;
-  if (evidence.repeated >= 0.7) return 3;
-  const [upper, lower] = apart >= 0 ? [other, profile] : [profile, other];
-  if (!inOneSitting || lower.subject.isTitled) return 0;
-  const stepsRunOn = upper.steps[1] > 0 && lower.steps[0] === upper.steps[1] + 1;
-  return (
-    (Number(stepsRunOn) * 1.5 + evidence.named + 0.2 * evidence.words + 0.3 * evidence.phrases) / 2
+function ranked(
+  profile: Profile,
+  capturedAt: number,
+  candidates: Candidate[],
+  frequencies: Frequencies,
+): Scored[] {
+  const side = sideOf(profile);
+  const weighed = candidates.map((candidate) => ({
+    candidate,
+    evidence: evidenceFor(
+      side,
+      sideOf(candidate.profile, candidate.document.topicTerms),
+      frequencies,
+    ),
+  }));
+  // A sibling's untitled scrolls and chats are a sibling's too.
+  const siblings = new Set(
+    weighed
+      .filter(({ evidence }) => evidence.areRivals)
+      .map(({ candidate }) => candidate.document.id),
   );
+  return weighed
+    .map(({ candidate, evidence }) => {
+      const other = candidate.profile;
+      const isSibling = other.subject.isTitled
+        ? evidence.areRivals
+        : siblings.has(candidate.document.id);
+      const score = Math.max(
+        continuationScore(evidence, profile, other, capturedAt - candidate.capturedAt),
+        isSibling
+          ? 0
+          : Math.max(mentionScore(evidence), coincidenceScore(evidence, profile, other)),
+      );
+      return { ...candidate, score };
+    })
+    .sort((a, b) => b.score - a.score);
 }
 
-function mention(evidence: Evidence): number {
-  if (evidence.areRivals || evidence.jaccard < JACCARD_TO_JOIN) return 0;
-  const support = Math.min(
-    1,
-    0.1 * evidence.words + 0.25 * evidence.phrases + 0.4 * evidence.particulars,
-  );
-  return (
-    (evidence.named * (0.5 + evidence.jaccard / 2) + (evidence.isPhrase ? 0.6 : 0) + support) / 1.8
-  );
-}
-
-/** Without titles to compare, it takes shared turns of phrase as well as a shared date, sum or address. */
-function coincidence(evidence: Evidence, profile: Profile, other: Profile): number {
-  if ((profile.subject.isTitled && other.subject.isTitled) || evidence.particulars === 0) return 0;
-  return (evidence.named + evidence.phrases + evidence.particulars + 0.1 * evidence.words) / 3.5;
-}
-
+/** The document that the screenshot joins, if the evidence for one is enough. */
 export function chooseTopic(
   profile: Profile,
   capturedAt: number,
   candidates: Candidate[],
   frequencies: Frequencies,
 ): TopicMatch {
-  const side = sideOf(profile);
-  const ranked = candidates
-    .map((candidate) => {
-      const { subject } = candidate.profile;
-      const evidence = evidenceFor(
-        side,
-        sideOf(candidate.profile, subject.isTitled ? subject.terms : candidate.document.topicTerms),
-        frequencies,
-      );
-      const score = Math.max(
-        mention(evidence),
-        coincidence(evidence, profile, candidate.profile),
-        continuation(evidence, profile, candidate.profile, capturedAt - candidate.capturedAt),
-      );
-      return { ...candidate, score };
-    })
-    .sort((a, b) => b.score - a.score);
-  const documents = new Map(
-    ranked.map(({ document }) => [document.id, { id: document.id, title: document.title }]),
-  );
+  const scored = ranked(profile, capturedAt, candidates, frequencies);
+  const documents = new Map(scored.map(({ document: { id, title } }) => [id, { id, title }]));
   const likeliest = [...documents.values()].slice(0, MOST_CANDIDATES);
-  const [best] = ranked;
+  const [best] = scored;
   if (!best || best.score < 1) return { ...asTopic(profile.subject), documentId: null, likeliest };
   const { id, ...topic } = best.document;
-  const hasQuotedTitle =
+  // A real title replaces a quoted sentence, but never a title that the user wrote.
+  const isQuoted =
     !best.profile.subject.isTitled && topic.title === asTopic(best.profile.subject).title;
   return {
-    ...(hasQuotedTitle && profile.subject.isTitled ? asTopic(profile.subject) : topic),
+    ...(isQuoted && profile.subject.isTitled ? asTopic(profile.subject) : topic),
     documentId: id,
     likeliest,
   };

@@ -2,7 +2,7 @@ const words = (list: string): string[] => list.trim().split(/\s+/);
 
 /** Particles and copulas that follow a noun. */
 export const PARTICLES = words(`
-  은 는 이 가 을 를 의 에 도 만 로 으로 와 과 랑 이랑 하고 에서 에게 한테 께서 부터 까지 보다 처럼 마다 밖에 이나
+  은 는 이 가 을 를 의 에 도 만 로 으로 와 과 랑 이랑 하고 에서 에게 한테 께서 께 분들 부터 까지 보다 처럼 마다 밖에 이나
   이라 라고 라는 라서 인데 이고 이야 이래 래요 예요 에요 입니다 이다 이었 들 님 쯤 짜리 용
 `);
 

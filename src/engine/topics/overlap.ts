@@ -13,8 +13,11 @@ const SAME_OFFSET = 12;
 /** A cut sentence, a bar's title or a misread line may stand between the overlap and the screen's edge. */
 const STRAY_LINES = 2;
 const SHORTEST_CUT = 8;
+const SHORTEST_LOOKALIKE = 12;
+/** Fewer letters than this are no page of their own, and could be any page's button. */
+const SHORTEST_PAGE = 16;
 
-const lettersIn = (lines: Line[]): number => lines.reduce((sum, [, length]) => sum + length, 0);
+const lettersIn = (lines: Line[]): number => lines.reduce((sum, { length }) => sum + length, 0);
 
 interface SharedLine {
   upper: number;
@@ -23,19 +26,30 @@ interface SharedLine {
   offset: number;
 }
 
-function sharedLines(upper: Profile, lower: Profile): SharedLine[] {
-  const positions = new Map(upper.lines.map(([hash], position) => [hash, position]));
-  return lower.lines.flatMap(([hash, length, y], position) => {
-    const above = positions.get(hash);
-    return above === undefined
-      ? []
-      : [{ upper: above, lower: position, length, offset: (upper.lines[above]?.[2] ?? 0) - y }];
+/** A line with a misread letter has another fingerprint, but the same length and width. */
+const looksAlike = (a: Line, b: Line): boolean =>
+  a.length >= SHORTEST_LOOKALIKE && a.length === b.length && Math.abs(a.w - b.w) <= 2;
+
+function sharedLines(upper: Profile, lower: Profile, withLookalikes: boolean): SharedLine[] {
+  const positions = new Map(upper.lines.map(({ hash }, position) => [hash, position]));
+  const foot = Math.max(0, upper.lines.length - STRAY_LINES - 1);
+  return lower.lines.flatMap((line, position) => {
+    const mayLookAlike = withLookalikes && position <= STRAY_LINES;
+    const above =
+      positions.get(line.hash) ??
+      (mayLookAlike
+        ? upper.lines.findIndex((other, at) => at >= foot && looksAlike(line, other))
+        : -1);
+    const other = upper.lines[above];
+    return other
+      ? [{ upper: above, lower: position, length: line.length, offset: other.y - line.y }]
+      : [];
   });
 }
 
 /** The letters that moved up together from the foot of `upper` to the head of `lower`. */
 function scrolledLetters(upper: Profile, lower: Profile): number {
-  const shared = sharedLines(upper, lower);
+  const shared = sharedLines(upper, lower, true);
   const moved = shared.filter(({ offset }) => offset > SAME_OFFSET);
   const middle = moved.map(({ offset }) => offset).sort((a, b) => a - b)[moved.length >> 1] ?? 0;
   const run = moved.filter(({ offset }) => Math.abs(offset - middle) <= SAME_OFFSET);
@@ -58,9 +72,9 @@ function cutLetters(tail: string, head: string): number {
 }
 
 export function overlapOf(a: Profile, b: Profile): Overlap {
-  const shared = sharedLines(a, b).reduce((sum, line) => sum + line.length, 0);
+  const shared = sharedLines(a, b, false).reduce((sum, line) => sum + line.length, 0);
   return {
     scrolled: Math.max(scrolledLetters(a, b), scrolledLetters(b, a)),
-    repeated: shared / Math.max(1, Math.min(lettersIn(a.lines), lettersIn(b.lines))),
+    repeated: shared / Math.max(SHORTEST_PAGE, Math.min(lettersIn(a.lines), lettersIn(b.lines))),
   };
 }

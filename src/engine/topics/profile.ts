@@ -4,10 +4,15 @@ import { keyOf } from "../merge/wording";
 import type { Reading, Sentence } from "../types";
 import { findValues } from "../values/findValues";
 import { asSearchable, isKorean, stemsOf } from "./stems";
-import { type Subject, subjectOf } from "./subject";
+import { type Subject, subjectOf, termsOf } from "./subject";
 
-/** A sentence's fingerprint, its length, and how far down the image it stands. */
-export type Line = [hash: string, length: number, y: number];
+/** A sentence's fingerprint and count of letters, with the top and the width of its last line. */
+export interface Line {
+  hash: string;
+  length: number;
+  y: number;
+  w: number;
+}
 
 /** What topic matching keeps of a screenshot. */
 export interface Profile {
@@ -15,11 +20,14 @@ export interface Profile {
   /** The stems of each sentence, joined by spaces. */
   sentences: string[];
   lines: Line[];
+  /** Where the title stands, and the terms of the next best title. */
+  titleY: number | null;
+  nextTerms: string[];
   /** The first and last sentences' letters, which a scroll may have cut. */
   head: string;
   tail: string;
   /** The numbers of the first and last steps, or 0. */
-  steps: [first: number, last: number];
+  steps: { first: number; last: number };
   /** Addresses, handles, dates and amounts of money. */
   particulars: string[];
 }
@@ -61,19 +69,22 @@ export function profileOf(reading: Reading): Profile {
   const prose = kept.map(({ text }) =>
     text.slice(0, LONGEST_SENTENCE).replace(/\S*(?:\w\.[a-z]{2,}\b|@\w)\S*/g, ""),
   );
+  const lines = keys.map((key, position) => {
+    const { y = 0, w = 0 } = kept[position]?.boxes.at(-1) ?? {};
+    return { hash: hashOf(key), length: key.length, y: Math.round(y), w: Math.round(w) };
+  });
+  const subject = subjectOf(reading);
   return {
-    subject: subjectOf(reading),
+    subject,
     sentences: [
       ...new Set([...reading.titles, ...prose].map((text) => stemsOf(text).join(" "))),
     ].filter(Boolean),
-    lines: keys.map((key, position) => [
-      hashOf(key),
-      key.length,
-      Math.round(kept[position]?.boxes.at(-1)?.y ?? 0),
-    ]),
+    lines,
+    titleY: (subject.isTitled ? lines[keys.indexOf(keyOf(subject.title))]?.y : null) ?? null,
+    nextTerms: termsOf(reading.titles.find((title) => title !== subject.title) ?? ""),
     head: keys[0] ?? "",
     tail: keys.at(-1) ?? "",
-    steps: [steps[0] ?? 0, steps.at(-1) ?? 0],
+    steps: { first: steps[0] ?? 0, last: steps.at(-1) ?? 0 },
     particulars: [...new Set(kept.flatMap(particularsOf))],
   };
 }
@@ -92,9 +103,13 @@ export const termOf = (stem: string): string =>
 export const pairsOf = (stems: string[]): string[] =>
   stems.slice(1).map((stem, position) => `${stems[position]} ${stem}`);
 
+export const pairsIn = (profile: Profile): string[] => [
+  ...new Set(profile.sentences.flatMap((stems) => pairsOf(stems.split(" ")))),
+];
+
 function plainTerms(profile: Profile): string[] {
   const words = stemsIn(profile).filter((stem) => stem.length > 1 && !/^\d/.test(stem));
-  return [...words.map(termOf), ...profile.lines.map(([hash]) => hash), ...profile.particulars];
+  return [...words.map(termOf), ...profile.lines.map(({ hash }) => hash), ...profile.particulars];
 }
 
 /** The terms to file a screenshot under. Pairs of its subject's words stay rare however large the library grows. */
@@ -104,8 +119,5 @@ export const termsToIndex = (profile: Profile): string[] => [
 
 /** The terms under which a screenshot on the same topic could be filed. */
 export const termsToLookUp = (profile: Profile): string[] => [
-  ...new Set([
-    ...termsToIndex(profile),
-    ...profile.sentences.flatMap((stems) => pairsOf(stems.split(" "))),
-  ]),
+  ...new Set([...termsToIndex(profile), ...pairsIn(profile)]),
 ];

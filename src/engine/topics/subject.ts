@@ -18,6 +18,9 @@ const TERMS_OF_A_STATEMENT = 3;
 const LONGEST_QUOTED_TITLE = 48;
 const SENTENCES_TO_SEARCH = 6;
 
+const WORDS_OF_AN_INGREDIENT = 6;
+const KITCHEN_UNIT = / (?:cup|tsp|g|ml|oz)$/;
+
 const FRAMING = new Set(stemsOf([...english.FRAMING_WORDS, ...korean.FRAMING_WORDS].join(" ")));
 // A tag before a title names the board or the shop: [모아몰], [Sale].
 const LEADING_TAG = /^[[(【][^\])】]{1,10}[\])】]\s*(?=\S.{5})/;
@@ -29,11 +32,20 @@ function withoutValues(text: string): string {
     .reduceRight((rest, { start, end }) => `${rest.slice(0, start)} ${rest.slice(end)}`, text);
 }
 
-function termsOf(name: string): string[] {
+export function termsOf(name: string): string[] {
   const stems = stemsOf(withoutValues(name.replace(LEADING_TAG, "")));
   return [...new Set(stems)]
     .filter((stem) => !FRAMING.has(stem) && !/^\D$/.test(stem))
     .slice(0, MOST_TERMS);
+}
+
+/** A few words and a measure, as in "2 cups flour" or "양파 1개". */
+function isIngredient(text: string): boolean {
+  const [value] = findValues(text);
+  if (value?.kind !== "quantity" || text.split(" ").length > WORDS_OF_AN_INGREDIENT) return false;
+  return value.start === 0
+    ? KITCHEN_UNIT.test(value.normalized)
+    : value.end === text.length && text.split(" ").length <= 3;
 }
 
 function shortened(sentence: string): string {
@@ -63,13 +75,13 @@ function quotedSubject(reading: Reading): Subject {
     reading.sentences[0];
   const text = statement?.text ?? "";
   // An ingredient or a step says too little about the whole page to match others by.
-  const namesNothing = statement?.section === "method" || /^\d/.test(text);
+  const namesNothing = statement?.section === "method" || isIngredient(text);
   return { title: shortened(text), terms: namesNothing ? [] : termsOf(text), isTitled: false };
 }
 
 export function subjectOf(reading: Reading): Subject {
-  const title =
-    reading.titles.find((candidate) => termsOf(candidate).length > 0) ?? reading.titles[0];
+  const titles = reading.titles.filter((title) => !/^\d/.test(title) || !isIngredient(title));
+  const title = titles.find((candidate) => termsOf(candidate).length > 0) ?? titles[0];
   return title === undefined
     ? quotedSubject(reading)
     : { title, terms: termsOf(title), isTitled: true };

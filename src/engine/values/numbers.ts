@@ -13,7 +13,7 @@ const GLYPH = `[${Object.keys(GLYPHS).join("")}]`;
 const SCALE = `[${Object.keys(korean.SCALES).join("")}]`;
 const NUMBER_WORDS = { ...english.NUMBER_WORDS, ...korean.NUMBER_WORDS };
 
-export const DECIMAL = "(?:\\d{1,3}(?:,\\d{3}){1,4}|\\d{1,12})(?:\\.\\d{1,4})?";
+export const DECIMAL = "(?:\\d{1,3}(?: ?,\\d{3}){1,4}|\\d{1,12})(?:\\.\\d{1,4})?";
 export const FRACTION = `(?:(?:\\d{1,2} )?(?:1/[23468]|2/3|3/[48]|[57]/8)|(?:\\d{1,2} ?)?${GLYPH})`;
 /** 30만, 3만 9천, 1억 2,000만, 1만 500. */
 export const SCALED = `(?:${DECIMAL}${SCALE}{1,2}(?: ?${DECIMAL}${SCALE}{1,2}){0,3}(?: ?${DECIMAL}(?= ?원))?)`;
@@ -38,7 +38,7 @@ function parseScaled(words: string): number {
 
 /** Reads any figure, fraction or number word that the patterns here match. */
 export function parseNumber(written: string): number {
-  const words = written.toLowerCase().replaceAll(",", "");
+  const words = written.toLowerCase().replace(/ ?,/g, "");
   const spelled = NUMBER_WORDS[words];
   if (spelled !== undefined) return spelled;
   if (/[가-힣]/.test(words)) return parseScaled(words);

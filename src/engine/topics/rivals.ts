@@ -1,0 +1,46 @@
+import { type Side, speaksOf } from "./sides";
+import { isCommon } from "./weights";
+
+/** The terms that one title has and the other page lacks, by where they stand among the shared ones. */
+interface Differences {
+  all: string[];
+  before: string[];
+  after: string[];
+}
+
+function differences({ terms }: Side, other: Side): Differences {
+  const isShared = terms.map((term) => speaksOf(other, term));
+  const last = isShared.lastIndexOf(true);
+  const all = terms.filter((_, position) => !isShared[position]);
+  return {
+    all,
+    before: terms.filter(
+      (term, position) => position < last && !isShared[position] && !/^\d/.test(term),
+    ),
+    after: terms.slice(last + 1).filter((term) => !isCommon(term)),
+  };
+}
+
+/** The model's name, as in FG-400 or Drift 2. */
+const modelsOf = ({ terms }: Side): string[] =>
+  terms.flatMap((term, position) =>
+    /^[a-z]+\d/.test(term) ? term : /^\d\d?$/.test(term) ? `${terms[position - 1]} ${term}` : [],
+  );
+
+const shapeOf = (term: string): string => term.replace(/\d+/g, "0");
+
+/**
+ * Whether two titles name siblings: other numbers in one name (FG-400, FG-500), other kinds of one
+ * thing (tuna stew, pork stew) or other things of one maker (Norrby kettle, Norrby toaster).
+ */
+export function areRivals(a: Side, b: Side): boolean {
+  if (!a.isTitled || !b.isTitled) return false;
+  const [ours, theirs] = [differences(a, b), differences(b, a)];
+  const theirShapes = theirs.all.map(shapeOf);
+  if (ours.all.some((term) => /\d/.test(term) && theirShapes.includes(shapeOf(term)))) return true;
+  if (modelsOf(a).some((model) => modelsOf(b).includes(model))) return false;
+  return (
+    (ours.before.length > 0 && theirs.before.length > 0) ||
+    (ours.after.length > 0 && theirs.after.length > 0)
+  );
+}

@@ -1,0 +1,54 @@
+import type { Evidence } from "./evidence";
+import type { Profile } from "./profile";
+
+// Each score is 1 where its evidence is just enough to join a document.
+
+const JACCARD_TO_JOIN = 0.35;
+const ONE_SITTING = 3 * 60_000;
+const SCROLLED_LETTERS = { inOneSitting: 6, otherwise: 40 };
+const REPEATED_SHARE = 0.7;
+/** Pages that share more whole lines than this, without overlapping, come from one template. */
+const TEMPLATE_SHARE = 0.1;
+const SCROLL_SCORE = 4;
+const REPEAT_SCORE = 3;
+
+/** The screenshot shows the same page as one captured `apart` milliseconds before it. */
+export function continuationScore(
+  evidence: Evidence,
+  profile: Profile,
+  other: Profile,
+  apart: number,
+): number {
+  const { scrolled, repeated, areRivals, named, words, phrases } = evidence;
+  const isOneSitting = Math.abs(apart) <= ONE_SITTING && !areRivals;
+  if (scrolled >= SCROLLED_LETTERS[isOneSitting ? "inOneSitting" : "otherwise"])
+    return SCROLL_SCORE;
+  if (repeated >= REPEATED_SHARE && !areRivals) return REPEAT_SCORE;
+  // A scroll that skipped some lines has no title, and must still show what it belongs to.
+  const [upper, lower] = apart >= 0 ? [other, profile] : [profile, other];
+  if (!isOneSitting || lower.subject.isTitled) return 0;
+  const stepsRunOn = upper.steps.last > 0 && lower.steps.first === upper.steps.last + 1;
+  return 0.75 * Number(stepsRunOn) + 0.5 * named + 0.1 * words + 0.15 * phrases;
+}
+
+/** One screenshot names the other's subject. A weak name needs the rest of the text to agree. */
+export function mentionScore({
+  jaccard,
+  named,
+  isPhrase,
+  words,
+  phrases,
+  particulars,
+}: Evidence): number {
+  if (jaccard < JACCARD_TO_JOIN) return 0;
+  const support = Math.min(1, 0.1 * words + 0.25 * phrases + 0.4 * particulars);
+  return ((named * (1 + jaccard)) / 2 + 0.6 * Number(isPhrase) + support) / 1.8;
+}
+
+/** Without two titles to compare, it takes shared turns of phrase and a shared date, sum or address. */
+export function coincidenceScore(evidence: Evidence, profile: Profile, other: Profile): number {
+  const { named, phrases, particulars, words, repeated } = evidence;
+  const areTitled = profile.subject.isTitled && other.subject.isTitled;
+  if (areTitled || particulars === 0 || repeated > TEMPLATE_SHARE) return 0;
+  return (named + phrases + particulars + 0.1 * words) / 3.5;
+}
