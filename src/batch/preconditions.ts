@@ -1,11 +1,11 @@
 import type { Services } from "../library/services";
+import { isGranted } from "../platform/albumAccess";
 import { RunHalted } from "./types";
 
 export const MIN_FREE_BYTES = 200_000_000;
 
 export async function requireAccess({ album }: Services): Promise<void> {
-  const access = await album.access();
-  if (access !== "full" && access !== "limited") throw new RunHalted("noAccess");
+  if (!isGranted(await album.access())) throw new RunHalted("noAccess");
 }
 
 export async function requireSpace({ files }: Services): Promise<void> {

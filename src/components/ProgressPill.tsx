@@ -12,10 +12,12 @@ interface Props {
   done: number;
   /** Zero until it is known. */
   total: number;
+  /** Shown in place of "done / total". */
+  count?: string;
   onStop?: () => void;
 }
 
-export function ProgressPill({ label, done, total, onStop }: Props) {
+export function ProgressPill({ label, done, total, count, onStop }: Props) {
   const { t } = useTranslation();
   return (
     <View style={styles.pill}>
@@ -32,7 +34,7 @@ export function ProgressPill({ label, done, total, onStop }: Props) {
         </Text>
         {total > 0 && (
           <Text variant="meta" tone="darkroom">
-            {t("common.progress", { done, total })}
+            {count ?? t("common.progress", { done, total })}
           </Text>
         )}
       </View>

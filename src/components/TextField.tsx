@@ -1,3 +1,4 @@
+import type { Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
@@ -6,6 +7,7 @@ import { fontFamily, TYPE_SCALE } from "../styles/typography";
 
 interface Props extends TextInputProps {
   label: string;
+  ref?: Ref<TextInput>;
 }
 
 export function TextField({ label, style, ...props }: Props) {

@@ -1,3 +1,5 @@
+export { backup } from "./strings/backup";
+export { cleanup } from "./strings/cleanup";
 export { common } from "./strings/common";
 export { document } from "./strings/document";
 export { editing } from "./strings/editing";
@@ -5,6 +7,12 @@ export { exporting } from "./strings/exporting";
 export { failure } from "./strings/failure";
 export { labels } from "./strings/labels";
 export { library } from "./strings/library";
+export { memos } from "./strings/memos";
+export { onboarding } from "./strings/onboarding";
+export { paywall } from "./strings/paywall";
+export { permission } from "./strings/permission";
 export { run } from "./strings/run";
+export { search } from "./strings/search";
 export { sections } from "./strings/sections";
+export { settings } from "./strings/settings";
 export { viewer } from "./strings/viewer";

@@ -1,0 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from "../components/ErrorScreen";
+export { MemoScreen as default } from "../screens/memos/MemoScreen";

@@ -1,0 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from "../components/ErrorScreen";
+export { MemosScreen as default } from "../screens/memos/MemosScreen";

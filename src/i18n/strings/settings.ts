@@ -1,0 +1,107 @@
+import { bilingual } from "../translation";
+
+export const settings = bilingual({
+  en: {
+    language: "Language",
+    systemLanguage: "System language",
+    organizing: "Organizing",
+    ai: {
+      available: {
+        name: "AI organization is available",
+        use: "The on-device model names documents and chooses topics. It never rewrites your text.",
+      },
+      off: {
+        name: "AI organization is off",
+        use: "Turn on the device’s AI in system settings to use it. Until then, basic organization runs.",
+      },
+      unsupported: {
+        name: "AI organization is unsupported",
+        use: "This device uses basic organization, which keeps the original wording.",
+      },
+    },
+    reorganize: "Re-organize unedited documents",
+    reorganizeDetail: "Documents that you edited stay as they are.",
+    reorganized_one: "{{count}} document re-organized.",
+    reorganized_other: "{{count}} documents re-organized.",
+    nothingToReorganize: "There are no unedited documents to re-organize.",
+    reorganizeStopped: "Stopped. The rest are re-organized the next time you open the app.",
+    subscription: "Subscription",
+    plan: {
+      free: "Free",
+      monthly: "Monthly subscription",
+      lifetime: "Lifetime unlock",
+      grace: "Subscription not confirmed",
+      lapsed: "Subscription ended",
+    },
+    planDetail: {
+      monthly: "Active until {{date}}",
+      lifetime: "No limit on screenshots",
+      grace: "It ran until {{date}}, and works for 7 more days while the store can’t be reached.",
+      lapsed: "Everything but organizing new screenshots stays free.",
+    },
+    storage: "Storage",
+    copies_one: "{{count}} image copy, kept on this device",
+    copies_other: "{{count}} image copies, kept on this device",
+    failed: "Failed screenshots",
+    cause: {
+      unavailable: "It couldn’t be loaded from the album.",
+      notAnImage: "The file is damaged, or not a supported image.",
+      tooLarge: "The image is too large to read.",
+      recognition: "Its text couldn’t be read.",
+    },
+    retry: "Retry failed screenshots",
+    retried: "Done. Nothing failed this time.",
+    failedAgain_one: "{{count}} screenshot failed again.",
+    failedAgain_other: "{{count}} screenshots failed again.",
+  },
+  ko: {
+    language: "언어",
+    systemLanguage: "시스템 언어",
+    organizing: "정리",
+    ai: {
+      available: {
+        name: "AI 정리 사용 가능",
+        use: "기기 안의 AI가 제목을 짓고 주제를 골라요. 문장은 바꾸지 않아요.",
+      },
+      off: {
+        name: "AI 정리 꺼짐",
+        use: "시스템 설정에서 AI 기능을 켜면 쓸 수 있어요. 그전까지는 기본 정리로 동작해요.",
+      },
+      unsupported: {
+        name: "AI 정리 미지원",
+        use: "이 기기에서는 원문을 그대로 옮기는 기본 정리로 동작해요.",
+      },
+    },
+    reorganize: "수정하지 않은 문서 다시 정리",
+    reorganizeDetail: "직접 수정한 문서는 그대로 둬요.",
+    reorganized_other: "문서 {{count}}개를 다시 정리했어요.",
+    nothingToReorganize: "다시 정리할 문서가 없어요.",
+    reorganizeStopped: "멈췄어요. 나머지는 다음에 앱을 열 때 이어서 정리해요.",
+    subscription: "구독",
+    plan: {
+      free: "무료",
+      monthly: "월 구독",
+      lifetime: "평생 이용권",
+      grace: "구독 확인 필요",
+      lapsed: "구독 만료",
+    },
+    planDetail: {
+      monthly: "{{date}}까지 이용할 수 있어요.",
+      lifetime: "장수 제한 없이 정리할 수 있어요.",
+      grace: "{{date}}까지인 구독이에요. 스토어에 연결되지 않아도 7일 동안은 더 쓸 수 있어요.",
+      lapsed: "새 스크린샷 정리 외에는 모두 무료로 쓸 수 있어요.",
+    },
+    storage: "저장 공간",
+    copies_other: "이 기기에 보관 중인 이미지 사본 {{count}}장",
+    failed: "정리하지 못한 스크린샷",
+    cause: {
+      unavailable: "앨범에서 불러오지 못했어요.",
+      notAnImage: "손상됐거나 지원하지 않는 파일이에요.",
+      tooLarge: "이미지가 너무 커서 읽을 수 없어요.",
+      recognition: "글자를 읽지 못했어요.",
+    },
+    retry: "실패한 스크린샷 다시 시도",
+    retried: "이번에는 모두 처리했어요.",
+    failedAgain_other: "{{count}}장은 이번에도 정리하지 못했어요.",
+  },
+});

@@ -1,0 +1,69 @@
+import { useEffect, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ArchiveError } from "../../archive/errors";
+import type { ArchiveOptions } from "../../archive/job";
+import { showToast } from "../../session/toasts";
+
+export type Stage = "backingUp" | "checking" | "restoring";
+
+export interface Report {
+  text: string;
+  warning?: boolean;
+}
+
+/** `begin` shows a stage's progress, and gives the options that feed and cancel it. */
+export type ArchiveWork = (begin: (stage: Stage) => ArchiveOptions) => Promise<Report | null>;
+
+export interface ArchiveTask {
+  busy: boolean;
+  progress: { stage: Stage; fraction: number } | null;
+  report: Report | null;
+  run: (work: ArchiveWork) => Promise<void>;
+  cancel: () => void;
+}
+
+/** One backup or restore at a time. Leaving the screen cancels it, and a toast says how it ended. */
+export function useArchiveTask(): ArchiveTask {
+  const { t } = useTranslation();
+  const [busy, setBusy] = useState(false);
+  const [progress, setProgress] = useState<ArchiveTask["progress"]>(null);
+  const [report, setReport] = useState<Report | null>(null);
+  const screen = useRef<{ left: boolean; controller?: AbortController }>({ left: false });
+
+  useEffect(() => {
+    const { current } = screen;
+    current.left = false;
+    return () => {
+      current.left = true;
+      current.controller?.abort();
+    };
+  }, []);
+
+  function describe(error: unknown): Report {
+    if (!(error instanceof ArchiveError))
+      return { text: t("backup.problem.unexpected"), warning: true };
+    return {
+      text: `${t(`backup.problem.${error.code}`)} ${t("backup.unchanged")}`,
+      warning: error.code !== "cancelled",
+    };
+  }
+
+  async function run(work: ArchiveWork): Promise<void> {
+    const controller = new AbortController();
+    screen.current.controller = controller;
+    setBusy(true);
+    setReport(null);
+    const outcome = await work((stage) => {
+      const onProgress = (fraction: number): void => setProgress({ stage, fraction });
+      onProgress(0);
+      return { signal: controller.signal, onProgress };
+    }).catch(describe);
+    setBusy(false);
+    setProgress(null);
+    setReport(outcome);
+    if (outcome && screen.current.left) showToast({ text: outcome.text });
+  }
+
+  return { busy, progress, report, run, cancel: () => screen.current.controller?.abort() };
+}

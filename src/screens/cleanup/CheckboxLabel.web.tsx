@@ -1,0 +1,6 @@
+import type { CheckboxLabelProps } from "./CheckboxLabel";
+
+/** Here expo-checkbox is a real input, and only a label element can name it. */
+export function CheckboxLabel({ children }: CheckboxLabelProps) {
+  return <label style={{ cursor: "pointer" }}>{children}</label>;
+}

@@ -1,0 +1,82 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+
+import { BackButton } from "../../components/BackButton";
+import { Button } from "../../components/Button";
+import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { EmptyState } from "../../components/EmptyState";
+import { Loading } from "../../components/Loading";
+import { Page, PageFooter } from "../../components/Page";
+import { Screen } from "../../components/Screen";
+import { useSession } from "../../session/SessionContext";
+import { MARGIN } from "../../styles/tokens";
+import { CleanupHeader } from "./CleanupHeader";
+import { Tile, TILE_INSET } from "./Tile";
+import { useCleanup } from "./useCleanup";
+
+export function CleanupScreen() {
+  const { t } = useTranslation();
+  const { album } = useSession();
+  const { candidates, chosenIds, deleting, confirmation, toggle, choose, deleteChosen } =
+    useCleanup();
+
+  if (!candidates?.length) {
+    return (
+      <Page title={t("library.cleanup")}>
+        {candidates ? (
+          <EmptyState
+            icon="check-circle"
+            title={t("cleanup.emptyTitle")}
+            detail={t("cleanup.emptyDetail")}
+          />
+        ) : (
+          <Loading />
+        )}
+      </Page>
+    );
+  }
+
+  return (
+    <Screen bar={<BackButton />}>
+      <FlashList
+        data={candidates}
+        extraData={chosenIds}
+        numColumns={3}
+        keyExtractor={(screenshot) => screenshot.id}
+        renderItem={({ item }) => (
+          <Tile
+            screenshot={item}
+            checked={chosenIds.has(item.id)}
+            onToggle={() => toggle(item.id)}
+          />
+        )}
+        contentContainerStyle={{ paddingHorizontal: MARGIN - TILE_INSET }}
+        ListHeaderComponent={
+          <CleanupHeader
+            total={candidates.length}
+            allChosen={chosenIds.size === candidates.length}
+            onChooseAll={(all) => choose(all ? candidates : [])}
+          />
+        }
+      />
+      <PageFooter>
+        <Button
+          kind="primary"
+          icon="trash-2"
+          label={t("cleanup.delete", { number: chosenIds.size })}
+          disabled={chosenIds.size === 0 || deleting}
+          onPress={() => void deleteChosen()}
+        />
+      </PageFooter>
+      {confirmation && (
+        <ConfirmDialog
+          destructive
+          title={t("cleanup.confirmTitle", { count: confirmation.subject })}
+          detail={t(album.intake ? "cleanup.confirmDetailBrowser" : "cleanup.confirmDetail")}
+          confirmLabel={t("cleanup.confirm")}
+          onAnswer={confirmation.answer}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { AboveKeyboard } from "../../components/AboveKeyboard";
+import { BackButton, goBack } from "../../components/BackButton";
+import { Button } from "../../components/Button";
+import { IconButton } from "../../components/IconButton";
+import { Notice } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { TextField } from "../../components/TextField";
+import { MAX_MEMO_LENGTH } from "../../db/model";
+import { findLiveDocument } from "../../db/repositories/documents";
+import { useRead } from "../../session/useRead";
+import { MARGIN } from "../../styles/tokens";
+import { TYPE_SCALE } from "../../styles/typography";
+import { UnsavedGuard } from "./UnsavedGuard";
+import { type OpenedMemo, useMemoDraft } from "./useMemoDraft";
+
+export function MemoEditor({ opened }: { opened: OpenedMemo }) {
+  const { t } = useTranslation();
+  const { text, state, change, remove } = useMemoDraft(opened);
+  const { documentId } = opened;
+  const home = useRead(["liveDocument", documentId], ({ db }) => findLiveDocument(db, documentId));
+  const unsaved = state === "tooLong" || state === "failed";
+
+  return (
+    <Screen
+      bar={
+        <>
+          <BackButton />
+          <Text
+            variant="headline"
+            role="heading"
+            aria-level={1}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {home?.title ?? t("memos.memo")}
+          </Text>
+          <IconButton
+            icon="trash-2"
+            label={t("memos.delete")}
+            disabled={unsaved || state === "blank"}
+            onPress={() => void remove().then((removed) => removed && goBack())}
+          />
+        </>
+      }
+    >
+      <AboveKeyboard>
+        <View style={styles.editor}>
+          {state === "tooLong" && (
+            <Notice warning text={t("memos.tooLong", { count: text.length - MAX_MEMO_LENGTH })} />
+          )}
+          {state === "failed" && (
+            <Notice warning text={t("memos.saveFailed")}>
+              <Button label={t("common.retry")} onPress={() => change(text)} />
+            </Notice>
+          )}
+          <TextField
+            multiline
+            autoFocus={opened.text === ""}
+            label={t("memos.memo")}
+            placeholder={t("memos.placeholder")}
+            value={text}
+            onChangeText={change}
+            style={styles.field}
+          />
+          <View style={styles.status}>
+            <Text variant="meta" tone={unsaved ? "warning" : "inkFaint"}>
+              {state !== "blank" && t(`memos.${unsaved ? "unsaved" : state}`)}
+            </Text>
+            <Text variant="meta" tone={state === "tooLong" ? "warning" : "inkFaint"}>
+              {t("memos.counter", { length: text.length, limit: MAX_MEMO_LENGTH })}
+            </Text>
+          </View>
+        </View>
+      </AboveKeyboard>
+      <UnsavedGuard active={unsaved} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((_theme, runtime) => ({
+  title: { flex: 1, textAlign: "center" },
+  editor: { flex: 1, gap: 8, paddingHorizontal: MARGIN, paddingBottom: runtime.insets.bottom + 12 },
+  field: { flex: 1, paddingTop: 16, paddingBottom: 16, lineHeight: TYPE_SCALE.body.lineHeight },
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    paddingHorizontal: 4,
+  },
+}));

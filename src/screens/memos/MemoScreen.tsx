@@ -1,0 +1,27 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { BackButton } from "../../components/BackButton";
+import { Loading } from "../../components/Loading";
+import { NotFoundScreen } from "../../components/NotFoundScreen";
+import { Screen } from "../../components/Screen";
+import { readMemo } from "../../library/memos";
+import { useSnapshot } from "../../session/useSnapshot";
+import { MemoEditor } from "./MemoEditor";
+import type { OpenedMemo } from "./useMemoDraft";
+
+export function MemoScreen() {
+  const { t } = useTranslation();
+  const { id, documentId = null } = useLocalSearchParams<{ id?: string; documentId?: string }>();
+  const [memo] = useSnapshot<OpenedMemo | null>(async (session) =>
+    id ? readMemo(session, id) : { id: session.system.uuid(), documentId, text: "" },
+  );
+
+  if (memo === null) return <NotFoundScreen title={t("memos.gone")} />;
+  if (memo) return <MemoEditor opened={memo} />;
+  return (
+    <Screen bar={<BackButton />}>
+      <Loading />
+    </Screen>
+  );
+}

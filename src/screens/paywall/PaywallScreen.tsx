@@ -1,0 +1,104 @@
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { FREE_SCREENSHOTS } from "../../billing/allowance";
+import type { ProductId } from "../../billing/types";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { Choices } from "../../components/Choices";
+import { ListRow } from "../../components/ListRow";
+import { Loading } from "../../components/Loading";
+import { Notice } from "../../components/Notice";
+import { Page } from "../../components/Page";
+import { Text } from "../../components/Text";
+import { type Allowance, countWaiting, readAllowance } from "../../library/overview";
+import { useSession } from "../../session/SessionContext";
+import { useRead } from "../../session/useRead";
+import { useCheckout } from "./useCheckout";
+
+export function PaywallScreen() {
+  const { t } = useTranslation();
+  const { billing } = useSession();
+  const allowance = useRead(["allowance"], readAllowance);
+  const products = useQuery({
+    queryKey: ["products"],
+    queryFn: () => billing.getProducts(),
+    throwOnError: false,
+  });
+  const { busy, problem, unlockBy } = useCheckout();
+  const [choice, setChoice] = useState<ProductId>("monthly");
+
+  const plan = allowance?.plan;
+  const offers = products.data?.filter(({ id }) => id !== plan) ?? [];
+  const chosen = offers.find(({ id }) => id === choice) ?? offers[0];
+  const forSale = plan !== undefined && plan !== "lifetime";
+
+  return (
+    <Page
+      title={t("paywall.title")}
+      footer={
+        forSale && (
+          <>
+            {problem && <Notice warning text={t(`paywall.problem.${problem}`)} />}
+            {chosen && (
+              <Button
+                kind="primary"
+                label={t("library.unlock")}
+                disabled={busy}
+                onPress={() => void unlockBy(() => billing.purchase(chosen.id))}
+              />
+            )}
+            <Button
+              label={t("paywall.restore")}
+              disabled={busy}
+              onPress={() => void unlockBy(() => billing.restore())}
+            />
+          </>
+        )
+      }
+    >
+      {allowance && <Reason allowance={allowance} />}
+      {products.isPending && <Loading />}
+      {forSale && products.isError && (
+        <Notice warning text={t("paywall.problem.offline")}>
+          <Button label={t("common.retry")} onPress={() => void products.refetch()} />
+        </Notice>
+      )}
+      {forSale && chosen && (
+        <Card>
+          <Choices
+            label={t("paywall.plans")}
+            options={offers.map(({ id, price }) => ({
+              value: id,
+              label: t(`paywall.${id}.name`),
+              detail: t(`paywall.${id}.price`, { price }),
+            }))}
+            chosen={chosen.id}
+            onChoose={setChoice}
+          />
+        </Card>
+      )}
+      <Notice text={t("paywall.noMoney")} />
+      <Card>
+        <ListRow
+          icon="unlock"
+          label={t("paywall.alwaysFree")}
+          detail={t("paywall.alwaysFreeDetail")}
+        />
+      </Card>
+    </Page>
+  );
+}
+
+function Reason({ allowance: { plan, left } }: { allowance: Allowance }) {
+  const { t } = useTranslation();
+  const waiting = useRead(["waiting"], countWaiting) ?? 0;
+  const reason = plan === "free" && left === 0 ? "spent" : plan;
+  return (
+    <Text tone="inkSoft" style={{ paddingHorizontal: 4, paddingBottom: 6 }}>
+      {t(`paywall.reason.${reason}`, { free: FREE_SCREENSHOTS })}
+      {left === 0 && waiting > 0 && ` ${t("paywall.waiting", { count: waiting })}`}
+    </Text>
+  );
+}

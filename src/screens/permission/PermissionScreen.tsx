@@ -1,0 +1,69 @@
+import { useIsFocused } from "expo-router";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { goBack } from "../../components/BackButton";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Card";
+import { EmptyState } from "../../components/EmptyState";
+import { ListRow } from "../../components/ListRow";
+import { PageBody, PageFooter } from "../../components/Page";
+import { Screen } from "../../components/Screen";
+import { isGranted } from "../../platform/albumAccess";
+import { refreshQueries } from "../../session/queryClient";
+import { useSession } from "../../session/SessionContext";
+import { showToast } from "../../session/toasts";
+import { useRead } from "../../session/useRead";
+import { useWrite } from "../../session/useWrite";
+
+export function PermissionScreen() {
+  const { t } = useTranslation();
+  const { album } = useSession();
+  const write = useWrite();
+  const access = useRead(["access"], () => album.access());
+  const done = useIsFocused() && isGranted(access);
+
+  useEffect(() => {
+    if (done) goBack();
+  }, [done]);
+
+  const openSettings = (): Promise<void> =>
+    album.openSettings().catch(() => showToast({ text: t("permission.cannotOpen") }));
+
+  return (
+    <Screen>
+      <PageBody>
+        <EmptyState icon="image" title={t("permission.title")} detail={t("permission.detail")} />
+        <Card>
+          <ListRow
+            icon="grid"
+            label={t("permission.full.name")}
+            detail={t("permission.full.use")}
+          />
+          <ListRow
+            icon="check-square"
+            label={t("permission.limited.name")}
+            detail={t("permission.limited.use")}
+          />
+        </Card>
+      </PageBody>
+      <PageFooter>
+        {/* System settings list the permission only once it has been asked for. */}
+        {access === "undetermined" ? (
+          <Button
+            kind="primary"
+            label={t("library.allowAccess")}
+            onPress={() => void write(() => album.requestAccess()).then(refreshQueries)}
+          />
+        ) : (
+          <Button
+            kind="primary"
+            label={t("permission.openSettings")}
+            onPress={() => void openSettings()}
+          />
+        )}
+        <Button label={t("permission.notNow")} onPress={goBack} />
+      </PageFooter>
+    </Screen>
+  );
+}

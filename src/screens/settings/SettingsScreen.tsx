@@ -1,0 +1,66 @@
+import { useTranslation } from "react-i18next";
+
+import { Card } from "../../components/Card";
+import { Choices } from "../../components/Choices";
+import { ListRow } from "../../components/ListRow";
+import { Page } from "../../components/Page";
+import { ProgressPill } from "../../components/ProgressPill";
+import { formatBytes } from "../../i18n/formatBytes";
+import { storageUsed } from "../../library/overview";
+import { stopJob, useJob } from "../../session/jobs";
+import { savePreferences, usePreferences } from "../../session/preferences";
+import { useRead } from "../../session/useRead";
+import { useWrite } from "../../session/useWrite";
+import { FailedCard } from "./FailedCard";
+import { OrganizingCard } from "./OrganizingCard";
+import { SubscriptionCard } from "./SubscriptionCard";
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const { job } = useJob();
+  const language = usePreferences((preferences) => preferences.language);
+  const storage = useRead(["storage"], storageUsed);
+
+  return (
+    <Page
+      title={t("library.settings")}
+      footer={
+        job && (
+          <ProgressPill
+            label={t(`run.${job.kind}`)}
+            done={job.done}
+            total={job.total}
+            onStop={stopJob}
+          />
+        )
+      }
+    >
+      <Card title={t("settings.language")}>
+        <Choices
+          label={t("settings.language")}
+          // Each language goes by its own name, so that its speakers can find it.
+          options={[
+            { value: "system", label: t("settings.systemLanguage") },
+            { value: "ko", label: "한국어" },
+            { value: "en", label: "English" },
+          ]}
+          chosen={language}
+          onChoose={(chosen) => void write(() => savePreferences({ language: chosen }))}
+        />
+      </Card>
+      <OrganizingCard busy={job !== null} />
+      <SubscriptionCard />
+      {storage && (
+        <Card title={t("settings.storage")}>
+          <ListRow
+            icon="hard-drive"
+            label={formatBytes(storage.bytes)}
+            detail={t("settings.copies", { count: storage.count })}
+          />
+        </Card>
+      )}
+      <FailedCard busy={job !== null} />
+    </Page>
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { FREE_SCREENSHOTS } from "../../billing/allowance";
+import { Card } from "../../components/Card";
+import { ListRow } from "../../components/ListRow";
+import { useDates } from "../../i18n/useDates";
+import { readAllowance } from "../../library/overview";
+import { useRead } from "../../session/useRead";
+
+export function SubscriptionCard() {
+  const { t } = useTranslation();
+  const dates = useDates();
+  const allowance = useRead(["allowance"], readAllowance);
+  if (!allowance) return null;
+
+  const { plan, left, expiresAt } = allowance;
+  const detail =
+    plan === "free"
+      ? t("library.freeLeft", { left, total: FREE_SCREENSHOTS })
+      : t(`settings.planDetail.${plan}`, { date: expiresAt === null ? "" : dates.day(expiresAt) });
+  const forSale = plan !== "lifetime";
+
+  return (
+    <Card title={t("settings.subscription")}>
+      <ListRow
+        icon={left === Infinity ? "unlock" : "lock"}
+        label={t(`settings.plan.${plan}`)}
+        detail={detail}
+        trailingIcon={forSale ? "chevron-right" : undefined}
+        onPress={forSale ? () => router.push("/paywall") : undefined}
+      />
+    </Card>
+  );
+}
