@@ -24,16 +24,18 @@ export async function selectOne<Row>(
   return (await sql.execute(statement, params))[0] as Row;
 }
 
-/** Inserts rows that share their columns, and updates those whose key is already there. */
+/** Inserts rows that share their columns, key first, and updates those that are already there. */
 export async function upsert(sql: Sql, table: string, rows: SqlRow[]): Promise<void> {
   const columns = Object.keys(rows[0] ?? {});
   const placeholders = `(${columns.map(() => "?").join(",")})`;
-  const updates = columns.map((column) => `${column} = excluded.${column}`);
+  // Assigning to the key would make SQLite check every row that refers to it.
+  const updates = columns.slice(1).map((column) => `${column} = excluded.${column}`);
+  const onConflict = updates.length > 0 ? `DO UPDATE SET ${updates.join(",")}` : "DO NOTHING";
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
     await sql.execute(
       `INSERT INTO ${table} (${columns.join(",")}) VALUES ${chunk.map(() => placeholders).join(",")}
-       ON CONFLICT DO UPDATE SET ${updates.join(",")}`,
+       ON CONFLICT ${onConflict}`,
       chunk.flatMap((row) => columns.map((column) => row[column] ?? null)),
     );
   }

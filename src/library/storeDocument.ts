@@ -1,5 +1,6 @@
 import type { TopicDocument } from "../db/model";
 import { saveDocument } from "../db/repositories/documents";
+import { saveDocumentSearch } from "../db/repositories/documentSearch";
 import { removeItems, saveItems } from "../db/repositories/items";
 import { openConflictCount } from "../engine/conflicts/markConflicts";
 import { keyFact } from "../engine/facts/keyFact";
@@ -16,12 +17,14 @@ export async function storeDocument(
   items: Item[],
   stored: Item[] = [],
 ): Promise<void> {
-  const shown = items.filter((item) => item.deletedAt === null && item.verdict !== "superseded");
+  const live = items.filter((item) => item.deletedAt === null);
+  const shown = live.filter((item) => item.verdict !== "superseded");
   await saveDocument(sql, document, {
     keyFact: keyFact(shown, document.title)?.text ?? null,
     itemCount: shown.length,
     conflictCount: openConflictCount(items),
   });
+  await saveDocumentSearch(sql, document.id, [document.title, ...live.map((item) => item.text)]);
 
   const keptIds = new Set(items.map((item) => item.id));
   const goneIds = stored.map((item) => item.id).filter((id) => !keptIds.has(id));

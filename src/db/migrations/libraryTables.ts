@@ -49,6 +49,12 @@ export const LIBRARY_TABLES = [
   `CREATE INDEX documents_by_update ON documents (updated_at, id, search_text)
     WHERE deleted_at IS NULL`,
 
+  `CREATE TABLE document_search (
+    document_id TEXT PRIMARY KEY NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
+    characters TEXT NOT NULL,
+    search_text TEXT NOT NULL
+  )`,
+
   `CREATE TABLE document_sources (
     document_id TEXT NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
     screenshot_id TEXT NOT NULL REFERENCES screenshots (id),

@@ -26,50 +26,58 @@ export interface SearchRow {
   text: string;
 }
 
-/** Takes a parameter's value, and gives its placeholder. */
-type Bind = (value: SqlValue) => string;
-/** Gives the condition that a table's search text holds one word. */
-type Holds = (table: string) => string;
+type Table = "documents" | "document_search" | "items" | "memos";
+/** Gives the condition that a row of the table holds one word. */
+type Holds = (table: Table) => string;
+
+const allIn = (table: Table, words: Holds[]): string =>
+  words.map((holds) => holds(table)).join(" AND ");
 
 const titleQuery = (words: Holds[]): string =>
   `SELECT 'title' AS kind, id, id AS documentId, title AS documentTitle, NULL AS section,
      title AS text
-   FROM documents WHERE deleted_at IS NULL AND ${words.map((holds) => holds("documents")).join(" AND ")}
+   FROM documents WHERE deleted_at IS NULL AND ${allIn("documents", words)}
    ORDER BY updated_at DESC, id DESC`;
 
 const memoQuery = (words: Holds[]): string =>
   `SELECT 'memo' AS kind, memos.id, document_id AS documentId, title AS documentTitle,
      NULL AS section, text
    FROM memos LEFT JOIN documents ON documents.id = document_id
-   WHERE memos.deleted_at IS NULL AND ${words.map((holds) => holds("memos")).join(" AND ")}
+   WHERE memos.deleted_at IS NULL AND ${allIn("memos", words)}
    ORDER BY memos.updated_at DESC`;
 
 // CROSS JOIN makes SQLite walk the documents newest first, and stop once it has enough rows.
 // An item that only repeats the title is left to the title's own result.
 const itemQuery = (words: Holds[]): string =>
-  `SELECT 'item' AS kind, items.id, document_id AS documentId, title AS documentTitle, section, text
-   FROM documents CROSS JOIN items ON document_id = documents.id
-   WHERE documents.deleted_at IS NULL AND items.deleted_at IS NULL AND ${itemCondition(words)}
+  `SELECT 'item' AS kind, items.id, documents.id AS documentId, title AS documentTitle, section, text
+   FROM documents
+   CROSS JOIN document_search ON document_search.document_id = documents.id
+   CROSS JOIN items ON items.document_id = documents.id
+   WHERE documents.deleted_at IS NULL AND ${allIn("document_search", words)}
+     AND items.deleted_at IS NULL
+     AND ${words.map((holds) => `(${holds("items")} OR ${holds("documents")})`).join(" AND ")}
+     AND (${words.map((holds) => holds("items")).join(" OR ")})
      AND items.search_text <> documents.search_text
    ORDER BY updated_at DESC, documents.id DESC, position`;
 
-function itemCondition(words: Holds[]): string {
-  const anyInItem = `(${words.map((holds) => holds("items")).join(" OR ")})`;
-  if (words.length === 1) return anyInItem;
-  const eachInEither = words.map((holds) => `(${holds("items")} OR ${holds("documents")})`);
-  return [...eachInEither, anyInItem].join(" AND ");
-}
-
-function conditionOf({ stem, endings }: SearchWord, bind: Bind): Holds {
-  // `instr` is the quicker test, so it also screens rows for the patterns.
+/** `bind` takes a parameter's value and gives its placeholder. */
+function conditionOf({ stem, endings }: SearchWord, bind: (value: string) => string): Holds {
   const stemParam = bind(stem);
-  const patternParams = endings.map(({ text, next }) => {
+  const patterns = endings.map(({ text, next }) => {
     const literal = (stem + text).replace(/[*?[]/g, "[$&]");
-    return bind(`*${literal}${next ? `[${next.first}-${next.last}]` : ""}*`);
+    return {
+      param: bind(`*${literal}${next ? `[${next.first}-${next.last}]` : ""}*`),
+      isOneCharacter: literal.length + (next ? 1 : 0) === 1,
+    };
   });
   return (table) => {
-    const patterns = patternParams.map((param) => `${table}.search_text GLOB ${param}`);
-    const ending = patterns.length > 0 ? ` AND (${patterns.join(" OR ")})` : "";
+    // A pattern that opens with a range is slow, so it runs over a document's distinct characters.
+    const tests = patterns.map(({ param, isOneCharacter }) => {
+      const column = isOneCharacter && table === "document_search" ? "characters" : "search_text";
+      return `${table}.${column} GLOB ${param}`;
+    });
+    // `instr` is the quicker test, so it also screens rows for the patterns.
+    const ending = tests.length > 0 ? ` AND (${tests.join(" OR ")})` : "";
     return `(instr(${table}.search_text, ${stemParam})${ending})`;
   };
 }

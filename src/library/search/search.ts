@@ -23,11 +23,9 @@ export async function search({ db }: Services, input: string, limit = 50): Promi
 
   const wide = await searchRows(db, unfinished ?? typed, limit + 1);
   const hasMore = wide.length > limit;
-  // Only when the wide matches were cut short can an exact one be missing from them.
-  const exact =
-    unfinished && hasMore
-      ? await searchRows(db, typed, limit)
-      : wide.filter((row) => !unfinished || holdsAll(row, typed));
+  let exact = unfinished ? wide.filter((row) => holdsAll(row, typed)) : wide;
+  // Looser matches may have crowded exact ones out.
+  if (hasMore && exact.length < limit) exact = await searchRows(db, typed, limit);
 
   const exactIds = new Set(exact.map((row) => row.id));
   const others = wide.filter((row) => !exactIds.has(row.id));
