@@ -1,19 +1,40 @@
 import { Stack } from "expo-router";
 import { useUnistyles } from "react-native-unistyles";
 
+import { usePreferences } from "../../session/preferences";
 import { useCatchUp } from "../../session/useCatchUp";
 
+const ROUTES = [
+  "index",
+  "document/[id]",
+  "search",
+  "memos",
+  "memo",
+  "cleanup",
+  "backup",
+  "paywall",
+  "settings",
+  "permission",
+];
+
 export function Navigator() {
+  const onboarded = usePreferences((preferences) => preferences.onboarded);
   const { theme } = useUnistyles();
   useCatchUp();
 
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.ground } }}>
-      <Stack.Screen name="index" />
-      <Stack.Screen
-        name="source/[documentId]"
-        options={{ animation: "fade", gestureEnabled: false }}
-      />
+      {/* Until onboarding ends, these addresses lead to the first screen outside the guard. */}
+      <Stack.Protected guard={onboarded}>
+        {ROUTES.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+        <Stack.Screen
+          name="source/[documentId]"
+          options={{ animation: "fade", gestureEnabled: false }}
+        />
+      </Stack.Protected>
+      <Stack.Screen name="onboarding" />
     </Stack>
   );
 }

@@ -60,8 +60,15 @@ export function useApp(build = RELEASE_BUILD) {
   };
 }
 
-async function finishOnboarding(page: Page) {
-  await page.getByRole("button", { name: /Organize latest 100|최근 100장 정리/ }).waitFor();
+/** Skips to the last panel and answers it. With access granted, that leads to the Library. */
+export async function answerOnboarding(page: Page) {
+  await button(page, /Skip|건너뛰기/).click();
+  await button(page, /Allow photo access|사진 접근 허용/).click();
+}
+
+export async function finishOnboarding(page: Page) {
+  await answerOnboarding(page);
+  await button(page, /Organize latest 100|최근 100장 정리/).waitFor();
 }
 
 export const button = (page: Page, name: string | RegExp) =>

@@ -1,6 +1,51 @@
-// Takes the place of src/session/switches.ts in the test build. Tests set the switches in localStorage.
-import type { Platform } from "../../../src/platform/types";
+// Takes the place of src/session/switches.ts in the test build. Tests set the switches with `force`.
+import type { StoreResult } from "../../../src/billing/localBilling";
+import type { AlbumAccess, Platform } from "../../../src/platform/types";
 
-export const withSwitches = (platform: Platform): Platform => platform;
+export interface Switches {
+  access: AlbumAccess;
+  store: StoreResult;
+  daysAhead: number;
+  /** Refuses every write to the database. */
+  diskFull: boolean;
+  /** Keeps each read of a stored image waiting until it is switched off. */
+  filesStalled: boolean;
+}
 
-export const storeResult = () => localStorage.getItem("switch.store") ?? "success";
+const DAY = 24 * 60 * 60 * 1000;
+
+function read<Name extends keyof Switches>(name: Name): Switches[Name] | null {
+  return JSON.parse(localStorage.getItem(`switch.${name}`) ?? "null");
+}
+
+export function withSwitches(platform: Platform): Platform {
+  const { album, files, sql, system } = platform;
+  const access = async () => read("access") ?? "full";
+  const probe = { sql, settingsOpened: 0 };
+  Object.assign(globalThis, { probe });
+  return {
+    ...platform,
+    album: {
+      ...album,
+      access,
+      requestAccess: access,
+      openSettings: async () => void probe.settingsOpened++,
+    },
+    files: {
+      ...files,
+      async read(path) {
+        while (read("filesStalled")) await new Promise((resolve) => setTimeout(resolve, 50));
+        return files.read(path);
+      },
+    },
+    sql: {
+      async execute(statement, params) {
+        if (read("diskFull") && statement === "COMMIT") throw new Error("The disk is full");
+        return sql.execute(statement, params);
+      },
+    },
+    system: { ...system, now: () => system.now() + (read("daysAhead") ?? 0) * DAY },
+  };
+}
+
+export const storeResult = (): StoreResult => read("store") ?? "success";

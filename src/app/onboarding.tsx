@@ -1,0 +1,2 @@
+export { ErrorScreen as ErrorBoundary } from "../components/ErrorScreen";
+export { OnboardingScreen as default } from "../screens/onboarding/OnboardingScreen";
