@@ -9,7 +9,7 @@ const NOT_FOR_PHONES =
   /tesseract|sqlite-wasm|node_modules\/sharp\/|^\/?(src\/platform\/(web|node|ocr)|tests|tools)\//;
 /** It needs the VIBRATE permission there, so it is not linked, and would throw on import. */
 const NOT_FOR_ANDROID = /react-native-pulsar/;
-const PHONE_ENTRY = /src\/platform\/openPlatform\.ts$/;
+const PHONE_ENTRY = /^\/?src\/platform\/openPlatform\.ts$/;
 // React Native ships no Hermes compiler for Linux on Arm.
 const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 
