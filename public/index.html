@@ -25,6 +25,11 @@
       #root {
         display: flex;
       }
+      /* The router takes covered screens out of the layout, which costs a list its scroll position. */
+      [aria-hidden="true"][style*="display: none"]:has([role="main"]) {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -15,6 +15,7 @@ export function SectionHeading({ title, aside, level = 2 }: Props) {
       <Text variant="overline" tone="inkFaint" role="heading" aria-level={level}>
         {title}
       </Text>
+      <View style={styles.rule} />
       {aside && (
         <Text variant="meta" tone="inkFaint">
           {aside}
@@ -24,12 +25,13 @@ export function SectionHeading({ title, aside, level = 2 }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    justifyContent: "space-between",
-    columnGap: 12,
-    paddingTop: 18,
+    alignItems: "center",
+    columnGap: 10,
+    paddingTop: 20,
   },
-});
+  rule: { flexGrow: 1, height: 1, backgroundColor: theme.hairline },
+}));

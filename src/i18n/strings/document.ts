@@ -4,7 +4,6 @@ export const document = bilingual({
   en: {
     basic: "Basic organization",
     advice: "Check important details against the original.",
-    emptySection: "Nothing in this section",
     itemHint: "Shows where this came from. Long press to edit.",
     edited: "edited",
     differs: "{{label}} differs",
@@ -25,7 +24,6 @@ export const document = bilingual({
   ko: {
     basic: "기본 정리",
     advice: "중요한 내용은 원본과 비교해 확인해 주세요.",
-    emptySection: "내용 없음",
     itemHint: "원본을 보여 줘요. 길게 누르면 수정할 수 있어요.",
     edited: "수정함",
     differs: "{{label}} 정보가 서로 달라요",

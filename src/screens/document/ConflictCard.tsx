@@ -50,15 +50,21 @@ export function ConflictCard({ sides, lastSeenAt, actions }: Props) {
       <View style={styles.sides}>
         {oldestFirst.map((side) => {
           const value = valueWords(side);
-          const day = dates.day(lastSeenAt(side));
           return (
             <ItemPressable key={side.id} item={side} actions={actions} style={styles.side}>
-              {value && <Text variant="figure">{value}</Text>}
+              <View style={styles.top}>
+                {value && <Text variant="figure">{value}</Text>}
+                {side === newer && (
+                  <Text variant="meta" tone="warning" style={styles.newer}>
+                    {t("document.newer")}
+                  </Text>
+                )}
+              </View>
               <Text variant="detail" tone={value ? "inkSoft" : "ink"} style={styles.sentence}>
                 {side.text}
               </Text>
               <Text variant="meta" tone="inkFaint">
-                {side === newer ? `${day} · ${t("document.newer")}` : day}
+                {dates.day(lastSeenAt(side))}
               </Text>
             </ItemPressable>
           );
@@ -92,5 +98,7 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.paper,
     _web: { userSelect: "none" },
   },
+  top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
+  newer: { paddingHorizontal: 6, borderRadius: radius.chip, backgroundColor: theme.warningBadge },
   sentence: { flexGrow: 1 },
 }));

@@ -40,8 +40,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
   footer: {
     marginTop: 16,
     paddingBottom: runtime.insets.bottom + 24,
-    borderTopWidth: 1,
-    borderColor: theme.hairline,
   },
   memo: { marginTop: 10, padding: 14, borderRadius: radius.inset, backgroundColor: theme.inset },
 }));

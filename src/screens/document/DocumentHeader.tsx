@@ -7,7 +7,13 @@ import { Text } from "../../components/Text";
 import { useDates } from "../../i18n/useDates";
 import type { DocumentView } from "../../library/documentView";
 
-export function DocumentHeader({ view: { document, items, sources } }: { view: DocumentView }) {
+interface Props {
+  view: DocumentView;
+  /** Shows the title's source, where it has one. */
+  onTitlePress: (() => void) | undefined;
+}
+
+export function DocumentHeader({ view: { document, items, sources }, onTitlePress }: Props) {
   const { t } = useTranslation();
   const dates = useDates();
   const facts = [
@@ -18,7 +24,7 @@ export function DocumentHeader({ view: { document, items, sources } }: { view: D
 
   return (
     <View style={styles.header}>
-      <Text variant="title" role="heading" aria-level={1}>
+      <Text variant="title" role="heading" aria-level={1} onPress={onTitlePress}>
         {document.title}
       </Text>
       <Text variant="meta" tone="inkFaint" style={styles.facts}>

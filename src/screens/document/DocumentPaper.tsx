@@ -12,7 +12,7 @@ import { MARGIN, radius } from "../../styles/tokens";
 import { ConflictCard } from "./ConflictCard";
 import { DocumentFooter } from "./DocumentFooter";
 import { DocumentHeader } from "./DocumentHeader";
-import { type DocumentRow, documentRows, rowHolds } from "./documentRows";
+import { type DocumentRow, documentRows, rowHolds, titleItem } from "./documentRows";
 import { Flash } from "./Flash";
 import type { ItemActions } from "./ItemPressable";
 import { ItemRow } from "./ItemRow";
@@ -28,7 +28,8 @@ export function DocumentPaper({ view, targetId, actions }: Props) {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<DocumentRow>>(null);
   const [flashingId, setFlashingId] = useState<string>();
-  const rows = documentRows(view.items);
+  const inTitle = titleItem(view.items, view.document.title);
+  const rows = documentRows(view.items.filter((item) => item !== inTitle));
   const capturedAt = new Map(view.sources.map((source) => [source.id, source.capturedAt]));
 
   const lastSeenAt = ({ sightings }: Item): number =>
@@ -45,7 +46,7 @@ export function DocumentPaper({ view, targetId, actions }: Props) {
     if (row.kind === "heading") return <SectionHeading title={t(`sections.${row.section}`)} />;
     if (row.kind === "empty") {
       return (
-        <Text tone="inkFaint" style={styles.empty}>
+        <Text tone="inkFaint" testID="empty" style={styles.empty}>
           —
         </Text>
       );
@@ -75,7 +76,9 @@ export function DocumentPaper({ view, targetId, actions }: Props) {
         drawDistance={900}
         onLoad={() => void revealTarget()}
         contentContainerStyle={{ paddingHorizontal: MARGIN }}
-        ListHeaderComponent={<DocumentHeader view={view} />}
+        ListHeaderComponent={
+          <DocumentHeader view={view} onTitlePress={inTitle && (() => actions.open(inTitle))} />
+        }
         ListFooterComponent={<DocumentFooter view={view} />}
       />
     </View>

@@ -32,6 +32,13 @@ function conflictsByHost(items: Item[]): Map<Item, Item[]> {
   return hosts;
 }
 
+/** The key point that only repeats the title. The title stands in for it, unless it is all there is. */
+export function titleItem(items: Item[], title: string): Item | undefined {
+  const keyPoints = items.filter((item) => item.section === "key");
+  if (keyPoints.length < 2) return undefined;
+  return keyPoints.find((item) => item.text === title && item.conflictGroupId === null);
+}
+
 /** All five headings, each followed by its items or by an empty mark. `items` is in display order. */
 export function documentRows(items: Item[]): DocumentRow[] {
   const conflicts = conflictsByHost(items);

@@ -47,7 +47,7 @@ export function RunDock() {
         />
       ) : (
         <View style={styles.buttons}>
-          <Button kind="primary" label={t("run.start")} style={styles.grow} onPress={start} />
+          <Button kind="primary" label={t("run.start")} style={styles.start} onPress={start} />
           {album.intake && (
             <Button
               kind="primary"
@@ -84,5 +84,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     boxShadow: "0 4px 16px rgba(12, 10, 9, 0.12)",
   },
   buttons: { flexDirection: "row", gap: 8 },
+  start: { flex: 1, paddingHorizontal: 8 },
   grow: { flex: 1 },
 }));

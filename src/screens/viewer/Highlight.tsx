@@ -8,7 +8,7 @@ import { boxesPath, dimmedPath } from "./highlightPaths";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const TINT_MARGIN = 1.5;
+const TINT_MARGIN = 1.75;
 const OUTLINE_WIDTH = 2;
 const OUTLINE_MARGIN = TINT_MARGIN + OUTLINE_WIDTH / 2;
 

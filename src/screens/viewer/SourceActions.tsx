@@ -51,5 +51,5 @@ export function SourceActions({ screenshot }: { screenshot: Screenshot }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: 8 },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
 });

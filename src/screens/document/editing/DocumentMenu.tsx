@@ -1,7 +1,7 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { goBack } from "../../../components/BackButton";
 import { ExportChoices } from "../../../components/ExportChoices";
 import { IconButton } from "../../../components/IconButton";
 import { ListRow } from "../../../components/ListRow";
@@ -44,7 +44,7 @@ export function DocumentMenu({ view: { document, sources } }: { view: DocumentVi
   async function remove(): Promise<void> {
     setStep(null);
     const done = t("editing.documentDeleted");
-    if (await undoable(done, () => deleteDocument(session, document.id))) goBack();
+    if (await undoable(done, () => deleteDocument(session, document.id))) router.dismissTo("/");
   }
 
   return (

@@ -1,0 +1,199 @@
+import assert from "node:assert/strict";
+import { readFileSync } from "node:fs";
+import { test } from "node:test";
+
+import { addImages, button, organize, practiceImage, shown, useApp } from "./support/app";
+import { assertAccessible } from "./support/axe";
+import { drawPage } from "./support/drawnPage";
+import { item, openDocument, openSentence, viewerAtRest } from "./support/viewer";
+
+const openApp = useApp();
+
+const DRONES = "Do not fly drones over the ferry terminal";
+const STEPS = [
+  ["1. Rinse the barley in cold water until the water", "runs clear, then drain it well."],
+  ["2. Soften the chopped leeks in butter over a low", "heat without letting them brown."],
+  ["3. Pour in the stock and simmer the barley for", "40 minutes with the lid half on."],
+  ["4. Season with pepper and serve the soup with", "plenty of parsley on top."],
+];
+
+/** The text of the document's rows from top to bottom, whatever their order in the page. */
+function rowsOf(page) {
+  return shown(page, "paper").evaluate((paper) =>
+    [...paper.querySelectorAll("h2, [data-testid=item], [data-testid=empty]")]
+      .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
+      .map((row) => row.textContent),
+  );
+}
+
+async function itemMenu(page, text, choice) {
+  await item(page, text).click({ button: "right" });
+  await button(page, choice).click();
+}
+
+async function documentMenu(page, choice) {
+  await button(page, "More").click();
+  await button(page, choice).click();
+}
+
+test("the Document", async (t) => {
+  const { page } = await openApp(t);
+  const recipe = await drawPage("Screenshot_20260301_100000.png", [
+    { text: "Leek and Barley Soup", y: 300, size: 70 },
+    ...STEPS.flatMap((lines, step) =>
+      lines.map((text, line) => ({ text, y: 520 + step * 170 + line * 62 })),
+    ),
+  ]);
+  await addImages(page, recipe.file);
+  await addImages(page, ["20261003_091047.png", "20261007_145358.png"].map(practiceImage));
+  await organize(page);
+
+  await t.test(
+    "checks 3, 4 and 10: five headings in order, whole steps, and the basic banner",
+    async () => {
+      await openDocument(page, /Barley/);
+      await page.getByText("Basic organization").waitFor();
+      const rows = await rowsOf(page);
+      assert.equal(rows[0], "Key points");
+      assert.deepEqual(rows.slice(rows.indexOf("Conditions & numbers")), [
+        "Conditions & numbers",
+        "—",
+        "Method",
+        ...STEPS.map((lines) => lines.join(" ").replace(". ", "")),
+        "Cautions",
+        "—",
+        "References",
+        "—",
+      ]);
+      await button(page, "Back").click();
+    },
+  );
+
+  await t.test(
+    "check 5: both deadlines stand side by side, and their sources are a tap apart",
+    async () => {
+      await openDocument(page, /Harbor Lights/);
+      const conflict = shown(page, "conflict");
+      await conflict.getByText("Deadline differs").waitFor();
+      const [older, newer] = await conflict.getByTestId("item").all();
+      assert.match(await older.textContent(), /3\/10.*Oct 3/);
+      assert.match(await newer.textContent(), /3\/15.*newer.*Oct 7/);
+      assert.equal((await older.boundingBox()).y, (await newer.boundingBox()).y);
+
+      const first = await openSentence(page, "3/10");
+      await button(page, "See the other value").click();
+      await page.getByTestId("sentence").getByText("3/15").waitFor();
+      assert.notEqual((await viewerAtRest(page)).source, first.source);
+      await button(page, "Close").click();
+    },
+  );
+
+  for (const colorScheme of ["dark", "light"] as const) {
+    await t.test(
+      `axe finds nothing serious on the three main screens, ${colorScheme}`,
+      async () => {
+        await page.emulateMedia({ colorScheme });
+        await assertAccessible(page);
+        await openSentence(page, "3/10");
+        await assertAccessible(page);
+        await button(page, "Close").click();
+        await button(page, "Back").click();
+        await assertAccessible(page);
+        await openDocument(page, /Harbor Lights/);
+      },
+    );
+  }
+
+  await t.test(
+    "a resolved conflict keeps the other value in sight, and can be reopened",
+    async () => {
+      await button(page, "Resolve").click();
+      await page.getByRole("dialog").getByRole("button", { name: /3\/15/ }).click();
+      await item(page, /3\/10.*superseded/).waitFor();
+      assert.equal(await shown(page, "conflict").count(), 0);
+
+      await itemMenu(page, "3/10", "Reopen conflict");
+      await itemMenu(page, /3\/15.*newer/, "Resolve conflict");
+      await button(page, "Keep both").click();
+      await shown(page, "conflict").waitFor({ state: "detached" });
+      assert.equal(await item(page, /3\/1[05]/).count(), 2);
+      assert.equal(await item(page, /superseded/).count(), 0);
+    },
+  );
+
+  await t.test(
+    "a long press edits an item, asks before dropping the typing, and keeps the original",
+    async () => {
+      await item(page, DRONES).click({ delay: 900 });
+      await button(page, "Edit").click();
+      await page.getByRole("textbox", { name: "Text" }).fill("No <b>drones</b> at all");
+      await page.keyboard.press("Escape");
+      await button(page, "Keep editing").click();
+      await button(page, "Save").click();
+
+      await openSentence(page, "No <b>drones</b> at all");
+      await page.getByText(`Original: ${DRONES}`).waitFor();
+      await button(page, "Close").click();
+    },
+  );
+
+  await t.test("an item moves to another section, and its deletion can be undone", async () => {
+    await itemMenu(page, "drones", "Move to section");
+    await button(page, "Method").click();
+    await shown(page, "empty").waitFor({ state: "detached" });
+    const rows = await rowsOf(page);
+    assert.match(rows[rows.indexOf("Method") + 1], /drones/);
+
+    await itemMenu(page, "drones", "Delete item");
+    await item(page, "drones").waitFor({ state: "detached" });
+    await button(page, "Undo").click();
+    await item(page, "drones").waitFor();
+  });
+
+  await t.test("a document is renamed and exported", async () => {
+    await documentMenu(page, "Rename");
+    await page.getByRole("textbox", { name: "Title" }).fill("x".repeat(81));
+    await button(page, "Save").click();
+    await page.getByText("Use at most 80 characters.").waitFor();
+    await page.getByRole("textbox", { name: "Title" }).fill("Night photos / 2027");
+    await page.keyboard.press("Enter");
+    await page.getByRole("heading", { level: 1, name: "Night photos / 2027" }).waitFor();
+
+    await documentMenu(page, "Export");
+    const download = page.waitForEvent("download");
+    await button(page, /^Markdown/).click();
+    assert.match(
+      readFileSync(await (await download).path(), "utf8"),
+      /# Night photos \/ 2027[^]*## Key points/,
+    );
+  });
+
+  await t.test("a source splits off and merges back", async () => {
+    await documentMenu(page, "Split off a source");
+    await page
+      .getByRole("dialog")
+      .getByRole("button", { name: /Screenshot from Oct 7/ })
+      .click();
+    await item(page, "drones").waitFor({ state: "detached" });
+    await button(page, "Open").click();
+    await item(page, "drones").waitFor();
+
+    await documentMenu(page, "Merge into another document");
+    await page.getByRole("textbox", { name: "Find a document" }).fill("night photos");
+    await page.getByRole("dialog").getByRole("button", { name: "Night photos / 2027" }).click();
+    await button(page, "Merge").click();
+    await shown(page, "paper")
+      .getByText(/2 sources/)
+      .waitFor();
+    await item(page, "drones").waitFor();
+  });
+
+  await t.test("a deleted document leaves the Library, and Undo brings it back", async () => {
+    await documentMenu(page, /^Delete document/);
+    await shown(page, "document").filter({ hasText: "Barley" }).waitFor();
+    const row = shown(page, "document").filter({ hasText: "Night photos" });
+    await row.waitFor({ state: "detached" });
+    await button(page, "Undo").click();
+    await row.waitFor();
+  });
+});

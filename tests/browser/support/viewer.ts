@@ -1,0 +1,71 @@
+import { setTimeout } from "node:timers/promises";
+import { isDeepStrictEqual } from "node:util";
+
+import type { Page } from "playwright-core";
+
+import type { Box } from "../../../src/engine/types";
+import { shown } from "./app";
+
+export async function openDocument(page: Page, title: string | RegExp) {
+  await shown(page, "document").filter({ hasText: title }).click();
+  await shown(page, "paper").waitFor();
+}
+
+export const item = (page: Page, text: string | RegExp) =>
+  shown(page, "item").filter({ hasText: text });
+
+export async function openSentence(page: Page, text: string | RegExp) {
+  await item(page, text).click();
+  return viewerAtRest(page);
+}
+
+function measure(page: Page) {
+  return page.getByTestId("stage").evaluate((stage) => {
+    const [frame, image, highlight] = [
+      stage,
+      stage.querySelector("img"),
+      stage.querySelector("[data-testid=highlight]"),
+    ].map((element) => {
+      const { x, y, width: w, height: h } = element!.getBoundingClientRect();
+      return { x, y, w, h };
+    });
+    return { stage: frame, image, highlight, source: stage.querySelector("img")!.src };
+  });
+}
+
+/** Where the stage, the image and the highlight are in the window, once nothing moves. */
+export async function viewerAtRest(page: Page) {
+  await page.getByTestId("highlight").waitFor();
+  await page.waitForFunction(
+    () => document.querySelector<HTMLImageElement>("[data-testid=stage] img")?.naturalWidth,
+  );
+  for (let before; ; await setTimeout(150)) {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    const now = await measure(page);
+    if (isDeepStrictEqual(now, before)) return now;
+    before = now;
+  }
+}
+
+/** Where a box of the image is in the window. */
+export function onScreen(box: Box, imageWidth: number, image: Box): Box {
+  const scale = image.w / imageWidth;
+  return {
+    x: image.x + box.x * scale,
+    y: image.y + box.y * scale,
+    w: box.w * scale,
+    h: box.h * scale,
+  };
+}
+
+/** The largest distance between matching edges. */
+export function edgeGap(a: Box, b: Box) {
+  const gaps = [a.x - b.x, a.y - b.y, a.x + a.w - b.x - b.w, a.y + a.h - b.y - b.h];
+  return Math.max(...gaps.map(Math.abs));
+}
+
+export const contains = (outer: Box, inner: Box, slack = 1) =>
+  inner.x >= outer.x - slack &&
+  inner.y >= outer.y - slack &&
+  inner.x + inner.w <= outer.x + outer.w + slack &&
+  inner.y + inner.h <= outer.y + outer.h + slack;
