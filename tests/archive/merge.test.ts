@@ -74,6 +74,15 @@ test("new screenshots of both sides end up in one document", async () => {
   assert.equal(items.filter(({ conflictGroupId }) => conflictGroupId).length, 2);
 });
 
+test("a sentence deleted here does not come back with the backup's new screenshots", async () => {
+  const [ours, theirs] = [await deviceWith("contest"), await deviceWith(...CONTEST)];
+  await deleteItem(ours, await idOf(ours, "Anyone"));
+  await merge(theirs, ours);
+  const { sources, items } = await documentOf(ours, "contest");
+  assert.equal(sources.length, 3);
+  assert.doesNotMatch(texts(items).join(), /Anyone/);
+});
+
 for (const [ids, twin] of [
   ["the same ids", copyOf],
   ["their own ids", () => deviceWith(...CONTEST)],

@@ -22,6 +22,17 @@ export function carryEdits(ours: Item[], theirs: Item[], destination: Destinatio
   return items;
 }
 
+/** The backup's items, less what was deleted here: its new screenshots must not bring that back. */
+export function withOurDeletions(theirs: Item[], ours: Item[]): Item[] {
+  const deleted = ours.filter((item) => !isLive(item));
+  return theirs.map((their) => {
+    const twin = deleted.find(
+      (item) => isTwin(item, their) && (!isReworded(their) || item.text === their.text),
+    );
+    return twin && isLive(their) ? { ...their, deletedAt: twin.deletedAt } : their;
+  });
+}
+
 /** Takes the backup's answer to a conflict that is open here and has the same sides there. */
 export function carryVerdicts(ours: Item[], theirs: Item[]): Item[] {
   const answered = theirs.filter((item) => isLive(item) && item.verdict !== null);

@@ -7,7 +7,7 @@ import { combineItems } from "../../engine/merge/combineItems";
 import type { Item, Sighting } from "../../engine/types";
 import { storeDocument } from "../../library/storeDocument";
 import type { DocumentRecord } from "../backupFormat";
-import { carryEdits, carryVerdicts } from "./carryEdits";
+import { carryEdits, carryVerdicts, withOurDeletions } from "./carryEdits";
 import { mergeTitle } from "./mergeTitle";
 import type { Merging } from "./merging";
 import { withoutSources } from "./withoutSources";
@@ -92,7 +92,8 @@ async function mergeInto(
   const stored = await itemsOfDocuments(sql, [local.id]);
   let items = stored;
   if (gainsSources) {
-    items = combineItems(items, await itemsOfNewSources(merging, incoming, local.id), local.id);
+    const arriving = { ...incoming, items: withOurDeletions(incoming.items, stored) };
+    items = combineItems(items, await itemsOfNewSources(merging, arriving, local.id), local.id);
     await addSources(merging, incoming, local.id);
   }
   const sources = await sourcesOfDocuments(sql, [local.id]);
