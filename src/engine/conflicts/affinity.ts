@@ -51,7 +51,7 @@ function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
   if (fullFound === full.subject.length) return 4;
   if (brief.subject.length === 0) {
     const isOneOfAKind = !full.isRow && full.known !== null && !PLAIN_LABELS.includes(full.known);
-    return isOneOfAKind || sources.speaksOf(brief, full.subject) ? 1 : 0;
+    return Math.max(Number(isOneOfAKind), Math.min(2, sources.countMentions(brief, full.subject)));
   }
   // Two rows that differ by a word, such as Latte and Iced latte, are two things.
   if (a.isRow && b.isRow) return -2;

@@ -20,7 +20,7 @@ const REMEMBERED_TEXTS = 5000;
 // Every change to a document compares its claims again, and reading them is most of that work.
 const wordings = new Map<string, Wording>();
 
-function wordingOf(text: string): Wording {
+export function wordingOf(text: string): Wording {
   const remembered = wordings.get(text);
   if (remembered) return remembered;
   if (wordings.size >= REMEMBERED_TEXTS) wordings.clear();

@@ -1,7 +1,8 @@
-import { meaningsOf } from "../facts/vocabulary";
-import { asSearchable, mentions } from "../topics/stems";
+import { addTo } from "../merge/entries";
+import { mentions } from "../topics/stems";
 import type { Item } from "../types";
-import type { Claim } from "./claims";
+import { familyOf, parseValue } from "../values/compareValues";
+import { type Claim, wordingOf } from "./claims";
 
 /** What a document's screenshots say around its claims. */
 export class Sources {
@@ -10,27 +11,23 @@ export class Sources {
 
   constructor(items: Item[]) {
     for (const item of items) {
-      for (const { screenshotId } of item.sightings) {
-        const seen = this.itemsByScreenshot.get(screenshotId);
-        if (seen) seen.push(item);
-        else this.itemsByScreenshot.set(screenshotId, [item]);
-      }
+      for (const { screenshotId } of item.sightings)
+        addTo(this.itemsByScreenshot, screenshotId, item);
     }
   }
 
-  /** Whether the claim's screenshot speaks of any of the stems, other than beside another value. */
-  speaksOf(claim: Claim, stems: string[]): boolean {
-    const screenshotId = claim.item.sightings[0].screenshotId;
-    let searchable = this.searchables.get(screenshotId);
-    if (searchable === undefined) {
-      const prose =
-        this.itemsByScreenshot
-          .get(screenshotId)
-          ?.filter((item) => item.label === null || item.section === "key") ?? [];
-      searchable = asSearchable(prose.flatMap((item) => meaningsOf(item.originalText)));
-      this.searchables.set(screenshotId, searchable);
-    }
-    return stems.some((stem) => mentions(searchable, stem));
+  /** How many of the stems the claim's screenshot speaks of, other than beside values like the claim's. */
+  countMentions(claim: Claim, stems: string[]): number {
+    const [{ screenshotId }] = claim.item.sightings;
+    const family = familyOf(claim.value);
+    const searchable =
+      this.searchables.get(`${screenshotId} ${family}`) ??
+      (this.itemsByScreenshot.get(screenshotId) ?? [])
+        .filter(({ value }) => value === null || familyOf(parseValue(value)) !== family)
+        .map((item) => wordingOf(item.text).searchable)
+        .join("\n");
+    this.searchables.set(`${screenshotId} ${family}`, searchable);
+    return stems.filter((stem) => mentions(searchable, stem)).length;
   }
 
   /** Whether the claims stand above and below the overlap of one scrolled page. */

@@ -79,6 +79,8 @@ export interface FactWords {
   momentJoints?: string;
   /** Follows a count of days that is really a day of the month. */
   afterDayOfMonth?: string;
+  /** Ends a subject in a sentence, and is left off its label. */
+  labelEndings?: string;
   /** Makes no difference to a name. */
   nameFillers?: string;
   /** Patterns whose group `value` is a place: the sentence's point, or where something happens. */

@@ -1,3 +1,4 @@
+import { stemsOf } from "../topics/stems";
 import type { KnownLabel, Measure, Statement } from "./labels";
 import { codeIn, placeIn } from "./names";
 import { type StatedValue, statedValues } from "./statedValues";
@@ -6,6 +7,7 @@ import {
   CLAUSE_BREAK,
   cuedLabel,
   isRowLabel,
+  LABEL_ENDING,
   LABEL_WORDS,
   SUBJECT_FOLLOWS,
   subjectIn,
@@ -64,6 +66,15 @@ function labelOf(
   return cuedLabel(heading, measure) ?? (measure === "date" || measure === "time" ? measure : null);
 }
 
+/** The words without the small ones at either end: "The battery is" labels the battery. */
+function asLabel(words: string[]): string {
+  const isMeaningful = (word: string): boolean => stemsOf(word).length > 0;
+  return words
+    .slice(words.findIndex(isMeaningful), words.findLastIndex(isMeaningful) + 1)
+    .join(" ")
+    .replace(LABEL_ENDING, "");
+}
+
 function statementAbout(
   text: string,
   value: StatedValue,
@@ -87,7 +98,10 @@ function statementAbout(
   return {
     known: known ?? (measure === "money" && subject.length === 0 ? "price" : null),
     words:
-      (subjectFollows || lastWords.length === 0 ? nextWords : lastWords).join(" ") || countedNoun,
+      (subjectFollows ? "" : asLabel(lastWords)) ||
+      asLabel(nextWords) ||
+      countedNoun ||
+      lastWords.join(" "),
     subject,
     tier: tierIn(
       [...wordsBefore.slice(-LABEL_WORDS - 1), ...wordsAfter.slice(0, LABEL_WORDS - 1)].join(" "),

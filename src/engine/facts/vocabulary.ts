@@ -97,6 +97,7 @@ export const MOMENT_JOINT = new RegExp(
   "i",
 );
 export const AFTER_DAY_OF_MONTH = new RegExp(`^${patternOf((words) => words.afterDayOfMonth)}`);
+export const LABEL_ENDING = new RegExp(`${patternOf((words) => words.labelEndings)}$`);
 export const NAME_FILLER = new RegExp(`${patternOf((words) => words.nameFillers)}|['.]`, "g");
 export const CODE = new RegExp(
   `(?<label>${wordsPattern((words) => words.codes)})${patternOf((words) => words.codeJoints)}?:? (?<value>[a-z#*]{0,12}-?\\d[\\w#*]{0,15})`,

@@ -4,11 +4,8 @@ import { joinAtOverlap, negationsIn, positionIn } from "./wording";
 /** How an arriving entry relates to held ones that do not have quite its words. */
 export type Overlap =
   | { kind: "piece"; of: Entry }
-  | { kind: "whole"; of: [Entry, ...Entry[]] }
+  | { kind: "whole"; of: Entry; absorbed: Entry[] }
   | { kind: "join"; of: Entry; text: string };
-
-/** The held entries that stand where an arriving one would, judging by the twins around it. */
-export type Neighbours = Set<Entry>;
 
 const SHORTEST_FAR_PIECE = 10;
 const SHORTEST_UNFLAGGED_PIECE = 6;
@@ -71,14 +68,14 @@ function joined(held: Entry, arriving: Entry): string | null {
 export function findOverlap(
   arriving: Entry,
   candidates: Entry[],
-  neighbours: Neighbours,
+  neighbours: Set<Entry>,
 ): Overlap | null {
   const whole = candidates.find((held) => isPieceOf(arriving, held, neighbours.has(held)));
   if (whole) return { kind: "piece", of: whole };
   const [piece, ...morePieces] = candidates.filter((held) =>
     isPieceOf(held, arriving, neighbours.has(held)),
   );
-  if (piece) return { kind: "whole", of: [piece, ...morePieces] };
+  if (piece) return { kind: "whole", of: piece, absorbed: morePieces };
   for (const held of candidates) {
     const text = joined(held, arriving);
     if (text !== null) return { kind: "join", of: held, text };

@@ -1,6 +1,8 @@
 import { addTo, type Entry } from "./entries";
 import { isMisreadOf } from "./wording";
 
+export type CanPair = (held: Entry, arriving: Entry) => boolean;
+
 // A misread sentence is looked up by either end, among the latest entries that share it.
 const END_LENGTH = 5;
 const CANDIDATES_PER_END = 16;
@@ -16,11 +18,7 @@ const areOneStep = ({ item: a }: Entry, { item: b }: Entry): boolean =>
   a.stepNumber === null || b.stepNumber === null || a.stepNumber === b.stepNumber;
 
 /** Pairs each arriving entry with the held one that has the same words, each held entry at most once. */
-export function findTwins(
-  held: Entry[],
-  arriving: Entry[],
-  canPair: (held: Entry, arriving: Entry) => boolean,
-): Map<Entry, Entry> {
+export function findTwins(held: Entry[], arriving: Entry[], canPair: CanPair): Map<Entry, Entry> {
   const index = new Map<string, Entry[]>(
     arriving.flatMap((entry) => [entry.key, ...endsOf(entry)].map((key) => [key, []])),
   );

@@ -37,8 +37,14 @@ export function placesOf(
   return places;
 }
 
+export interface Placed {
+  item: Item;
+  /** It was in the document already, so its `order` is worth keeping. */
+  isHeld: boolean;
+}
+
 /** Makes `order` rise along the list, changing as few of the held items as that allows. */
-export function numbered(sequence: { item: Item; isHeld: boolean }[]): Item[] {
+export function numbered(sequence: Placed[]): Item[] {
   let next = 0;
   return sequence.map(({ item, isHeld }) => {
     const order = isHeld ? Math.max(item.order, next) : next;

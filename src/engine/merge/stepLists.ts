@@ -29,13 +29,12 @@ function overlappingList(
 
 /** The latest held list that the arriving numbers carry on, downward or upward. */
 function adjoiningList(steps: Entry[], heldLists: Map<string, Entry[]>): string | undefined {
-  const numbers = numbersOf(steps);
+  const numbers = [...new Set(numbersOf(steps))];
   const gaps = [...heldLists].reverse().map(([list, held]) => {
-    const heldNumbers = numbersOf(held);
-    const gap = Math.max(
-      Math.min(...numbers) - Math.max(...heldNumbers),
-      Math.min(...heldNumbers) - Math.max(...numbers),
+    const distances = numbersOf(held).flatMap((number) =>
+      numbers.map((other) => Math.abs(number - other)),
     );
+    const gap = distances.reduce((least, distance) => Math.min(least, distance));
     return { list, gap };
   });
   return (gaps.find(({ gap }) => gap === 1) ?? gaps.slice(0, 1).find(({ gap }) => gap > 0))?.list;

@@ -17,6 +17,8 @@ interface SharedSubject {
 export interface Evidence extends Overlap, Omit<SharedSubject, "shared"> {
   /** Two of the shared terms stand side by side in both texts. */
   isPhrase: boolean;
+  /** The weight of the subjects' terms that the other side has anywhere, its steps and ingredients included. */
+  echoed: number;
   /** The weights of the other words, word pairs and particulars that both texts have. */
   words: number;
   phrases: number;
@@ -30,9 +32,16 @@ const UNTITLED_TRUST = 0.5;
 const sum = (terms: string[], weigh: (term: string) => number): number =>
   terms.reduce((total, term) => total + weigh(term), 0);
 
-function sharedSubject(a: Side, b: Side, weigh: (stem: string) => number): SharedSubject {
+function sharedSubject(a: Side, b: Side, frequencies: Frequencies): SharedSubject {
   const measure = (terms: string[], isTitled: boolean): SharedSubject => {
     const shared = terms.filter((term) => speaksOf(a, term) && speaksOf(b, term));
+    // A whole name, word for word, is as rare as the titles that have it, however common its words.
+    const pairs = pairsOf(terms);
+    const isWholeName = isTitled && pairs.every((pair) => hasPair(a, pair) && hasPair(b, pair));
+    const leastRarity = isWholeName
+      ? Math.max(0, ...pairs.map((pair) => rarity(pair, frequencies)))
+      : 0;
+    const weigh = (term: string): number => weightOf(term, frequencies, leastRarity);
     const weight = sum(shared, weigh);
     return {
       shared,
@@ -45,11 +54,18 @@ function sharedSubject(a: Side, b: Side, weigh: (stem: string) => number): Share
   return theirs.jaccard * theirs.named > ours.jaccard * ours.named ? theirs : ours;
 }
 
+function echoOf({ terms, isTitled }: Side, other: Side, weigh: (stem: string) => number): number {
+  const echoed = terms.filter((term) => speaksOf(other, term) || mentions(other.details, term));
+  return sum(echoed, weigh) * (isTitled ? 1 : UNTITLED_TRUST);
+}
+
 export function evidenceFor(arriving: Side, indexed: Side, frequencies: Frequencies): Evidence {
   const [a, b] = [withoutBanner(arriving, indexed), withoutBanner(indexed, arriving)];
   const weigh = (stem: string): number => weightOf(stem, frequencies);
-  const { shared, named, jaccard } = sharedSubject(a, b, weigh);
-  const stems = new Set(stemsIn(a.profile).filter((stem) => mentions(b.searchable, stem)));
+  const { shared, named, jaccard } = sharedSubject(a, b, frequencies);
+  const stems = new Set(
+    stemsIn(a.profile).filter((stem) => mentions(b.searchable, stem) || mentions(b.details, stem)),
+  );
   const words = [...stems].filter((stem) => !isCommon(stem) && !shared.includes(stem));
   const pairs = pairsIn(a.profile).filter(
     (pair) => stems.has(pair.slice(pair.indexOf(" ") + 1)) && hasPair(b, pair),
@@ -67,6 +83,7 @@ export function evidenceFor(arriving: Side, indexed: Side, frequencies: Frequenc
     isPhrase:
       pairs.some(isOfSubject) ||
       pairsOf(shared).some((pair) => hasPair(a, pair) && hasPair(b, pair)),
+    echoed: Math.max(echoOf(a, b, weigh), echoOf(b, a, weigh)),
     words: sum(words, weigh),
     phrases: sum(phrases, (pair) => sum(pair.split(" "), weigh) / 2),
     particulars: sum(particulars, (entry) => rarity(entry, frequencies)),

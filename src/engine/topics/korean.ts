@@ -41,3 +41,6 @@ export const COMMON_WORDS = words(`
   취소 친구 카드 카페 커피 쿠폰 클래스 토요일 특가 판매 평일 포함 프로 프로그램 필수 필요 하루 학교 학기 학생 할인 행사 홈페이지 화요일 화이트
   환불 활동 회원 봄 여름 가을 겨울
 `);
+
+/** A verb before its auxiliary, as in 시켜 봤어요. It has no ending to know it by. */
+export const HELPED_VERB = /(?<= )[가-힣]{1,3} (?=봤|본|보[니고았]|주세요)/g;

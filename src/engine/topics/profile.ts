@@ -4,7 +4,7 @@ import { keyOf } from "../merge/wording";
 import type { Reading, Sentence } from "../types";
 import { findValues } from "../values/findValues";
 import { asSearchable, isKorean, stemsOf } from "./stems";
-import { type Subject, subjectOf, termsOf } from "./subject";
+import { type Subject, isIngredient, subjectOf, termsOf } from "./subject";
 
 /** A sentence's fingerprint and count of letters, with the top and the width of its last line. */
 export interface Line {
@@ -19,6 +19,8 @@ export interface Profile {
   subject: Subject;
   /** The stems of each sentence, joined by spaces. */
   sentences: string[];
+  /** The same for steps and ingredients. Flour among them does not make a page about flour. */
+  details: string[];
   lines: Line[];
   /** Where the title stands, and the terms of the next best title. */
   titleY: number | null;
@@ -36,6 +38,7 @@ export interface Profile {
 const SENTENCES_EACH_END = 40;
 const LONGEST_SENTENCE = 400;
 const KOREAN_TERM_LENGTH = 3;
+const ADDRESS = /(?<!\S)(?=\S*(?:\w\.[a-z]{2}|@\w))\S+/g;
 
 function hashOf(key: string): string {
   let hash = 0x811c9dc5;
@@ -59,6 +62,13 @@ function particularsOf({ text, section }: Sentence): string[] {
   });
 }
 
+function stemmed(texts: string[]): string[] {
+  const stems = texts.map((text) =>
+    stemsOf(text.slice(0, LONGEST_SENTENCE).replace(ADDRESS, "")).join(" "),
+  );
+  return [...new Set(stems)].filter(Boolean);
+}
+
 export function profileOf(reading: Reading): Profile {
   const all = reading.sentences;
   const kept = all.filter(
@@ -66,9 +76,10 @@ export function profileOf(reading: Reading): Profile {
   );
   const keys = kept.map(({ text }) => keyOf(text.slice(0, LONGEST_SENTENCE)));
   const steps = all.flatMap((sentence) => sentence.stepNumber ?? []);
-  const prose = kept.map(({ text }) =>
-    text.slice(0, LONGEST_SENTENCE).replace(/\S*(?:\w\.[a-z]{2,}\b|@\w)\S*/g, ""),
-  );
+  const isDetail = ({ section, text }: Sentence): boolean =>
+    section === "method" || (section === "conditions" && isIngredient(text));
+  const details = new Set(kept.filter(isDetail));
+  const prose = kept.filter((sentence) => !details.has(sentence));
   const lines = keys.map((key, position) => {
     const { y = 0, w = 0 } = kept[position]?.boxes.at(-1) ?? {};
     return { hash: hashOf(key), length: key.length, y: Math.round(y), w: Math.round(w) };
@@ -76,9 +87,8 @@ export function profileOf(reading: Reading): Profile {
   const subject = subjectOf(reading);
   return {
     subject,
-    sentences: [
-      ...new Set([...reading.titles, ...prose].map((text) => stemsOf(text).join(" "))),
-    ].filter(Boolean),
+    sentences: stemmed([...reading.titles, ...prose.map(({ text }) => text)]),
+    details: stemmed([...details].map(({ text }) => text)),
     lines,
     titleY: (subject.isTitled ? lines[keys.indexOf(keyOf(subject.title))]?.y : null) ?? null,
     nextTerms: termsOf(reading.titles.find((title) => title !== subject.title) ?? ""),
@@ -89,11 +99,11 @@ export function profileOf(reading: Reading): Profile {
   };
 }
 
-export const searchableOf = (profile: Profile): string =>
-  profile.sentences.map((stems) => asSearchable(stems.split(" "))).join("\n");
+export const searchableOf = (sentences: string[]): string =>
+  sentences.map((stems) => asSearchable(stems.split(" "))).join("\n");
 
 export const stemsIn = (profile: Profile): string[] => [
-  ...new Set(profile.sentences.flatMap((stems) => stems.split(" "))),
+  ...new Set([...profile.sentences, ...profile.details].flatMap((stems) => stems.split(" "))),
 ];
 
 /** A stem as the index holds it. Korean words that begin alike are one term. */

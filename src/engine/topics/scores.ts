@@ -19,7 +19,7 @@ export function continuationScore(
   other: Profile,
   apart: number,
 ): number {
-  const { scrolled, repeated, areRivals, named, words, phrases } = evidence;
+  const { scrolled, repeated, areRivals, echoed, words, phrases } = evidence;
   const isOneSitting = Math.abs(apart) <= ONE_SITTING && !areRivals;
   if (scrolled >= SCROLLED_LETTERS[isOneSitting ? "inOneSitting" : "otherwise"])
     return SCROLL_SCORE;
@@ -28,7 +28,7 @@ export function continuationScore(
   const [upper, lower] = apart >= 0 ? [other, profile] : [profile, other];
   if (!isOneSitting || lower.subject.isTitled) return 0;
   const stepsRunOn = upper.steps.last > 0 && lower.steps.first === upper.steps.last + 1;
-  return 0.75 * Number(stepsRunOn) + 0.5 * named + 0.1 * words + 0.15 * phrases;
+  return 0.75 * Number(stepsRunOn) + 0.5 * echoed + 0.1 * words + 0.15 * phrases;
 }
 
 /** One screenshot names the other's subject. A weak name needs the rest of the text to agree. */
@@ -42,7 +42,10 @@ export function mentionScore({
 }: Evidence): number {
   if (jaccard < JACCARD_TO_JOIN) return 0;
   const support = Math.min(1, 0.1 * words + 0.25 * phrases + 0.4 * particulars);
-  return ((named * (1 + jaccard)) / 2 + 0.6 * Number(isPhrase) + support) / 1.8;
+  const name = (named * (1 + jaccard)) / 2;
+  // Any long page has a name's words here and there.
+  const placed = isPhrase ? name + 0.6 : particulars > 0 ? name : name / 2;
+  return (placed + support) / 1.8;
 }
 
 /** Without two titles to compare, it takes shared turns of phrase and a shared date, sum or address. */

@@ -6,6 +6,7 @@ import { asSearchable, isKorean, mentions } from "./stems";
 export interface Side {
   profile: Profile;
   searchable: string;
+  details: string;
   /** The terms of its subject: its own, or its document's. */
   terms: string[];
   isTitled: boolean;
@@ -17,7 +18,8 @@ export function sideOf(profile: Profile, documentTerms?: string[]): Side {
   const { terms, isTitled } = profile.subject;
   return {
     profile,
-    searchable: searchableOf(profile),
+    searchable: searchableOf(profile.sentences),
+    details: searchableOf(profile.details),
     terms: isTitled ? terms : (documentTerms ?? terms),
     isTitled,
   };

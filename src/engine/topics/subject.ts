@@ -33,14 +33,16 @@ function withoutValues(text: string): string {
 }
 
 export function termsOf(name: string): string[] {
-  const stems = stemsOf(withoutValues(name.replace(LEADING_TAG, "")));
+  const stems = stemsOf(
+    withoutValues(name.replace(LEADING_TAG, "").replace(korean.HELPED_VERB, "")),
+  );
   return [...new Set(stems)]
     .filter((stem) => !FRAMING.has(stem) && !/^\D$/.test(stem))
     .slice(0, MOST_TERMS);
 }
 
 /** A few words and a measure, as in "2 cups flour" or "양파 1개". */
-function isIngredient(text: string): boolean {
+export function isIngredient(text: string): boolean {
   const [value] = findValues(text);
   if (value?.kind !== "quantity" || text.split(" ").length > WORDS_OF_AN_INGREDIENT) return false;
   return value.start === 0

@@ -27,6 +27,8 @@ export const isCommon = (stem: string): boolean =>
   COMMON.has(stem) || stem.length < 2 || /^\d/.test(stem);
 
 /** How much it says that two screenshots share this stem. */
-export function weightOf(stem: string, frequencies: Frequencies): number {
-  return (isCommon(stem) ? COMMON_WEIGHT : 1) * rarity(termOf(stem), frequencies);
+export function weightOf(stem: string, frequencies: Frequencies, leastRarity = 0): number {
+  return (
+    (isCommon(stem) ? COMMON_WEIGHT : 1) * Math.max(leastRarity, rarity(termOf(stem), frequencies))
+  );
 }

@@ -116,6 +116,12 @@ function counting(figure: string): Spelling {
 
 /** Amounts without a known unit after them. */
 export const LOOSE_AMOUNTS: Spelling[] = [
+  withUnit(
+    "quantity",
+    FIGURES,
+    [{ inch: [[1, 'in " ”']] }],
+    "in(?!$|[,;)]| [x×] | wide| deep| tall| high| long)|(?<= ).",
+  ),
   spelling(
     "money",
     `${START}(?<to>${SCALED})(?<=[만억천])`,

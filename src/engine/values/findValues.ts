@@ -76,7 +76,10 @@ function joinAsRange(from: Value, to: Value, text: string): Value | null {
 export function findValues(text: string): Value[] {
   const plain = plainCharacters(text);
   const values: Value[] = [];
-  for (const value of claimValues(plain, /[\d¼-¾⅓-⅛]/.test(plain) ? ALL_SPELLINGS : IN_WORDS)) {
+  for (const value of claimValues(
+    plain,
+    /[\d¼-¾⅓-⅛]|시(?:[에까부쯤로 ]|$)/.test(plain) ? ALL_SPELLINGS : IN_WORDS,
+  )) {
     const previous = values.at(-1);
     const range = previous && joinAsRange(previous, value, plain);
     if (range) values.pop();

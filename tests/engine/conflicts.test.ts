@@ -1,0 +1,118 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { markConflicts, openConflictCount } from "../../src/engine/conflicts/markConflicts";
+import { AGREEING_OR_UNRELATED, DISAGREEING } from "./conflictPairs";
+import { append, changed, documentOf, newId } from "./readings";
+
+const marked = (items) =>
+  items.filter((item) => item.conflictGroupId !== null).map((item) => item.text);
+const screenshotsOf = (pair) => pair.map((side) => side.split(" / "));
+const verdicts = (items) => items.map((item) => item.verdict);
+
+const disputed = () => documentOf(["Deadline: 3/10"], ["The deadline is 3/15."]);
+const resolved = () =>
+  changed(
+    changed(disputed(), "Deadline: 3/10", { verdict: "superseded" }),
+    "The deadline is 3/15.",
+    { verdict: "kept" },
+  );
+
+test("two deadlines of one contest are both kept and marked", () => {
+  const items = disputed();
+  assert.deepEqual(
+    items.map(({ section, label }) => [section, label]),
+    [
+      ["conditions", "deadline"],
+      ["conditions", "deadline"],
+    ],
+  );
+  assert.ok(items[0].conflictGroupId);
+  assert.equal(items[1].conflictGroupId, items[0].conflictGroupId);
+  assert.equal(openConflictCount(items), 1);
+});
+
+test("marks sources that disagree, however they put it", () => {
+  for (const screenshots of DISAGREEING.map(screenshotsOf)) {
+    assert.deepEqual(
+      marked(documentOf(...screenshots)),
+      screenshots.map((lines) => lines.at(-1)),
+    );
+  }
+});
+
+test("raises no alarm for one value in two spellings, or for two different things", () => {
+  for (const screenshots of AGREEING_OR_UNRELATED.map(screenshotsOf))
+    assert.deepEqual(marked(documentOf(...screenshots)), []);
+});
+
+test("a list within one screenshot or one scrolled page is no conflict", () => {
+  assert.deepEqual(marked(documentOf(["Time 10:00", "Pottery", "Time 11:00", "Weaving"])), []);
+  assert.deepEqual(
+    marked(
+      documentOf(
+        ["Sugar 40 g", "Knead well", "For the glaze"],
+        ["Knead well", "For the glaze", "Sugar 60 g"],
+      ),
+    ),
+    [],
+  );
+});
+
+test("a correction within one chat is a conflict", () => {
+  const lines = ["We start at 7pm", "Actually we start at 8pm"];
+  assert.deepEqual(marked(documentOf(lines)), lines);
+});
+
+test("a page captured again with another price is a conflict", () => {
+  const page = (price) => [
+    "Norrby Arc Kettle",
+    "Matte black",
+    price,
+    "No plastic touches the water.",
+  ];
+  assert.deepEqual(marked(documentOf(page("$64.99"), page("$59.99"))), ["$64.99", "$59.99"]);
+});
+
+test("marking again changes no item, and a third value keeps the group's id", () => {
+  const items = disputed();
+  markConflicts(items, newId).forEach((item, position) => assert.equal(item, items[position]));
+  const groups = append(items, "s3", ["Deadline 20 March"]).map((item) => item.conflictGroupId);
+  assert.deepEqual(groups, Array(3).fill(items[0].conflictGroupId));
+});
+
+test("a conflict clears when one side is deleted or edited to agree", () => {
+  const deleted = markConflicts(
+    changed(resolved(), "The deadline is 3/15.", { deletedAt: 1 }),
+    newId,
+  );
+  assert.deepEqual([deleted[0].conflictGroupId, deleted[0].verdict], [null, null]);
+  const edited = changed(disputed(), "Deadline: 3/10", {
+    text: "Deadline: March 15",
+    value: "--03-15",
+  });
+  assert.deepEqual(marked(markConflicts(edited, newId)), []);
+});
+
+test("a resolved conflict stays resolved when a value that was judged arrives again", () => {
+  const items = append(append(resolved(), "s3", ["Apply by March 15"]), "s4", [
+    "Entries close 10 March",
+  ]);
+  assert.deepEqual(verdicts(items), ["superseded", "kept", "kept", "superseded"]);
+  assert.equal(openConflictCount(items), 0);
+});
+
+test("a new value reopens a resolved conflict", () => {
+  const items = append(resolved(), "s3", ["Deadline extended to 3/22"]);
+  assert.deepEqual(verdicts(items), [null, null, null]);
+  assert.equal(openConflictCount(items), 1);
+});
+
+test("keeping both values closes the conflict", () => {
+  const items = markConflicts(
+    disputed().map((item) => ({ ...item, verdict: "kept" })),
+    newId,
+  );
+  assert.deepEqual(verdicts(items), ["kept", "kept"]);
+  assert.equal(openConflictCount(items), 0);
+});

@@ -1,0 +1,165 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { TOPIC_INDEX_TABLES } from "../../src/db/migrations/topicIndexTables";
+import { clearTopicIndex, indexScreenshot, matchTopic } from "../../src/library/matchTopic";
+import { openMemorySql } from "../../src/platform/node/sql";
+import { readingOf } from "../engine/readings";
+
+const [SECOND, DAY] = [1000, 86_400_000];
+const CONTEST = [
+  "# Harbor Lights Photo Contest",
+  "Show us the waterfront after dark.",
+  "Deadline: 3/10",
+];
+const STEW = [
+  "# 돼지고기 묵은지 김치찌개",
+  "묵은지 1/4포기",
+  "앞다리살 300g",
+  "1. 묵은지를 한입 크기로 썰어 주세요.",
+];
+
+/** The index, with as much of the library as it joins. */
+async function openLibrary() {
+  const sql = await openMemorySql();
+  const tables = [
+    "CREATE TABLE documents (id TEXT PRIMARY KEY, title, topic_terms, deleted_at)",
+    "CREATE TABLE document_sources (document_id, screenshot_id TEXT PRIMARY KEY)",
+  ];
+  for (const statement of [...tables, ...TOPIC_INDEX_TABLES]) await sql.execute(statement);
+  let [count, now] = [0, 0];
+
+  /** Files a screenshot taken `wait` after the last. A new document is named by its first screenshot. */
+  async function file(lines, { wait = DAY, top } = {}) {
+    const [id, reading] = [`s${++count}`, readingOf(lines, top)];
+    const match = await matchTopic(sql, reading, (now += wait));
+    const documentId = match.documentId ?? id;
+    await sql.execute("INSERT OR IGNORE INTO documents VALUES (?, ?, ?, NULL)", [
+      documentId,
+      match.title,
+      JSON.stringify(match.topicTerms),
+    ]);
+    await sql.execute("INSERT INTO document_sources VALUES (?, ?)", [documentId, id]);
+    await indexScreenshot(sql, id, reading, now);
+    return match;
+  }
+  return { sql, file };
+}
+
+async function joins(first, second, options) {
+  const { file } = await openLibrary();
+  await file(first);
+  return (await file(second, options)).documentId !== null;
+}
+
+test("two screenshots of one contest share a document and its title", async () => {
+  const { file } = await openLibrary();
+  await file(CONTEST);
+  await file(STEW);
+  const match = await file(["The Harbor Lights photo contest is back.", "The deadline is 3/15."]);
+  assert.deepEqual([match.documentId, match.title], ["s1", "Harbor Lights Photo Contest"]);
+  assert.deepEqual(match.likeliest[0], { id: "s1", title: "Harbor Lights Photo Contest" });
+});
+
+test("a mention joins whatever its particles and spacing", async () => {
+  assert.ok(await joins(["# 온담 드립 전기포트 OD-80"], ["선물은 온담 드립 전기 포트로 하자"]));
+});
+
+test("a notice joins the chat that mentioned it, and gives it a title unless the user has", async () => {
+  const { sql, file } = await openLibrary();
+  await file(["should we enter the harbor lights photo contest this year"]);
+  assert.equal((await matchTopic(sql, readingOf(CONTEST), 0)).title, "Harbor Lights Photo Contest");
+  await sql.execute("UPDATE documents SET title = 'My plan'");
+  const match = await file(CONTEST);
+  assert.deepEqual([match.documentId, match.title], ["s1", "My plan"]);
+});
+
+test("a scroll joins by its overlap, downward or upward", async () => {
+  const [upper, lower] = [
+    ["Feed him twice daily", "Water is by the door"],
+    ["Water is by the door", "Vet: Willow Lane"],
+  ];
+  assert.ok(await joins(upper, lower, { wait: 5 * SECOND }));
+  assert.ok(await joins(lower, upper, { wait: 5 * SECOND }));
+});
+
+test("a scroll that skipped lines joins when its steps and subject run on", async () => {
+  assert.ok(
+    await joins(STEW, ["2. 냄비에 묵은지를 볶아요.", "3. 물을 붓고 끓여요."], { wait: 5 * SECOND }),
+  );
+});
+
+test("being captured seconds apart is not enough", async () => {
+  assert.ok(!(await joins(STEW, ["내일 우산 챙겨", "비 온대"], { wait: 2 * SECOND })));
+});
+
+test("siblings stay apart", async () => {
+  const siblings = [
+    ["Harbor Lights Photo Contest", "Harbor Lights Poetry Contest"],
+    ["Norrby Arc Kettle", "Norrby Arc Toaster"],
+    ["Lemon Ricotta Pancakes", "Blueberry Ricotta Pancakes"],
+    ["포그니 초음파 가습기 FG-400", "포그니 초음파 가습기 FG-500"],
+    ["2026 가람시 슬로건 공모전", "2027 가람시 슬로건 공모전"],
+    ["돼지고기 묵은지 김치찌개", "참치 묵은지 김치찌개"],
+  ];
+  for (const [first, second] of siblings) {
+    const page = (title) => [
+      `# ${title}`,
+      "Free returns within 30 days",
+      "Sold and shipped by Hearthly Direct",
+    ];
+    assert.ok(!(await joins(page(first), page(second), { wait: 20 * SECOND })), second);
+  }
+});
+
+test("an ingredient is no mention of a dish", async () => {
+  assert.ok(
+    !(await joins(
+      ["# Olive Oil Cake", "Moist for days."],
+      ["2 tbsp olive oil", "1. Fry the leeks in the olive oil."],
+    )),
+  );
+});
+
+test("an everyday title alone joins nothing", async () => {
+  assert.ok(
+    !(await joins(["# Shopping list", "bulbs", "fuses"], ["# Shopping list", "tofu", "leeks"])),
+  );
+  assert.ok(!(await joins(["# 공지사항", "승강기를 점검합니다"], ["# 공지사항", "휴강합니다"])));
+});
+
+test("a deleted document is never matched or offered", async () => {
+  const { sql, file } = await openLibrary();
+  await file(CONTEST);
+  await sql.execute("UPDATE documents SET deleted_at = 1");
+  const match = await file(CONTEST);
+  assert.deepEqual([match.documentId, match.likeliest], [null, []]);
+});
+
+test("a screenshot that moves to another document takes its topic along", async () => {
+  const { sql, file } = await openLibrary();
+  await file(CONTEST);
+  await file(STEW);
+  await sql.execute("UPDATE document_sources SET document_id = 's2'");
+  assert.equal((await file(CONTEST)).documentId, "s2");
+});
+
+test("indexing twice changes nothing, and a cleared index matches nothing", async () => {
+  const { sql, file } = await openLibrary();
+  await file(CONTEST);
+  const before = await sql.execute("SELECT * FROM topic_terms");
+  await indexScreenshot(sql, "s1", readingOf(CONTEST), DAY);
+  assert.deepEqual(await sql.execute("SELECT * FROM topic_terms"), before);
+  await clearTopicIndex(sql);
+  assert.equal((await file(CONTEST)).documentId, null);
+});
+
+test("an old topic is found after many others have used its words", async () => {
+  const { file } = await openLibrary();
+  await file(CONTEST);
+  for (let i = 0; i < 60; i++)
+    await file([`# Entry x${i}`, `A photo of the harbor, y${i} and lights for z${i} contest`]);
+  const match = await file(["Entering the Harbor Lights Photo Contest tonight"]);
+  assert.equal(match.documentId, "s1");
+  assert.ok(match.likeliest.length <= 8);
+});
