@@ -1,7 +1,7 @@
 import { centerY, enclose, right } from "../../engine/geometry";
 import type { Block, Box, Word } from "../../engine/types";
 import { guess } from "./guesses";
-import type { Ink } from "./ink";
+import { fillOf, type Ink } from "./ink";
 import type { Mark } from "./marks";
 import { mean } from "./statistics";
 import type { Tesseract } from "./tesseract";
@@ -9,31 +9,34 @@ import type { Tesseract } from "./tesseract";
 const RINGED_ONE = 0x2460;
 const LAST_RINGED = 20;
 
+/** Neither model is steady on a lone digit, but they seldom fail together. */
+const ATTEMPTS = [
+  { language: "eng", zoom: 1.1 },
+  { language: "kor" },
+  { language: "kor", zoom: 1.4 },
+] as const;
+
 /** The number that a short line shows alone, as on a step's badge, or null if it shows none. */
 export function readNumber(
   tesseract: Tesseract,
   ink: Ink,
+  isOnBadge: boolean,
 ): { text: string; confidence: number } | null {
-  const { y, h, w } = enclose(ink.cells);
-  if (ink.cells.length > 2 || w > 1.7 * h || ink.cells.some((cell) => cell.h < 0.85 * h))
-    return null;
-  const band = { top: y, height: h };
-  // Neither model is steady on a lone digit, but they seldom fail together.
-  for (const attempt of [
-    { language: "eng" },
-    { language: "kor" },
-    { language: "eng", zoom: 0.8, stretch: 1.2 },
-  ] as const) {
-    const guesses = guess(tesseract, ink, ink.cells, { ...attempt, band });
+  const { cells } = ink;
+  const { y, h, w } = enclose(cells);
+  if (cells.length > (isOnBadge ? 2 : 1) || cells.some((cell) => cell.h < 0.85 * h)) return null;
+  if (w > (cells.length === 2 ? 1.7 : isOnBadge ? 1.15 : 0.9) * h) return null;
+  // A bare stroke is a cursor or a divider, unless it stands on a badge.
+  if (cells.length === 1 && fillOf(ink, cells[0]!) > 0.85)
+    return isOnBadge && w < 0.3 * h ? { text: "1", confidence: 0.6 } : null;
+
+  for (const attempt of ATTEMPTS) {
+    const guesses = guess(tesseract, ink, cells, { ...attempt, band: { top: y, height: h } });
     const text = guesses.map((found) => found.text).join("");
     const confidence = mean(guesses.map(({ chance }) => chance));
-    if (
-      /^\d\d?$/.test(text) &&
-      w < 0.9 * h * text.length &&
-      text.length >= ink.cells.length &&
-      confidence > 0.75
-    )
-      return { text, confidence };
+    if (confidence < 0.7 || text.length !== cells.length) continue;
+    if (/^\d+$/.test(text)) return { text, confidence };
+    if (confidence > 0.95) break;
   }
   return null;
 }

@@ -29,7 +29,7 @@ export function vote(readings: readonly Glyph[][]): Glyph[] {
   });
 }
 
-const UNREAD_SLICE = T("US", 1.2);
+const UNREAD_SLICE = T("US", 3);
 const PER_GLYPH = T("LB", 0.15);
 /** The English model reads any doubtful syllable as a letter or two, so a letter beside Hangul must earn its place. */
 const SCRIPT_CHANGE = T("SC", 0.8);

@@ -23,7 +23,7 @@ const INPUTS = {
   kor: {
     height: 48,
     stride: 3,
-    band: T("KB", 23),
+    band: T("KB", 20.5),
     middle: T("KM", 23),
     margin: T("KG", 8),
     stretch: T("KS", 1),
@@ -31,8 +31,8 @@ const INPUTS = {
   eng: {
     height: 36,
     stride: 3,
-    band: T("EB", 22),
-    middle: T("EM", 16),
+    band: T("EB", 19.5),
+    middle: T("EM", 17.2),
     margin: T("EG", 4),
     stretch: T("ES", 1),
   },

@@ -10,6 +10,8 @@ export interface Ink extends Box {
   cells: Box[];
   /** The cells cut into narrow pieces, between any two of which a character may end. */
   slices: Box[];
+  /** The small marks, which may share their columns with a neighbour, as the point in 7.5 does. */
+  dots: Box[];
 }
 
 /** JPEG ripples and gradients stay within this share of the contrast. */
@@ -45,7 +47,10 @@ export function liftInk(marks: readonly Mark[], grey: Bitmap): Ink {
   if (marks.some((mark) => mark.w > LONGEST_STROKE * box.h)) eraseRules(coverage);
   const columns = inkedColumns(coverage, box);
   const slices = joinTouching(columns, Math.max(box.h / SLICES_PER_HEIGHT, 2));
-  return { ...box, coverage, slices, cells: joinTouching(slices) };
+  const dots = marks
+    .filter(({ w, h }) => w < 0.3 * box.h && h < 0.45 * box.h)
+    .map(({ x, y, w, h }) => ({ x: x + 1, y: y + 1, w: w - 1, h: h - 1 }));
+  return { ...box, coverage, slices, dots, cells: joinTouching(slices) };
 }
 
 /** Removes underlines and strike-throughs, but not the strokes that cross them. */
@@ -88,4 +93,20 @@ export function joinTouching(boxes: readonly Box[], widest = Infinity): Box[] {
     else joined.push(box);
   }
   return joined;
+}
+
+/** The coverage at a point of the image that lies within the line. */
+export const coverageAt = (ink: Ink, x: number, y: number): number =>
+  ink.coverage.data[(Math.floor(y) - ink.y) * ink.w + Math.floor(x) - ink.x]!;
+
+export const isInkedAt = (ink: Ink, x: number, y: number): boolean =>
+  coverageAt(ink, x, y) >= INKED;
+
+/** The share of a box that is inked. */
+export function fillOf(ink: Ink, box: Box): number {
+  let inked = 0;
+  for (let y = box.y; y < bottom(box); y++) {
+    for (let x = box.x; x < right(box); x++) if (isInkedAt(ink, x, y)) inked++;
+  }
+  return inked / (box.w * box.h);
 }

@@ -52,7 +52,8 @@ const alongside = (line: Line, search: Search<Line>): Line[] =>
     (other) =>
       other.badge === line.badge &&
       other.h <= line.h &&
-      overlapY(line, other) > Math.max(0.55 * line.h, 0.7 * other.h),
+      overlapY(line, other) > Math.max(0.6 * line.h, 0.7 * other.h) &&
+      overlapX(line, other) > -0.6 * other.h,
   );
 
 /** Lets each run, longest first, take in the dots, strokes and further words along its row. */
@@ -60,8 +61,9 @@ function absorbSmaller(runs: Line[]): Line[] {
   const search = indexBoxes(runs);
   const taken = new Set<Line>();
   const lines: Line[] = [];
-  const weight = (run: Line): number => run.h * Math.min(run.marks.length, 3);
-  for (const seed of [...runs].sort((a, b) => weight(b) - weight(a))) {
+  // Words go first, so that no icon takes their punctuation.
+  const rank = (a: Line, b: Line): number => Number(isWord(b)) - Number(isWord(a)) || b.h - a.h;
+  for (const seed of [...runs].sort(rank)) {
     if (taken.has(seed)) continue;
     const members: Line[] = [];
     let box: Box = seed;
@@ -71,7 +73,7 @@ function absorbSmaller(runs: Line[]): Line[] {
       box = enclose([box, ...found.filter((run) => run.h > 0.6 * seed.h)]);
       const { x, w } = enclose(members);
       const row = { ...box, x, w };
-      found = search(row, COLUMN_GAP * row.h, 0.3 * row.h).filter(
+      found = search(row, COLUMN_GAP * row.h, 0.4 * row.h).filter(
         (run) => !taken.has(run) && run.badge === seed.badge && belongsTo(row, run, seed),
       );
     }
@@ -84,6 +86,10 @@ function absorbSmaller(runs: Line[]): Line[] {
 const strokesOf = ({ marks }: Line): number =>
   sum(marks.map(({ crossings }) => (crossings > 1.2 ? crossings : 0)));
 
+const isWord = (run: Line): boolean => run.w > 1.2 * run.h && strokesOf(run) > 3;
+
+const groundOf = ({ marks }: Line): number => median(marks.map(({ ground }) => ground));
+
 const contrastOf = ({ marks }: Line): number =>
   mean(marks.map(({ ink, ground }) => Math.abs(ink - ground)));
 
@@ -92,9 +98,13 @@ function belongsTo(row: Box, run: Line, seed: Line): boolean {
   // A picture or a frame must not gather the lines in and beside it.
   if (run.h < 0.45 * seed.h && run.w > 1.5 * run.h && strokesOf(run) > 5) return false;
   if (contrastOf(run) < 0.2 * contrastOf(seed)) return false;
+  if (overlapX(row, run) < 0 && Math.abs(groundOf(run) - groundOf(seed)) > 0.4 * contrastOf(seed))
+    return false;
   if (run.h > 0.5 * row.h) return overlapY(row, run) > 0.65 * Math.min(run.h, row.h);
   if (run.w > 1.5 * row.h && run.y > centerY(row) + 0.25 * row.h) return false;
-  return centerY(run) > row.y - 0.22 * row.h && centerY(run) < bottom(row) + 0.15 * row.h;
+  // The dot of an i stands well above a word that has no tall letter.
+  const above = run.w < 0.35 * row.h && overlapX(row, run) > 0 ? 0.42 : 0.22;
+  return centerY(run) > row.y - above * row.h && centerY(run) < bottom(row) + 0.15 * row.h;
 }
 
 /** Parts a line from a smaller, paler note beside it, such as the time after a message. */

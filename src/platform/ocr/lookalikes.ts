@@ -1,5 +1,6 @@
-import { bottom } from "../../engine/geometry";
+import { bottom, centerX } from "../../engine/geometry";
 import type { Band } from "./band";
+import { coverageAt, type Ink, isInkedAt } from "./ink";
 import type { Glyph } from "./placement";
 import { misfit, shapeOf } from "./shapes";
 import { best } from "./statistics";
@@ -9,6 +10,7 @@ const TWINS = [
   "0o",
   "Oo",
   "9g",
+  "8g",
   "cC",
   "sS",
   "vV",
@@ -42,7 +44,16 @@ const PLAIN: Record<string, string> = {
 export const plainForm = (text: string): string => PLAIN[text] ?? text;
 
 /** Swaps a character for its twin where the ink plainly has the twin's size and place. */
-export function refit(glyph: Glyph, band: Band): Glyph {
+export function refit(glyph: Glyph, ink: Ink, band: Band): Glyph {
+  if (
+    glyph.text === "h" &&
+    glyph.misfit === 0 &&
+    strokesDownMiddle(glyph, ink) === 2 &&
+    isInkedAt(ink, centerX(glyph), bottom(glyph) - 1.5)
+  )
+    return { ...glyph, text: "b" };
+  if (glyph.text === "e" && glyph.misfit === 0 && !hasCrossbar(glyph, ink))
+    return { ...glyph, text: "c" };
   // A bar that ends at the baseline is a letter.
   if (glyph.text === "|" && bottom(glyph) < band.top + 1.07 * band.height)
     return {
@@ -58,7 +69,28 @@ export function refit(glyph: Glyph, band: Band): Glyph {
   const text = best([...twins], (twin) => -misfitAs(twin));
   const gain = misfitAs(glyph.text) - misfitAs(text);
   if (gain < 0.3 || misfitAs(text) > 0.3) return glyph;
-  return { ...glyph, text, misfit: glyph.misfit - gain };
+  return { ...glyph, text, misfit: Math.max(glyph.misfit - gain, 0) };
+}
+
+/** The most strokes that every column near the middle of a glyph crosses: 1 for h and 2 for b. */
+function strokesDownMiddle(glyph: Glyph, ink: Ink): number {
+  const counts = [0.4, 0.5, 0.6].map((share) => {
+    const x = glyph.x + share * glyph.w;
+    let strokes = 0;
+    for (let y = glyph.y; y < bottom(glyph); y++) {
+      if (isInkedAt(ink, x, y) && (y === glyph.y || !isInkedAt(ink, x, y - 1))) strokes++;
+    }
+    return strokes;
+  });
+  return Math.min(...counts);
+}
+
+/** Even the faintest stroke through the middle, which an e has and a c lacks. */
+function hasCrossbar(glyph: Glyph, ink: Ink): boolean {
+  for (let y = glyph.y + 0.25 * glyph.h; y < glyph.y + 0.7 * glyph.h; y++) {
+    if (coverageAt(ink, centerX(glyph), y) > 0) return true;
+  }
+  return false;
 }
 
 /** Settles, by the rest of the word, the characters that most typefaces draw the same: I and l, O and 0. */
@@ -68,6 +100,7 @@ export const settleWord = (word: string): string =>
     .replace(/^(\W*)l(?=$|['’][a-z]|[fnst]\W*$|[A-Z]{2})/, "$1I")
     .replace(/^[I1](?=bs?\W*$)/, "l")
     .replace(/(?<=[A-Z]{2})l(?![a-z])|(?<=\bA)l(?![a-z])|(?<=[A-Z])l(?=[A-Z])/g, "I")
-    .replace(/(?<=\d[.,:]?)O+(?![A-Za-z])|(?<![A-Za-z])O(?=[.,:]?\d\d)/g, (letters) =>
+    .replace(/(?<=\d[.,:]?)[Oo]+(?![A-Za-z])|(?<![A-Za-z])O(?=[.,:]?\d\d)/g, (letters) =>
       "0".repeat(letters.length),
-    );
+    )
+    .replace(/^0(?=[A-Z]+(?![\da-z]))/, "O");

@@ -41,7 +41,6 @@ export function findMarks(grey: Bitmap): Mark[] {
     .filter(({ ink, ground }) => ink !== ground);
 
   const encloses = (outer: Mark, inner: Mark): boolean =>
-    holds(outer, inner) &&
     RAYS.every(({ dx, dy }) => {
       let [x, y] = [Math.floor(centerX(inner)), Math.floor(centerY(inner))];
       for (
@@ -56,12 +55,22 @@ export function findMarks(grey: Bitmap): Mark[] {
       return false;
     });
 
+  // A button or a badge reaches the middle of each side of its box, unlike a ㅍ or a bold 4.
+  const isConvex = ({ label, x, y, w, h }: Mark): boolean => {
+    const passes = (from: number, stride: number): boolean =>
+      [0, 1, 2].some((i) => labels[from + i * stride] === label);
+    const middle = (y + (h >> 1)) * grey.width + x;
+    return w > 2 * h || (passes(middle, 1) && passes(middle + w - 1, -1));
+  };
+
   const search = indexBoxes(marks);
   const dropped = new Set<Mark>();
   for (const outer of marks) {
     if (outer.h < 8) continue;
-    const inside = search(outer).filter((inner) => encloses(outer, inner));
-    if (inside.some((inner) => isContent(inner, outer))) {
+    const held = search(outer).filter((inner) => holds(outer, inner));
+    if (isFrame(outer, held)) dropped.add(outer);
+    const inside = held.filter((inner) => encloses(outer, inner));
+    if (inside.some((inner) => isContent(inner, outer)) && isConvex(outer)) {
       dropped.add(outer);
       if (outer.w > 1.25 * outer.h || outer.h > 1.25 * outer.w) continue;
       for (const inner of inside) if (inner.h > 0.25 * outer.h) inner.badge ??= outer;
@@ -79,6 +88,12 @@ const holds = (outer: Box, inner: Box): boolean =>
   inner.y > outer.y &&
   right(inner) < right(outer) &&
   bottom(inner) < bottom(outer);
+
+/** A banner or a bubble around words, even where the screen's edge leaves its outline open. */
+const isFrame = (outer: Mark, held: readonly Mark[]): boolean =>
+  (outer.fill < 0.2 || outer.fill > 0.65) &&
+  outer.w > 2 * outer.h &&
+  held.filter(({ h, crossings }) => h < 0.55 * outer.h && crossings > 1.3).length >= 3;
 
 /** Whether `inner` lies on `outer` itself, as a hole or a button's label does, or on its ground. */
 const isInverse = (inner: Mark, outer: Mark): boolean =>

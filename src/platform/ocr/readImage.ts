@@ -34,7 +34,7 @@ function readStrip(grey: Bitmap, tesseract: Tesseract): Block[] {
     const ink = liftInk(marks, grey);
     if (ink.cells.length === 0) continue;
 
-    const number = readNumber(tesseract, ink);
+    const number = readNumber(tesseract, ink, badge !== null);
     if (number) {
       const { y, h } = enclose(ink.cells);
       const word = { text: number.text, ...onBand(enclose(ink.cells), { top: y, height: h }) };

@@ -9,13 +9,13 @@ interface Shape {
   width: Range;
   top: Range;
   bottom: Range;
+  height?: Range;
 }
 
 const TALL: Range = [-0.08, 0.14];
 const SHORT: Range = [0.2, 0.42];
 const BASELINE: Range = [0.93, 1.07];
 const DESCENDER: Range = [1.13, 1.4];
-const NARROW: Range = [0.06, 0.4];
 const USUAL: Range = [0.42, 0.85];
 const WIDE: Range = [0.75, 1.4];
 
@@ -59,12 +59,13 @@ const BY_CHARACTER = new Map(
 
 const SYLLABLE: Shape = {
   width: [0.88, 1.35],
+  height: [1.12, 1.5],
   top: [-HANGUL_ABOVE - 0.1, 0.08],
   bottom: [1.04, 1 + HANGUL_BELOW + 0.1],
 };
 /** Such as 고 or 스, which end in a flat vowel above the baseline. */
 const OPEN_SYLLABLE: Shape = {
-  ...SYLLABLE,
+  width: SYLLABLE.width,
   top: [SYLLABLE.top[0], 0.15],
   bottom: [0.8, SYLLABLE.bottom[1]],
 };
@@ -89,6 +90,7 @@ export function misfit(shape: Shape, box: Box, band: Band): number {
     return excess > 0 ? (excess / TOLERANCE) ** 2 : 0;
   };
   const squared =
+    (shape.height ? 3 * off(box.h, shape.height) : 0) +
     off(box.w, shape.width) +
     off(box.y - band.top, shape.top) +
     off(bottom(box) - band.top, shape.bottom);

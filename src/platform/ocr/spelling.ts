@@ -1,4 +1,4 @@
-import { NO_FINAL } from "./alphabet";
+import { NO_FINAL } from "./model";
 import type { Step } from "./tesseract";
 
 /** One character, with the first and last step at which the model saw it. */

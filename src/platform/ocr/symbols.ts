@@ -1,7 +1,7 @@
 import { right } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
 import type { Band } from "./band";
-import type { Ink } from "./ink";
+import { fillOf, type Ink, isInkedAt } from "./ink";
 import type { Glyph } from "./placement";
 import { misfit, shapeOf } from "./shapes";
 import { best } from "./statistics";
@@ -40,7 +40,7 @@ export function findSymbols(ink: Ink, band: Band): Glyph[] {
     while (to < ink.slices.length && ink.slices[to]!.x < right(cell)) to++;
     const gapAfter = (ink.cells[at + 1]?.x ?? Infinity) - right(cell);
     const leads = at === 0 && gapAfter > 0.3 * band.height;
-    const speck = speckIn(cell, band);
+    const speck = speckIn(cell, ink, band) ?? (isStem(cell, ink, band) ? "l" : null);
     const text = speck ?? signIn(cell, ink, band, leads);
     return text
       ? [{ ...cell, text, chance: speck ? 0.85 : 1, spaced: false, from, to, misfit: 0 }]
@@ -48,25 +48,29 @@ export function findSymbols(ink: Ink, band: Band): Glyph[] {
   });
 }
 
-function speckIn(cell: Box, band: Band): string | null {
+function speckIn(cell: Box, ink: Ink, band: Band): string | null {
   const isRound = cell.w < 1.5 * cell.h && cell.h < 1.5 * cell.w;
   const misfitAs = (speck: string): number => misfit(shapeOf(speck), cell, band);
   const text = best([...(isRound ? ".,·•" : ",-—_")], (speck) => -misfitAs(speck));
-  return misfitAs(text) < 0.5 ? text : null;
+  return misfitAs(text) < 0.5 && (text === "," || fillOf(ink, cell) > 0.62) ? text : null;
 }
+
+/** An l or an I in a sans-serif typeface, between which the model often splits its belief. */
+const isStem = (cell: Box, ink: Ink, band: Band): boolean =>
+  cell.w < 0.2 * cell.h && misfit(shapeOf("l"), cell, band) === 0 && fillOf(ink, cell) > 0.95;
 
 function signIn(cell: Box, ink: Ink, band: Band, leads: boolean): string | null {
   if (cell.w < 0.45 * band.height || cell.h < 0.3 * band.height) return null;
   const isInked: Figure = (x, y) => {
     const column = Math.min(Math.floor(((x + 1) / 2) * cell.w), cell.w - 1);
     const row = Math.min(Math.floor(((y + 1) / 2) * cell.h), cell.h - 1);
-    return ink.coverage.data[(cell.y - ink.y + row) * ink.w + cell.x - ink.x + column]! > 100;
+    return isInkedAt(ink, cell.x + column, cell.y + row);
   };
   const share = (holds: Figure, within: Figure): number => {
     const points = POINTS.filter(({ x, y }) => within(x, y));
     return points.filter(({ x, y }) => holds(x, y)).length / points.length;
   };
-  if (isArrow(cell, isInked)) return "→";
+  if (fillOf(ink, cell) < 0.5 && isArrow(cell, isInked)) return "→";
   if (cell.w > 1.25 * cell.h || cell.h > 1.25 * cell.w) return null;
 
   const likeness = (figure: Figure): number =>
@@ -92,6 +96,13 @@ function signIn(cell: Box, ink: Ink, band: Band, leads: boolean): string | null 
   return corners(0.8, 1) ? "□" : corners(0.55, 0.75) ? "○" : null;
 }
 
+/** The barbs close in on the shaft towards its end. */
+const hasTip = (isInked: Figure): boolean =>
+  [-1, 1].every(
+    (side) =>
+      !isInked(0.9, 0.7 * side) && [0.5, 0.6, 0.7, 0.8].some((x) => isInked(x, 0.35 * side)),
+  );
+
 /** A shaft along the middle, with a head at its right end only. */
 function isArrow({ w, h }: Box, isInked: Figure): boolean {
   if (w < h || w > 3 * h) return false;
@@ -100,5 +111,11 @@ function isArrow({ w, h }: Box, isInked: Figure): boolean {
   const isBare = (x: number): boolean =>
     [0.45, 0.7, 0.95].every((y) => !isInked(x, y) && !isInked(x, -y));
   const hasBarb = (y: number): boolean => along.some((x) => x > 0 && isInked(x, y));
-  return hasShaft && [-0.9, -0.7, -0.5, 0.95].every(isBare) && hasBarb(-0.65) && hasBarb(0.65);
+  return (
+    hasShaft &&
+    [-0.9, -0.7, -0.5, -0.35].every(isBare) &&
+    hasTip(isInked) &&
+    hasBarb(-0.65) &&
+    hasBarb(0.65)
+  );
 }

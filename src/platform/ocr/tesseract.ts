@@ -1,8 +1,8 @@
 import { gunzipSync } from "fflate";
 import { relaxedSimd, simd } from "wasm-feature-detect";
 
-import { type Alphabet, readAlphabet } from "./alphabet";
 import type { Bitmap } from "./bitmap";
+import { openModel, outputNamed } from "./model";
 
 export const LANGUAGES = ["kor", "eng"] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -59,26 +59,26 @@ export async function startTesseract(assets: TesseractAssets): Promise<Tesseract
   const core = await assets.core(CORES[(await relaxedSimd()) ? 0 : (await simd()) ? 1 : 2]);
   core.FS.writeFile("/config", CONFIG);
 
-  async function load(language: Language): Promise<{ api: BaseApi; alphabet: Alphabet }> {
-    const model = gunzipSync(await assets.model(language));
+  async function load(language: Language): Promise<{ api: BaseApi; letters: string[] }> {
+    const { file, letters } = openModel(gunzipSync(await assets.model(language)));
     const path = `${language}.traineddata`;
-    core.FS.writeFile(path, model);
+    core.FS.writeFile(path, file);
     const api = new core.TessBaseAPI();
     if (api.Init(null, language, LSTM_ONLY, "/config") !== 0) {
       throw new Error(`The ${language} language data did not load`);
     }
     core.FS.unlink(path);
-    return { api, alphabet: readAlphabet(model) };
+    return { api, letters };
   }
   const [kor, eng] = await Promise.all([load("kor"), load("eng")]);
 
   return (language, line) => {
-    const { api, alphabet } = { kor, eng }[language];
+    const { api, letters } = { kor, eng }[language];
     core.FS.writeFile("/input", toPgm(line));
     if (api.SetImageFile() !== 0 || api.Recognize(null) !== 0) {
       throw new Error("Tesseract could not read a line");
     }
-    return parseSteps(api.GetHOCRText(0), alphabet);
+    return parseSteps(api.GetHOCRText(0), letters);
   };
 }
 
@@ -90,39 +90,15 @@ function toPgm({ width, height, data }: Bitmap): Uint8Array {
   return file;
 }
 
-const ENTITIES: Record<string, string> = {
-  "&lt;": "<",
-  "&gt;": ">",
-  "&amp;": "&",
-  "&quot;": '"',
-  "&#39;": "'",
-};
-
 /** hOCR is the only output that holds the steps. */
-function parseSteps(hocr: string, { letters, outputs }: Alphabet): Step[] {
-  const steps = hocr
+function parseSteps(hocr: string, letters: readonly string[]): Step[] {
+  return hocr
     .split("id='timestep")
     .slice(1)
     .map((step) =>
-      Array.from(step.matchAll(/x_confs (\d+)'>(.*?)<\/span>/g), ([, percent, name]) => ({
-        letter: letters[outputs.get(ENTITIES[name!] ?? name!) ?? -1] ?? "",
+      Array.from(step.matchAll(/x_confs (\d+)'>([^<]?)</g), ([, percent, name]) => ({
+        letter: letters[outputNamed(name!)] ?? "",
         chance: (Number(percent) + 0.5) / 100,
       })),
     );
-  nameLastLetter(steps, letters.at(-1)!);
-  return steps;
-}
-
-/**
- * Tesseract prints a model's last letter (é, or a final ㅎ) as a blank. It shows as a second blank
- * on the steps where it rises and falls, and as the only one at its peak between them.
- */
-function nameLastLetter(steps: Step[], letter: string): void {
-  const blanks = steps.map((step) => step.filter((choice) => choice.letter === ""));
-  const isSlope = (choices: Step): boolean => choices.length > 1;
-  blanks.forEach(([first, second], at) => {
-    const isPeak = isSlope(blanks[at - 1] ?? []) && blanks.slice(at + 1, at + 3).some(isSlope);
-    if (second) second.letter = letter;
-    else if (first && isPeak) first.letter = letter;
-  });
 }

@@ -1,4 +1,4 @@
-import { right } from "../../engine/geometry";
+import { enclose, right } from "../../engine/geometry";
 import { type Band, bandOf, bandUnder } from "./band";
 import { choose, soundness, trustIn, vote } from "./choice";
 import { type Attempt, guess } from "./guesses";
@@ -25,20 +25,16 @@ interface Stretch {
 const SURE = T("SK", 0.88);
 /** Other sizes at which a doubtful word is read again. */
 const SECOND_LOOKS = {
-  kor: [{ zoom: T("Z1", 1.3) }, { zoom: T("Z2", 0.9), stretch: T("Z3", 1.25) }],
-  eng: [
-    { zoom: 1.12, stretch: 1.1 },
-    { zoom: 0.85, stretch: 1.25 },
-  ],
+  kor: [{ zoom: T("Z1", 1.35) }, { zoom: T("Z2", 1.1), stretch: T("Z3", 1.1) }],
+  eng: [{ zoom: 1.2 }, { zoom: 1, stretch: 1.3 }],
 };
 /** The Korean model has no Latin letters, and reads them as digits with full confidence. */
-const DOUBT_IN_KOREAN_DIGITS = T("KD", 0.8);
+const DOUBT_IN_KOREAN_DIGITS = T("KD", 0.5);
 
 const within = (glyphs: readonly Glyph[], { from, to }: Stretch): Glyph[] =>
   glyphs.filter((glyph) => glyph.from >= from && glyph.to <= to);
 
-const hasHangul = ({ glyphs }: Transcript): boolean =>
-  glyphs.some((glyph) => isSyllable(glyph.text) && trustIn(glyph) > 0.6);
+const isSureSyllable = (glyph: Glyph): boolean => isSyllable(glyph.text) && trustIn(glyph) > 0.55;
 
 /** Reads a line in the language that is `expected`, and in the other as well if that goes badly. */
 export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): Transcript {
@@ -46,13 +42,16 @@ export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): 
   const whole = { from: 0, to: slices.length };
   const quality = ({ glyphs }: Transcript): number => soundness(glyphs, slices.length);
 
+  const hangulShare = ({ glyphs }: Transcript): number =>
+    soundness(glyphs.filter(isSureSyllable), slices.length);
+
   function read({ from, to }: Stretch, attempt: Attempt): Transcript {
     const guesses = guess(tesseract, ink, slices.slice(from, to), attempt);
     let { band } = attempt;
     let glyphs = place(guesses, slices, from, to, band);
-    const truer = bandUnder(glyphs, band);
+    const truer = to - from === slices.length ? bandUnder(glyphs, band) : band;
     if (truer !== band) glyphs = place(guesses, slices, from, to, (band = truer));
-    return { band, glyphs: glyphs.map((glyph) => refit(glyph, band)) };
+    return { band, glyphs: glyphs.map((glyph) => refit(glyph, ink, band)) };
   }
 
   function firstLook(language: Language): Transcript {
@@ -71,6 +70,8 @@ export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): 
   function confirm(stretch: Stretch, { glyphs, band }: Transcript, language: Language): Glyph[] {
     const first = within(glyphs, stretch);
     if (!isInDoubt(first, stretch, band)) return first;
+    // No second look makes sense of an icon.
+    if (language === "eng" && soundness(first, stretch.to - stretch.from) < 0.4) return first;
     const others = SECOND_LOOKS[language].map(
       (look) => read(stretch, { language, band, ...look }).glyphs,
     );
@@ -103,12 +104,9 @@ export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): 
 
   function finishEnglish(first: Transcript): Transcript {
     if (quality(first) < 0.5) return first;
-    const straddling = first.glyphs;
     return settle(
       first.band,
-      wordStretches(first.band).flatMap((word) =>
-        confirm(word, { ...first, glyphs: straddling }, "eng"),
-      ),
+      wordStretches(first.band).flatMap((word) => confirm(word, first, "eng")),
     );
   }
 
@@ -130,19 +128,19 @@ export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): 
       .map((fence, at) => ({ from: fences[at - 1]?.to ?? 0, to: fence?.from ?? slices.length }))
       .filter((stretch) => mayBeLatin(within(voted, stretch), stretch, band))
       .flatMap((stretch) => {
+        // A price is often set larger than the words around it.
+        const digits = within(voted, stretch).filter(({ text }) => /\d/.test(text));
         const english = read(stretch, {
           language: "eng",
-          band: bandUnder(
-            within(voted, stretch).filter(({ text }) => !isSyllable(text)),
-            band,
-          ),
+          band:
+            digits.length >= 3 && digits.every(({ h }) => h > 1.08 * band.height)
+              ? bandUnder(digits, band)
+              : band,
         });
-        return soundness(english.glyphs, stretch.to - stretch.from) < 0.5
-          ? english.glyphs
-          : confirm(stretch, english, "eng");
+        return confirm(stretch, english, "eng");
       });
     const isDisputed = (glyph: Glyph): boolean =>
-      /\d/.test(glyph.text) &&
+      /[\dㄱ-ㅣ]/.test(glyph.text) &&
       latin.some(
         ({ text, from, to }) => /[A-Za-z]/.test(text) && from < glyph.to && glyph.from < to,
       );
@@ -156,23 +154,40 @@ export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): 
 
   function mayBeLatin(glyphs: Glyph[], stretch: Stretch, band: Band): boolean {
     return (
-      glyphs.some(({ text }) => /\d/.test(text) || isSyllable(text)) ||
-      isInDoubt(glyphs, stretch, band)
+      glyphs.some(({ text }) => /[\dㄱ-ㅣ가-힣]/.test(text)) || isInDoubt(glyphs, stretch, band)
     );
   }
 
-  if (expected === "kor") {
-    const korean = firstLook("kor");
-    if (hasHangul(korean) && quality(korean) > 0.75) return finishKorean(korean);
-    const english = finishEnglish(firstLook("eng"));
-    return best(
-      [english, hasHangul(korean) && quality(english) < 0.95 ? finishKorean(korean) : korean],
-      quality,
+  /** Whether some word as wide as a syllable or two made little sense in English. */
+  function mayHoldHangul({ glyphs, band }: Transcript): boolean {
+    return (
+      soundness(glyphs, slices.length) < 0.7 ||
+      wordStretches(band).some((word) => {
+        const { w, h } = enclose(slices.slice(word.from, word.to));
+        return (
+          h > 0.8 * band.height &&
+          w > 1.45 * h &&
+          soundness(within(glyphs, word), word.to - word.from) < T("SE", 0.75)
+        );
+      })
     );
   }
-  const english = firstLook("eng");
-  if (quality(english) > T("SE", 0.85)) return finishEnglish(english);
-  const korean = firstLook("kor");
-  if (!hasHangul(korean)) return finishEnglish(english);
-  return best([english, finishKorean(korean)], quality);
+
+  const { w, h } = enclose(ink.cells);
+  // So short a line is an icon or a single character, and worth one look.
+  if (w < 1.45 * h) {
+    const only = firstLook(expected);
+    return expected === "kor" && hangulShare(only) > 0 ? finishKorean(only) : only;
+  }
+  const first = firstLook(expected);
+  if (expected === "kor" && hangulShare(first) > 0 && quality(first) > 0.7)
+    return finishKorean(first);
+  if (expected === "eng" && !mayHoldHangul(first)) return finishEnglish(first);
+
+  const [korean, english] =
+    expected === "kor" ? [first, firstLook("eng")] : [firstLook("kor"), first];
+  if (hangulShare(korean) > 0.4) return best([english, finishKorean(korean)], quality);
+  const { band, glyphs } = finishEnglish(english);
+  const mixed = settle(band, [...glyphs, ...korean.glyphs.filter(isSureSyllable)]);
+  return quality(korean) > quality(mixed) + 0.15 ? korean : mixed;
 }

@@ -1,35 +1,35 @@
-import { enclose, right } from "../../engine/geometry";
+import { centerX, enclose, right } from "../../engine/geometry";
 import type { Block, Box } from "../../engine/types";
 import type { Band } from "./band";
-import { soundness, trustIn } from "./choice";
+import { trustIn } from "./choice";
+import { confidenceIn } from "./confidence";
 import type { Ink } from "./ink";
 import { settleWord } from "./lookalikes";
 import type { Glyph } from "./placement";
-import { isSyllable } from "./shapes";
+import { isSyllable, misfit, shapeOf } from "./shapes";
+import { median } from "./statistics";
 import type { Transcript } from "./transcribe";
 import { T } from "./tune";
 
+/** In band heights. */
+const USUAL_SPACE = 0.46;
+
 /** A transcript as a block, or null if none of it is text. */
 export function toBlock({ glyphs, band }: Transcript, ink: Ink): Block | null {
-  const groups: Glyph[][] = [];
-  glyphs.forEach((glyph, at) => {
-    const previous = glyphs[at - 1];
-    if (previous && !isSpace(previous, glyph, band)) groups.at(-1)!.push(glyph);
-    else groups.push([glyph]);
-  });
-  const kept = groups.filter((group) => !isIcon(group, band));
-  if (kept.length === 0) return null;
+  const kept = splitAtSpaces(glyphs, band).filter((word) => !isIcon(word, band));
+  if (!kept.flat().some(({ text }) => /[\p{L}\d]/u.test(text))) return null;
 
-  const words = kept.map((group) => ({
-    text: settleWord(group.map((glyph) => glyph.text).join("")),
-    ...onBand(enclose(group), band),
+  const words = kept.map((word) => ({
+    text: settleWord(
+      word.map((glyph, at) => pointBetween(word[at - 1], glyph, ink, band) + glyph.text).join(""),
+    ),
+    ...onBand(enclose(word), band),
   }));
-  const slices = kept.at(-1)!.at(-1)!.to - kept[0]![0]!.from;
-  const trust = soundness(kept.flat(), slices);
+  const text = words.map((word) => word.text).join(" ");
   return {
-    text: words.map((word) => word.text).join(" "),
+    text,
     ...enclose(words),
-    confidence: trust,
+    confidence: confidenceIn(kept, ink),
     words,
     ...(T("DBG", 0) && { glyphs, band }),
   };
@@ -43,19 +43,50 @@ export const onBand = ({ x, w }: Box, { top, height }: Band): Box => ({
   h: Math.round(1.5 * height),
 });
 
-function isSpace(before: Glyph, after: Glyph, band: Band): boolean {
-  const gap = (after.x - right(before)) / band.height;
-  return gap > (after.spaced ? 0.2 : 0.42);
+function splitAtSpaces(glyphs: readonly Glyph[], band: Band): Glyph[][] {
+  const gaps = glyphs.map((glyph, at) =>
+    at === 0 ? Infinity : (glyph.x - right(glyphs[at - 1]!)) / band.height,
+  );
+  const space = median([
+    USUAL_SPACE,
+    ...gaps.filter((gap, at) => glyphs[at]!.spaced && gap > 0.2 && gap < 0.8),
+  ]);
+  const words: Glyph[][] = [];
+  glyphs.forEach((glyph, at) => {
+    if (at === 0 || gaps[at]! > narrowestSpace(glyphs[at - 1]!, glyph, space)) words.push([glyph]);
+    else words.at(-1)!.push(glyph);
+  });
+  return words;
+}
+
+/** The models miss spaces beside digits and signs, so a gap near the line's usual `space` is one too. */
+function narrowestSpace(before: Glyph, after: Glyph, space: number): number {
+  if (after.spaced) return /[A-Za-z]/.test(before.text) ? 0.14 : 0.22;
+  const pair = before.text + after.text;
+  if (/^[A-Za-z]{2}$|^[ㄱ-ㅣ]{2}$|[.,:;!?%)\]’”」』]$|^[([‘“「『]/.test(pair)) return 1.2 * space;
+  // A 1 stands in the middle of a cell as wide as any digit's.
+  const padding = (before.text === "1" ? 0.15 : 0) + (after.text === "1" ? 0.03 : 0);
+  return (/^[\d.,:]{2}$/.test(pair) ? 0.9 : 0.7) * space + padding;
+}
+
+/** The point or comma that the model overlooked between two digits, tucked under the first. */
+function pointBetween(before: Glyph | undefined, after: Glyph, ink: Ink, band: Band): string {
+  if (!before || !/^\d\d$/.test(before.text + after.text)) return "";
+  const dot = ink.dots.find(
+    (box) => centerX(box) > centerX(before) && centerX(box) < centerX(after),
+  );
+  return (dot && [".", ","].find((text) => misfit(shapeOf(text), dot, band) < 0.1)) ?? "";
 }
 
 /** An icon or an emoji among the words, which the models read as a character or two. */
 function isIcon(word: readonly Glyph[], band: Band): boolean {
   const { w, h } = enclose(word);
-  const weakest = Math.min(...word.map(trustIn));
-  if (word.some(({ text }) => isSyllable(text))) return word.length === 1 && word[0]!.misfit > 1.5;
+  const [first] = word;
+  if (word.every(({ text, chance }) => /\d/.test(text) && chance > 0.9) && w < word.length * h)
+    return false;
+  if (word.some(({ text }) => isSyllable(text))) return word.length === 1 && trustIn(first!) < 0.3;
   if (word.length <= 2 && word.every((glyph) => trustIn(glyph) < 0.45)) return true;
   const isOnePiece = word.every((glyph, at) => at === 0 || glyph.x === right(word[at - 1]!));
-  return (
-    isOnePiece && w > 0.9 * band.height && h > 0.9 * band.height && w < 1.5 * h && weakest < 0.8
-  );
+  const isLarge = w > 0.9 * band.height && h > 0.9 * band.height && w < 1.5 * h;
+  return isOnePiece && isLarge && word.some((glyph) => trustIn(glyph) < 0.8);
 }
