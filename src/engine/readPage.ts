@@ -5,6 +5,7 @@ import { findRows } from "./layout/lines";
 import { findParagraphs } from "./layout/paragraphs";
 import { findSteps } from "./sections/steps";
 import { toSentences } from "./sections/toSentences";
+import { joinLines } from "./sentences/joinLines";
 import { markCuts } from "./sentences/markCuts";
 import { findTitles } from "./titles/findTitles";
 import type { Page, Reading } from "./types";
@@ -13,11 +14,12 @@ import type { Page, Reading } from "./types";
 export function readPage(page: Page): Reading {
   const content = removeDecoration(findRows(page), page);
   const { rows, screen } = content;
-  const entries = findEntries(findParagraphs(rows, screen), screen);
+  const paragraphs = joinLines(findParagraphs(rows, screen));
+  const entries = findEntries(paragraphs, screen);
   const units = removeLeftovers(findSteps(entries), screen);
   return {
     sentences: markCuts(toSentences(units, screen), content),
-    titles: findTitles(units, content),
+    titles: findTitles(units, screen),
     ...(content.barTitle !== null && { barTitle: content.barTitle }),
   };
 }

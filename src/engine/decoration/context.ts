@@ -1,8 +1,14 @@
+import { isWide } from "../layout/columns";
+import { haveSameSize } from "../layout/lines";
 import type { Line, Run, Screen } from "../layout/model";
-import { areStacked, type NeighboursOf, shareCenter, shareLeftEdge } from "../layout/neighbours";
+import { type NeighboursOf, pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
+import { areStacked } from "../layout/neighbours";
+import { hangsUnder } from "../layout/stacks";
 
 /** Under this share of the body's size, text is an aside. */
 const SMALL_TEXT = 0.9;
+/** The entries of an airy list, such as a checklist, stand at most this far apart. */
+const LIST_PITCH_EM = 3.2;
 
 /** What a rule may ask about a line's surroundings. */
 export interface Context {
@@ -10,29 +16,35 @@ export interface Context {
   neighboursOf: NeighboursOf;
 }
 
-export const isSmall = (line: Run, screen: Screen, share: number = SMALL_TEXT): boolean =>
-  line.size < share * screen.bodySize;
+export const isSmall = (run: Run, screen: Screen): boolean =>
+  run.size < SMALL_TEXT * screen.bodySize;
 
 const inOneBlock = (above: Line, below: Line): boolean =>
   areStacked(above, below) &&
-  (shareLeftEdge(above, below) ||
-    shareCenter(above, below) ||
-    above.tokens.slice(1, 3).some((token) => shareLeftEdge(below, { ...below, x: token.x })));
+  (shareLeftEdge(above, below) || shareCenter(above, below) || hangsUnder(above, below));
 
-/** Whether a line is part of running text or a list, where any word may be content. */
-export function standsInText(line: Line, { neighboursOf }: Context): boolean {
+const inOneList = (above: Line, below: Line): boolean =>
+  shareLeftEdge(above, below) &&
+  haveSameSize(above, below) &&
+  pitchBetween(above, below) < LIST_PITCH_EM;
+
+/** The lines next to this one in its running text or list, where any word may be content. */
+export function siblingsOf(line: Line, { neighboursOf }: Context): Line[] {
   const { above, below } = neighboursOf(line);
-  return Boolean((above && inOneBlock(above, line)) || (below && inOneBlock(line, below)));
+  return [
+    ...(above && (inOneBlock(above, line) || inOneList(above, line)) ? [above] : []),
+    ...(below && (inOneBlock(line, below) || inOneList(line, below)) ? [below] : []),
+  ];
 }
 
 /** Whether a line may be the last words of the line above. */
 export function mayEndWrap(line: Line, { neighboursOf }: Context): boolean {
   const { above } = neighboursOf(line);
-  return Boolean(
-    above &&
+  return (
+    above !== undefined &&
     inOneBlock(above, line) &&
     above.w > line.w &&
-    above.tokens.length > 2 &&
-    !/[.!?]$|^#/.test(above.text),
+    isWide(above) &&
+    !/[.!?]$|^#/.test(above.text)
   );
 }

@@ -1,133 +1,141 @@
-import { centerX } from "../geometry";
+import { bottom, centerX } from "../geometry";
+import { hasValue, namesFact } from "../layout/labels";
 import type { Line, Row } from "../layout/model";
-import { shareCenter, shareLeftEdge } from "../layout/neighbours";
-import { namesFact } from "../sections/headings";
-import { findValues } from "../values/findValues";
-import { type Context, isSmall, mayEndWrap, standsInText } from "./context";
+import { shareLeftEdge } from "../layout/neighbours";
+import { areTableRows, standsOver } from "../layout/tables";
+import { type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
 import {
+  endsInButtonNoun,
   isAge,
-  isStamp,
   isBareCount,
   isControl,
   isCount,
   isDestination,
+  isDuration,
   isLabelLike,
   isNotice,
   isPager,
-  soundsLikeTab,
+  isStamp,
+  partsOf,
   soundsLikeButton,
+  soundsLikeTab,
+  startsAtHome,
 } from "./wording";
 
-const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$|^(?:\S )?(?:home|홈) ?[>›»/]/i;
-const COPYRIGHT = /^(?:©|copyright\b).*\d{4}/i;
-const SEPARATOR = / ?[·•|] ?/;
-/** A button in the middle stands this close to it, as a share of the image's width. */
-const CENTERED = 0.05;
+/** Breadcrumbs stand no lower than this, as a share of the image's span. */
+const BREADCRUMBS_DEPTH = 0.6;
+/** The middle of a button that fills a row lies beyond this share of the width. */
+const BUTTON_MIDDLE = 0.45;
 /** Against the body's size. Anything larger is a title. */
-const LARGEST_BUTTON_TEXT = 1.25;
+const LARGEST_BUTTON_TEXT = 1.35;
+/** A button has at least this much room over and under its label. */
+const BUTTON_ROOM_EM = 1.4;
+/** A button stands most often within this share of the span from the bottom. */
+const BUTTON_DEPTH = 0.4;
+/** The number of a photo stands in its corner, beyond this share of the width. */
+const CORNER_FROM = 0.84;
+const VALUE_GAP_EM = 1.2;
+
+const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
+const PHOTO_NUMBER = /^\d\d?\/\d\d?$/;
+const COPYRIGHT = /^(?:©|copyright\b).{0,40}\d{4}/i;
+const LINK_ARROW = /^[^<]*\p{L} ?[>›]$/u;
+/** A control of several words, or a long Korean one, is no entry of anyone's list. */
+const LONG_PHRASE = /[가-힣]{3}|\S\S \S\S|^\[/;
 
 const isInterfaceWord = (text: string): boolean =>
   isControl(text) || isDestination(text) || isCount(text);
 
 function isWordList(text: string): boolean {
-  const parts = text.split(SEPARATOR).filter(Boolean);
+  const parts = partsOf(text);
   return parts.length > 1 && parts.every(isInterfaceWord);
 }
 
 const isPlainLabel = ({ text }: Line): boolean =>
-  isLabelLike(text) && (isCount(text) || isBareCount(text) || findValues(text).length === 0);
+  isLabelLike(text) && (isCount(text) || isBareCount(text) || !hasValue(text));
+
+/** "3h  Like  Reply", under a comment. */
+const isCommentFooter = (row: Row): boolean =>
+  row.some(({ text }) => isControl(text) || isWordList(text)) &&
+  row.every(
+    ({ text }) =>
+      isInterfaceWord(text) || isWordList(text) || isAge(text) || isDuration(text) || isStamp(text),
+  );
 
 /** Tabs, a row of buttons, or the counts under a post. */
-function isControlRow(wholeRow: Row): boolean {
-  const hasControl = wholeRow.some(({ text }) => isControl(text));
-  const row = wholeRow.filter(
-    ({ text }) =>
-      !(
-        hasControl &&
-        (isAge(text) || isAge(`${text} ago`) || isAge(`${text} 전`) || isStamp(text))
-      ),
-  );
-  if (
-    row.length < wholeRow.length &&
-    row.every(({ text }) => isInterfaceWord(text) || isWordList(text))
-  )
-    return true;
-  if (row.length < 2 || !row.every(isPlainLabel)) return false;
-  const known = row.filter(
-    ({ text }) =>
+function isControlRow(row: Row): boolean {
+  if (row.length < 2) return false;
+  if (isCommentFooter(row)) return true;
+  if (!row.every(isPlainLabel)) return false;
+  const texts = row.map((line) => line.text).filter((text) => !isBareCount(text));
+  if (texts.length < row.length && !texts.some((text) => isControl(text) || isCount(text)))
+    return false;
+  const known = texts.filter(
+    (text) =>
       isInterfaceWord(text) || soundsLikeButton(text) || (row.length > 2 && soundsLikeTab(text)),
-  ).length;
-  const counts = row.filter(({ text }) => isBareCount(text)).length;
-  if (counts > 0 && !row.some(({ text }) => isControl(text) || isCount(text))) return false;
-  return known + counts === row.length || (row.length > 2 && known >= row.length / 2 - 0.5);
+  );
+  return known.length === texts.length || (row.length > 2 && 2 * known.length >= row.length);
 }
 
-/** A button has room around it: it is centred, or at the end of a row, and in line with no text. */
+/** A button has room around it, and is centred, inset or at the end of a row. */
 function isLoneButton(line: Line, context: Context): boolean {
-  if (
-    !soundsLikeButton(line.text) ||
-    !isPlainLabel(line) ||
-    line.size > LARGEST_BUTTON_TEXT * context.screen.bodySize
-  )
+  const { screen, neighboursOf } = context;
+  if (screen.isChat || line.size > LARGEST_BUTTON_TEXT * screen.bodySize) return false;
+  if (!soundsLikeButton(line.text) || !isPlainLabel(line) || siblingsOf(line, context).length > 0)
     return false;
-  const { left, right, above, below } = context.neighboursOf(line);
-  if (right || standsInText(line, context) || context.screen.isChat) return false;
-  if (
-    below &&
-    below.y - line.y < 3.5 * line.size &&
-    (shareCenter(line, below) || shareLeftEdge(line, below))
-  )
-    return false;
-  if (above && shareLeftEdge(line, above)) return false;
-  if (
-    !left &&
-    /^(?:\S )?[A-Z][a-z]+ [a-z]/.test(line.text) &&
-    line.y > context.screen.height / 2 &&
-    (!above || line.y - above.y > 2.5 * line.size)
-  )
-    return true;
-  return left
-    ? /기$|^[A-Z]/.test(line.text) && !isLabelLike(left.text.replace(/\d/, "."))
-    : centerX(line) / context.screen.width > 0.5 - CENTERED;
+  const { left, right, above, below } = neighboursOf(line);
+  if (right || (above && shareLeftEdge(line, above))) return false;
+  if (below && standsOver(line, below, BUTTON_ROOM_EM)) return false;
+  // Beside a label it is the value.
+  if (left) return !isLabelLike(left.text) || /\d/.test(left.text);
+  const hasRoom = above !== undefined && line.y - bottom(above) > BUTTON_ROOM_EM * line.size;
+  const isInset = hasRoom && line.x > above.x && /[A-Z][a-z]+ [a-z]/.test(line.text);
+  const isLow = screen.height - line.y < BUTTON_DEPTH * screen.span;
+  if (endsInButtonNoun(line.text) && !isLow) return false;
+  return (
+    isInset || ((isLow || above !== undefined) && centerX(line) > BUTTON_MIDDLE * screen.width)
+  );
 }
 
 function isControlLine(line: Line, context: Context): boolean {
   const { text } = line;
-  if (isCount(text) || isWordList(text)) return !mayEndWrap(line, context) || text.includes(",");
-  if (COPYRIGHT.test(text)) return true;
-  if (isNotice(text) || isPager(text)) return !mayEndWrap(line, context);
-  if (BREADCRUMBS.test(text)) return line.y < context.screen.span * 0.6;
-  if (
-    /\p{L} ?[>›]$/u.test(text) &&
-    !text.includes("<") &&
-    isPlainLabel(line) &&
-    isSmall(line, context.screen)
-  )
-    return !context.neighboursOf(line).left;
-  if (isControl(text)) {
-    const isSureControl = /[가-힣]{3}|^\S+ \S/.test(text);
-    return (
-      text.startsWith("[") ||
-      (!(isSureControl ? mayEndWrap : standsInText)(line, context) && !/[.!?]$/.test(text))
-    );
-  }
-  return isLoneButton(line, context);
+  const { screen, neighboursOf } = context;
+  if (COPYRIGHT.test(text) || (isCount(text) && /\d,\d/.test(text))) return true;
+  if (mayEndWrap(line, context)) return false;
+  if (isCount(text) || isWordList(text) || isNotice(text) || isPager(text)) return true;
+  if (BREADCRUMBS.test(text) || startsAtHome(text)) return line.y < BREADCRUMBS_DEPTH * screen.span;
+  if (LINK_ARROW.test(text) && isPlainLabel(line) && isSmall(line, screen))
+    return !neighboursOf(line).left;
+  const { left } = neighboursOf(line);
+  if (left && isDestination(text) && /: \S/.test(left.text)) return true;
+  if (!left && PHOTO_NUMBER.test(text)) return line.x > CORNER_FROM * screen.width;
+  if (!isControl(text)) return isLoneButton(line, context);
+  if (/\p{L}[.!?]$/u.test(text)) return false;
+  return (
+    LONG_PHRASE.test(text) || siblingsOf(line, context).every((sibling) => isControl(sibling.text))
+  );
 }
 
 /** Buttons, tabs, counts and what else an app writes around the content. */
 export function findControls(rows: Row[], context: Context): Line[] {
+  const areControls = rows.map(isControlRow);
   const labelsValue = (line: Line): boolean => {
     const { below } = context.neighboursOf(line);
     return (
-      namesFact(line.text) &&
       below !== undefined &&
-      below.y - line.y < 2.5 * below.size &&
-      /\d/.test(below.text)
+      /\d/.test(below.text) &&
+      standsOver(line, below, VALUE_GAP_EM) &&
+      namesFact(line.text)
     );
   };
-  return rows
-    .filter((row) => !row.some(labelsValue))
-    .flatMap((row) =>
-      isControlRow(row) ? row : row.filter((line) => isControlLine(line, context)),
-    );
+  // In a table any word may be a label or a value.
+  const isInTable = (i: number): boolean =>
+    (areTableRows(rows[i - 1], rows[i]) &&
+      (!areControls[i - 1] || areTableRows(rows[i - 2], rows[i - 1]))) ||
+    (areTableRows(rows[i], rows[i + 1]) && !areControls[i + 1]);
+  return rows.flatMap((row, i) => {
+    if (row.some(labelsValue)) return [];
+    if (isInTable(i) && !row.some(({ text }) => isCount(text))) return [];
+    return areControls[i] ? row : row.filter((line) => isControlLine(line, context));
+  });
 }

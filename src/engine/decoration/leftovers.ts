@@ -1,46 +1,74 @@
 import { isCentered } from "../layout/columns";
+import { hasValue } from "../layout/labels";
+import { haveSameSize } from "../layout/lines";
+import { isBadge, withoutBullet } from "../layout/markers";
 import type { Entry, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
-import { markerOf } from "../sections/markers";
+import { areTableRows } from "../layout/tables";
 import type { Unit } from "../sections/steps";
-import { findValues } from "../values/findValues";
 import { isSmall } from "./context";
 import { isBareCount, isLabelLike } from "./wording";
 
-/** Says nothing by itself: one character, laughter, or numbers that had an icon. */
-function isFragment({ text, cells, tokens }: Entry): boolean {
-  const marker = markerOf(text);
-  if (marker?.kind === "step" && marker.length === text.length) return true;
+/** How many entries before and after count as an entry's surroundings. */
+const NEARBY = 4;
+/** A number of this many digits by itself, in the body's size, is a code that someone kept. */
+const SHORTEST_CODE = /^\d{3,}(?: \d{3,})*$/;
+
+const FORMULA = /\w [-–~=+×÷/<>] \w/;
+
+/** Numbers that say nothing without the icons or the step that they stood by. */
+function isStrayNumber(entry: Entry, before: Entry | undefined, screen: Screen): boolean {
+  const { text, cells, tokens } = entry;
+  if (cells.every((cell) => isBadge(cell.text)) && cells.length === 1) return true;
+  const isNumber = (word: string): boolean => isBareCount(word) || isBadge(word);
+  const areNumbers =
+    tokens.some((token) => isNumber(token.text)) &&
+    tokens.every(
+      (token) =>
+        isNumber(token.text) ||
+        !(isSmall(entry, screen) ? /\d|\p{L}{3}|[가-힣]{2}/u : /[\d가-힣]|\p{L}{2}/u).test(
+          token.text,
+        ),
+    );
   if (
-    cells.every((cell) =>
-      cell.tokens.every(
-        (token) =>
-          isBareCount(token.text) || (token.text.length === 1 && !/[가-힣]/.test(token.text)),
-      ),
-    )
-  ) {
-    return cells.length > 1 || tokens.length < 3 || text.length < 12;
-  }
-  return (text.match(/[\p{L}\p{N}]/gu) ?? []).filter((c) => !/[ㄱ-ㅣ]/.test(c)).length < 2;
+    !areNumbers ||
+    areTableRows(before?.cells, cells) ||
+    cells.some((cell) => FORMULA.test(cell.text))
+  )
+    return false;
+  return cells.length > 1 || isSmall(entry, screen) || !SHORTEST_CODE.test(text);
 }
 
-/** A few small words in line with nothing, such as a street's name on a map. */
-function isAdrift(entry: Entry, others: Entry[], screen: Screen): boolean {
-  return (
-    entry.cells.every((cell) => isLabelLike(cell.text) && isSmall(cell, screen)) &&
-    findValues(entry.text).length === 0 &&
-    !/[@./]/.test(entry.text) &&
-    !isCentered(entry, screen) &&
-    !others.some((other) => other !== entry && shareLeftEdge(entry, other))
-  );
-}
+/** One character is a fragment unless it is an entry of a list. */
+const isFragment = (entry: Entry, nearby: Entry[]): boolean =>
+  withoutBullet(entry.tokens).length === 0 ||
+  (entry.text.length < 2 &&
+    !(
+      /[가-힣]/.test(entry.text) &&
+      nearby.some((other) => shareLeftEdge(entry, other) && haveSameSize(entry, other))
+    ));
 
-/** Takes out what shows as decoration only once labels have found their values. */
+/** A few small words above the text and in line with nothing, such as a street's name on a map. */
+const isAdrift = (entry: Entry, nearby: Entry[], screen: Screen): boolean =>
+  entry.cells.every((cell) => isSmall(cell, screen) && isLabelLike(cell.text)) &&
+  !/[@./]/.test(entry.text) &&
+  !isCentered(entry, screen) &&
+  !nearby.some((other) => shareLeftEdge(entry, other)) &&
+  !hasValue(entry.text);
+
+/** Takes out what shows as decoration only once labels and badges have found their text. */
 export function removeLeftovers(units: Unit[], screen: Screen): Unit[] {
   const entries = units.map((unit) => unit.entry);
-  return units.filter(
-    ({ entry, step }, i) =>
-      step ||
-      (!isFragment(entry) && !isAdrift(entry, entries.slice(Math.max(0, i - 4), i + 5), screen)),
-  );
+  const firstBodyText = entries.findIndex((entry) => !isSmall(entry, screen));
+  return units.filter(({ entry, step }, i) => {
+    if (step) return true;
+    const nearby = entries
+      .slice(Math.max(0, i - NEARBY), i + NEARBY + 1)
+      .filter((other) => other !== entry);
+    return !(
+      isFragment(entry, nearby) ||
+      isStrayNumber(entry, entries[i - 1], screen) ||
+      (i < firstBodyText && isAdrift(entry, nearby, screen))
+    );
+  });
 }

@@ -1,7 +1,7 @@
 import { bottom, centerY } from "../geometry";
 import type { Line, Row } from "../layout/model";
 import { areStacked } from "../layout/neighbours";
-import { type Context, standsInText } from "./context";
+import { type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
 import { headsSuggestions, isAdvertMark, mentionsCookies } from "./wording";
 
 /** An advert's lines stand closer to each other than this, and to the content further. */
@@ -51,11 +51,15 @@ function suggestionsFrom(rows: Row[], heading: number): Row[] {
 export function findOverlays(rows: Row[], context: Context): Line[] {
   const { height, span } = context.screen;
   return rows.flatMap((row, index) => {
-    const mark = row.find((line) => isAdvertMark(line.text));
+    const mark = row.find(
+      (line) =>
+        isAdvertMark(line.text) &&
+        (isSmall(line, context.screen) || siblingsOf(line, context).length === 0),
+    );
     if (mark) return [mark, ...advertAround(rows, index, context).flat()];
-    if (row[0] && headsSuggestions(row[0].text) && !standsInText(row[0], context))
+    if (row[0] && headsSuggestions(row[0].text) && !mayEndWrap(row[0], context))
       return suggestionsFrom(rows, index).flat();
     const banner = row.find((line) => centerY(line) > height - span && mentionsCookies(line.text));
-    return banner ? blockAround(banner, context) : [];
+    return banner ? [...row, ...blockAround(banner, context)] : [];
   });
 }

@@ -3,12 +3,20 @@ import { bodySizeOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
 import { findNeighbours } from "../layout/neighbours";
 import type { Size } from "../types";
-import { findBottomBars, findTopBars } from "./bars";
+import { findBottomBars } from "./bottomBars";
 import { removeAccountNames } from "./captions";
+import { detachClock, looksLikeChat } from "./chats";
+import type { Context } from "./context";
 import { findControls } from "./controls";
+import { findIcons, trimIcon } from "./icons";
+import { findKeyboard, middleOf } from "./keyboard";
 import { isLauncher } from "./launcher";
 import { findOverlays } from "./overlays";
-import { detachClock, findStamps, looksLikeChat } from "./stamps";
+import { findStamps } from "./stamps";
+import { findTopBars } from "./topBars";
+
+/** With this many lines of three words or more, they alone set the body's size. */
+const FEWEST_PROSE_LINES = 3;
 
 export interface Content {
   rows: Row[];
@@ -26,32 +34,45 @@ function without(rows: Row[], lines: Line[]): Row[] {
     .filter((row) => row.length > 0);
 }
 
+/** The rows without the lines that any of the rules finds, each rule seeing all of them. */
+function sift(
+  rows: Row[],
+  screen: Screen,
+  ...rules: ((rows: Row[], context: Context) => Line[])[]
+): Row[] {
+  const context = { screen, neighboursOf: findNeighbours(rows) };
+  return without(
+    rows,
+    rules.flatMap((find) => find(rows, context)),
+  );
+}
+
 function describeScreen(rows: Row[], { width, height }: Size): Screen {
   const lines = rows.flat();
   const prose = lines.filter((line) => line.tokens.length > 2);
-  const bodySize = bodySizeOf(prose.length > 2 ? prose : lines);
+  const bodySize = bodySizeOf(prose.length >= FEWEST_PROSE_LINES ? prose : lines);
   const screen = { width, height, span: Math.min(width, height), bodySize, isChat: false };
   return { ...screen, isChat: looksLikeChat(rows, screen) };
 }
 
 /** Takes out the lines that belong to the phone or the app. */
 export function removeDecoration(pageRows: Row[], size: Size): Content {
-  const allRows = pageRows.map((row) => row.flatMap(detachClock));
+  const allRows = pageRows.map((row) => row.flatMap(detachClock).map(trimIcon));
   const screen = describeScreen(allRows, size);
-  const topBars = findTopBars(allRows, screen);
-  const underBars = allRows.slice(topBars.rowCount);
-  const bottomBars = findBottomBars(underBars, screen);
-  const rows = isLauncher(underBars) ? [] : without(underBars, bottomBars.lines);
-  const context = { screen, neighboursOf: findNeighbours(rows) };
-  const decoration = [findOverlays, findControls, findStamps].flatMap((find) =>
-    find(rows, context),
-  );
-  const lastBar = allRows[topBars.rowCount - 1]?.[0];
+  const keyboard = findKeyboard(allRows, screen);
+  const edge = keyboard < 0 ? size.height : middleOf(allRows[keyboard] as Row);
+  const textRows = sift(keyboard < 0 ? allRows : allRows.slice(0, keyboard), screen, findIcons);
+  const { rowCount, title } = findTopBars(textRows, screen);
+  const underBars = textRows.slice(rowCount);
+  const inFrame = isLauncher(underBars, screen.span)
+    ? []
+    : without(underBars, findBottomBars(underBars, edge, screen));
+  const lastBar = textRows[rowCount - 1]?.[0];
   return {
-    rows: removeAccountNames(without(rows, decoration), topBars.title?.text ?? null),
+    rows: removeAccountNames(sift(inFrame, screen, findOverlays, findControls, findStamps), title),
     screen,
-    barTitle: topBars.title?.text ?? null,
+    barTitle: title,
     top: lastBar ? bottom(lastBar) : 0,
-    bottom: bottomBars.edge,
+    bottom: edge,
   };
 }

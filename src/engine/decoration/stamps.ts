@@ -1,180 +1,160 @@
-import { bottom, centerX, right } from "../geometry";
-import { lineOf } from "../layout/lines";
+import { bottom, right } from "../geometry";
+import { isCentered } from "../layout/columns";
+import { hasValue, namesFact } from "../layout/labels";
 import type { Line, Row, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
-import { namesFact } from "../sections/headings";
-import { findValues } from "../values/findValues";
 import { type Context, isSmall, mayEndWrap } from "./context";
 import {
   endsWithAge,
   isAge,
   isBareCount,
-  isClock,
-  isControl,
   isCount,
+  isDuration,
   isLabelLike,
-  isPrompt,
+  isNameAndClock,
+  isNameAndDay,
+  isNotice,
+  isRecentDay,
+  endsWithViews,
   isStamp,
+  partsOf,
 } from "./wording";
 
-const CLOCKS_OF_A_CHAT = 3;
 const LONGEST_BYLINE_WORDS = 8;
-/** A stamp at the end of a message's line is at most this share of the message's size. */
-const INLINE_STAMP_SIZE = 0.85;
-/** A name stands this close above its stamp or its message. */
-const NAME_GAP_EM = { bubble: 1.6, text: 0.65 };
+const LONGEST_NAME_WORDS = 3;
+/** A name stands at most this far over its bubble, over its text or stamp, or beside its stamp. */
+const NAME_GAP_EM = { bubble: 1.6, text: 0.75, beside: 2 };
+/** A name or a stamp is at most this share of its message's size. */
 const NAME_SIZE = 0.94;
+const STAMP_SIZE = 0.87;
+/** Against the body's size. Anything larger is a title, and no author. */
+const LARGEST_NAME = 1.15;
 /** Text beside a profile picture begins at least this far in, as a share of the width. */
 const AVATAR_WIDTH = 0.11;
 
-const MESSAGE_FIELD = /message|메[시세]지/i;
-const HANDLE = /^@[\w.]+$/;
-const NAME_AND_STAMP =
-  /^\S+(?: \S+)? (?:(Today at|Yesterday at|오늘|어제) )?(?:오[전후] )?\d\d?:\d\d(?: ?[AP]M)?$/;
-const MINUTES = /^(?:\S )?\d\d? ?min$/;
+const HANDLE = /(?:^| )@[\w.]+(?: |$)/;
+/** An account's name and a short age: "rainy_spokes · 3d". */
+const ACCOUNT_AND_AGE = /^(?=.*[_.·•])[\w./]+ (?:\S )?\w+$/;
 
-/** A chat has a field for a message, or small clocks that are in no column of times. */
-export function looksLikeChat(rows: Row[], screen: Screen): boolean {
-  const lines = rows.flat();
-  const clocks = rows.flatMap((row) =>
-    row.filter(
-      (line, i) =>
-        (isClock(line.text) || MINUTES.test(line.text)) &&
-        isSmall(line, screen) &&
-        (i > 0 || line.x > screen.width * 0.15),
-    ),
-  );
-  return (
-    clocks.length >= CLOCKS_OF_A_CHAT ||
-    (lines.some(
-      ({ text, y }) => y > screen.height / 2 && isPrompt(text) && MESSAGE_FIELD.test(text),
-    ) &&
-      lines.every((line) => line.size < 1.35 * screen.bodySize || line.text.length < 6))
-  );
-}
-
-/** Parts a line from a smaller clock that the recognizer read as its last words. */
-export function detachClock(line: Line): Line[] {
-  const { tokens } = line;
-  const length = [3, 2, 1].find(
-    (n) =>
-      tokens.length > n &&
-      isClock(
-        tokens
-          .slice(-n)
-          .map((token) => token.text)
-          .join(" "),
-      ),
-  );
-  if (!length) return [line];
-  const [words, clock] = [lineOf(tokens.slice(0, -length)), lineOf(tokens.slice(-length))];
-  return clock.size < INLINE_STAMP_SIZE * words.size ? [words, clock] : [line];
-}
+const isNameLike = ({ text, tokens }: Line): boolean =>
+  tokens.length <= LONGEST_NAME_WORDS && isLabelLike(text) && !hasValue(text) && !namesFact(text);
 
 /** "Ravi @ravi · 1d", "By Hattie · Nov 22, 2026", "오후 3:12 · 조회 12만회". */
 function isByline(line: Line, screen: Screen): boolean {
   const { text, tokens } = line;
-  if (tokens.length > LONGEST_BYLINE_WORDS + 4) return false;
-  const header = screen.isChat ? NAME_AND_STAMP.exec(text) : null;
-  if (header && isSmall(line, screen, header[1] ? 0.98 : undefined)) return true;
-  const parts = text.split(/ ?[·•|] ?/).filter(Boolean);
-  if (endsWithAge(text) && tokens.length <= LONGEST_BYLINE_WORDS && !/[.!?]$/.test(text)) {
-    const isShortAge = /\d[a-z]{1,2}$/.test(text);
-    if (tokens.some((token) => HANDLE.test(token.text))) return true;
-    if (
-      isShortAge
-        ? /^[\w.]+ (?:\S )?\w+$/.test(text) && /[_.·•]/.test(text)
-        : parts.length > 1 || isSmall(line, screen)
-    )
-      return true;
+  if (
+    screen.isChat &&
+    (isNameAndDay(text)
+      ? line.size < screen.bodySize
+      : isSmall(line, screen) && isNameAndClock(text))
+  ) {
+    return true;
   }
+  if (isSmall(line, screen) && endsWithViews(text)) return true;
+  const parts = partsOf(text);
+  if (tokens.length <= LONGEST_BYLINE_WORDS && !/[.!?]$/.test(text) && endsWithAge(text)) {
+    // "2m" and "5d" are also a length and a camera.
+    const isAmbiguous = /\d[a-z]{1,2}$/i.test(text);
+    if (HANDLE.test(text) || ACCOUNT_AND_AGE.test(text) || (!isAmbiguous && parts.length > 1)) {
+      return true;
+    }
+  }
+  const isAboutPost = (part: string): boolean => isCount(part) || isAge(part) || /^by /i.test(part);
   return (
     parts.length > 1 &&
-    parts.some(
-      (part) => isCount(part) || isAge(part) || /^by /i.test(part) || /@\w+$/.test(part),
-    ) &&
+    parts.some((part) => isAboutPost(part) || HANDLE.test(part)) &&
     parts.every(
-      (part) =>
-        isCount(part) ||
-        isStamp(part) ||
-        isAge(part) ||
-        (isLabelLike(part) && findValues(part).length === 0),
+      (part) => isAboutPost(part) || isStamp(part) || (isLabelLike(part) && !hasValue(part)),
     )
   );
 }
 
-/** A time or a day that says when something was sent or posted, rather than stating a fact. */
-function isPostingStamp(line: Line, context: Context): boolean {
-  const { screen, neighboursOf } = context;
-  const { left, right: next, above } = neighboursOf(line);
-  if (isAge(line.text))
-    return (
-      !mayEndWrap(line, context) &&
-      (isSmall(line, screen) || (!left && !next && /\D{2}$/.test(line.text)))
-    );
-  const isChatStamp = screen.isChat && (MINUTES.test(line.text) || isBareCount(line.text));
-  if (!isStamp(line.text) && !isClock(line.text) && !isChatStamp) return false;
-  if (mayEndWrap(line, context) && !isSmall(line, screen)) return false;
-  if (screen.isChat) {
-    const isDivider = !left && !next && Math.abs(centerX(line) / screen.width - 0.5) < 0.03;
-    return isDivider || isSmall(line, screen);
-  }
-  if ((left && namesFact(left.text)) || (above && namesFact(above.text))) return false;
-  const isInTable = [left, next].some(
-    (other) =>
-      other && !isCount(other.text) && other.size < line.size * 1.1 && !isSmall(other, screen),
-  );
-  const leadsRow =
-    !left && next && !isCount(next.text) && !isControl(next.text.split(/ [·•] /)[0] ?? "");
-  return isSmall(line, screen) && !isInTable && !leadsRow;
+/** The name that stands just before a stamp, on its row or over it beside a profile picture. */
+function authorOf(stamp: Line, { screen, neighboursOf }: Context): Line | undefined {
+  const { left, above } = neighboursOf(stamp);
+  const name = left ?? above;
+  if (!name || screen.isChat || name.size > LARGEST_NAME * screen.bodySize || !isNameLike(name))
+    return undefined;
+  if (left)
+    return stamp.x - right(left) < NAME_GAP_EM.beside * left.size ||
+      (isAge(stamp.text) && left.x > AVATAR_WIDTH * screen.width)
+      ? left
+      : undefined;
+  const over = neighboursOf(name).above;
+  const standsFirst = !over || name.y - bottom(over) > name.size;
+  const isClose =
+    shareLeftEdge(name, stamp) && stamp.y - bottom(name) < NAME_GAP_EM.text * name.size;
+  return standsFirst && isClose && name.x > AVATAR_WIDTH * screen.width ? name : undefined;
 }
 
-const isNameLike = ({ text, tokens }: Line): boolean =>
-  isLabelLike(text) && tokens.length <= 3 && findValues(text).length === 0;
+/** In a chat, clocks and counts of unread are small, and a day's divider is centred. */
+function isChatStamp(line: Line, { screen, neighboursOf }: Context): boolean {
+  const { text } = line;
+  const { left, right: next, above } = neighboursOf(line);
+  if (isSmall(line, screen) || (above && line.size < STAMP_SIZE * above.size))
+    return isStamp(text) || isAge(text) || isDuration(text) || isBareCount(text);
+  return !left && !next && isCentered(line, screen) && isStamp(text);
+}
 
-/** A name stands just above its message or comment: smaller than it, or with a clock beside it. */
-function isSender(line: Line, context: Context): boolean {
+/** Whether a time or a day says when something was posted. In doubt it states a fact. */
+function isPostStamp(line: Line, context: Context): boolean {
   const { screen, neighboursOf } = context;
-  const { below, left, right: next } = neighboursOf(line);
-  if (!below || left || !isNameLike(line) || namesFact(line.text) || mayEndWrap(line, context))
+  const { left, right: next, above } = neighboursOf(line);
+  // "3일 전" beside "50% 환불" is a condition.
+  if (
+    [left, next].some(
+      (cell) => cell && !isCount(cell.text) && (hasValue(cell.text) || namesFact(cell.text)),
+    )
+  )
     return false;
+  if (isAge(line.text)) return isSmall(line, screen) || (!left && !next && /\D\D$/.test(line.text));
+  if (!left && !next && isCentered(line, screen) && isRecentDay(line.text)) return true;
+  if (!isSmall(line, screen) || !isStamp(line.text)) return false;
+  if (above && namesFact(above.text)) return false;
+  if (next && isCount(next.text)) return true;
+  if (next || (left && !isSmall(left, screen) && !authorOf(line, context))) return false;
+  return (
+    !above ||
+    /\d:\d\d/.test(line.text) ||
+    isNotice(above.text) ||
+    authorOf(line, context) !== undefined
+  );
+}
+
+/** A name stands just over its message or comment: smaller than it, or with a clock beside it. */
+function isSender(line: Line, { screen, neighboursOf }: Context): boolean {
+  const { below, left, right: next } = neighboursOf(line);
+  if (!below || left || line.tokens.length > LONGEST_NAME_WORDS) return false;
   const gap = (below.y - bottom(line)) / below.size;
   const isSmaller = line.size < NAME_SIZE * below.size;
-  if (screen.isChat && isSmaller && isSmall(line, screen)) return gap < NAME_GAP_EM.bubble;
-  if (gap > NAME_GAP_EM.text || !shareLeftEdge(line, below) || line.x < AVATAR_WIDTH * screen.width)
+  if (screen.isChat && isSmaller && below.size < LARGEST_NAME * screen.bodySize)
+    return gap < NAME_GAP_EM.bubble && isNameLike(line);
+  if (
+    gap > NAME_GAP_EM.text ||
+    !shareLeftEdge(line, below) ||
+    line.x < AVATAR_WIDTH * screen.width ||
+    !isNameLike(line)
+  ) {
     return false;
+  }
   if (next) return screen.isChat && isStamp(next.text) && next.x - right(line) < line.size;
   return (
     isSmaller &&
     line.tokens.length <= 2 &&
-    below.size < 1.1 * screen.bodySize &&
+    below.size < LARGEST_NAME * screen.bodySize &&
     !isLabelLike(below.text)
   );
 }
 
-/** The name that stands just before a stamp, on its row or over it. */
-function authorOf(stamp: Line, { screen, neighboursOf }: Context): Line[] {
-  if (screen.isChat) return [];
-  const { left, above } = neighboursOf(stamp);
-  if (left) return isNameLike(left) && stamp.x - right(left) < 2 * left.size ? [left] : [];
-  const isIndented = above && above.x > screen.width * AVATAR_WIDTH && shareLeftEdge(above, stamp);
-  const overAuthor = above && neighboursOf(above).above;
-  const standsFirst = above && (!overAuthor || above.y - bottom(overAuthor) > above.size);
-  return isIndented &&
-    standsFirst &&
-    isNameLike(above) &&
-    above.size < 1.15 * screen.bodySize &&
-    stamp.y - bottom(above) < above.size * 0.8
-    ? [above]
-    : [];
-}
-
 /** Who posted and when. */
 export function findStamps(rows: Row[], context: Context): Line[] {
+  const isStampLine = context.screen.isChat ? isChatStamp : isPostStamp;
   return rows.flat().flatMap((line) => {
-    if (isByline(line, context.screen) || isPostingStamp(line, context)) {
-      return [line, ...authorOf(line, context)];
+    if (mayEndWrap(line, context) && !isSmall(line, context.screen)) return [];
+    if (isByline(line, context.screen) || isStampLine(line, context)) {
+      const author = authorOf(line, context);
+      return author ? [line, author] : [line];
     }
-    return isSender(line, context) ? [line] : [];
+    return isSender(line, context) && !mayEndWrap(line, context) ? [line] : [];
   });
 }

@@ -6,66 +6,88 @@ import { anyOf, isOneOf } from "../lexicon/wordList";
 const LONGEST_PHRASE = 90;
 const LONGEST_LABEL = { words: 4, characters: 28 };
 
-/** An icon that was read as one character before the words. */
-const LEADING_ICON = /^(?:[^\p{L}\p{N}#@$£€₩([]+|[QOo] )/u;
-const TRAILING_MARKS = /[^\p{L}\p{N})]+$/u;
+/** What icons before and after the words are read as: signs, or one letter apart. */
+const LEADING_ICON = /^(?:[^\p{L}\d#@$£€₩([]+|[\p{L}@#] (?=\d|\S{2}))/u;
+const TRAILING_ICON = /(?:[^\p{L}\d)]+|(?<=\S{2}) [A-Za-zㄱ-ㅣ]|(?<=:\d\d|M) ?v{1,2})$/u;
 
-/** Applies a test to a short text without the icons around it. */
+type Test = (text: string) => boolean;
+
+/** Applies a test to a short text, as it stands and without the icons around it. */
 const phraseTest =
-  (test: (phrase: string) => boolean) =>
-  (text: string): boolean =>
-    text.length <= LONGEST_PHRASE &&
-    test(text.replace(LEADING_ICON, "").replace(TRAILING_MARKS, ""));
+  (test: Test): Test =>
+  (text) => {
+    if (text.length > LONGEST_PHRASE) return false;
+    if (test(text)) return true;
+    const bare = text.replace(LEADING_ICON, "").replace(TRAILING_ICON, "");
+    return bare !== text && test(bare);
+  };
 
-const patternTest = (source: string): ((text: string) => boolean) => {
+function patternTest(source: string): Test {
   const pattern = new RegExp(source, "iu");
   return phraseTest((phrase) => pattern.test(phrase));
-};
+}
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
 export const isControl = phraseTest(isOneOf(en.controls, ko.controls));
 export const isDestination = phraseTest(isOneOf(en.destinations, ko.destinations));
-export const soundsLikeTab = patternTest(`^\\S{0,4}${anyOf(ko.destinationEndings)}$`);
 export const isAdvertMark = phraseTest(isOneOf(en.advertMarks, ko.advertMarks));
-export const isPrompt = patternTest(`^${anyOf(en.prompts, ko.prompts)}$`);
+export const isSpaceKey = phraseTest(isOneOf(en.spaceKeys, ko.spaceKeys));
+export const isPrompt = patternTest(`^${anyOf(en.prompts, ko.prompts)}[.…?]*$`);
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);
 export const headsSuggestions = patternTest(`^${anyOf(en.suggestions, ko.suggestions)}$`);
 export const mentionsCookies = patternTest(anyOf(en.cookieNotices, ko.cookieNotices));
+export const mentionsMessage = patternTest(anyOf(en.messageWords, ko.messageWords));
+export const endsWithViews = patternTest(` ${anyOf(en.viewCounts, ko.viewCounts)}$`);
+export const startsAtHome = patternTest(`^${anyOf(en.homeWords, ko.homeWords)} ?[>›»/]`);
+export const soundsLikeTab = patternTest(`^\\S{0,4}${anyOf(ko.destinationEndings)}$`);
+export const soundsLikeButton = patternTest(
+  `^${anyOf(en.buttonOpenings)}\\b|${anyOf(ko.buttonEndings, ko.buttonNouns)}$`,
+);
+export const endsInButtonNoun = patternTest(`${anyOf(ko.buttonNouns)}$`);
+
+/** How long ago something was posted: "2 days ago", "3h". */
 export const isAge = patternTest(`^${anyOf(en.ages, ko.ages)}$`);
 export const endsWithAge = patternTest(`[ ·•]${anyOf(en.ages, ko.ages)}$`);
-export const soundsLikeButton = patternTest(
-  `^${anyOf(en.buttonOpenings)}\\b|${anyOf(ko.buttonEndings)}$`,
+/** An age only where its company says so: "2 hr", "5시간". */
+export const isDuration = patternTest(`^\\d\\d? ?${anyOf(en.timeUnits, ko.timeUnits)}$`);
+
+const CLOCK = String.raw`(?:${anyOf(ko.halfDays)} ?)?\d\d?[:.]\d\d(?: ?[ap]\.?m)?`;
+export const isClock = patternTest(`^${CLOCK}$`);
+export const isRecentDay = patternTest(`^${anyOf(en.recentDays, ko.recentDays)}$`);
+export const isNameAndClock = patternTest(`^\\S+(?: \\S+)? ${CLOCK}$`);
+export const isNameAndDay = patternTest(
+  `^\\S+(?: \\S+)? ${anyOf(en.recentDays, ko.recentDays)} ?${CLOCK}$`,
 );
 
-export const isClock = patternTest(
-  String.raw`^(?:오[전후] ?)?\d\d?[:.]\d\d(?: ?[ap]\.?m)?(?: ?[v✓✔/]+)?$`,
-);
 /** The place in a gallery or a video, or its speed: "2 / 5", "18:42 / 51:07", "1.25x". */
 export const isPager = patternTest(
   String.raw`^(?:\d{1,3} / \d{1,3}|[\d:]{4,8} ?/ ?\d+:[\d:]{2,5}|[012]\.\d\d?x)$`,
 );
-export const isWebAddress = patternTest(String.raw`^(?:https?://)?[\w-]+(?:\.[\w-]+)+(?:/\S*)?$`);
+export const isWebAddress = patternTest(
+  String.raw`^(?:https?://)?[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}(?:/\S*)?$`,
+);
 
 /** A few words that are no sentence. */
 export const isLabelLike = (text: string): boolean =>
   text.length <= LONGEST_LABEL.characters &&
   text.replace(LEADING_ICON, "").split(" ").length <= LONGEST_LABEL.words &&
-  !/[.!?,]$/.test(text);
+  !/\p{L}[.!?,]$/u.test(text);
 
 const counted = new Set([...en.counted, ...ko.counted]);
 const countFillers = new Set([...en.countFillers, ...ko.countFillers]);
 
 /** "1,204 likes", "조회 416 · 댓글 4", "★ 4.8 (641)". */
-export function isCount(text: string): boolean {
-  if (text.length > LONGEST_PHRASE || !/\d/.test(text)) return false;
-  const words = wordsOf(text).filter((word) => !countFillers.has(word));
-  return words.length > 0 ? words.every((word) => counted.has(word)) : /[★☆]/.test(text);
-}
+export const isCount = phraseTest((phrase) => {
+  // Prices, dates and phone numbers count nothing.
+  if (!/\d/.test(phrase) || /[$£€₩]|\d[-/~]\d|:\d\d|\d{7}/.test(phrase)) return false;
+  const words = wordsOf(phrase).filter((word) => !countFillers.has(word));
+  return words.length > 0 ? words.every((word) => counted.has(word)) : /[★☆]/.test(phrase);
+});
 
 /** A number that says nothing without its icon: "21", "3.4k", "1.2만". */
-export const isBareCount = phraseTest((phrase) =>
-  /^(?:\d{1,4}|\d{1,3},\d{3}|\d{1,3}(?:\.\d)? ?[km만천])$/i.test(phrase),
+export const isBareCount = patternTest(
+  String.raw`^(?:\d{1,4}|\d{1,3},\d{3}|\d{1,3}(?:\.\d)? ?${anyOf(en.thousands, ko.thousands)})$`,
 );
 
 const stampWords = new Set([...en.stampWords, ...ko.stampWords]);
@@ -77,4 +99,5 @@ export const isStamp = phraseTest((phrase) => {
   return words.length > 0 || /\d:\d\d|\d{4}[./-] ?\d|\d\d[./]\d\d[./]\d\d/.test(phrase);
 });
 
-export const keyboardRows = [...en.keyboardRows, ...ko.keyboardRows];
+/** The parts of a line such as "Ravi · 3h · Edited". */
+export const partsOf = (text: string): string[] => text.split(/ ?[·•|] ?/).filter(Boolean);

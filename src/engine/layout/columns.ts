@@ -1,37 +1,87 @@
-import { centerX, right } from "../geometry";
+import { centerX, enclose, right } from "../geometry";
+import type { Box } from "../types";
 import { textWidth } from "./glyphs";
-import type { Line, Screen } from "./model";
+import type { Line, Run, Screen } from "./model";
+import { type NeighboursOf, shareCenter, shareLeftEdge, shareRightEdge } from "./neighbours";
+import { hangsUnder } from "./stacks";
 
-/** Lines that begin within this distance of each other, in body sizes, are in one column. */
+/** Lines that begin within this distance of each other are in one column. */
 const COLUMN_WIDTH_EM = 1.5;
-/** What the estimates of widths may be off by. */
-const SLACK_EM = 0.35;
-const SPACE_EM = 0.26;
+/** A space, and what the estimate of a word's width may be off by. */
+const SPACE_EM = 0.6;
+/** Text narrower than this does not wrap unless something beside it makes it. */
+const NARROWEST_COLUMN_EM = 9;
+const CELL_PADDING_EM = 2;
+// Shares of the image's width.
 const WIDEST_MARGIN = 0.1;
-/** A chat's bubble grows to at least this share of the width before its text wraps. */
 const NARROWEST_FULL_BUBBLE = 0.55;
 
-/** The furthest that any line reaches among those that begin where a line begins. */
-export function findColumnEdges(lines: Line[], screen: Screen): (line: Line) => number {
+/**
+ * How near a line comes to wrapping by itself: the furthest edge that the next line's first word
+ * would have passed on it. That of its own block, of all text in its column, or the margin.
+ */
+export type Fullness = "none" | "block" | "column" | "margin";
+
+export interface Columns {
+  screen: Screen;
+  neighboursOf: NeighboursOf;
+  /** The furthest that any line reaches among those that begin where this one does. */
+  edgeOf: (line: Line) => number;
+}
+
+export function findColumns(lines: Line[], neighboursOf: NeighboursOf, screen: Screen): Columns {
   const columnOf = (line: Line): number => Math.floor(line.x / (COLUMN_WIDTH_EM * screen.bodySize));
   const edges = new Map<number, number>();
   for (const line of lines) {
     edges.set(columnOf(line), Math.max(edges.get(columnOf(line)) ?? 0, right(line)));
   }
-  return (line) => Math.max(...[-1, 0, 1].map((step) => edges.get(columnOf(line) + step) ?? 0));
+  const edgeOf = (line: Line): number =>
+    Math.max(...[-1, 0, 1].map((step) => edges.get(columnOf(line) + step) ?? 0));
+  return { screen, neighboursOf, edgeOf };
 }
 
-/** How wide `above` would be with the first word of `below` on it. */
-export function widthWithNextWord(above: Line, below: Line): number {
-  const word = below.tokens[0]?.text ?? "";
-  return above.w + (SPACE_EM + textWidth(word) + SLACK_EM) * above.size;
-}
+export const isCentered = (run: Run, screen: Screen): boolean =>
+  Math.abs(centerX(run) - screen.width / 2) < run.size * 0.75;
 
-export const isCentered = (line: Line, screen: Screen): boolean =>
-  Math.abs(centerX(line) - screen.width / 2) < line.size / 2;
+export const isWide = (run: Run): boolean => run.w > NARROWEST_COLUMN_EM * run.size;
 
 /** Where text that begins with this line would meet the screen's margin or its bubble's edge. */
-export function marginOf(line: Line, screen: Screen): number {
-  const margin = screen.width - Math.min(line.x, WIDEST_MARGIN * screen.width);
-  return screen.isChat ? Math.min(margin, line.x + NARROWEST_FULL_BUBBLE * screen.width) : margin;
+function marginOf(line: Line, { width, isChat }: Screen): number {
+  const margin = width - Math.min(line.x, WIDEST_MARGIN * width);
+  return isChat ? Math.min(margin, line.x + NARROWEST_FULL_BUBBLE * width) : margin;
+}
+
+function fullnessOf(
+  above: Line,
+  below: Line,
+  block: Box,
+  nextCellX: number,
+  { screen, neighboursOf, edgeOf }: Columns,
+): Fullness {
+  const w = above.w + (SPACE_EM + textWidth(below.tokens[0]?.text ?? "")) * above.size;
+  const isRagged =
+    !shareLeftEdge(above, below) &&
+    !hangsUnder(above, below) &&
+    (shareCenter(above, below) || shareRightEdge(above, below));
+  const reach = (isRagged ? block.x : above.x) + w;
+  if (reach < right(block)) return "none";
+  const wouldBeWide = isWide({ ...above, w });
+  const meetsCell = reach > nextCellX - CELL_PADDING_EM * above.size;
+  if (meetsCell && (wouldBeWide || !neighboursOf(below).right)) return "margin";
+  if (isRagged && isCentered(above, screen)) {
+    return w > (1 - 2 * WIDEST_MARGIN) * screen.width ? "margin" : "block";
+  }
+  if (reach > marginOf(above, screen) && (wouldBeWide || neighboursOf(above).left)) return "margin";
+  return reach > edgeOf(above) && wouldBeWide ? "column" : "block";
+}
+
+/** The fullness of each line of a block of text. The last has nothing to wrap into. */
+export function measureFullness(stack: Line[], columns: Columns): Fullness[] {
+  const block = enclose(stack);
+  let nextCellX = Infinity;
+  return stack.map((line, i) => {
+    const [next, below] = [columns.neighboursOf(line).right, stack[i + 1]];
+    if (next || right(line) > nextCellX) nextCellX = next?.x ?? Infinity;
+    return below ? fullnessOf(line, below, block, nextCellX, columns) : "none";
+  });
 }

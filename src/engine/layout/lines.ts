@@ -78,6 +78,12 @@ const byPosition = (a: Line, b: Line): number =>
   a.h - b.h ||
   Number(a.text > b.text) - Number(a.text < b.text);
 
+/** A recognizer that reads in strips can return one line twice. */
+const repeats = (line: Line, last: Line | undefined): boolean =>
+  line.text === last?.text &&
+  overlapX(line, last) > line.w / 2 &&
+  overlapY(line, last) > line.h / 2;
+
 function startsRow(line: Line, last: Line, [first = last]: Line[]): boolean {
   return (
     overlapY(line, first) < ROW_OVERLAP * Math.min(line.h, first.h) ||
@@ -92,7 +98,8 @@ export function findRows(page: Page): Row[] {
       ? splitCells(tokensOf(block, index))
       : [],
   );
-  return splitBefore(lines.sort(byPosition), startsRow).map((row) =>
+  const distinct = lines.sort(byPosition).filter((line, i) => !repeats(line, lines[i - 1]));
+  return splitBefore(distinct, startsRow).map((row) =>
     joinPieces(
       row.sort((a, b) => a.x - b.x),
       (left, next) =>

@@ -1,4 +1,4 @@
-import { markerOf } from "../sections/markers";
+import { markerOf } from "./markers";
 import type { Line, Row } from "./model";
 import {
   areStacked,

@@ -1,4 +1,3 @@
-import { markerOf } from "../sections/markers";
 import {
   dangles,
   endsOpenly,
@@ -9,17 +8,20 @@ import {
   startsMidWord,
 } from "../sentences/grammar";
 import { continuesAddress } from "../sentences/spacing";
+import { type Clue, weigh } from "./clues";
+import type { Fullness } from "./columns";
+import { startsWithLabel } from "./labels";
+import { isBulleted, isListed, letterOf, markerOf } from "./markers";
 import type { Line } from "./model";
 
 /** The weight of clues at which a line is taken to go on in the next. */
 const WRAP_WEIGHT = 2;
-
-const LABELLED = /^[\p{L}][\p{L}\d '/&()-]{0,24}:(?: |$)/u;
-const ADDRESS_START = /^(?:https?:|www\.|[#@]\S|[\w.-]+\.[a-z]{2,}(?:\/|$)|\S+@\S+$)/i;
-
-/** How near a line comes to wrapping by itself: which edge its next word would have passed. */
-export type Fullness = "none" | "block" | "column" | "margin";
 const FULLNESS_WEIGHT: Record<Fullness, number> = { none: -3, block: 0, column: 1, margin: 2 };
+/** A line of up to this many words may be a label or a list's entry, however it ends. */
+const FEW_WORDS = 3;
+
+const PRICE = /^(?:\d\d?% )?(?:[$£€₩][\d,.]+|[\d,]{3,} ?\p{L}{1,2})$/u;
+const ADDRESS_START = /^(?:https?:|www\.|[#@]\S|[\w.-]+\.[a-z]{2,}(?:\/|$)|[\w.+-]+@\S+$)/i;
 
 /** The place where one line of a block of text ends and the next begins. */
 export interface LineBreak {
@@ -28,6 +30,7 @@ export interface LineBreak {
   /** The first line of the paragraph that `above` is in. */
   opening: Line;
   fullness: Fullness;
+  isChat: boolean;
   isCentered: boolean;
   /** The lines stand further apart than the page's wrapped lines do. */
   isLoose: boolean;
@@ -39,111 +42,111 @@ export interface LineBreak {
   hangs: boolean;
   /** Each line has a cell of its own beside it, as the rows of a table do. */
   bothHaveCells: boolean;
-  /** The block has lines that are plainly broken by their writer. */
+  /** A line next to these was plainly broken by its writer. */
   isInList: boolean;
+  /** The block has no other lines. */
+  isWholeBlock: boolean;
   /** `below`, or the lines that fill on from it, come to a sentence's end. */
   sentenceEndsLater: boolean;
   /** One of the next few lines ends a sentence, however they are broken. */
   sentenceEndsSoon: boolean;
 }
 
-const startsLower = (text: string): boolean => /^\(?[a-z]/.test(text);
-const startsUpper = (text: string): boolean => /^[A-Z]/.test(text);
-const startsDigit = (text: string): boolean => /^[\d½⅓¼¾⅔]/.test(text);
-const endsInAmount = (text: string): boolean => /\d ?\S{0,4}$/.test(text.slice(-12));
+const startsLower = ({ text }: Line): boolean => /^\(?[a-z]/.test(text);
+const startsUpper = ({ text }: Line): boolean => /^[A-Z]/.test(text);
+const startsWithNumber = ({ text }: Line): boolean => /^[\d½⅓⅔¼¾]/.test(text);
+const endsWithAmount = ({ text }: Line): boolean =>
+  /\d(?:\S{0,3}| [a-z]{1,5})$/.test(text.slice(-8));
+const lastWord = ({ tokens }: Line): string => tokens.at(-1)?.text ?? "";
+const firstWord = ({ tokens }: Line): string => tokens[0]?.text ?? "";
 
-const isMarked = (text: string): boolean =>
-  /^[※*]/.test(text) || (markerOf(text)?.kind ?? "bare") !== "bare";
+function startsEntry({ above, below, opening, fullness }: LineBreak): boolean {
+  // "다." also ends sentences, so a letter must follow the one before it.
+  if (letterOf(below.text) > 0 && letterOf(below.text) === letterOf(opening.text) + 1) return true;
+  // "… on" and "12. Bring …" is a number that ends a sentence.
+  const isWrappedNumber =
+    fullness !== "none" && dangles(above.text) && /^\d+[.)]$|^\d+\. [A-Z]/.test(below.text);
+  if (markerOf(below.text)?.kind === "step") return !isWrappedNumber;
+  return isBulleted(below.text) || /^[[【]/.test(below.text);
+}
 
-function startsEntry({ above, below, fullness }: LineBreak): boolean {
-  const kind = markerOf(below.text)?.kind;
-  if (kind === "step")
-    return !(
-      dangles(above.text) &&
-      /^\d+[.)]$|^\d+\. [A-Z]/.test(below.text) &&
-      fullness !== "none"
-    );
-  return kind === "bullet" || /^[※*[【]/.test(below.text);
+function layoutClues(lineBreak: LineBreak): Clue[] {
+  const { above, below, opening, fullness, isInList } = lineBreak;
+  const isFull = fullness !== "none";
+  const showsAmounts = endsWithAmount(above) || endsWithAmount(below) || startsWithNumber(below);
+  return [
+    [true, FULLNESS_WEIGHT[fullness]],
+    [lineBreak.hangs, 4],
+    [
+      isFull && (isListed(opening.text) || letterOf(opening.text) >= 0),
+      fullness === "block" ? 1 : 2,
+    ],
+    [lineBreak.isTight, 2],
+    [lineBreak.isDisplay && !showsAmounts, 4],
+    [lineBreak.isCentered && !isFull, 2],
+    [below.w < above.w / 2 && !isInList, 0.5],
+    [above !== opening, 0.5],
+    [lineBreak.isLoose, -3],
+    [lineBreak.bothHaveCells, -4],
+    [isInList, -1],
+  ];
+}
+
+/** Signs in the words that the upper line leaves its sentence unfinished. */
+function openingClues(lineBreak: LineBreak): Clue[] {
+  const { above, below, opening, fullness, sentenceEndsSoon } = lineBreak;
+  const isFull = fullness !== "none";
+  const [isOpen, mayBeOpen] = [endsOpenly(above.text), mayEndOpenly(above.text)];
+  const isProse = above.tokens.length > (mayBeOpen ? 2 : 4) && !/[\d:]/.test(above.text.slice(-8));
+  const endsWithNumber = isFull && /^[\d,./]+$/.test(lastWord(above)) && !startsWithNumber(below);
+  return [
+    [dangles(above.text), above.tokens.length > FEW_WORDS ? 5 : 2],
+    [isOpen, !isFull && sentenceEndsSoon ? 4 : 2],
+    [!isOpen && (mayBeOpen || mayDangle(above.text)), 1],
+    [lineBreak.isCentered && sentenceEndsSoon && isProse, 3],
+    [lineBreak.sentenceEndsLater, 1.5],
+    [isFull && startsMidWord(below.text), 3],
+    [startsLower(below) && /[A-Z]/.test(opening.text.slice(0, 12)), 2],
+    [endsWithNumber, below.tokens.length === 1 ? 3.5 : 0.5],
+    [isFull && above.text.endsWith(":"), 1],
+  ];
+}
+
+/** Signs in the words that the lower line stands by itself. */
+function closingClues(lineBreak: LineBreak): Clue[] {
+  const { above, below, opening } = lineBreak;
+  const areLowerCaseNotes =
+    !lineBreak.isChat && !lineBreak.sentenceEndsLater && startsLower(opening) && startsLower(below);
+  return [
+    [startsWithLabel(below.text), -4],
+    [opening.text.startsWith("#") || /^\[.*\]$/.test(above.text), -3],
+    [startsWithNumber(opening) && startsWithNumber(below) && !isListed(opening.text), -2.5],
+    [PRICE.test(below.text), -3],
+    [endsPlainly(above.text), -2],
+    [ADDRESS_START.test(below.text) && !above.text.endsWith(":"), -2],
+    [above === opening && startsUpper(above) && startsUpper(below) && below.tokens.length > 2, -1],
+    [endsWithAmount(above) && endsWithAmount(below), -1],
+    [areLowerCaseNotes && lineBreak.isWholeBlock && below.w > 0.6 * above.w, -1],
+  ];
+}
+
+/** A web address that runs on, or one under the few words that name it. */
+function leadsIntoAddress({ above, below, fullness, isLoose, isWholeBlock }: LineBreak): boolean {
+  if (isLoose || below.tokens.length > 1) return false;
+  if (fullness !== "none" && continuesAddress(lastWord(above), firstWord(below))) return true;
+  const isName = above.tokens.length <= FEW_WORDS && !/[\d.!?/]/.test(above.text);
+  return isWholeBlock && isName && ADDRESS_START.test(below.text) && !/^[#@]/.test(below.text);
 }
 
 /** Whether the lower line goes on with the paragraph of the upper one. */
 export function continuesParagraph(lineBreak: LineBreak): boolean {
-  const { above, below, opening, fullness, isLoose, hangs, bothHaveCells } = lineBreak;
+  const { above, below, fullness, isLoose, hangs, bothHaveCells } = lineBreak;
   if (startsEntry(lineBreak)) return false;
-  const [before, after] = [above.tokens.at(-1)?.text ?? "", below.tokens[0]?.text ?? ""];
-  if (
-    fullness !== "none" &&
-    !isLoose &&
-    below.tokens.length === 1 &&
-    continuesAddress(before, after)
-  )
-    return true;
+  if (!bothHaveCells && leadsIntoAddress(lineBreak)) return true;
   if (endsSentence(above.text)) {
-    const isAbbreviation =
-      before.endsWith(".") &&
-      (startsLower(below.text) || /^(?:[A-Z][a-z]{1,3}|approx|e\.g|i\.e)\.$/.test(before));
-    return (
-      !isLoose &&
-      !bothHaveCells &&
-      (hangs || (fullness !== "none" && (isAbbreviation || !LABELLED.test(below.text))))
-    );
+    const fillsOn = fullness !== "none" && (startsLower(below) || !startsWithLabel(below.text));
+    return !isLoose && !bothHaveCells && (hangs || fillsOn);
   }
-  const isOpen = endsOpenly(above.text);
-  const endsOnCounter =
-    fullness !== "none" &&
-    /(?:^|\s)[\d,./]+$/.test(before) &&
-    below.tokens.length === 1 &&
-    !startsDigit(below.text);
-  const isList = lineBreak.isInList;
-  const clues: [holds: boolean, weight: number][] = [
-    [true, FULLNESS_WEIGHT[fullness]],
-    [hangs, 4],
-    [fullness !== "none" && isMarked(opening.text), 2],
-    [lineBreak.isTight, 2],
-    [
-      lineBreak.isDisplay &&
-        !endsInAmount(above.text) &&
-        !startsDigit(below.text) &&
-        !/\d\S{0,2}$/.test(below.text),
-      4,
-    ],
-    [/^[$£€₩]/.test(below.text) && below.tokens.length === 1 && !endsSentence(below.text), -2],
-    [
-      lineBreak.isCentered &&
-        lineBreak.sentenceEndsSoon &&
-        above.tokens.length > (mayEndOpenly(above.text) ? 2 : 4) &&
-        !/\d|:/.test(above.text.slice(-8)),
-      3,
-    ],
-    [endsOnCounter, 3],
-    [isLoose, -3],
-    [bothHaveCells, -4],
-    [isList, -1],
-    [dangles(above.text) && above.tokens.length > 3, 5],
-    [dangles(above.text) && above.tokens.length <= 3, 2],
-    [mayDangle(above.text) || (!isOpen && mayEndOpenly(above.text)), 1],
-    [isOpen, 2],
-    [isOpen && fullness === "none" && lineBreak.sentenceEndsSoon, 2],
-    [lineBreak.isCentered && fullness === "none", 2],
-    [fullness !== "none" && startsMidWord(below.text), 3],
-    [endsPlainly(above.text), -2],
-    [lineBreak.sentenceEndsLater, 1.5],
-    [startsLower(below.text) && /[A-Z]/.test(opening.text.slice(0, 12)), 2],
-    [below.w < above.w / 2 && !isList, 0.5],
-    [above !== opening, 0.5],
-    [startsUpper(below.text) && below.tokens.length > 2 && startsUpper(opening.text), -1],
-    [LABELLED.test(below.text), -4],
-    [ADDRESS_START.test(below.text) && !above.text.endsWith(":"), -2],
-    [above.text.endsWith(":") && fullness !== "none", 1],
-    [
-      startsDigit(opening.text) &&
-        startsDigit(below.text) &&
-        markerOf(opening.text)?.kind !== "step",
-      -2.5,
-    ],
-    [endsInAmount(above.text) && endsInAmount(below.text), -1],
-    [/\d$/.test(before) && /^[a-z가-힣]/.test(after) && fullness !== "none", 0.5],
-    [opening.text.startsWith("#") || /^\[.*\]$/.test(above.text), -3],
-  ];
-  return clues.reduce((sum, [holds, weight]) => sum + (holds ? weight : 0), 0) >= WRAP_WEIGHT;
+  const clues = [layoutClues, openingClues, closingClues].flatMap((find) => find(lineBreak));
+  return weigh(clues) >= WRAP_WEIGHT;
 }

@@ -1,16 +1,20 @@
 import { find as findLinks } from "linkifyjs";
 
+import { hasValue, startsWithLabel } from "../layout/labels";
 import * as en from "../lexicon/en/sections";
 import * as ko from "../lexicon/ko/sections";
 import { anyOf } from "../lexicon/wordList";
 import { endsSentence } from "../sentences/grammar";
 import type { Section } from "../types";
-import { findValues } from "../values/findValues";
 
+/** A label with a value of up to this many characters in all states one plain fact. */
+const LONGEST_FACT = 40;
+
+const CLAUSE_START = String.raw`(?:^|[,:;–—-] |\b${anyOf(en.clauseOpeners)} )`;
 const CAUTION = new RegExp(
   [
-    `(?:\\b|(?=n't))${anyOf(en.cautions)}\\b`,
-    `(?:^|[,:;–—-] |\\b(?:please|but|so|and|just) )${anyOf(en.cautionOpenings)}(?![a-z])`,
+    String.raw`(?:\b|(?=n't))${anyOf(en.cautions)}\b`,
+    `${CLAUSE_START}${anyOf(en.cautionOpenings)}(?![a-z])`,
     anyOf(ko.cautions),
     `^${anyOf(ko.cautionOpenings)}`,
   ].join("|"),
@@ -18,31 +22,37 @@ const CAUTION = new RegExp(
 );
 const SOURCE = new RegExp(`^[([]?${anyOf(en.sourceOpenings, ko.sourceOpenings)}`, "i");
 const PLACE = new RegExp(`^${anyOf(en.placeLabels, ko.placeLabels)}`, "i");
-const LABELLED = /^[^:]{1,20}: /;
-const LONGEST_FACT = 40;
 const HANDLE = /(?:^|[\s(:])@[a-z_][\w.]+/i;
+const HASHTAGS = /^#\p{L}\S*(?: #\S+)+$/u;
 const PHONE_NUMBER =
-  /(?:\b0\d{1,2}[- ]\d{3,4}[- ]|\(\d{3}\) ?\d{3}-|\b\d{3}-\d{3}-|\b1[5-8]\d\d-|\b555-)\d{4}\b/;
+  /(?:\b0\d{1,2}[- ]\d{3,4}[- ]|\(\d{3}\) ?\d{3}-|\b\d{3}-\d{3}-|\b1[5-8]\d\d-)\d{4}\b/;
+const NUMBER_WORD = /(?:^| )\d[\d.,/~–-]*(?:[가-힣]{1,3}|[A-Z])?(?: |$)/;
 
 const pointsElsewhere = (text: string): boolean =>
   SOURCE.test(text) ||
   HANDLE.test(text) ||
+  HASHTAGS.test(text) ||
   PHONE_NUMBER.test(text) ||
-  (/\w\.\w/.test(text) && findLinks(text).length > 0);
+  (/\w\.[a-z]{2}/i.test(text) && findLinks(text).length > 0);
 
-/** A number that stands as a word in a short fact, as in "Seats 24", is a quantity without a unit. */
-const namesNumber = (text: string): boolean =>
-  text.length <= LONGEST_FACT &&
-  /(?:^| )\d[\d.,/~–-]*(?:[가-힣]{1,3}|[A-Z])?(?: |$)/.test(text) &&
-  !PLACE.test(text);
+/** A number beside a label, as in "Seats 24", is a quantity even without a unit. */
+const isCounted = (text: string): boolean =>
+  text.length <= LONGEST_FACT && NUMBER_WORD.test(text) && !PLACE.test(text);
 
-/** The section of a sentence that is no numbered step, given the one that its heading names. */
-export function sectionOf(text: string, headingSection: Section | null, isPair: boolean): Section {
-  const isLabelled = isPair || LABELLED.test(text);
-  if (headingSection === "cautions" && !pointsElsewhere(text)) return "cautions";
+export interface Setting {
+  /** The section that the heading above names. */
+  headingSection: Section | null;
+  /** The text is a label and its value, or a row of a table. */
+  hasCells: boolean;
+}
+
+/** The section of a sentence that is no numbered step. */
+export function sectionOf(text: string, { headingSection, hasCells }: Setting): Section {
   if (CAUTION.test(text.replaceAll("’", "'"))) return "cautions";
   if (pointsElsewhere(text)) return "references";
-  if (headingSection && !(headingSection === "conditions" && endsSentence(text)))
-    return headingSection;
-  return findValues(text).length > 0 || (isLabelled && namesNumber(text)) ? "conditions" : "key";
+  // A sentence under the ingredients is a remark, and no ingredient.
+  const isRemark = headingSection === "conditions" && endsSentence(text);
+  if (headingSection && !isRemark) return headingSection;
+  const isLabelled = hasCells || startsWithLabel(text);
+  return hasValue(text) || (isLabelled && isCounted(text)) ? "conditions" : "key";
 }

@@ -1,131 +1,134 @@
-import { bottom, right } from "../geometry";
-import { entryOf } from "../layout/entries";
+import { right } from "../geometry";
+import { isBadge, isBulleted, markerOf, type NumberMarker, partAt } from "../layout/markers";
 import type { Entry, Token } from "../layout/model";
 import { hangsUnder } from "../layout/stacks";
 import { endsSentence } from "../sentences/grammar";
-import { type Marker, markerOf, partAt } from "./markers";
+import { gapBetween, joinBadges } from "./badges";
 
 /** The rest of a step stands at most this far under its last line. */
 const STEP_GAP_EM = 1.1;
-/** A number on a line of its own stands at most this far over its text. */
-const BADGE_GAP_EM = 2.5;
+/** Two steps stand at most this far apart, with a picture between them. */
+const LIST_GAP_EM = 6;
+/** A badge stands further from its text than this, where a space is narrower. */
 const BADGE_SPACE_EM = 0.65;
-const SHORTEST_STEP_WORDS = 3;
+const SHORTEST_STEP = { words: 3, charactersAlone: 18 };
 
 export interface Step {
   number: number;
   list: number;
+  /** Empty where the number was not read, but follows from the steps around it. */
   marker: Token[];
   words: Token[];
 }
 
-/** An entry, with its number if it is a step. */
+/** An entry, with its number and all its words if it is a step. */
 export interface Unit {
   entry: Entry;
   step: Step | null;
 }
 
-type Numbered = Extract<Marker, { number: number }>;
-
-function numberOf(entry: Entry): Numbered | null {
-  const marker = markerOf(entry.text);
-  return marker && marker.kind !== "bullet" ? marker : null;
-}
-
-const isOnlyNumber = (entry: Entry): boolean => numberOf(entry)?.length === entry.text.length;
-const gapBetween = (above: Entry, below: Entry): number => (below.y - bottom(above)) / below.size;
-
-/** Joins a number on a line of its own with the text under it. */
-function joinBadges(entries: Entry[]): Entry[] {
-  const joined: Entry[] = [];
-  for (const entry of entries) {
-    const last = joined.at(-1);
-    const isLed =
-      last &&
-      isOnlyNumber(last) &&
-      !isOnlyNumber(entry) &&
-      numberOf(entry)?.kind !== "step" &&
-      (numberOf(last)?.kind === "step" || /^0\d/.test(last.text)) &&
-      gapBetween(last, entry) < BADGE_GAP_EM;
-    if (isLed) joined[joined.length - 1] = entryOf([...last.cells, ...entry.cells]);
-    else joined.push(entry);
-  }
-  return joined;
-}
-
-/** Whether a number stands in a column of its own beside a sentence, or further from it than a space. */
+/** Whether a number stands further from its sentence than a space, or in a column of its own. */
 function isSetApart({ cells, tokens: [number, word], size, text }: Entry): boolean {
-  const lines = cells.flatMap((cell) => cell.lines);
-  const [first, second] = lines;
-  if (!number || !word || !(endsSentence(text) || lines.length > cells.length || text.length > 18))
-    return false;
+  const [first, second] = cells.flatMap((cell) => cell.lines);
+  if (!number || !word || text.length < SHORTEST_STEP.charactersAlone) return false;
   return (
     word.x - right(number) > BADGE_SPACE_EM * size ||
-    Boolean(first && second && hangsUnder(first, second))
+    (first !== undefined && second !== undefined && hangsUnder(first, second))
   );
 }
 
-/** A bare number leads a step if an instruction follows it, and it is a badge or one of a run. */
-function findBareSteps(entries: Entry[]): Set<Entry> {
-  const candidates = entries.filter((entry) => {
-    const words = entry.tokens.slice(1);
-    const isWorded =
-      words.length >= SHORTEST_STEP_WORDS ||
-      (entry.cells.length > 1 && !/\d/.test(entry.text.slice(2)));
-    return (
-      numberOf(entry)?.kind === "bare" &&
-      isWorded &&
-      /^[A-Z가-힣]|^\d+\S*[가-힣]/.test(words[0]?.text ?? "")
-    );
-  });
-  const follows = (a: Entry | undefined, b: Entry | undefined): boolean =>
-    Boolean(
-      a &&
-      b &&
-      Math.abs(a.x - b.x) < a.size &&
-      Number.parseInt(b.text) - Number.parseInt(a.text) === 1,
-    );
-  return new Set(
-    candidates.filter(
-      (entry, i) =>
-        entry.text.startsWith("0") ||
-        follows(candidates[i - 1], entry) ||
-        follows(entry, candidates[i + 1]) ||
-        (entry.tokens.length > SHORTEST_STEP_WORDS + 1 && isSetApart(entry)),
-    ),
-  );
-}
-
-/** Whether an entry without a number is more of the step above, being indented as its text is. */
-function extendsStep({ entry: above, step }: Unit, entry: Entry): boolean {
-  const [marker, word] = [step?.marker[0], step?.words[0]];
-  if (!marker || !word || entry.cells.length > 1 || markerOf(entry.text)?.kind === "bullet")
-    return false;
+/** An instruction begins with a capital or in Korean, where "2 eggs" does not. */
+function mayBeBareStep({ text, tokens, cells }: Entry): boolean {
+  const words = text.slice(text.indexOf(" ") + 1);
+  const isWorded = tokens.length > SHORTEST_STEP.words || (cells.length > 1 && !/\d/.test(words));
+  const isRanking = cells.length > 2 && /\d$/.test(text) && !endsSentence(text);
   return (
-    word.x - marker.x > entry.size * 0.7 &&
-    Math.abs(entry.x - word.x) < entry.size / 2 &&
-    gapBetween(above, entry) < STEP_GAP_EM
+    markerOf(text)?.kind === "bare" &&
+    isWorded &&
+    !isRanking &&
+    /^[A-Z가-힣]|^\d\S*[가-힣]/.test(words)
   );
+}
+
+/** The marker of each entry that is a step. A bare number must be a badge, or one of a run. */
+function findNumbers(entries: Entry[]): Map<Entry, NumberMarker> {
+  const numbered = entries.flatMap((entry) => {
+    const marker = markerOf(entry.text);
+    if (!marker || marker.kind === "bullet" || isBadge(entry.text)) return [];
+    return marker.kind === "step" || mayBeBareStep(entry) ? [{ entry, marker }] : [];
+  });
+  const follow = (i: number): boolean => {
+    const [a, b] = [numbered[i], numbered[i + 1]];
+    if (!a || !b || b.marker.number !== a.marker.number + 1) return false;
+    return Math.abs(a.entry.x - b.entry.x) < a.entry.size;
+  };
+  const steps = numbered.filter(
+    ({ entry, marker }, i) =>
+      marker.kind === "step" ||
+      /^0[1-9]/.test(entry.text) ||
+      follow(i - 1) ||
+      follow(i) ||
+      isSetApart(entry),
+  );
+  return new Map(steps.map(({ entry, marker }) => [entry, marker]));
+}
+
+/** Whether an entry without a number is indented as the text of a step is. */
+function hangsLike({ marker: [number], words: [word] }: Step, entry: Entry): boolean {
+  return (
+    number !== undefined &&
+    word !== undefined &&
+    entry.cells.length === 1 &&
+    !isBulleted(entry.text) &&
+    word.x - number.x > BADGE_SPACE_EM * entry.size &&
+    Math.abs(entry.x - word.x) < entry.size / 2
+  );
+}
+
+/** Numbers the one entry that stands where a list misses a number, as under an unread badge. */
+function fillGaps(units: Unit[]): Unit[] {
+  return units.map((unit, i) => {
+    const [before, after] = [units[i - 1]?.step, units[i + 1]];
+    if (unit.step || !after?.step || !hangsLike(after.step, unit.entry)) return unit;
+    const { number, list } = after.step;
+    const isMissing = number > 1 && (before ? before.number === number - 2 : number === 2);
+    return isMissing && gapBetween(unit.entry, after.entry) < LIST_GAP_EM
+      ? { ...unit, step: { number: number - 1, list, marker: [], words: [...unit.entry.tokens] } }
+      : unit;
+  });
+}
+
+/** Adds to each step the entries that stand close under it at its text's indent. */
+function gatherSteps(units: Unit[]): Unit[] {
+  const gathered: Unit[] = [];
+  units.forEach((unit, i) => {
+    const [step, above] = [gathered.at(-1)?.step, units[i - 1]?.entry];
+    const { entry } = unit;
+    if (
+      !unit.step &&
+      step &&
+      above &&
+      hangsLike(step, entry) &&
+      gapBetween(above, entry) < STEP_GAP_EM
+    ) {
+      for (const token of entry.tokens) step.words.push(token);
+    } else gathered.push(unit);
+  });
+  return gathered;
 }
 
 /** Finds the numbered steps, each with all of its text, and tells their lists apart. */
 export function findSteps(allEntries: Entry[]): Unit[] {
   const entries = joinBadges(allEntries);
-  const bareSteps = findBareSteps(entries);
-  const units: Unit[] = [];
+  const numbers = findNumbers(entries);
   let [list, lastNumber] = [-1, Infinity];
-  for (const entry of entries) {
-    const marker = numberOf(entry);
-    const last = units.at(-1);
-    if (marker && !isOnlyNumber(entry) && (marker.kind === "step" || bareSteps.has(entry))) {
-      if (marker.number <= lastNumber) list++;
-      lastNumber = marker.number;
-      const [head, words] = partAt(entry.tokens, marker.length);
-      units.push({ entry, step: { number: marker.number, list, marker: head, words } });
-    } else if (last?.step && extendsStep(last, entry)) {
-      for (const token of entry.tokens) last.step.words.push(token);
-      last.entry = { ...last.entry, h: bottom(entry) - last.entry.y };
-    } else units.push({ entry, step: null });
-  }
-  return units;
+  const units = entries.map((entry): Unit => {
+    const found = numbers.get(entry);
+    if (!found) return { entry, step: null };
+    if (found.number <= lastNumber) list++;
+    lastNumber = found.number;
+    const [marker, words] = partAt(entry.tokens, found.length);
+    return { entry, step: { number: found.number, list, marker, words } };
+  });
+  return gatherSteps(fillGaps(units));
 }

@@ -1,75 +1,74 @@
-import { bottom } from "../geometry";
+import { isBulleted, withoutBullet } from "../layout/markers";
 import type { Entry, Screen, Token } from "../layout/model";
+import { areTableRows } from "../layout/tables";
 import { textOf } from "../layout/tokens";
 import { locate } from "../sentences/locate";
 import { splitSentences } from "../sentences/splitSentences";
-import type { Sentence } from "../types";
-import { type Heading, headingOf } from "./headings";
-import { markerOf, withoutBullet } from "./markers";
+import type { Section, Sentence } from "../types";
+import { gapBetween } from "./badges";
+import { headingOf } from "./headings";
 import { sectionOf } from "./sectionOf";
 import type { Unit } from "./steps";
 
 /** A gap this wide ends what stands under a heading. */
 const HEADING_REACH_EM = 2.2;
 
-const isBulleted = (entry: Entry): boolean =>
-  markerOf(entry.text)?.kind === "bullet" || /^[※*]/.test(entry.text);
-
 /** Whether an entry has left the run of entries that a heading's section applies to. */
-function leavesHeading(last: Unit, entry: Entry): boolean {
-  return (
-    last.step !== null ||
-    (isBulleted(last.entry) && !isBulleted(entry)) ||
-    entry.y - bottom(last.entry) > HEADING_REACH_EM * entry.size
-  );
-}
+const leavesHeading = (last: Unit, entry: Entry): boolean =>
+  last.step !== null ||
+  (isBulleted(last.entry.text) && !isBulleted(entry.text)) ||
+  gapBetween(last.entry, entry) > HEADING_REACH_EM;
+
+/** The names of a table's columns belong with its figures, which mean nothing without them. */
+const headsFigures = (entry: Entry, next: Entry | undefined): boolean =>
+  entry.cells.length > 2 && areTableRows(entry.cells, next?.cells) && /\d/.test(next?.text ?? "");
+
+const sentenceOf = (
+  words: Token[],
+  marker: Token[],
+  section: Section,
+  heading: string | null,
+): Sentence => ({
+  text: textOf(words),
+  ...locate([...marker, ...words]),
+  cutAtStart: false,
+  cutAtEnd: false,
+  section,
+  stepNumber: null,
+  stepList: null,
+  heading,
+});
 
 /** Cuts the entries into sentences and gives each its section. */
 export function toSentences(units: Unit[], screen: Screen): Sentence[] {
-  let heading: Heading | null = null;
-  let last: Unit | null = null;
-  const sentenceOf = (entry: Entry, words: Token[], marker: Token[] = []): Sentence => {
-    const text = textOf(words);
-    return {
-      text,
-      ...locate([...marker, ...words]),
-      cutAtStart: false,
-      cutAtEnd: false,
-      section: sectionOf(text, heading?.section ?? null, entry.cells.length > 1),
-      stepNumber: null,
-      stepList: null,
-      heading: heading?.text ?? null,
-    };
-  };
-  return units.flatMap((unit): Sentence[] => {
+  let heading: string | null = null;
+  let headingSection: Section | null = null;
+  let lastUnderHeading: Unit | null = null;
+  return units.flatMap((unit, i): Sentence[] => {
     const { entry, step } = unit;
-    if (heading && last && leavesHeading(last, entry)) heading = { ...heading, section: null };
-    last = unit;
+    if (lastUnderHeading && leavesHeading(lastUnderHeading, entry)) headingSection = null;
+    lastUnderHeading = unit;
     if (step) {
-      return [
-        {
-          ...sentenceOf(entry, step.words, step.marker),
-          section: "method",
-          stepNumber: step.number,
-          stepList: step.list,
-        },
-      ];
+      const sentence = sentenceOf(step.words, step.marker, "method", heading);
+      return [{ ...sentence, stepNumber: step.number, stepList: step.list }];
     }
     const words = withoutBullet(entry.tokens);
+    const hasCells = entry.cells.length > 1;
     const own = headingOf(entry, screen);
-    if (
-      own &&
-      (own.isGeneric ||
-        !heading?.section ||
-        /:$|^[□■▶◆[【<]/.test(own.text) ||
-        entry.size > 1.15 * screen.bodySize)
-    ) {
-      heading = null;
-      const sentences = own.isGeneric ? [] : [sentenceOf(entry, words)];
-      [heading, last] = [{ ...own, text: textOf(words) }, null];
-      return sentences;
+    if (own) {
+      [heading, headingSection, lastUnderHeading] = [textOf(words), own.section, null];
+      const section = sectionOf(heading, { headingSection, hasCells });
+      return own.isGeneric ? [] : [sentenceOf(words, [], section, null)];
     }
-    const parts = entry.cells.length > 1 ? [words] : splitSentences(words, screen.isChat);
-    return parts.filter((part) => part.length > 0).map((part) => sentenceOf(entry, part));
+    const setting = {
+      headingSection:
+        headsFigures(entry, units[i + 1]?.entry) && !/\d/.test(entry.text)
+          ? "conditions"
+          : headingSection,
+      hasCells,
+    };
+    return (hasCells ? [words] : splitSentences(words, screen.isChat)).map((part) =>
+      sentenceOf(part, [], sectionOf(textOf(part), setting), heading),
+    );
   });
 }

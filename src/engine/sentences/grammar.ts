@@ -18,7 +18,7 @@ export const endsOpenly = endingTest(anyOf(ko.openEndings));
 export const mayEndOpenly = endingTest(anyOf(ko.openEndings, ko.oftenOpenEndings));
 /** A comma, a hyphen or a word such as "the". */
 export const dangles = endingTest(`[,+(/~–]|[\\p{L} ]-|(?:^| )${anyOf(en.danglers)}`);
-export const mayDangle = endingTest(` ${anyOf(en.weakDanglers)}`);
+export const mayDangle = endingTest(` ${anyOf(en.weakDanglers)}|[a-z]['’]s`);
 
 export const endsSentence = (text: string): boolean => endsWithStop(text) || endsPolitely(text);
 

@@ -1,5 +1,7 @@
-import { right } from "../geometry";
-import type { Line, Token } from "../layout/model";
+import { enclose, right } from "../geometry";
+import { bodySizeOf } from "../layout/lines";
+import type { Line, Paragraph, Token } from "../layout/model";
+import { textOf } from "../layout/tokens";
 import { hangulAtStart, startsMidWord } from "./grammar";
 import { breaksWord } from "./spacing";
 
@@ -7,6 +9,8 @@ import { breaksWord } from "./spacing";
 const ROOM_EM = { syllable: 0.95, word: 1.55 };
 /** The lengths of the runs of syllables by which a broken word is looked up on the page. */
 const LOOKUP_LENGTHS = [2, 3];
+
+const LONGEST_WORD = 200;
 
 /** Every short run of syllables inside the page's words. */
 function syllableRuns(paragraphs: Line[][]): Set<string> {
@@ -36,8 +40,8 @@ function wordWrapEvidence(lines: Line[]): number {
   }, 0);
 }
 
-/** Each paragraph's tokens, with those attached that the screen broke off a word. */
-export function joinLines(paragraphs: Line[][]): Token[][] {
+/** Makes each group of lines one text, with no space where the screen broke a word. */
+export function joinLines(paragraphs: Line[][]): Paragraph[] {
   const runs = syllableRuns(paragraphs);
   const evidence = paragraphs.map(wordWrapEvidence);
   const pageEvidence = evidence.reduce((sum, own) => sum + own, 0);
@@ -45,8 +49,8 @@ export function joinLines(paragraphs: Line[][]): Token[][] {
     const room = roomAtWraps(lines);
     const keepsWords = (evidence[p] || pageEvidence) > 0;
     let before = "";
-    return lines.flatMap(({ tokens }, i) => {
-      const [first, ...rest] = tokens as [Token, ...Token[]];
+    const tokens = lines.flatMap((line, i) => {
+      const [first, ...rest] = line.tokens as [Token, ...Token[]];
       const hasRoom = (room[i - 1] ?? 0) > ROOM_EM.syllable;
       const attached =
         i > 0 &&
@@ -57,8 +61,11 @@ export function joinLines(paragraphs: Line[][]): Token[][] {
           keepsWords,
           isOnPage: (text) => runs.has(text),
         });
-      before = rest.at(-1)?.text ?? (attached && before.length < 200 ? before : "") + first.text;
+      before =
+        rest.at(-1)?.text ?? (attached && before.length < LONGEST_WORD ? before : "") + first.text;
       return [{ ...first, attached }, ...rest];
     });
+    const { x, y, w, h } = enclose(lines);
+    return { x, y, w, h, lines, tokens, text: textOf(tokens), size: bodySizeOf(lines) };
   });
 }

@@ -2,54 +2,63 @@ import { centerY } from "../geometry";
 import { splitBefore } from "../layout/lines";
 import type { Token } from "../layout/model";
 import * as en from "../lexicon/en/grammar";
+import * as ko from "../lexicon/ko/grammar";
+import { anyOf } from "../lexicon/wordList";
 import { endsPolitely, endsWithStop, startsMidWord } from "./grammar";
+
+/** Fewer words than this before a polite ending are a greeting, and no sentence to part. */
+const SHORTEST_UNMARKED_SENTENCE = 3;
 
 const titles = new Set(en.titles);
 const abbreviations = new Set(en.abbreviations);
 const numberPrefixes = new Set(en.numberPrefixes);
 const units = new Set(en.units);
 const sentenceOpeners = new Set(en.sentenceOpeners);
+const ALERT = new RegExp(`^${anyOf(en.alerts, ko.alerts)}[.!]+$`, "i");
+const AFTER_QUOTATION = new RegExp(`^(?:[a-z]|${anyOf(ko.quotingWords)})`);
+const FORMAL_ENDING = new RegExp(`${anyOf(ko.formalEndings)}$`);
+const CAN_OPEN = /^[\p{L}\p{N}"“'‘([$£€₩@#※『「<]/u;
 
-/** A word that cries out before the sentence that it belongs to, as "주의!" does. */
-const ALERT = /^(?:주의|경고|중요|필독|잠깐|팁|꿀팁|tip|warning|caution|important|note)!+$/i;
-
-function stopEndsSentence(word: string, next: string, isFirst: boolean): boolean {
-  if (ALERT.test(word) || (/^[^\p{L}\p{N}"“'‘([$£€@#※『「<]/u.test(next) && next.length > 1))
-    return false;
-  if (/["”’')」』]$/.test(word) && (/^[a-z]/.test(next) || /^(?:라고|라는|하고|하는)/.test(next)))
-    return false;
-  if (!word.endsWith(".")) return true;
-  if (word.endsWith("..")) return /^[A-Z]/.test(next);
+/** Whether a full stop ends the sentence, rather than an abbreviation or the part of a date. */
+function fullStopEnds(word: string, next: string, sentence: Token[]): boolean {
   const stem = word
     .slice(0, -1)
     .replace(/^[([“"]/, "")
     .toLowerCase();
-  if (
-    titles.has(stem) ||
-    (/^[A-Z]\.$/.test(word) && (isFirst || !sentenceOpeners.has(next.toLowerCase())))
-  )
-    return false;
-  if (abbreviations.has(stem.replace(/^[\d:.]+/, "")))
-    return /^[A-Z]/.test(next) && sentenceOpeners.has(next.toLowerCase());
-  // The parts of a date such as "2027. 2. 19.", or a number in the middle of a list.
-  if (/(?:^|[~(:])[\d.]+$/.test(stem)) return !isFirst && /^[A-Z]/.test(next);
+  const [isFirst, isCapital] = [sentence.length === 1, /^[A-Z]/.test(next)];
+  const opens = isCapital && sentenceOpeners.has(next.toLowerCase());
+  if (word.endsWith("..")) return isCapital;
+  if (titles.has(stem) || next.startsWith("(")) return false;
+  if (isFirst && stem.length === 1) return false;
+  if (/^[A-Z]\.$/.test(word)) return opens;
+  if (abbreviations.has(stem.replace(/^[\d:.]+/, ""))) return opens;
+  if (/^[\d.]+$|[~(:][\d.]+$/.test(stem)) return isCapital && !isFirst;
   if (numberPrefixes.has(stem) && /^[\d$£€]/.test(next)) return false;
-  return (
-    !(units.has(stem.replace(/^[\d./-]+/, "")) && /^[^A-Z]/.test(next)) && !next.startsWith("(")
+  if (units.has(stem.replace(/^[\d./-]+/, ""))) return isCapital;
+  // Whoever begins one sentence with a capital begins the next with one too.
+  return !(
+    /^[a-z]+,?$/.test(next) &&
+    /^[A-Z]/.test(sentence[0]?.text ?? "") &&
+    /[a-z]\.$/.test(word)
   );
+}
+
+function stopEnds(word: string, next: string, sentence: Token[]): boolean {
+  if ((sentence.length === 1 && ALERT.test(word)) || !CAN_OPEN.test(next)) return false;
+  if (/["”’')」』]$/.test(word) && AFTER_QUOTATION.test(next)) return false;
+  return !word.endsWith(".") || fullStopEnds(word, next, sentence);
 }
 
 function startsSentence(token: Token, last: Token, sentence: Token[], isChat: boolean): boolean {
   const word = last.attached ? (sentence.at(-2)?.text ?? "") + last.text : last.text;
   if (!/[\p{L}\p{N}※]/u.test(token.text) || /^[ㄱ-ㅣ]+$/.test(token.text)) return false;
   if (token.attached && !/^[가-힣]/.test(token.text)) return false;
-  if (endsWithStop(word)) return stopEndsSentence(word, token.text, sentence.length === 1);
+  if (endsWithStop(word)) return stopEnds(word, token.text, sentence);
   if (token.attached || !endsPolitely(word) || startsMidWord(token.text)) return false;
-  // In a chat, what is typed in one breath stays together.
+  // Korean often has no full stops. In a chat, what is typed in one breath stays together.
+  const isLong = sentence.length >= SHORTEST_UNMARKED_SENTENCE;
   const startsLine = centerY(token) - centerY(last) > last.h / 2;
-  return startsLine
-    ? !isChat || sentence.length > 2
-    : !isChat && sentence.length > 2 && word.endsWith("니다");
+  return startsLine ? isLong || !isChat : isLong && !isChat && FORMAL_ENDING.test(word);
 }
 
 export const splitSentences = (tokens: Token[], isChat: boolean): Token[][] =>

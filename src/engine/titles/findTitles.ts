@@ -1,77 +1,78 @@
-import type { Content } from "../decoration/removeDecoration";
-import type { Entry } from "../layout/model";
+import { hasValue, startsWithLabel, withoutValues } from "../layout/labels";
+import { isListed } from "../layout/markers";
+import type { Entry, Screen } from "../layout/model";
 import { titleEndings } from "../lexicon/ko/sections";
 import { anyOf } from "../lexicon/wordList";
 import { headingOf } from "../sections/headings";
-import { markerOf } from "../sections/markers";
 import type { Unit } from "../sections/steps";
-import { endsWithStop } from "../sentences/grammar";
-import { findValues } from "../values/findValues";
+import { endsSentence, endsWithStop } from "../sentences/grammar";
 
 const LONGEST_TITLE = 90;
-/** Font sizes against the body's: what a title has at least, first or further down. */
+/** Against the body's size: what a title has at least, before the prose begins or after. */
 const TITLE_SIZE = { first: 1.08, later: 1.25 };
+const SMALLEST_CAPTION = 0.9;
 /** A title stands among this many first entries. */
 const FIRST_ENTRIES = 6;
 const MOST_TITLES = 3;
+/** A line under this share of the best one's rank is a subtitle or a heading. */
+const RIVAL_RANK = 0.8;
+/** The share of a title that is words rather than dates and amounts, at least. */
+const WORDED_SHARE = 0.6;
 
 const KOREAN_TITLE = new RegExp(`${anyOf(titleEndings)}$`);
+const ADDRESS_OR_ACCOUNT = /^[#@]|https?:|^[a-z\d]+[_.][\w.]+$/;
 
-/** Worded as the name of a notice, or with a capital on every longer word. */
-const soundsLikeTitle = (text: string): boolean =>
-  KOREAN_TITLE.test(text) || (/^[A-Z]/.test(text) && !/(?:^| )[a-z]{4}|[가-힣]/.test(text));
-
-function mayName(entry: Entry, content: Content): boolean {
-  const { text } = entry;
-  if (entry.cells.length > 1 || text.length > LONGEST_TITLE || /^[#@]|https?:|: \S*\d/.test(text))
-    return false;
-  const valued = findValues(text).reduce((sum, value) => sum + value.end - value.start, 0);
+function mayName(entry: Entry, screen: Screen): boolean {
+  const { text, cells } = entry;
+  if (cells.length > 1 || text.length > LONGEST_TITLE || isListed(text)) return false;
+  if (ADDRESS_OR_ACCOUNT.test(text) || (startsWithLabel(text) && hasValue(text))) return false;
   return (
     /\p{L}{2}/u.test(text) &&
-    valued < text.length * 0.4 &&
-    !headingOf(entry, content.screen)?.isGeneric
+    withoutValues(text).length >= WORDED_SHARE * text.length &&
+    !headingOf(entry, screen)?.isGeneric
   );
 }
 
+/** Worded as the name of a notice, or with a capital on every longer word. */
+const soundsLikeTitle = (text: string): boolean =>
+  KOREAN_TITLE.test(text) || (/^[A-Z]/.test(text) && !/ [a-z]{4}|[가-힣]/.test(text));
+
+/** The first line of a post, which names it though it is set like the rest. */
+const isCaption = ({ text, tokens, cells, size }: Entry, screen: Screen): boolean =>
+  size > SMALLEST_CAPTION * screen.bodySize &&
+  tokens.length > 2 &&
+  cells[0]?.lines.length === 1 &&
+  !endsWithStop(text) &&
+  !/^[a-z\d]/.test(text) &&
+  (!screen.isChat || soundsLikeTitle(text));
+
+/** Large type counts most, then standing early, and being words of some length without figures. */
+function rankOf(entry: Entry, position: number, leads: boolean, screen: Screen): number {
+  const { text } = entry;
+  const size = entry.size / screen.bodySize;
+  if (size > (leads && !endsSentence(text) ? TITLE_SIZE.first : TITLE_SIZE.later)) {
+    return 1 + size + Math.min(text.length, 20) / 100 - position / 20 - Number(hasValue(text)) / 10;
+  }
+  if (/^\[.{6,}\]$/.test(text)) return 1;
+  return position === 0 && isCaption(entry, screen) ? 0.5 : 0;
+}
+
 /** The lines that could name the page's subject, best first. */
-export function findTitles(units: Unit[], content: Content): string[] {
-  const { bodySize, isChat } = content.screen;
-  const firstStep = units.findIndex((unit) => unit.step);
-  const entries = units
-    .slice(0, firstStep < 0 ? FIRST_ENTRIES : Math.min(firstStep, FIRST_ENTRIES))
-    .map((unit) => unit.entry);
-  const firstProse = entries.findIndex(
-    (entry) => entry.cells.length > 1 || endsWithStop(entry.text),
-  );
-  const scored = entries.flatMap((entry, i) => {
-    if (!mayName(entry, content)) return [];
-    const size = entry.size / bodySize;
-    const leads = firstProse < 0 || i <= firstProse;
-    if (size > (leads ? TITLE_SIZE.first : TITLE_SIZE.later))
-      return [
-        {
-          text: entry.text,
-          score:
-            size +
-            Math.min(entry.text.length, 20) / 100 -
-            i / 20 -
-            findValues(entry.text).length / 10,
-        },
-      ];
-    if (/^\[.{6,}\]$/.test(entry.text)) return [{ text: entry.text, score: 1 }];
-    const isCaption =
-      i === 0 &&
-      (!isChat || soundsLikeTitle(entry.text)) &&
-      size > 0.9 &&
-      entry.tokens.length > 2 &&
-      !endsWithStop(entry.text) &&
-      !markerOf(entry.text) &&
-      !/^[a-z]/.test(entry.text) &&
-      entry.cells[0]?.lines.length === 1;
-    return isCaption ? [{ text: entry.text, score: 0.9 }] : [];
-  });
-  return scored
-    .sort((a, b) => b.score - a.score)
+export function findTitles(units: Unit[], screen: Screen): string[] {
+  const first = units.slice(0, FIRST_ENTRIES);
+  const firstStep = first.findIndex((unit) => unit.step);
+  const entries = first.slice(0, firstStep < 0 ? undefined : firstStep).map((unit) => unit.entry);
+  const firstProse = entries.findIndex(({ cells, text }) => cells.length > 1 || endsWithStop(text));
+  return entries
+    .map((entry, i) => ({
+      text: entry.text,
+      rank: mayName(entry, screen)
+        ? rankOf(entry, i, firstProse < 0 || i <= firstProse, screen)
+        : 0,
+    }))
+    .filter(({ rank }) => rank > 0)
+    .sort((a, b) => b.rank - a.rank)
+    .filter(({ rank }, _, [best]) => rank > RIVAL_RANK * (best?.rank ?? 0))
     .slice(0, MOST_TITLES)
     .map(({ text }) => text);
 }

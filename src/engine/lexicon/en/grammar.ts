@@ -43,3 +43,6 @@ export const sentenceOpeners = wordList(`
   no, not, never, our, my, your, all, any, bring, but, and, so, then, after, late, see, call, be, for,
   in, on, at, it's, i'll, we'll, let, just, make, keep, take, use, doors, tickets, expect, come
 `);
+
+/** Words that cry out before the sentence that they belong to. */
+export const alerts = wordList(`tip, warning, caution, important, note, ps, p\\.s`);

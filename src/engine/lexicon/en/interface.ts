@@ -33,7 +33,8 @@ export const destinations = wordList(`
   privacy, terms, terms of use, privacy policy, accessibility, contact, contact us, source, going,
   interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm, accept,
   decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message, chat,
-  yes, no, maybe, keypad, recents, voicemail, dms
+  yes, no, maybe, keypad, recents, voicemail, dms,
+  q&a
 `);
 
 /** Patterns. How a button's label begins. */
@@ -48,7 +49,7 @@ export const buttonOpenings = wordList(`
 
 /** Patterns. The grey prompts of text fields. */
 export const prompts = wordList(`
-  (?:text |chat |rcs |sms )?message(?: [#@]?\\S+)?, imessage, search(?: \\S+)?(?: \\S+)?(?: \\S+)?,
+  (?:text |chat |rcs |sms )?message(?: [#@]?\\S+)?, imessage, search(?: (?:or|for|in) .*| \\S+)?,
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
   (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask anything, say something, start a message,
   join the (?:conversation|discussion), what do you think, type here, your message, aa,
@@ -58,10 +59,10 @@ export const prompts = wordList(`
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
 export const notices = wordList(`
   (?:view|see|show|read|load|hide) (?:all |more |previous |\\d+ )*(?:comments?|repl(?:y|ies)|reviews|answers|photos|thread),
-  liked by .*, last seen .*, active \\d.* ago, tap (?:here )?(?:for|to) .*, replying to @.*,
+  liked by .*, last seen (?:today|yesterday|recently).*, active \\d.* ago, tap here (?:for|to) \\S+(?: \\S+)?, replying to @.*,
   .* (?:is|are) typing, .* (?:joined|left) the (?:group|chat|channel), .*end-to-end encrypted.*,
-  .*all rights reserved.*, .*(?:our|the) newsletter.*, \\d+ (?:people )?found this helpful,
-  was this .*helpful, sent from my \\S+, swipe (?:up|left|right)\\b.*, last reply .*, unsubscribe.*,
+  .*all rights reserved.*, (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*, \\d+ (?:people )?found this helpful,
+  was this .*helpful, sent from my \\S+, swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
   (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
 
@@ -102,3 +103,20 @@ export const stampWords = wordList(`
 `);
 
 export const keyboardRows = wordList(`qwertyuiop, asdfghjkl, zxcvbnm`);
+
+export const spaceKeys = wordList(`space, English, English US, English UK`);
+
+export const messageWords = wordList(`message`);
+
+export const homeWords = wordList(`home`);
+
+export const recentDays = wordList(`today(?: ?at)?, yesterday(?: ?at)?`);
+
+/** Patterns. */
+export const timeUnits = wordList(`min, hrs?, [mhdw]`);
+
+/** What shortens a large count. */
+export const thousands = wordList(`k, m`);
+
+/** Patterns. */
+export const viewCounts = wordList(`[\\d\\x2c.]+[km]? views`);

@@ -11,7 +11,8 @@ export const cautions = wordList(`
   keep (?:\\w+ )?(?:away|out of), will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away),
   not for, may contain, risk of, subject to change, penalt(?:y|ies),
   (?:we|you|they) can't, be fined, scam,
-  (?:not|n't) (?:allow|accept|permit)
+  (?:not|n't) (?:allow|accept|permit),
+  must be accompanied, (?:will not|won't) be \\w+ed, charged an? (?:\\S+ )?fee
 `);
 
 /** Patterns. The same, but only at the start of a sentence or a clause. */
@@ -74,3 +75,5 @@ export const placeLabels = wordList(`address, location, venue, where, place`);
 
 /** The word before a step's number. */
 export const stepWords = wordList(`step`);
+
+export const clauseOpeners = wordList(`please, but, so, and, just`);

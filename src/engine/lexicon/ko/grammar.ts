@@ -33,10 +33,15 @@ export const wordTails = wordList(`
 
 /** Words of one syllable. Any other lone syllable at a line's end is the start of a longer word. */
 export const shortWords = wordList(`
-  수, 것, 거, 때, 뒤, 후, 전, 중, 등, 및, 더, 덜, 안, 못, 잘, 꼭, 다, 또, 좀, 한, 두, 세, 네, 몇, 각, 첫, 새, 그, 이,
-  저, 내, 제, 약, 총, 단, 할, 될, 된, 줄, 볼, 갈, 올, 쓸, 낼, 본, 온, 쓴, 큰, 긴, 빈, 뺀, 썬, 둔, 준, 든, 물, 집, 밤,
-  날, 달, 분, 원, 명, 개, 번, 곳, 앞, 옆, 위, 밑, 속, 밖, 시, 간, 채, 듯, 뿐, 게, 건, 걸, 왜, 뭐, 늘, 곧, 딱, 푹, 꽉,
-  쭉, 맨, 반, 컵, 외, 해, 써, 봐, 줘, 빼, 떠, 꺼, 켜
+  수, 것, 거, 때, 뒤, 후, 등, 및, 더, 덜, 안, 못, 잘, 꼭, 다, 또, 좀, 한, 두, 몇, 각, 첫, 새, 그, 약, 총, 할, 될, 된,
+  줄, 볼, 갈, 올, 쓸, 낼, 본, 온, 쓴, 큰, 긴, 빈, 뺀, 썬, 둔, 준, 든, 곳, 앞, 옆, 밑, 밖, 듯, 뿐, 게, 건, 걸, 왜, 뭐,
+  늘, 곧, 딱, 푹, 꽉, 쭉, 맨, 컵, 써, 봐, 줘, 빼, 떠, 꺼, 켜, 내, 네
+`);
+
+/** Words of one syllable that begin a longer word more often than they stand alone. */
+export const shortNouns = wordList(`
+  전, 중, 세, 이, 저, 제, 단, 물, 집, 밤, 날, 달, 분, 원, 명, 개, 번, 위, 속, 시, 간, 채, 반, 외, 해, 불, 손, 발, 눈,
+  입, 몸, 밥, 술, 차, 책, 옷, 돈, 길, 방, 문, 말, 글, 맛, 색, 잎, 꽃, 비, 면, 팬, 앱, 끝, 값, 짐, 귤, 알, 일, 향, 흙
 `);
 
 /** Syllables that end a word far more often than they stand inside one. */
@@ -52,3 +57,24 @@ export const wordHeads = wordList(`
   가능, 불가, 필요, 이상, 이하, 이내, 이후, 이전, 이용, 사용, 신청, 확인, 제출, 참여, 참가, 제공, 지원, 진행, 직접, 다시, 미리, 넣, 같, 많, 좋,
   받, 드[립려리], 보세, 마세, 안$, 못$, 더$, 꼭$, 잘$, 정도, 동안, 정말, 너무, 가장, 모든, 반드시
 `);
+
+/** The most formal endings, which close a sentence even in the middle of a line. */
+export const formalEndings = wordList(`니다`);
+
+export const particles = wordList(
+  `이, 가, 은, 는, 을, 를, 에, 의, 로, 와, 과, 도, 에서, 으로, 에는`,
+);
+
+/** Patterns. How 하다, 되다 and 이다 begin, which are written onto the noun before them. */
+export const verbForms = wordList(`[합됩입]니, [하해했한할된되돼]`);
+
+/** Patterns. What a number is counted in, written without a space. */
+export const counters = wordList(
+  `[년월일시분초원명개회장번층호만천억세살박주편점곳권잔병모대인큰컵도배], 작은술`,
+);
+
+/** Words that tie a quotation into its sentence. */
+export const quotingWords = wordList(`라고, 라는, 하고, 하는`);
+
+/** Words that cry out before the sentence that they belong to. */
+export const alerts = wordList(`주의, 경고, 중요, 필독, 잠깐, 팁, 꿀팁`);

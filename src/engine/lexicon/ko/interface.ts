@@ -31,21 +31,25 @@ export const destinationEndings = wordList(`정보, 후기, 리뷰, 문의, 안�
 
 /** Patterns. How a button's label ends. */
 export const buttonEndings = wordList(`
-  하기, 보기, 받기, 가기, 쓰기, 담기, 열기, 찾기, 걸기, 짓기, 달기, 듣기, 읽기, 풀기, 보내기, 남기기,
+  하기, 보기, 받기, 가기, 쓰기, 담기, 열기, 찾기, 걸기, 짓기, 달기, 듣기, 읽기, 풀기, 보내기, 남기기
+`);
+
+/** The same, though a notice says these too. */
+export const buttonNouns = wordList(`
   선택, 저장, 추가, 등록, 다운로드, 공유, 복사, 조회, 변경, 시작, 설정, 문의, 신청, 예약, 취소, 결제, 구매,
   확인, 요청, 이동, 작성, 관리
 `);
 
 /** Patterns. The grey prompts of text fields. */
 export const prompts = wordList(`
-  (?:\\S+ )?(?:\\S+ )?(?:문자 ?)?(?:메시지|메세지|댓글|답글|질문|검색어|내용|의견)[을를]? ?(?:입력|보내|남겨|남기|추가|작성|게시|달아|달기).*,
+  (?:\\S+ )?(?:\\S+ )?(?:문자 ?)?(?:메시지|메세지|댓글|답글|질문|검색어|내용|의견)[을를]? ?(?:입력|보내|남겨|남기|추가|작성|게시|달아|달기)\\S*(?: \\S*세요)?,
   (?:문자 ?)?메시지, (?:\\S+ )?(?:\\S+ )?(?:\\S+ )?검색(?:하기|해 ?보세요)?
 `);
 
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
 export const notices = wordList(`
   (?:댓글|답글|리뷰|후기) ?[\\d\\x2c]* ?개? ?(?:모두|더|전체)? ?보기, .*님이 (?:들어왔|나갔|입장|퇴장|.*초대했|좋아합).*,
-  .*명이 좋아합니다, .*무단 ?전재.*, .*님에게 보내는 답글, .*명에게 도움.*, .*더 ?보기, .*바로 ?가기, .*하러 ?가기,
+  .*명이 좋아합니다, .*무단 ?전재.*, .*님에게 보내는 답글, .*명에게 도움.*, (?:[가-힣]+ )?(?:[가-힣]+ )?(?:더 ?보기|바로 ?가기|[가-힣]+러 ?가기),
   (?:마지막 ?)?(?:수정|편집)된? ?(?:시간|날짜).*
 `);
 
@@ -67,7 +71,7 @@ export const counted = wordList(`
 
 /** Words that may stand among counts. */
 export const countFillers = wordList(`
-  개, 건, 명, 회, 만, 천, 만회, 천회, 만명, 천명, 만개, 천개, 개의, 수, 방문자, 블로그, 마음에, 들어요, 거래
+  개, 건, 명, 회, 만, 천, 만회, 천회, 만명, 천명, 만개, 천개, 개의, 수, 요리, 상품, 구매, 방문자, 블로그, 마음에, 들어요, 거래
 `);
 
 /** Patterns. How long ago something was posted. */
@@ -80,3 +84,21 @@ export const stampWords = wordList(`
 `);
 
 export const keyboardRows = wordList(`ㅂㅈㄷㄱㅅㅛㅕㅑㅐㅔ, ㅁㄴㅇㄹㅎㅗㅓㅏㅣ, ㅋㅌㅊㅍㅠㅜㅡ`);
+
+export const spaceKeys = wordList(`스페이스, 간격, 한국어`);
+
+export const messageWords = wordList(`메시지, 메세지`);
+
+export const homeWords = wordList(`홈`);
+
+export const recentDays = wordList(`오늘, 어제`);
+
+export const halfDays = wordList(`오전, 오후`);
+
+export const timeUnits = wordList(`분, 시간, 일, 주`);
+
+/** What shortens a large count. */
+export const thousands = wordList(`만, 천`);
+
+/** Patterns. */
+export const viewCounts = wordList(`조회수? ?[\\d\\x2c. ]+[만천]?회?`);

@@ -4,7 +4,8 @@ import { wordList } from "../wordList";
 export const cautions = wordList(`
   (?<![가-힣])주의(?!보), [가-힣]주의(?:하|해|바|!|$), 유의(?!미), 조심, 경고, 위험[하합해할이]?(?! ?요소), 금지, 엄금, 금물, 불가(?!피), 불허, 삼가, 자제,
   제외, 무효, 실격, 과태료, 위약금, 불이익, 제한[됩될되], 수 ?없, 지 ?마(?![가-힣]), 지 ?마[세시십라요], 지 ?말[고아것 라기자래랬], 안 ?되[니고며는], 면 ?안 ?[돼되됩됨된],
-  피[하해] ?[세주야], 절대, (?:받|되|드리|인정하|책임지|지원하|허용하|제공하)지 ?않, 취소[될됩됨], 취소 ?처리, 안 ?[돼됩됨], 안 ?된[대다], 금합니다, 금식, 환수, 견인, 어렵습니다
+  피[하해] ?[세주야], 절대, (?:받|되|드리|인정하|책임지|지원하|허용하|제공하)지 ?않, 취소[될됩됨], 취소 ?처리, 안 ?[돼됩됨], 안 ?된[대다], 금합니다, 금식, 환수, 견인, 어렵습니다,
+  뜨거우니
 `);
 
 /** Patterns. The same, but only at the start of a sentence. */
@@ -60,3 +61,6 @@ export const placeLabels = wordList(`주소, 위치, 장소, 배송지`);
 
 /** The word after a step's number. */
 export const stepWords = wordList(`단계`);
+
+/** The letters that number a list where the order means nothing. */
+export const listLetters = "가나다라마바사";

@@ -1,0 +1,93 @@
+import * as en from "../lexicon/en/sections";
+import * as ko from "../lexicon/ko/sections";
+import { anyOf } from "../lexicon/wordList";
+import type { Token } from "./model";
+import { textOf } from "./tokens";
+
+/** What leads a list's entry, and how many characters of the text it takes. */
+export type Marker = { kind: "bullet"; length: number } | NumberMarker;
+
+export interface NumberMarker {
+  /** A `bare` number has no sign of being a step's: it may as well be an amount. */
+  kind: "step" | "bare";
+  length: number;
+  number: number;
+}
+
+const BULLET = new RegExp(
+  [
+    "^[•·∙◦‣▪▫■□●○◎◇◆▶▷►▸☐☑✓✔✅➤➔ㆍ・]+",
+    // Signs, and what bullets and icons are read as, only before a space.
+    String.raw`^(?:[-–—](?! \d+[%°])|[*»«→]|[@©®&°\\]{1,2}\)?|[oOㅇㅁㅎ])(?= \S)`,
+  ].join("|"),
+  "u",
+);
+const AFTER_STEP_WORD = String.raw`\]?[.:)]?(?: [-–—:|](?= ))?`;
+const STEP = new RegExp(
+  [
+    String.raw`^\[?${anyOf(en.stepWords)} ?(\d\d?)(?!\d)${AFTER_STEP_WORD}`,
+    String.raw`^\[?(\d\d?) ?${anyOf(ko.stepWords)}(?![가-힣])${AFTER_STEP_WORD}`,
+    String.raw`^[([]?(\d\d?) ?[)\]]`,
+    // Not a decimal, nor a date such as "3. 15."
+    String.raw`^(\d\d?) ?\.(?!\d| \d\d?\.(?!\d))`,
+    String.raw`^(\d)\uFE0F?\u20E3`,
+    String.raw`^(\d\d?)/(?= \D)`,
+  ].join("|"),
+  "iu",
+);
+const BARE = /^\d\d?(?= |$)/;
+/** The runs of circled numbers, each by its character for 1. */
+const CIRCLED = [
+  { first: "①", count: 20 },
+  { first: "❶", count: 10 },
+  { first: "➀", count: 10 },
+  { first: "➊", count: 10 },
+  { first: "⑴", count: 20 },
+];
+
+export function markerOf(text: string): Marker | null {
+  for (const { first, count } of CIRCLED) {
+    const number = text.charCodeAt(0) - first.charCodeAt(0) + 1;
+    if (number >= 1 && number <= count) return { kind: "step", length: 1, number };
+  }
+  const step = STEP.exec(text);
+  if (step) return { kind: "step", length: step[0].length, number: Number(step.slice(1).join("")) };
+  const bare = BARE.exec(text);
+  if (bare) return { kind: "bare", length: bare[0].length, number: Number(bare[0]) };
+  const bullet = BULLET.exec(text);
+  return bullet && { kind: "bullet", length: bullet[0].length };
+}
+
+/** Whether a text begins with a bullet or the sign of a note. */
+export const isBulleted = (text: string): boolean =>
+  /^[※*]/.test(text) || markerOf(text)?.kind === "bullet";
+
+/** Whether a text plainly begins an entry of a list. */
+export const isListed = (text: string): boolean =>
+  isBulleted(text) || markerOf(text)?.kind === "step";
+
+/** The place of a text's first letter in a list lettered 가, 나, 다, or -1. */
+export const letterOf = (text: string): number =>
+  /^.[.)] /.test(text) ? ko.listLetters.indexOf(text.charAt(0)) : -1;
+
+/** Whether a text is a marker and nothing more. */
+export const isBadge = (text: string): boolean => markerOf(text)?.length === text.length;
+
+/** Parts the tokens after the first `length` characters of their text, inside a token if need be. */
+export function partAt(tokens: Token[], length: number): [Token[], Token[]] {
+  const index = tokens.findIndex((_, i) => textOf(tokens.slice(0, i + 1)).length >= length);
+  const [head, token, rest] = [tokens.slice(0, index), tokens[index], tokens.slice(index + 1)];
+  if (!token) return [tokens, []];
+  const cut = token.text.length - (textOf([...head, token]).length - length);
+  if (cut === token.text.length) return [[...head, token], rest];
+  const [start, w] = [token.start + cut, (token.w * cut) / token.text.length];
+  return [
+    [...head, { ...token, text: token.text.slice(0, cut), end: start, w }],
+    [{ ...token, text: token.text.slice(cut), start, x: token.x + w, w: token.w - w }, ...rest],
+  ];
+}
+
+export function withoutBullet(tokens: Token[]): Token[] {
+  const marker = markerOf(textOf(tokens.slice(0, 3)));
+  return marker?.kind === "bullet" ? partAt(tokens, marker.length)[1] : tokens;
+}
