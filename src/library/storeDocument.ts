@@ -1,7 +1,7 @@
 import type { TopicDocument } from "../db/model";
 import { saveDocument } from "../db/repositories/documents";
 import { saveDocumentSearch } from "../db/repositories/documentSearch";
-import { removeItems, saveItems } from "../db/repositories/items";
+import { removeItems, saveItems, savePositions } from "../db/repositories/items";
 import { openConflictCount } from "../engine/conflicts/markConflicts";
 import { keyFact } from "../engine/facts/keyFact";
 import type { Item } from "../engine/types";
@@ -30,7 +30,16 @@ export async function storeDocument(
   const goneIds = stored.map((item) => item.id).filter((id) => !keptIds.has(id));
   await removeItems(sql, document.id, goneIds);
 
-  const unchanged = new Set(stored);
-  const changed = items.filter((item) => !unchanged.has(item));
-  await saveItems(sql, changed);
+  // A sentence that lands in the middle moves all that follow, which need no more than a number.
+  const storedById = new Map(stored.map((item) => [item.id, item]));
+  const changed = items.filter((item) => item !== storedById.get(item.id));
+  const onlyMoved = new Set(changed.filter((item) => isAlike(item, storedById.get(item.id))));
+  const rewritten = changed.filter((item) => !onlyMoved.has(item));
+  await savePositions(sql, [...onlyMoved]);
+  await saveItems(sql, rewritten);
+}
+
+function isAlike(item: Item, stored: Item | undefined): boolean {
+  const fields = Object.keys(item) as (keyof Item)[];
+  return fields.every((field) => field === "order" || item[field] === stored?.[field]);
 }

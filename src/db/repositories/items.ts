@@ -3,23 +3,31 @@ import type { Sql } from "../../platform/types";
 import { toSearchText } from "../searchText";
 import { JSON_LIST, select, upsert } from "../statements";
 
-// A row comes as one JSON text: reading its columns one by one costs several times as much.
-const ITEM_AS_JSON = `json_object(
+// A document's items come as one JSON text, which is much cheaper than a row for each.
+const ITEM_AS_JSON = `'[' || sightings || ',' || json_object(
   'id', id, 'documentId', document_id, 'section', section, 'text', text,
   'originalText', original_text, 'order', position, 'stepNumber', step_number,
-  'stepList', step_list, 'label', label, 'value', value, 'sightings', json(sightings),
-  'conflictGroupId', conflict_group_id, 'verdict', verdict,
-  'userEdited', json(iif(user_edited, 'true', 'false')), 'deletedAt', deleted_at)`;
+  'stepList', step_list, 'label', label, 'value', value, 'conflictGroupId', conflict_group_id,
+  'verdict', verdict, 'userEdited', user_edited, 'deletedAt', deleted_at) || ']'`;
+
+type ItemJson = [
+  Item["sightings"],
+  Omit<Item, "sightings" | "userEdited"> & { userEdited: number },
+];
 
 /** In reading order within each document, with the deleted items. */
 export async function itemsOfDocuments(sql: Sql, documentIds: string[]): Promise<Item[]> {
-  const rows = await select<{ item: string }>(
+  const rows = await select<{ items: string }>(
     sql,
-    `SELECT ${ITEM_AS_JSON} AS item FROM items WHERE document_id IN ${JSON_LIST}
-     ORDER BY document_id, position, id`,
+    `SELECT '[' || group_concat(${ITEM_AS_JSON}) || ']' AS items FROM items
+     WHERE document_id IN ${JSON_LIST} GROUP BY document_id ORDER BY document_id`,
     [JSON.stringify(documentIds)],
   );
-  return rows.map((row) => JSON.parse(row.item) as Item);
+  return rows.flatMap((row) =>
+    (JSON.parse(row.items) as ItemJson[])
+      .map(([sightings, fields]) => ({ ...fields, sightings, userEdited: fields.userEdited === 1 }))
+      .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1)),
+  );
 }
 
 export async function documentIdOfItem(sql: Sql, itemId: string): Promise<string | null> {
@@ -51,6 +59,14 @@ export function saveItems(sql: Sql, items: Item[]): Promise<void> {
       search_text: toSearchText(item.text),
       sightings: JSON.stringify(item.sightings),
     })),
+  );
+}
+
+export async function savePositions(sql: Sql, items: Item[]): Promise<void> {
+  if (items.length === 0) return;
+  await sql.execute(
+    "UPDATE items SET position = moved.value FROM json_each(?) AS moved WHERE items.id = moved.key",
+    [JSON.stringify(Object.fromEntries(items.map((item) => [item.id, item.order])))],
   );
 }
 
