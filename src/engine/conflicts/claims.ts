@@ -3,11 +3,10 @@ import { readStatement } from "../facts/readStatement";
 import { meaningsOf } from "../facts/vocabulary";
 import { asSearchable } from "../topics/stems";
 import type { Item } from "../types";
+import { remember } from "../values/remember";
 import { type ParsedValue, parseValue } from "../values/compareValues";
 
-type Wording = Pick<Statement, "known" | "subject" | "tier" | "isRow" | "isChange"> & {
-  searchable: string;
-};
+type Wording = Pick<Statement, "known" | "subject" | "tier" | "isRow" | "isChange">;
 
 /** An item that gives a value, ready to be compared. */
 export interface Claim extends Wording {
@@ -16,39 +15,20 @@ export interface Claim extends Wording {
   screenshotIds: string[];
 }
 
-const REMEMBERED_TEXTS = 5000;
-// Every change to a document compares its claims again, and reading them is most of that work.
-const wordings = new Map<string, Wording>();
+const wordingOf = remember((text): Wording => {
+  const { known = null, subject = [], tier = "", isRow = false, isChange = false } = readStatement(text) ?? {};
+  return { known, subject, tier, isRow, isChange };
+});
 
-export function wordingOf(text: string): Wording {
-  const remembered = wordings.get(text);
-  if (remembered) return remembered;
-  if (wordings.size >= REMEMBERED_TEXTS) wordings.clear();
-  const {
-    known = null,
-    subject = [],
-    tier = "",
-    isRow = false,
-    isChange = false,
-  } = readStatement(text) ?? {};
-  const wording = {
-    known,
-    subject,
-    tier,
-    isRow,
-    isChange,
-    searchable: asSearchable(meaningsOf(text)),
-  };
-  wordings.set(text, wording);
-  return wording;
-}
+/** A text's meanings, to search with `mentions`. */
+export const searchableOf = remember((text) => asSearchable(meaningsOf(text)));
 
 const asKnown = (label: string): KnownLabel | undefined =>
   KNOWN_LABELS.find((known) => known === label);
 
 function claimOf(item: Item): Claim | null {
   if (item.label === null || item.value === null || item.deletedAt !== null) return null;
-  const { known, subject, tier, isRow, isChange, searchable } = wordingOf(item.text);
+  const { known, subject, tier, isRow, isChange } = wordingOf(item.text);
   return {
     item,
     // The stored label may come from a heading, which the text alone does not show.
@@ -57,7 +37,6 @@ function claimOf(item: Item): Claim | null {
     tier,
     isRow,
     isChange,
-    searchable,
     value: parseValue(item.value),
     screenshotIds: item.sightings.map((sighting) => sighting.screenshotId),
   };

@@ -1,14 +1,7 @@
 import { compareValues, familyOf } from "../values/compareValues";
-import { affinity, AGREEING, CONFLICTING } from "./affinity";
+import { type Link, linkOf } from "./links";
 import { type Claim, shareSource } from "./claims";
 import type { Sources } from "./sources";
-
-interface Link {
-  a: Claim;
-  b: Claim;
-  agrees: boolean;
-  points: number;
-}
 
 // A claim meets only so many earlier ones, which keeps a long document linear.
 const RIVALS_OF_FAMILY = 16;
@@ -40,16 +33,9 @@ function linksBetween(claims: Claim[], sources: Sources): Link[] {
       ...takeRecent(earlier, `${family} ${b.item.label}`, b, RIVALS_OF_LABEL),
     ]);
     for (const a of rivals) {
-      const likeness = compareValues(a.value, b.value);
-      if (likeness === null) continue;
-      const isSettled =
-        a.item.verdict !== null &&
-        b.item.verdict !== null &&
-        a.item.conflictGroupId === b.item.conflictGroupId;
-      const points = isSettled ? Infinity : affinity(a, b, likeness, sources);
-      const agrees = likeness === "same";
-      if (points >= (agrees ? AGREEING : CONFLICTING)) links.push({ a, b, agrees, points });
-    }
+ const link = linkOf(a, b, sources);
+ if (link) links.push(link);
+ }
   }
   return links;
 }

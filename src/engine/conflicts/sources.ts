@@ -2,7 +2,7 @@ import { addTo } from "../merge/entries";
 import { mentions } from "../topics/stems";
 import type { Item } from "../types";
 import { familyOf, parseValue } from "../values/compareValues";
-import { type Claim, wordingOf } from "./claims";
+import { type Claim, searchableOf } from "./claims";
 
 /** What a document's screenshots say around its claims. */
 export class Sources {
@@ -24,23 +24,18 @@ export class Sources {
       this.searchables.get(`${screenshotId} ${family}`) ??
       (this.itemsByScreenshot.get(screenshotId) ?? [])
         .filter(({ value }) => value === null || familyOf(parseValue(value)) !== family)
-        .map((item) => wordingOf(item.text).searchable)
+        .map((item) => searchableOf(item.text))
         .join("\n");
     this.searchables.set(`${screenshotId} ${family}`, searchable);
     return stems.filter((stem) => mentions(searchable, stem)).length;
   }
 
   /** Whether the claims stand above and below the overlap of one scrolled page. */
-  areOnOnePage(a: Claim, b: Claim): boolean {
-    const [first, last] = a.item.order < b.item.order ? [a, b] : [b, a];
-    const overlap = this.itemsByScreenshot
-      .get(first.screenshotIds.at(-1) ?? "")
-      ?.filter(
-        ({ order, sightings }) =>
-          order > first.item.order &&
-          order < last.item.order &&
-          sightings.some(({ screenshotId }) => last.screenshotIds.includes(screenshotId)),
-      );
-    return Boolean(overlap?.length);
+  areOnOnePage(first: Claim, last: Claim): boolean {
+    const seenWithFirst = this.itemsByScreenshot.get(first.screenshotIds.at(-1) ?? "") ?? [];
+    return seenWithFirst.some(
+      ({ order, sightings }) =>
+        sightings.length > 1 && order > first.item.order && order < last.item.order && sightings.some(({ screenshotId }) => last.screenshotIds.includes(screenshotId)),
+    );
   }
 }

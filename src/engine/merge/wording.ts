@@ -1,5 +1,6 @@
 import { fold } from "../topics/stems";
 import { findValues } from "../values/findValues";
+import { remember } from "../values/remember";
 
 // Signs count where they change a number: 1.5 is not 15, and $5 is not £5.
 const INSIGNIFICANT = /(?!(?<=\d)[./:~–-]\d|(?<=^| )-\d)[^\p{L}\p{N}$£€₩¥%]/gu;
@@ -20,7 +21,7 @@ const MISREADINGS = [
 const SHORTEST_OVERLAP = 8;
 
 /** A text without its spacing, case and punctuation, which vary between two readings. */
-export const keyOf = (text: string): string => fold(text).replace(INSIGNIFICANT, "") || text;
+export const keyOf = remember((text) => fold(text).replace(INSIGNIFICANT, "") || text);
 
 export const negationsIn = (text: string): number => fold(text).match(NEGATION)?.length ?? 0;
 
@@ -55,7 +56,7 @@ function differByLoneLetters(a: string, b: string): boolean {
 
 /** Whether two words differ in one letter. */
 export function isOneLetterOff(a: string, b: string): boolean {
-  if (a.length !== b.length) return false;
+  if (a.length !== b.length || (a[0] !== b[0] && a.at(-1) !== b.at(-1))) return false;
   const [these, those] = [a.normalize("NFD"), b.normalize("NFD")];
   const differences = these
     .split("")

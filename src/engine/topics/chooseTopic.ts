@@ -56,8 +56,7 @@ function ranked(
     candidate,
     evidence: evidenceFor(
       side,
-      sideOf(candidate.profile, candidate.document.topicTerms),
-      frequencies,
+      sideOf(candidate.profile, candidate.document.topicTerms), capturedAt - candidate.capturedAt, frequencies,
     ),
   }));
   // A sibling's untitled scrolls and chats are a sibling's too.

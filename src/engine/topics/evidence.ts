@@ -13,19 +13,27 @@ interface SharedSubject {
   jaccard: number;
 }
 
-/** What speaks for and against two screenshots sharing a topic. */
-export interface Evidence extends Overlap, Omit<SharedSubject, "shared"> {
+interface SharedWording {
   /** Two of the shared terms stand side by side in both texts. */
   isPhrase: boolean;
-  /** The weight of the subjects' terms that the other side has anywhere, its steps and ingredients included. */
+  /** The weight of a subject's terms that the other side has anywhere, steps and ingredients included. */
   echoed: number;
-  /** The weights of the other words, word pairs and particulars that both texts have. */
+  /** The weights of the other words, and of the pairs of words, that both texts have. */
   words: number;
   phrases: number;
+}
+
+/** What speaks for and against two screenshots sharing a topic. */
+export interface Evidence extends Overlap, SharedWording, Omit<SharedSubject, "shared"> {
+  isOneSitting: boolean;
+  /** The weight of the addresses, dates and sums that both give. */
   particulars: number;
   areRivals: boolean;
 }
 
+export const JACCARD_TO_JOIN = 0.35;
+const ONE_SITTING = 3 * 60_000;
+const NO_SHARED_WORDING: SharedWording = { isPhrase: false, echoed: 0, words: 0, phrases: 0 };
 /** Terms taken from a sentence are less surely the subject than those of a title. */
 const UNTITLED_TRUST = 0.5;
 
@@ -59,33 +67,34 @@ function echoOf({ terms, isTitled }: Side, other: Side, weigh: (stem: string) =>
   return sum(echoed, weigh) * (isTitled ? 1 : UNTITLED_TRUST);
 }
 
-export function evidenceFor(arriving: Side, indexed: Side, frequencies: Frequencies): Evidence {
-  const [a, b] = [withoutBanner(arriving, indexed), withoutBanner(indexed, arriving)];
-  const weigh = (stem: string): number => weightOf(stem, frequencies);
-  const { shared, named, jaccard } = sharedSubject(a, b, frequencies);
-  const stems = new Set(
-    stemsIn(a.profile).filter((stem) => mentions(b.searchable, stem) || mentions(b.details, stem)),
-  );
+function sharedWording(a: Side, b: Side, shared: string[], weigh: (stem: string) => number): SharedWording {
+  const stems = new Set(stemsIn(a.profile).filter((stem) => mentions(b.searchable, stem) || mentions(b.details, stem)));
   const words = [...stems].filter((stem) => !isCommon(stem) && !shared.includes(stem));
-  const pairs = pairsIn(a.profile).filter(
-    (pair) => stems.has(pair.slice(pair.indexOf(" ") + 1)) && hasPair(b, pair),
-  );
-  const isOfSubject = (pair: string): boolean =>
-    pair.split(" ").every((stem) => shared.some((term) => term.includes(stem)));
+  const pairs = pairsIn(a.profile).filter((pair) => stems.has(pair.slice(pair.indexOf(" ") + 1)) && hasPair(b, pair));
+  const isOfSubject = (pair: string): boolean => pair.split(" ").every((stem) => shared.some((term) => term.includes(stem)));
   const phrases = pairs.filter((pair) => !isOfSubject(pair) && !/(?:^| )\d/.test(pair));
-  const particulars = a.profile.particulars.filter((entry) =>
-    b.profile.particulars.includes(entry),
-  );
   return {
-    ...overlapOf(a.profile, b.profile),
-    jaccard,
-    named,
-    isPhrase:
-      pairs.some(isOfSubject) ||
-      pairsOf(shared).some((pair) => hasPair(a, pair) && hasPair(b, pair)),
+    isPhrase: pairs.some(isOfSubject) || pairsOf(shared).some((pair) => hasPair(a, pair) && hasPair(b, pair)),
     echoed: Math.max(echoOf(a, b, weigh), echoOf(b, a, weigh)),
     words: sum(words, weigh),
     phrases: sum(phrases, (pair) => sum(pair.split(" "), weigh) / 2),
+  };
+}
+
+/** `apart` is the time from the indexed screenshot's capture to the arriving one's. */
+export function evidenceFor(arriving: Side, indexed: Side, apart: number, frequencies: Frequencies): Evidence {
+  const [a, b] = [withoutBanner(arriving, indexed), withoutBanner(indexed, arriving)];
+  const isOneSitting = Math.abs(apart) <= ONE_SITTING;
+  const { shared, named, jaccard } = sharedSubject(a, b, frequencies);
+  const particulars = a.profile.particulars.filter((entry) => b.profile.particulars.includes(entry));
+  // Shared wording decides nothing by itself, and costs the most to find.
+  const isWorthReading = isOneSitting || jaccard >= JACCARD_TO_JOIN || particulars.length > 0;
+  return {
+    ...overlapOf(a.profile, b.profile, isOneSitting),
+    ...(isWorthReading ? sharedWording(a, b, shared, (stem) => weightOf(stem, frequencies)) : NO_SHARED_WORDING),
+    isOneSitting,
+    jaccard,
+    named,
     particulars: sum(particulars, (entry) => rarity(entry, frequencies)),
     areRivals: areRivals(a, b),
   };

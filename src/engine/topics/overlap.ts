@@ -48,8 +48,8 @@ function sharedLines(upper: Profile, lower: Profile, withLookalikes: boolean): S
 }
 
 /** The letters that moved up together from the foot of `upper` to the head of `lower`. */
-function scrolledLetters(upper: Profile, lower: Profile): number {
-  const shared = sharedLines(upper, lower, true);
+function scrolledLetters(upper: Profile, lower: Profile, withLookalikes: boolean): number {
+  const shared = sharedLines(upper, lower, withLookalikes);
   const moved = shared.filter(({ offset }) => offset > SAME_OFFSET);
   const middle = moved.map(({ offset }) => offset).sort((a, b) => a - b)[moved.length >> 1] ?? 0;
   const run = moved.filter(({ offset }) => Math.abs(offset - middle) <= SAME_OFFSET);
@@ -71,10 +71,11 @@ function cutLetters(tail: string, head: string): number {
   return letters >= SHORTEST_CUT ? letters : 0;
 }
 
-export function overlapOf(a: Profile, b: Profile): Overlap {
+/** Lines that only look alike count just for screenshots of one sitting. */
+export function overlapOf(a: Profile, b: Profile, isOneSitting: boolean): Overlap {
   const shared = sharedLines(a, b, false).reduce((sum, line) => sum + line.length, 0);
   return {
-    scrolled: Math.max(scrolledLetters(a, b), scrolledLetters(b, a)),
+    scrolled: Math.max(scrolledLetters(a, b, isOneSitting), scrolledLetters(b, a, isOneSitting)),
     repeated: shared / Math.max(SHORTEST_PAGE, Math.min(lettersIn(a.lines), lettersIn(b.lines))),
   };
 }

@@ -1,11 +1,9 @@
-import type { Evidence } from "./evidence";
+import { type Evidence, JACCARD_TO_JOIN } from "./evidence";
 import type { Profile } from "./profile";
 
 // Each score is 1 where its evidence is just enough to join a document.
 
-const JACCARD_TO_JOIN = 0.35;
-const ONE_SITTING = 3 * 60_000;
-const SCROLLED_LETTERS = { inOneSitting: 6, otherwise: 40 };
+const SCROLLED_LETTERS = { inOneSitting: 6, otherwise: 60 };
 const REPEATED_SHARE = 0.7;
 /** Pages that share more whole lines than this, without overlapping, come from one template. */
 const TEMPLATE_SHARE = 0.1;
@@ -20,7 +18,7 @@ export function continuationScore(
   apart: number,
 ): number {
   const { scrolled, repeated, areRivals, echoed, words, phrases } = evidence;
-  const isOneSitting = Math.abs(apart) <= ONE_SITTING && !areRivals;
+  const isOneSitting = evidence.isOneSitting && !areRivals;
   if (scrolled >= SCROLLED_LETTERS[isOneSitting ? "inOneSitting" : "otherwise"])
     return SCROLL_SCORE;
   if (repeated >= REPEATED_SHARE && !areRivals) return REPEAT_SCORE;
@@ -42,7 +40,7 @@ export function mentionScore({
 }: Evidence): number {
   if (jaccard < JACCARD_TO_JOIN) return 0;
   const support = Math.min(1, 0.1 * words + 0.25 * phrases + 0.4 * particulars);
-  const name = (named * (1 + jaccard)) / 2;
+  const name = named * (0.3 + 0.7 * jaccard);
   // Any long page has a name's words here and there.
   const placed = isPhrase ? name + 0.6 : particulars > 0 ? name : name / 2;
   return (placed + support) / 1.8;

@@ -67,7 +67,7 @@ function withUnit(
   );
 }
 
-const FIGURES = `${SIGNED}${START}${RANGE_START}(?<to>${FIGURE})\\+?`;
+const FIGURES = `(?=[-\\d¼-¾⅓-⅛])${SIGNED}${START}${RANGE_START}(?<to>${FIGURE})\\+?`;
 const SIGN = anyOf(Object.keys(english.CURRENCY_SIGNS));
 const NAMING_WORDS = english.NAMING_WORDS.flatMap((word) => [
   word,
@@ -104,7 +104,7 @@ function counting(figure: string): Spelling {
   return {
     kind: "quantity",
     pattern: new RegExp(
-      `${START}(?<![A-Z\\d]-|[a-z][A-Z][a-z]{0,9} |\\b${anyOf(NAMING_WORDS)} )${RANGE_START}(?<to>${figure})\\+?[ -](?!${anyOf(english.UNCOUNTED_WORDS)}\\b)(?<noun>[a-z]{2,20})\\b`,
+      `(?=[\\d¼-¾⅓-⅛])${START}(?<![A-Z\\d]-|[a-z][A-Z][a-z]{0,9} |\\b${anyOf(NAMING_WORDS)} )${RANGE_START}(?<to>${figure})\\+?[ -](?!${anyOf(english.UNCOUNTED_WORDS)}\\b)(?<noun>[a-z]{2,20})\\b`,
       "g",
     ),
     normalize({ from, to = "", noun = "" }) {
@@ -129,7 +129,7 @@ export const LOOSE_AMOUNTS: Spelling[] = [
   ),
   spelling(
     "quantity",
-    `(?<=(?<![a-z])(?<word>${anyOf(Object.keys(english.COUNTING_WORDS))}):? ?)${RANGE_START}(?<to>${DECIMAL})(?![\\w/]|[.:]\\d)`,
+    `(?=\\d)(?<=(?<![a-z])(?<word>${anyOf(Object.keys(english.COUNTING_WORDS))}):? ?)${RANGE_START}(?<to>${DECIMAL})(?![\\w/]|[.:]\\d)`,
     ({ word = "", from, to = "" }) =>
       formatAmount(from, parseNumber(to), {
         base: english.COUNTING_WORDS[word.toLowerCase()] ?? "piece",

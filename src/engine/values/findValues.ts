@@ -4,6 +4,7 @@ import { AMOUNTS, COUNTS, LOOSE_AMOUNTS, SPELLED_AMOUNTS } from "./amounts";
 import { DATES, LOOSE_DATES, WEEKDAYS } from "./dates";
 import * as english from "./english";
 import * as korean from "./korean";
+import { remember } from "./remember";
 import { LOOSE_TIMES, TIME_NAMES, TIMES } from "./times";
 import { anyOf, type Spelling, type Value } from "./value";
 
@@ -72,8 +73,7 @@ function joinAsRange(from: Value, to: Value, text: string): Value | null {
   return { ...from, end: to.end, normalized: `${first}~${to.normalized}` };
 }
 
-/** The dates, times, amounts and quantities in a text, in order and without overlap. */
-export function findValues(text: string): Value[] {
+const valuesIn = remember((text): Value[] => {
   const plain = plainCharacters(text);
   const values: Value[] = [];
   for (const value of claimValues(
@@ -86,4 +86,7 @@ export function findValues(text: string): Value[] {
     values.push(range ?? value);
   }
   return values;
-}
+});
+
+/** The dates, times, amounts and quantities in a text, in order and without overlap. */
+export const findValues = (text: string): Value[] => [...valuesIn(text)];
