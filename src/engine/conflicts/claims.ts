@@ -3,8 +3,8 @@ import { readStatement } from "../facts/readStatement";
 import { meaningsOf } from "../facts/vocabulary";
 import { asSearchable } from "../topics/stems";
 import type { Item } from "../types";
-import { remember } from "../values/remember";
 import { type ParsedValue, parseValue } from "../values/compareValues";
+import { remember } from "../values/remember";
 
 type Wording = Pick<Statement, "known" | "subject" | "tier" | "isRow" | "isChange">;
 
@@ -16,7 +16,13 @@ export interface Claim extends Wording {
 }
 
 const wordingOf = remember((text): Wording => {
-  const { known = null, subject = [], tier = "", isRow = false, isChange = false } = readStatement(text) ?? {};
+  const {
+    known = null,
+    subject = [],
+    tier = "",
+    isRow = false,
+    isChange = false,
+  } = readStatement(text) ?? {};
   return { known, subject, tier, isRow, isChange };
 });
 

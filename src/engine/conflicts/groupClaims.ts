@@ -1,6 +1,6 @@
 import { compareValues, familyOf } from "../values/compareValues";
-import { type Link, linkOf } from "./links";
 import { type Claim, shareSource } from "./claims";
+import { type Link, linkOf } from "./links";
 import type { Sources } from "./sources";
 
 // A claim meets only so many earlier ones, which keeps a long document linear.
@@ -33,9 +33,9 @@ function linksBetween(claims: Claim[], sources: Sources): Link[] {
       ...takeRecent(earlier, `${family} ${b.item.label}`, b, RIVALS_OF_LABEL),
     ]);
     for (const a of rivals) {
- const link = linkOf(a, b, sources);
- if (link) links.push(link);
- }
+      const link = linkOf(a, b, sources);
+      if (link) links.push(link);
+    }
   }
   return links;
 }

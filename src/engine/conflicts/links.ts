@@ -25,15 +25,28 @@ const RELATED_LABELS: KnownLabel[][] = [
   ["hours", "time"],
 ];
 /** Labels that many things on one page can have, unlike a deadline or a prize. */
-const PLAIN_LABELS: (KnownLabel | null)[] = ["date", "time", "price", "fee", "capacity", "duration", null];
+const PLAIN_LABELS: (KnownLabel | null)[] = [
+  "date",
+  "time",
+  "price",
+  "fee",
+  "capacity",
+  "duration",
+  null,
+];
 /** A page gives many grams or minutes, but seldom two wattages or two counts of photos. */
-const EVERYDAY_FAMILY = /^(?:moment|code|%|[A-Z]{3}|g|oz|ml|fl\.oz|cup|tsp|mm|inch|min|day|month|piece|large|small|medium)$/;
+const EVERYDAY_FAMILY =
+  /^(?:moment|code|%|[A-Z]{3}|g|oz|ml|fl\.oz|cup|tsp|mm|inch|min|day|month|piece|large|small|medium)$/;
 
 /** Null if the labels rule out that the claims speak of one thing. */
 function labelPoints(a: Claim, b: Claim): number | null {
   const [ours, theirs] = [a.known, b.known];
   if (a.tier !== b.tier) return null;
-  if (ours && theirs) return ours === theirs || RELATED_LABELS.some((pair) => pair.includes(ours) && pair.includes(theirs)) ? 3 : null;
+  if (ours && theirs)
+    return ours === theirs ||
+      RELATED_LABELS.some((pair) => pair.includes(ours) && pair.includes(theirs))
+      ? 3
+      : null;
   if (!ours && !theirs) return EVERYDAY_FAMILY.test(familyOf(a.value)) ? 1 : 3;
   return PLAIN_LABELS.includes(ours ?? theirs) || (ours ? b : a).isChange ? 2 : 0;
 }
@@ -73,16 +86,24 @@ function wordingPoints(earlier: Claim, later: Claim, sources: Sources): number {
   // One page does not disagree with itself, unless it says that it has changed its mind.
   const isCorrection = later.isChange && !later.isRow;
   if (shareSource(earlier, later) && !(isCorrection && !earlier.isChange)) return -Infinity;
-  const points = byLabel + subjectPoints(earlier, later, sources) + Number(earlier.isChange || later.isChange);
+  const points =
+    byLabel + subjectPoints(earlier, later, sources) + Number(earlier.isChange || later.isChange);
   const mayBeListed = !isCorrection && (PLAIN_LABELS.includes(earlier.known) || !later.known);
-  return points + LIKENESS_POINTS.same >= POINTS_TO_AGREE && mayBeListed && sources.areOnOnePage(earlier, later) ? -Infinity : points;
+  return points + LIKENESS_POINTS.same >= POINTS_TO_AGREE &&
+    mayBeListed &&
+    sources.areOnOnePage(earlier, later)
+    ? -Infinity
+    : points;
 }
 
 /** The link between a claim and a later one, if they speak of one thing. */
 export function linkOf(a: Claim, b: Claim, sources: Sources): Link | null {
   const byWording = wordingPoints(a, b, sources);
-  const likeness = byWording + LIKENESS_POINTS.same < POINTS_TO_AGREE ? null : compareValues(a.value, b.value);
+  const likeness =
+    byWording + LIKENESS_POINTS.same < POINTS_TO_AGREE ? null : compareValues(a.value, b.value);
   if (likeness === null) return null;
   const [agrees, points] = [likeness === "same", byWording + LIKENESS_POINTS[likeness]];
-  return points >= (agrees ? POINTS_TO_AGREE : POINTS_TO_CONFLICT) ? { a, b, agrees, points } : null;
+  return points >= (agrees ? POINTS_TO_AGREE : POINTS_TO_CONFLICT)
+    ? { a, b, agrees, points }
+    : null;
 }

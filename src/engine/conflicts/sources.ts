@@ -35,7 +35,10 @@ export class Sources {
     const seenWithFirst = this.itemsByScreenshot.get(first.screenshotIds.at(-1) ?? "") ?? [];
     return seenWithFirst.some(
       ({ order, sightings }) =>
-        sightings.length > 1 && order > first.item.order && order < last.item.order && sightings.some(({ screenshotId }) => last.screenshotIds.includes(screenshotId)),
+        sightings.length > 1 &&
+        order > first.item.order &&
+        order < last.item.order &&
+        sightings.some(({ screenshotId }) => last.screenshotIds.includes(screenshotId)),
     );
   }
 }

@@ -1,6 +1,7 @@
 import type { FactWords } from "./labels";
 
-const PLACE_NAME = "(?<![^\\s,])(?<value>(?:[^\\s,]*[^\\s,은는이가을를에도서고데요] ){0,3}[^\\s,]{2,}?)";
+const PLACE_NAME =
+  "(?<![^\\s,])(?<value>(?:[^\\s,]*[^\\s,은는이가을를에도서고데요] ){0,3}[^\\s,]{2,}?)";
 
 // "Gather by 8" gives a start, not an end.
 const UNTIL = "까지(?! ?(?:모[이여]|집합|도착|오[세시]|와))";

@@ -56,7 +56,9 @@ function ranked(
     candidate,
     evidence: evidenceFor(
       side,
-      sideOf(candidate.profile, candidate.document.topicTerms), capturedAt - candidate.capturedAt, frequencies,
+      sideOf(candidate.profile, candidate.document.topicTerms),
+      capturedAt - candidate.capturedAt,
+      frequencies,
     ),
   }));
   // A sibling's untitled scrolls and chats are a sibling's too.

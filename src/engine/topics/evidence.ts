@@ -67,14 +67,26 @@ function echoOf({ terms, isTitled }: Side, other: Side, weigh: (stem: string) =>
   return sum(echoed, weigh) * (isTitled ? 1 : UNTITLED_TRUST);
 }
 
-function sharedWording(a: Side, b: Side, shared: string[], weigh: (stem: string) => number): SharedWording {
-  const stems = new Set(stemsIn(a.profile).filter((stem) => mentions(b.searchable, stem) || mentions(b.details, stem)));
+function sharedWording(
+  a: Side,
+  b: Side,
+  shared: string[],
+  weigh: (stem: string) => number,
+): SharedWording {
+  const stems = new Set(
+    stemsIn(a.profile).filter((stem) => mentions(b.searchable, stem) || mentions(b.details, stem)),
+  );
   const words = [...stems].filter((stem) => !isCommon(stem) && !shared.includes(stem));
-  const pairs = pairsIn(a.profile).filter((pair) => stems.has(pair.slice(pair.indexOf(" ") + 1)) && hasPair(b, pair));
-  const isOfSubject = (pair: string): boolean => pair.split(" ").every((stem) => shared.some((term) => term.includes(stem)));
+  const pairs = pairsIn(a.profile).filter(
+    (pair) => stems.has(pair.slice(pair.indexOf(" ") + 1)) && hasPair(b, pair),
+  );
+  const isOfSubject = (pair: string): boolean =>
+    pair.split(" ").every((stem) => shared.some((term) => term.includes(stem)));
   const phrases = pairs.filter((pair) => !isOfSubject(pair) && !/(?:^| )\d/.test(pair));
   return {
-    isPhrase: pairs.some(isOfSubject) || pairsOf(shared).some((pair) => hasPair(a, pair) && hasPair(b, pair)),
+    isPhrase:
+      pairs.some(isOfSubject) ||
+      pairsOf(shared).some((pair) => hasPair(a, pair) && hasPair(b, pair)),
     echoed: Math.max(echoOf(a, b, weigh), echoOf(b, a, weigh)),
     words: sum(words, weigh),
     phrases: sum(phrases, (pair) => sum(pair.split(" "), weigh) / 2),
@@ -82,16 +94,25 @@ function sharedWording(a: Side, b: Side, shared: string[], weigh: (stem: string)
 }
 
 /** `apart` is the time from the indexed screenshot's capture to the arriving one's. */
-export function evidenceFor(arriving: Side, indexed: Side, apart: number, frequencies: Frequencies): Evidence {
+export function evidenceFor(
+  arriving: Side,
+  indexed: Side,
+  apart: number,
+  frequencies: Frequencies,
+): Evidence {
   const [a, b] = [withoutBanner(arriving, indexed), withoutBanner(indexed, arriving)];
   const isOneSitting = Math.abs(apart) <= ONE_SITTING;
   const { shared, named, jaccard } = sharedSubject(a, b, frequencies);
-  const particulars = a.profile.particulars.filter((entry) => b.profile.particulars.includes(entry));
+  const particulars = a.profile.particulars.filter((entry) =>
+    b.profile.particulars.includes(entry),
+  );
   // Shared wording decides nothing by itself, and costs the most to find.
   const isWorthReading = isOneSitting || jaccard >= JACCARD_TO_JOIN || particulars.length > 0;
   return {
     ...overlapOf(a.profile, b.profile, isOneSitting),
-    ...(isWorthReading ? sharedWording(a, b, shared, (stem) => weightOf(stem, frequencies)) : NO_SHARED_WORDING),
+    ...(isWorthReading
+      ? sharedWording(a, b, shared, (stem) => weightOf(stem, frequencies))
+      : NO_SHARED_WORDING),
     isOneSitting,
     jaccard,
     named,
