@@ -4,7 +4,7 @@ import { matchTopic } from "../library/matchTopic";
 import type { Services } from "../library/services";
 import type { Organizer, Proposal } from "../platform/types";
 
-export const MODEL_TIME_LIMIT = 20_000;
+const MODEL_TIME_LIMIT = 20_000;
 const TIME_OUTS_BEFORE_GIVING_UP = 2;
 
 /** The model's checked answer: a title for a new document, or the document to join. */

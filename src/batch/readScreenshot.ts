@@ -5,7 +5,7 @@ import { asStorageError } from "../db/storageError";
 import type { Block } from "../engine/types";
 import { imagePaths } from "../library/imageFiles";
 import type { Services } from "../library/services";
-import { inspectImage } from "./inspectImage";
+import { inspectImage, uprightSize } from "./inspectImage";
 import { requireAccess, requireSpace } from "./preconditions";
 import { mendCopy } from "./relink";
 import { ScreenshotFailure } from "./types";
@@ -29,7 +29,7 @@ export async function readScreenshot(
   const bytes = assetId === null ? null : await readPhoto(services, assetId);
   if (!bytes) return { kind: "gone" };
 
-  const { extension, width, height } = inspectImage(bytes);
+  const { extension, ...storedSize } = inspectImage(bytes);
   const checksum = await system.sha256(bytes);
   const original = await findByChecksum(db, checksum);
   if (original) {
@@ -37,15 +37,17 @@ export async function readScreenshot(
     return { kind: "duplicate", original };
   }
 
-  const copy = { ...imagePaths(id, extension), width, height, byteSize: bytes.length, checksum };
+  const { path, thumbnailPath } = imagePaths(id, extension);
   await db.transaction(async (sql) => {
     await setStatus(sql, [id], "processing");
-    await markLoose(sql, [copy.path, copy.thumbnailPath]);
+    await markLoose(sql, [path, thumbnailPath]);
   });
-  await files.write(copy.path, bytes).catch(asStorageError);
-  const thumbnail = await thumbnailer.thumbnail(copy.path).catch(failAs("notAnImage"));
-  await files.write(copy.thumbnailPath, thumbnail).catch(asStorageError);
-  const blocks = await recognizer.recognize(copy.path).catch(failAs("recognition"));
+  await files.write(path, bytes).catch(asStorageError);
+  const thumbnail = await thumbnailer.thumbnail(path).catch(failAs("notAnImage"));
+  await files.write(thumbnailPath, thumbnail).catch(asStorageError);
+  const blocks = await recognizer.recognize(path).catch(failAs("recognition"));
+  const size = uprightSize(storedSize, thumbnail);
+  const copy = { path, thumbnailPath, ...size, byteSize: bytes.length, checksum };
   return { kind: "recognized", copy, blocks };
 }
 

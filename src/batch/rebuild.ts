@@ -6,6 +6,7 @@ import {
   removeFromRebuild,
 } from "../db/repositories/rebuildQueue";
 import { screenshotsById, setStatus } from "../db/repositories/screenshots";
+import { StorageError } from "../db/storageError";
 import { ENGINE_VERSION } from "../engine/version";
 import { exclusively } from "../library/exclusively";
 import { clearTopicIndex, indexScreenshot } from "../library/matchTopic";
@@ -70,7 +71,10 @@ async function carryOn(
   ];
   for (const [position, step] of steps.entries()) {
     if (signal?.aborted) return { outcome: "stopped", rebuilt };
-    await step();
+    await step().catch((error: unknown) => {
+      // What the engine cannot read stays as it is until the next launch, and holds up nothing else.
+      if (error instanceof StorageError) throw error;
+    });
     onProgress?.({ done: position + 1, total: steps.length });
   }
   return { outcome: "finished", rebuilt };

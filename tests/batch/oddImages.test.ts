@@ -3,13 +3,17 @@
 import assert from "node:assert/strict";
 import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { extname, join } from "node:path";
 import { after, before, test } from "node:test";
 
 import sharp from "sharp";
 
 import { MAX_IMAGE_BYTES } from "../../src/batch/inspectImage";
+import { startRun } from "../../src/batch/startRun";
+import { allScreenshots } from "../../src/db/repositories/screenshots";
+import { createNodeThumbnailer } from "../../src/platform/node/thumbnailer";
 import { organizeFolder } from "../../tools/organize/organizeFolder";
+import { createTestServices } from "../support/testServices";
 
 const FONT = require.resolve("@expo-google-fonts/geist/400Regular/Geist_400Regular.ttf");
 const root = mkdtempSync(join(tmpdir(), "odd-images-"));
@@ -70,7 +74,8 @@ before(async () => {
   for (const [name, bytes] of Object.entries(files)) writeFileSync(join(folder, name), bytes);
 
   result = await organizeFolder({ folder, out, blocks: false });
-  items = JSON.parse(readFileSync(out, "utf8")).documents.flatMap((document) => document.items);
+  const { documents } = JSON.parse(readFileSync(out, "utf8"));
+  items = documents.flatMap((document) => document.items);
 });
 after(() => rmSync(root, { recursive: true }));
 
@@ -84,6 +89,23 @@ test("broken and oversized images fail with their cause, and the run goes on", (
     "too-many-bytes.png": "tooLarge",
   });
   assert.equal(result.outcome, "finished");
+});
+
+test("a rotated image of any format is stored with its upright size and true extension", async () => {
+  const services = await createTestServices();
+  services.thumbnailer = createNodeThumbnailer(services.files);
+  services.recognizer.recognize = async () => [];
+  for (const format of ["jpeg", "png", "webp"]) {
+    services.album.add(await plain(900, 300).withMetadata({ orientation: 6 })[format]().toBuffer());
+  }
+  services.album.add(await plain(900, 300).toBuffer());
+  await startRun(services, "latest");
+
+  const copies = (await allScreenshots(services.db)).map(({ copy }) => copy);
+  assert.deepEqual(
+    copies.map(({ path, width, height }) => `${extname(path)} ${width}×${height}`),
+    [".jpg 300×900", ".png 300×900", ".webp 300×900", ".png 900×300"],
+  );
 });
 
 test("a single pixel has no text", () => {

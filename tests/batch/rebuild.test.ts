@@ -110,6 +110,16 @@ test("rules that find nothing in a source do not empty its document", async () =
   assert.deepEqual(await allViews(services), before);
 });
 
+test("a document that cannot be read again stays as it is, and the others are rebuilt", async () => {
+  const services = await libraryOf(notice, recipe);
+  const before = await viewWith(services, "Rinse");
+  await services.db.execute("UPDATE recognitions SET blocks = '[' WHERE screenshot_id = ?", [
+    before.sources[0].id,
+  ]);
+  assert.deepEqual(await rebuildUnedited(services), { outcome: "finished", rebuilt: 1 });
+  assert.deepEqual((await viewWith(services, "Rinse")).items, before.items);
+});
+
 test("a rebuild keeps the title that the model gave", async () => {
   const services = await libraryOf();
   services.organizer = {

@@ -1,4 +1,5 @@
 import type { Block, Page } from "../../src/engine/types";
+import { thumbnailGeometry } from "../../src/platform/thumbnailSize";
 
 const PNG_SIGNATURE = Buffer.from("89504e470d0a1a0a", "hex");
 const SCRIPT_OFFSET = 41;
@@ -34,4 +35,17 @@ export function blocksOf(image: Uint8Array): Block[] {
   const length = bytes.readUInt32BE(SCRIPT_OFFSET - 8);
   const script = bytes.toString("utf8", SCRIPT_OFFSET, SCRIPT_OFFSET + length);
   return (JSON.parse(script) as { blocks: Block[] }).blocks;
+}
+
+/** The header of the JPEG that a thumbnailer would make. Throws if the image is cut short. */
+export function scriptedThumbnail(image: Uint8Array): Uint8Array {
+  const bytes = Buffer.from(image.buffer, image.byteOffset, image.length);
+  if (bytes.toString("latin1", bytes.length - 8, bytes.length - 4) !== "IEND") {
+    throw new Error("The image does not decode.");
+  }
+  const size = thumbnailGeometry({ width: bytes.readUInt32BE(16), height: bytes.readUInt32BE(20) });
+  const jpeg = Buffer.from("ffd8ffc0000b080000000001011100ffd9", "hex");
+  jpeg.writeUInt16BE(size.height, 7);
+  jpeg.writeUInt16BE(size.width, 9);
+  return new Uint8Array(jpeg);
 }

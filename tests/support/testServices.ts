@@ -7,7 +7,7 @@ import { type Clock, createClock } from "./clock";
 import { createMemoryAlbum, type MemoryAlbum } from "./memoryAlbum";
 import { createMemoryFiles, type MemoryFiles } from "./memoryFiles";
 import { createMemorySharing, type MemorySharing } from "./memorySharing";
-import { blocksOf } from "./scriptedImage";
+import { blocksOf, scriptedThumbnail } from "./scriptedImage";
 
 export interface TestServices extends Services {
   album: MemoryAlbum;
@@ -53,12 +53,7 @@ export async function createTestServices(device: TestDevice = {}): Promise<TestS
       status: async () => "unsupported",
       organize: () => Promise.reject(new Error("This device has no model.")),
     },
-    thumbnailer: {
-      async thumbnail(path) {
-        await readImage(path);
-        return Uint8Array.of(0xff, 0xd8, 0xff, 0xd9);
-      },
-    },
+    thumbnailer: { thumbnail: async (path) => scriptedThumbnail(files.contents.get(path)!) },
     system: {
       now: clock.now,
       uuid: () => idPrefix + String((ids += 1)).padStart(12, "0"),
