@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
@@ -57,7 +57,8 @@ export function ImageStage({ uri, frame, boxes, onTap, onBroken }: Props) {
               source={{ uri }}
               accessibilityLabel={t("viewer.image")}
               contentFit="fill"
-              allowDownscaling={false}
+              // iOS would shrink it to the view. With "fill", Android shrinks only what it would crash on.
+              allowDownscaling={Platform.OS === "android"}
               cachePolicy="none"
               loading="eager"
               onError={onBroken}
