@@ -7,6 +7,7 @@ import { BackButton } from "../../components/BackButton";
 import { IconButton } from "../../components/IconButton";
 import { Loading } from "../../components/Loading";
 import { NotFoundScreen } from "../../components/NotFoundScreen";
+import { OverlaySteps } from "../../components/Overlay";
 import { Screen } from "../../components/Screen";
 import { openMemo, openSource } from "../../session/routes";
 import { useDocument } from "../../session/useDocument";
@@ -46,7 +47,11 @@ export function DocumentScreen() {
       }
     >
       {view ? <DocumentPaper view={view} targetId={itemId} actions={actions} /> : <Loading />}
-      {view && task && <ItemEditor items={view.items} task={task} onChange={setTask} />}
+      {view && task && (
+        <OverlaySteps>
+          <ItemEditor items={view.items} task={task} onChange={setTask} />
+        </OverlaySteps>
+      )}
     </Screen>
   );
 }

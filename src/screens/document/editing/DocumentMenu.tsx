@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ExportChoices } from "../../../components/ExportChoices";
 import { IconButton } from "../../../components/IconButton";
 import { ListRow } from "../../../components/ListRow";
+import { OverlaySteps } from "../../../components/Overlay";
 import { Sheet } from "../../../components/Sheet";
 import { Text } from "../../../components/Text";
 import { MAX_TITLE_LENGTH, type Screenshot } from "../../../db/model";
@@ -74,7 +75,11 @@ export function DocumentMenu({ view: { document, sources } }: { view: DocumentVi
       <Sheet open={step === "export"} title={t("editing.export")} onClose={closer("export")}>
         <ExportChoices documentId={document.id} onDone={closer("export")} />
       </Sheet>
-      {step === "merge" && <MergeFlow document={document} onClose={closer("merge")} />}
+      {step === "merge" && (
+        <OverlaySteps>
+          <MergeFlow document={document} onClose={closer("merge")} />
+        </OverlaySteps>
+      )}
       {step === "rename" && (
         <TextPrompt
           title={t("editing.rename")}
