@@ -23,7 +23,9 @@ function isBar(row: Row, depth: number, screen: Screen): boolean {
   const worded = row.filter(({ text }) => text.length > 1 && !isBareCount(text));
   const [first, second] = worded;
   if (!first) return false;
-  const address = worded.find((line) => isWebAddress(line.text) && isCentered(line, screen));
+  const address = worded.find(
+    (line) => isWebAddress(line.text) && (isCentered(line, screen) || isControl(first.text)),
+  );
   if (address)
     return (
       row.length > 1 &&

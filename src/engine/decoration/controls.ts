@@ -8,6 +8,7 @@ import {
   endsInButtonNoun,
   isAge,
   isBareCount,
+  isClothingSize,
   isControl,
   isCount,
   isDestination,
@@ -34,6 +35,7 @@ const BUTTON_ROOM_EM = 1.4;
 const BUTTON_DEPTH = 0.4;
 /** The number of a photo stands in its corner, beyond this share of the width. */
 const CORNER_FROM = 0.84;
+const FEWEST_SIZES = 3;
 const VALUE_GAP_EM = 1.2;
 
 const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
@@ -62,10 +64,11 @@ const isCommentFooter = (row: Row): boolean =>
       isInterfaceWord(text) || isWordList(text) || isAge(text) || isDuration(text) || isStamp(text),
   );
 
-/** Tabs, a row of buttons, or the counts under a post. */
+/** Tabs, a row of buttons, a choice of sizes, or the counts under a post. */
 function isControlRow(row: Row): boolean {
   if (row.length < 2) return false;
   if (isCommentFooter(row)) return true;
+  if (row.length >= FEWEST_SIZES && row.every(({ text }) => isClothingSize(text))) return true;
   if (!row.every(isPlainLabel)) return false;
   const texts = row.map((line) => line.text).filter((text) => !isBareCount(text));
   if (texts.length < row.length && !texts.some((text) => isControl(text) || isCount(text)))

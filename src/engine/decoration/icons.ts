@@ -3,6 +3,7 @@ import { isBadge, withoutBullet } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
 import { textOf } from "../layout/tokens";
 import { type Context, siblingsOf } from "./context";
+import { isClothingSize } from "./wording";
 
 /** Text under both of these, against the body's size and the span, is inside a photo. */
 const TINY = { ofBody: 0.45, ofSpan: 0.018 };
@@ -10,9 +11,12 @@ const TINY = { ofBody: 0.45, ofSpan: 0.018 };
 /** A line that the screen's edge cut through is read as this many odd letters, or more. */
 const GARBLED_TOKENS = 5;
 
+/** Against the body's size. A larger ring holds an icon, and no step's number. */
+const LARGEST_BADGE = 2.8;
+
 const WORD = /\d|[가-힣]{2}|[a-z]{3}/i;
 /** Words too short to tell by their letters: "ok", "할 일", "N/A". */
-const SHORT_WORDS = /^(?:#?[A-Za-z가-힣]+(?:  [A-Za-z가-힣]+)*[.!?~:)]*|[A-Z][A-Z&/+#-]+)$/;
+const SHORT_WORDS = /^(?:#?[A-Za-z가-힣]+(?: [A-Za-z가-힣]+)*[.!?~:)]*|[A-Z][A-Z&/+#-]+)$/;
 const CONNECTOR = /^[-–~→=+×÷]$/;
 const TRAILING_ICON = /^[•·|©®@=_\\ㄱ-ㅣ]$/;
 
@@ -20,17 +24,20 @@ const TRAILING_ICON = /^[•·|©®@=_\\ㄱ-ㅣ]$/;
 function isLoneLetter(line: Line, context: Context): boolean {
   const next = context.neighboursOf(line).right;
   return (
+    !(next && isClothingSize(line.text) && isClothingSize(next.text)) &&
     !siblingsOf(line, context).some(
       (sibling) =>
         sibling.text.length > 1 ||
         (next && sibling.text !== line.text && /[가-힣]/.test(line.text)),
-    ) && !(next && haveSameSize(line, next) && /^\d/.test(next.text))
+    ) &&
+    !(next && haveSameSize(line, next) && /^\d/.test(next.text))
   );
 }
 
 function isIcon(line: Line, context: Context): boolean {
   const { bodySize, span } = context.screen;
   if (line.size < Math.min(TINY.ofBody * bodySize, TINY.ofSpan * span)) return !isBadge(line.text);
+  if (/^[①-⑳]$/.test(line.text) && line.size > LARGEST_BADGE * bodySize) return true;
   const text = textOf(withoutBullet(line.tokens));
   if (
     line.tokens.length >= GARBLED_TOKENS &&

@@ -155,6 +155,13 @@ export function findStamps(rows: Row[], context: Context): Line[] {
       const author = authorOf(line, context);
       return author ? [line, author] : [line];
     }
+    // A handle names the source and stays, without the name that repeats it.
+    const owner =
+      line.tokens.length === 1 &&
+      HANDLE.test(line.text) &&
+      isSmall(line, context.screen) &&
+      authorOf(line, context);
+    if (owner) return [owner];
     return isSender(line, context) && !mayEndWrap(line, context) ? [line] : [];
   });
 }

@@ -26,6 +26,8 @@ const WIDEST_BAR_TITLE = 0.62;
 const SUBTITLE = { gapEm: 0.7, size: 0.9 };
 /** The status bar's icons begin beyond this share of the width. */
 const STATUS_ICONS_FROM = 0.5;
+/** Whatever stands alone beyond this share of it is those icons. */
+const STATUS_CORNER = 0.7;
 
 const STATUS_CLOCK = /\b\d\d?[:.]\d\d(?!\d)|^\d\d? \d\d$/;
 const NETWORK = /^(?:\S+ )?(?:LTE|[345]G)\b(?: \S+)?$/;
@@ -53,6 +55,10 @@ function showsStatus(line: Line, screen: Screen): boolean {
 function isStatusBar(row: Row, screen: Screen): boolean {
   if (!isAtTop(row, screen)) return false;
   const signs = row.filter((line) => showsStatus(line, screen));
+  if (
+    row.every(({ x, text }) => x > STATUS_CORNER * screen.width && !/[가-힣]{2}|[$£€]/.test(text))
+  )
+    return true;
   // Where the clock is in the middle, the carrier is on the left.
   const hasCarrier = signs.length > 1 || signs.some((line) => isCentered(line, screen));
   const mayBeIcons = (line: Line): boolean =>

@@ -64,6 +64,9 @@ export const isNameAndDay = patternTest(
 export const isPager = patternTest(
   String.raw`^(?:\d{1,3} / \d{1,3}|[\d:]{4,8} ?/ ?\d+:[\d:]{2,5}|[012]\.\d\d?x)$`,
 );
+export const isClothingSize = patternTest(
+  String.raw`^(?:\d?X{0,2}[SL]|M|(?:UK|US|EU) ?\d\d?(?:\.5)?)$`,
+);
 export const isWebAddress = patternTest(
   String.raw`^(?:https?://)?[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}(?:/\S*)?$`,
 );

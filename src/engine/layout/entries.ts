@@ -82,8 +82,7 @@ function isPair(label: Cell, value: Cell, screen: Screen): boolean {
   if (isSecondColumn && isWholeFact(label) && isWholeFact(value)) return false;
   if (startsWithLabel(textIn(label)) && !textIn(label).endsWith(":") && !hasNumber(value))
     return false;
-  // A title or a large price with a tag beside it.
-  if (sizeIn([label]) > TITLE_SIZE * Math.max(screen.bodySize, sizeIn([value]))) return false;
+
   return isBrief(label) || isOnlyValue(textIn(value));
 }
 
@@ -93,6 +92,8 @@ function readBand(band: Band, screen: Screen): Paragraph[][] {
   const [first, second] = band;
   if (!first || !second) return apart;
   if (isBadge(textIn(first))) return whole;
+  // A title or a large price with tags beside it.
+  if (sizeIn([first]) > TITLE_SIZE * Math.max(screen.bodySize, sizeIn([second]))) return apart;
   if (band.length === 2) return isPair(first, second, screen) ? whole : apart;
   if (band.every(isWholeFact)) return apart;
   const alternates = band.length % 2 === 0 && band.every((cell, i) => i % 2 === 1 || isLabel(cell));

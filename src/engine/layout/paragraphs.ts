@@ -27,9 +27,9 @@ const pitchesIn = (stack: Line[]): number[] =>
   stack.slice(1).map((below, i) => pitchBetween(stack[i] as Line, below));
 
 /** The median pitch under long lines that end no sentence. */
-function findUsualPitch(stacks: Line[][], screen: Screen): number {
+function findUsualPitch(stacks: Line[][]): number {
   const isProse = (line?: Line): boolean =>
-    line !== undefined && line.w > screen.width / 2 && !endsSentence(line.text);
+    line !== undefined && isWide(line) && !endsSentence(line.text);
   const pitches = stacks
     .flatMap((stack) => pitchesIn(stack).filter((_, i) => isProse(stack[i])))
     .sort((a, b) => a - b);
@@ -86,6 +86,6 @@ export function findParagraphs(rows: Row[], screen: Screen): Line[][] {
   const neighboursOf = findNeighbours(rows);
   const stacks = findStacks(rows, neighboursOf);
   const columns = findColumns(rows.flat(), neighboursOf, screen);
-  const usualPitch = findUsualPitch(stacks, screen);
+  const usualPitch = findUsualPitch(stacks);
   return stacks.flatMap((stack) => splitStack(stack, columns, usualPitch));
 }

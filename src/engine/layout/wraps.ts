@@ -7,10 +7,10 @@ import {
   mayEndOpenly,
   startsMidWord,
 } from "../sentences/grammar";
-import { continuesAddress } from "../sentences/spacing";
+import { continuesAddress, isWordPart } from "../sentences/spacing";
 import { type Clue, weigh } from "./clues";
 import type { Fullness } from "./columns";
-import { startsWithLabel } from "./labels";
+import { isOnlyValue, startsWithLabel } from "./labels";
 import { isBulleted, isListed, letterOf, markerOf } from "./markers";
 import type { Line } from "./model";
 
@@ -106,6 +106,7 @@ function openingClues(lineBreak: LineBreak): Clue[] {
     [lineBreak.isCentered && sentenceEndsSoon && isProse, 3],
     [lineBreak.sentenceEndsLater, 1.5],
     [isFull && startsMidWord(below.text), 3],
+    [fullness === "margin" && isWordPart(lastWord(above)), 2],
     [startsLower(below) && /[A-Z]/.test(opening.text.slice(0, 12)), 2],
     [endsWithNumber, below.tokens.length === 1 ? 3.5 : 0.5],
     [isFull && above.text.endsWith(":"), 1],
@@ -123,6 +124,7 @@ function closingClues(lineBreak: LineBreak): Clue[] {
     [startsWithNumber(opening) && startsWithNumber(below) && !isListed(opening.text), -2.5],
     [PRICE.test(below.text), -3],
     [endsPlainly(above.text), -2],
+    [above === opening && endsWithAmount(above) && isOnlyValue(above.text), -2],
     [ADDRESS_START.test(below.text) && !above.text.endsWith(":"), -2],
     [above === opening && startsUpper(above) && startsUpper(below) && below.tokens.length > 2, -1],
     [endsWithAmount(above) && endsWithAmount(below), -1],

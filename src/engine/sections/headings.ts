@@ -9,7 +9,7 @@ import type { Section } from "../types";
 const LONGEST_HEADING = 40;
 /** Text this many times the body's size is a heading. */
 const HEADING_SIZE = 1.12;
-const HEADING_MARK = /:$|^[□■▶◆[【<]/;
+const HEADING_MARK = /^[□■▶◆[【<]/;
 /** The English that may follow a Korean heading, as in "재료 Ingredients". */
 const TRANSLATION = /(?<=[가-힣]) [A-Za-z ]+$/;
 
@@ -32,7 +32,12 @@ export interface Heading {
   isGeneric: boolean;
 }
 
-export function headingOf({ text, cells, size, tokens }: Entry, screen: Screen): Heading | null {
+/** `nearby` are the entries before and after, which tell a heading's mark from a list's bullet. */
+export function headingOf(
+  { text, cells, size, tokens }: Entry,
+  screen: Screen,
+  nearby: Entry[] = [],
+): Heading | null {
   if (cells.length > 1 || text.length > LONGEST_HEADING) return null;
   if (!/\d/.test(text)) {
     const name = text.replace(TRANSLATION, "");
@@ -41,7 +46,8 @@ export function headingOf({ text, cells, size, tokens }: Entry, screen: Screen):
       return { section, isGeneric: tokens.length <= LONGEST_GENERIC_WORDS };
     }
   }
-  const standsOut = HEADING_MARK.test(text) || size > HEADING_SIZE * screen.bodySize;
+  const isMarked = HEADING_MARK.test(text) && nearby.every((other) => other.text[0] !== text[0]);
+  const standsOut = isMarked || text.endsWith(":") || size > HEADING_SIZE * screen.bodySize;
   return standsOut && !endsWithStop(text) && !hasValue(text)
     ? { section: null, isGeneric: false }
     : null;

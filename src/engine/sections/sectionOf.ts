@@ -26,7 +26,7 @@ const HANDLE = /(?:^|[\s(:])@[a-z_][\w.]+/i;
 const HASHTAGS = /^#\p{L}\S*(?: #\S+)+$/u;
 const PHONE_NUMBER =
   /(?:\b0\d{1,2}[- ]\d{3,4}[- ]|\(\d{3}\) ?\d{3}-|\b\d{3}-\d{3}-|\b1[5-8]\d\d-)\d{4}\b/;
-const NUMBER_WORD = /(?:^| )\d[\d.,/~–-]*(?:[가-힣]{1,3}|[A-Z])?(?: |$)/;
+const NUMBER_WORD = /(?:^| )[A-Z]?\d[\d.,/~–-]*(?:[가-힣]{1,3}|[A-Z])?(?: |$)/;
 
 const pointsElsewhere = (text: string): boolean =>
   SOURCE.test(text) ||

@@ -54,7 +54,11 @@ export function toSentences(units: Unit[], screen: Screen): Sentence[] {
     }
     const words = withoutBullet(entry.tokens);
     const hasCells = entry.cells.length > 1;
-    const own = headingOf(entry, screen);
+    const own = headingOf(
+      entry,
+      screen,
+      [units[i - 1], units[i + 1]].flatMap((other) => other?.entry ?? []),
+    );
     if (own) {
       [heading, headingSection, lastUnderHeading] = [textOf(words), own.section, null];
       const section = sectionOf(heading, { headingSection, hasCells });

@@ -12,6 +12,10 @@ const SYLLABLE_AND_PARTICLE = new RegExp(`^.${anyOf(ko.particles)}$`);
 const shortWords = new Set(ko.shortWords);
 const shortNouns = new Set(ko.shortNouns);
 
+/** One syllable that is no word by itself. */
+export const isWordPart = (text: string): boolean =>
+  /^[가-힣]$/.test(text) && !shortWords.has(text) && !shortNouns.has(text);
+
 /** What the screen shows of one wrap. */
 export interface Wrap {
   /** The word that the upper line ends with, whole if it began further up. */
@@ -37,18 +41,17 @@ function breaksHangulWord({ before, after, hasRoom, isOnPage }: Wrap): boolean {
   const last = head.slice(-1);
   const isLone = before.length === 1;
   const isOpen = endsOpenly(head);
-  const isWord = (syllable: string): boolean =>
-    shortWords.has(syllable) || shortNouns.has(syllable);
+
   const weight = weigh([
     [startsMidWord(tail), 5],
     [isOnPage(head.slice(-2) + tail.slice(0, head.length > 1 ? 1 : 2)), 3],
-    [isLone && !isWord(head), 3],
+    [isLone && isWordPart(head), 3],
     [isLone && shortNouns.has(head), 1],
     [isLone && shortWords.has(head), -0.5],
-    [tail.length === 1 && !isWord(tail), 2],
+    [isWordPart(tail), 2],
     [!isOpen && ko.particles.includes(tail), 2],
     [!isOpen && VERB_FORM.test(tail), 1.5],
-    [SYLLABLE_AND_PARTICLE.test(tail) && !isWord(tail.charAt(0)), 1.75],
+    [SYLLABLE_AND_PARTICLE.test(tail) && isWordPart(tail.charAt(0)), 1.75],
     [!isLone, -0.5],
     [!isLone && ko.closingSyllables.includes(last), -2.5],
     [!isLone && ko.oftenClosingSyllables.includes(last), -1],

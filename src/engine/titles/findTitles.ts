@@ -25,7 +25,7 @@ const ADDRESS_OR_ACCOUNT = /^[#@]|https?:|^[a-z\d]+[_.][\w.]+$/;
 function mayName(entry: Entry, screen: Screen): boolean {
   const { text, cells } = entry;
   if (cells.length > 1 || text.length > LONGEST_TITLE || isListed(text)) return false;
-  if (ADDRESS_OR_ACCOUNT.test(text) || (startsWithLabel(text) && hasValue(text))) return false;
+  if (startsWithLabel(text) && hasValue(text)) return false;
   return (
     /\p{L}{2}/u.test(text) &&
     withoutValues(text).length >= WORDED_SHARE * text.length &&
@@ -59,7 +59,9 @@ function rankOf(entry: Entry, position: number, leads: boolean, screen: Screen):
 
 /** The lines that could name the page's subject, best first. */
 export function findTitles(units: Unit[], screen: Screen): string[] {
-  const first = units.slice(0, FIRST_ENTRIES);
+  const first = units
+    .slice(0, FIRST_ENTRIES)
+    .filter(({ entry }) => !ADDRESS_OR_ACCOUNT.test(entry.text));
   const firstStep = first.findIndex((unit) => unit.step);
   const entries = first.slice(0, firstStep < 0 ? undefined : firstStep).map((unit) => unit.entry);
   const firstProse = entries.findIndex(({ cells, text }) => cells.length > 1 || endsWithStop(text));

@@ -18,7 +18,8 @@ export const controls = wordList(`
   most relevant, top comments, newest first, verified purchase, helpful, report, pinned, op, live,
   new, new arrival, best seller, bestseller, save, saved, join, joined, send, rsvp, upvote, award,
   swipe up to open, press home to unlock, swipe to unlock, new messages, unread messages,
-  enter passcode, emergency, emergency call
+  enter passcode, emergency, emergency call,
+  quote this post, copy link to post
 `);
 
 /** Names of tabs, screens and apps. They can be content too, so company or position decides. */
@@ -53,7 +54,8 @@ export const prompts = wordList(`
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
   (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask anything, say something, start a message,
   join the (?:conversation|discussion), what do you think, type here, your message, aa,
-  what are you looking for, where to
+  what are you looking for, where to,
+  new message
 `);
 
 /** Patterns. Whole lines that an app or a site writes around what it shows. */

@@ -24,7 +24,8 @@ export const cautionOpenings = wordList(`
 /** Patterns. How a line that names a source begins. */
 export const sourceOpenings = wordList(`
   (?:sources?|credits?|references?|photos?|via|citation|ref): , (?:recipe )?adapted from, (?:photos?|recipe|written|words) by,
-  via @, source\\b, courtesy of
+  via @, source\\b, courtesy of,
+  (?:organi[sz]ed|published) by, organi[sz]er:
 `);
 
 export const cautionHeadings = wordList(`

@@ -37,13 +37,14 @@ export const buttonEndings = wordList(`
 /** The same, though a notice says these too. */
 export const buttonNouns = wordList(`
   선택, 저장, 추가, 등록, 다운로드, 공유, 복사, 조회, 변경, 시작, 설정, 문의, 신청, 예약, 취소, 결제, 구매,
-  확인, 요청, 이동, 작성, 관리
+  확인, 요청, 이동, 작성, 관리, 전달
 `);
 
 /** Patterns. The grey prompts of text fields. */
 export const prompts = wordList(`
   (?:\\S+ )?(?:\\S+ )?(?:문자 ?)?(?:메시지|메세지|댓글|답글|질문|검색어|내용|의견)[을를]? ?(?:입력|보내|남겨|남기|추가|작성|게시|달아|달기)\\S*(?: \\S*세요)?,
-  (?:문자 ?)?메시지, (?:\\S+ )?(?:\\S+ )?(?:\\S+ )?검색(?:하기|해 ?보세요)?
+  (?:문자 ?)?메시지, (?:\\S+ )?(?:\\S+ )?(?:\\S+ )?검색(?:하기|해 ?보세요)?,
+  무엇이든 물어 ?보세요
 `);
 
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
