@@ -62,7 +62,7 @@ function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
   const fullFound = countFound(full, brief);
   if (fullFound === full.subject.length) return 4;
   if (brief.subject.length === 0) {
-    const isOneOfAKind = !full.isRow && !PLAIN_LABELS.includes(full.known);
+    const isOneOfAKind = full.isOutright || (!full.isRow && !PLAIN_LABELS.includes(full.known));
     return Math.max(Number(isOneOfAKind), Math.min(2, sources.countMentions(brief, full.subject)));
   }
   // Two rows that differ by a word, such as Latte and Iced latte, are two things.

@@ -67,6 +67,7 @@ export const ENGLISH: FactWords = {
   asides:
     "^.*\\b(?:it|them|mine|ours|these|this one)\\b|\\b(?:i|we|you|they|he|she|there)(?:['’]\\w+)?(?: (?:can|could|will|have|had|are|just|only|also|all|now|actually|must|need to|have to|should))* \\w+|^(?:just )?(?:\\w+ed|got|bought|saw|found)(?= (?:a|an|the|my|one|for|up|at)\\b)|\\b(?:on|at|from) (?:the )?\\w+ (?=is|are|for|$)",
   prose: "\\b(?:is|are|was|be|it|i|we|you|they|the|at)\\b|['’]s |[a-z]{3}[.!]$",
+  outright: "\\b(?:price|date|time) (?:is|will be)(?: now)?",
   subjectFollows: "(?: each)? (?:for|of) ",
   beforeChangedRange:
     "\\b(?:mov|chang|push|extend|postpon|reschedul|delay|forward|switch|drop|rais|lower|reduc|increas|up\\b|down\\b).* from ",

@@ -78,6 +78,7 @@ export const KOREAN: FactWords = {
     `${PLACE_NAME}으?로 (?:오세요|오시면|모[여이]|집합)`,
   ],
   labelEndings: "(?<=[가-힣]{2})[은는을를]",
+  outright: "(?:가격|판매가|날짜|일시|시간)[은는이가]",
   prose: "[은는가을를] |[요다야래어자]\\W*$",
   afterDayOfMonth: "까지|로|에|이[래야에고]|입니다",
   codeJoints: "[은는이가]",

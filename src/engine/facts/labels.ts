@@ -43,6 +43,8 @@ export interface Statement {
   tier: string;
   /** A label and its value, rather than prose. */
   isRow: boolean;
+  /** It says outright what its value is, as in "the ceremony time is". */
+  isOutright: boolean;
   isChange: boolean;
   value: string;
   start: number;
@@ -66,6 +68,8 @@ export interface FactWords {
   asides: string;
   /** Words that make a sentence of what would be a label and its value. */
   prose: string;
+  /** Stands right before a value and says outright what it is. */
+  outright: string;
   /** Leads from a value to what it is for. */
   subjectFollows?: string;
   /** Says that a value has changed. */

@@ -32,6 +32,7 @@ function namedBy(match: RegExpExecArray | null, text: string, sign: "@" | "#"): 
     subject: sign === "@" ? [] : subjectIn(clause, "quantity"),
     tier: "",
     isRow: match.index === 0 && isRowLabel(text.slice(0, start), ""),
+    isOutright: false,
     isChange: CHANGE.test(text),
     value: sign + words.join(" "),
     start,

@@ -82,6 +82,7 @@ export const CLAUSE_BREAK = new RegExp(
   `[;!?()]|, | [-–—·|/] |${patternOf((words) => words.clauseBreaks)}`,
   "i",
 );
+export const OUTRIGHT = new RegExp(`${patternOf((words) => words.outright)} $`, "i");
 export const SUBJECT_FOLLOWS = new RegExp(`^${patternOf((words) => words.subjectFollows)}`, "i");
 export const BEFORE_OLD_VALUE = new RegExp(
   `${patternOf((words) => words.beforeOldValue)}:? $`,

@@ -1,6 +1,6 @@
 import { type Overlap, overlapOf } from "./overlap";
 import { pairsIn, pairsOf, stemsIn } from "./profile";
-import { areRivals } from "./rivals";
+import { areRivals, modelsIn } from "./rivals";
 import { hasPair, type Side, speaksOf, withoutBanner } from "./sides";
 import { mentions } from "./stems";
 import { type Frequencies, isCommon, rarity, weightOf } from "./weights";
@@ -36,6 +36,7 @@ const ONE_SITTING = 3 * 60_000;
 const NO_SHARED_WORDING: SharedWording = { isPhrase: false, echoed: 0, words: 0, phrases: 0 };
 /** Terms taken from a sentence are less surely the subject than those of a title. */
 const UNTITLED_TRUST = 0.5;
+const DESCRIPTION_WEIGHT = 0.4;
 
 const sum = (terms: string[], weigh: (term: string) => number): number =>
   terms.reduce((total, term) => total + weigh(term), 0);
@@ -51,10 +52,13 @@ function sharedSubject(a: Side, b: Side, frequencies: Frequencies): SharedSubjec
       : 0;
     const weigh = (term: string): number => weightOf(term, frequencies, leastRarity);
     const weight = sum(shared, weigh);
+    // Beside a model's name, the rest of a shop's long title is only description.
+    const namesModel = modelsIn(terms).some((model) => hasPair(a, model) && hasPair(b, model));
+    const missing = (sum(terms, weigh) - weight) * (namesModel ? DESCRIPTION_WEIGHT : 1);
     return {
       shared,
       named: weight * (isTitled ? 1 : UNTITLED_TRUST),
-      jaccard: weight / (sum(terms, weigh) || 1),
+      jaccard: weight / (weight + missing || 1),
     };
   };
   if (a.isTitled && b.isTitled) return measure([...new Set([...a.terms, ...b.terms])], true);

@@ -22,7 +22,7 @@ function differences({ terms }: Side, other: Side): Differences {
 }
 
 /** The model's name, as in FG-400 or Drift 2. */
-const modelsOf = ({ terms }: Side): string[] =>
+export const modelsIn = (terms: string[]): string[] =>
   terms.flatMap((term, position) =>
     /^[a-z]+\d/.test(term) ? term : /^\d\d?$/.test(term) ? `${terms[position - 1]} ${term}` : [],
   );
@@ -38,7 +38,7 @@ export function areRivals(a: Side, b: Side): boolean {
   const [ours, theirs] = [differences(a, b), differences(b, a)];
   const theirShapes = theirs.all.map(shapeOf);
   if (ours.all.some((term) => /\d/.test(term) && theirShapes.includes(shapeOf(term)))) return true;
-  if (modelsOf(a).some((model) => modelsOf(b).includes(model))) return false;
+  if (modelsIn(a.terms).some((model) => modelsIn(b.terms).includes(model))) return false;
   return (
     (ours.before.length > 0 && theirs.before.length > 0) ||
     (ours.after.length > 0 && theirs.after.length > 0)
