@@ -1,6 +1,8 @@
 import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { ListRow } from "./ListRow";
+import { Tappable } from "./Tappable";
 
 interface Props<Value> {
   label: string;
@@ -14,15 +16,31 @@ export function Choices<Value extends string>({ label, options, chosen, onChoose
   return (
     <View role="radiogroup" aria-label={label}>
       {options.map(({ value, ...words }) => (
-        <ListRow
+        <Tappable
           key={value}
-          {...words}
           role="radio"
           aria-checked={value === chosen}
-          icon={value === chosen ? "check-circle" : "circle"}
+          style={styles.row}
           onPress={() => onChoose(value)}
-        />
+        >
+          <View style={styles.mark(value === chosen)} />
+          <View style={styles.words}>
+            <ListRow {...words} />
+          </View>
+        </Tappable>
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: 14 },
+  mark: (chosen: boolean) => ({
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    borderWidth: chosen ? 6 : 2,
+    borderColor: chosen ? theme.action : theme.inkFaint,
+  }),
+  words: { flex: 1 },
+}));

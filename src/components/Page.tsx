@@ -9,17 +9,19 @@ import { Text } from "./Text";
 
 interface Props {
   title: string;
+  /** A sentence or two under the title. */
+  lead?: string;
   /** The main action, and whatever reports on it. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** A screen with a back button, a title and content that scrolls. */
-export function Page({ title, footer, children }: Props) {
+export function Page({ title, lead, footer, children }: Props) {
   return (
     <Screen bar={<BackButton />}>
       <PageBody>
-        <PageTitle title={title} />
+        <PageTitle title={title} lead={lead} />
         {children}
       </PageBody>
       <PageFooter>{footer}</PageFooter>
@@ -36,11 +38,18 @@ export function PageBody({ children }: { children: ReactNode }) {
   );
 }
 
-export function PageTitle({ title }: { title: string }) {
+export function PageTitle({ title, lead }: Pick<Props, "title" | "lead">) {
   return (
-    <Text variant="display" role="heading" aria-level={1} style={styles.title}>
-      {title}
-    </Text>
+    <View style={styles.title}>
+      <Text variant="display" role="heading" aria-level={1}>
+        {title}
+      </Text>
+      {lead && (
+        <Text tone="inkSoft" style={styles.lead}>
+          {lead}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -52,6 +61,7 @@ export function PageFooter({ children }: { children?: ReactNode }) {
 const styles = StyleSheet.create((_theme, runtime) => ({
   body: { flexGrow: 1, gap: 10, paddingHorizontal: MARGIN, paddingBottom: MARGIN },
   title: { paddingHorizontal: 4 },
+  lead: { paddingTop: 8, paddingBottom: 6 },
   footer: (filled: boolean) => ({
     gap: 8,
     paddingHorizontal: MARGIN,

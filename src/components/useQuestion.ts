@@ -1,4 +1,6 @@
-import { useEffect, useRef, useState } from "react";
+import { useState } from "react";
+
+import { useOnLeave } from "./useOnLeave";
 
 export interface Question<Subject, Answer> {
   subject: Subject;
@@ -13,23 +15,13 @@ export function useQuestion<Subject, Answer>(
   dismissed: Answer,
 ): [Question<Subject, Answer> | null, (subject: Subject) => Promise<Answer>] {
   const [question, setQuestion] = useState<Question<Subject, Answer> | null>(null);
-  const screen = useRef<{ left: boolean; resolve?: (answer: Answer) => void }>({ left: false });
-
-  useEffect(() => {
-    const { current } = screen;
-    current.left = false;
-    return () => {
-      current.left = true;
-      current.resolve?.(dismissed);
-    };
-  }, [dismissed]);
+  const hasLeft = useOnLeave(() => question?.answer(dismissed));
 
   async function ask(subject: Subject): Promise<Answer> {
-    if (screen.current.left) return dismissed;
-    const answer = await new Promise<Answer>((resolve) => {
-      screen.current.resolve = resolve;
-      setQuestion({ subject, answer: resolve });
-    });
+    if (hasLeft()) return dismissed;
+    const answer = await new Promise<Answer>((resolve) =>
+      setQuestion({ subject, answer: resolve }),
+    );
     setQuestion(null);
     return answer;
   }

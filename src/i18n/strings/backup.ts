@@ -24,7 +24,7 @@ export const backup = bilingual({
       restoring: "Restoring",
     },
     made: "Backup made. Keep a copy somewhere other than this device.",
-    notShared: "The backup wasn’t saved anywhere.",
+    notShared: "Sharing ended without a confirmed save, so this doesn’t count as a backup.",
     madeWithFlaws_one:
       "{{count}} image copy was missing or damaged ({{names}}). Its text is in the backup.",
     madeWithFlaws_other:
@@ -91,7 +91,7 @@ export const backup = bilingual({
       restoring: "복원 중",
     },
     made: "백업했어요. 백업 파일은 이 기기가 아닌 곳에도 보관해 주세요.",
-    notShared: "백업 파일을 저장하지 않았어요.",
+    notShared: "파일이 저장됐는지 확인되지 않아 백업으로 기록하지 않았어요.",
     madeWithFlaws_other:
       "이미지 사본 {{count}}장({{names}})은 없거나 손상된 상태예요. 읽어 둔 글자는 백업에 담았어요.",
     holds: "백업에 담긴 내용",

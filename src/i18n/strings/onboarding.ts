@@ -20,7 +20,7 @@ export const onboarding = bilingual({
     step: "Step {{step}} of {{total}}",
     next: "Next",
     skip: "Skip",
-    inBrowser: "In a browser, the app sees only the images that you add.",
+    inBrowser: "In a browser, only images you add are read.",
   },
   ko: {
     how: {

@@ -31,9 +31,10 @@ export function RestoreDialog({ backup, onAnswer }: Props) {
       {confirming ? (
         <DialogCard
           title={t("backup.replaceTitle")}
+          // Cancel takes the place of Restore, so that a double tap replaces nothing.
           answers={[
-            cancel,
             { label: t("backup.replace"), kind: "danger", onPress: () => onAnswer("replace") },
+            cancel,
           ]}
         >
           <Text tone="inkSoft">{t("backup.replaceWarning")}</Text>

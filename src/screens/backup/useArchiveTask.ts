@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ArchiveError } from "../../archive/errors";
 import type { ArchiveOptions } from "../../archive/job";
+import { useOnLeave } from "../../components/useOnLeave";
 import { showToast } from "../../session/toasts";
 
 export type Stage = "backingUp" | "checking" | "restoring";
@@ -29,16 +30,9 @@ export function useArchiveTask(): ArchiveTask {
   const [busy, setBusy] = useState(false);
   const [progress, setProgress] = useState<ArchiveTask["progress"]>(null);
   const [report, setReport] = useState<Report | null>(null);
-  const screen = useRef<{ left: boolean; controller?: AbortController }>({ left: false });
-
-  useEffect(() => {
-    const { current } = screen;
-    current.left = false;
-    return () => {
-      current.left = true;
-      current.controller?.abort();
-    };
-  }, []);
+  const running = useRef<AbortController>(null);
+  const cancel = (): void => running.current?.abort();
+  const hasLeft = useOnLeave(cancel);
 
   function describe(error: unknown): Report {
     if (!(error instanceof ArchiveError))
@@ -51,7 +45,7 @@ export function useArchiveTask(): ArchiveTask {
 
   async function run(work: ArchiveWork): Promise<void> {
     const controller = new AbortController();
-    screen.current.controller = controller;
+    running.current = controller;
     setBusy(true);
     setReport(null);
     const outcome = await work((stage) => {
@@ -62,8 +56,8 @@ export function useArchiveTask(): ArchiveTask {
     setBusy(false);
     setProgress(null);
     setReport(outcome);
-    if (outcome && screen.current.left) showToast({ text: outcome.text });
+    if (outcome && hasLeft()) showToast({ text: outcome.text });
   }
 
-  return { busy, progress, report, run, cancel: () => screen.current.controller?.abort() };
+  return { busy, progress, report, run, cancel };
 }

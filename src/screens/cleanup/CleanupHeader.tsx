@@ -23,10 +23,7 @@ export function CleanupHeader({ total, allChosen, onChooseAll }: Props) {
   const lastBackup = useLastBackup();
   return (
     <View style={styles.header}>
-      <PageTitle title={t("library.cleanup")} />
-      <Text tone="inkSoft" style={styles.inset}>
-        {t("cleanup.onlyCopy")}
-      </Text>
+      <PageTitle title={t("library.cleanup")} lead={t("cleanup.onlyCopy")} />
       <Card>
         <ListRow
           icon="archive"
@@ -37,7 +34,7 @@ export function CleanupHeader({ total, allChosen, onChooseAll }: Props) {
         />
       </Card>
       <View style={styles.selection}>
-        <Text variant="meta" tone="inkFaint" style={styles.inset}>
+        <Text variant="meta" tone="inkFaint" style={styles.total}>
           {t("cleanup.reviewed", { count: total })}
         </Text>
         <Button
@@ -52,7 +49,7 @@ export function CleanupHeader({ total, allChosen, onChooseAll }: Props) {
 
 const styles = StyleSheet.create({
   header: { gap: 10, paddingHorizontal: TILE_INSET, paddingBottom: 6 },
-  inset: { paddingHorizontal: 4 },
+  total: { paddingHorizontal: 4 },
   selection: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -85,7 +85,13 @@ export function MemoEditor({ opened }: { opened: OpenedMemo }) {
 const styles = StyleSheet.create((_theme, runtime) => ({
   title: { flex: 1, textAlign: "center" },
   editor: { flex: 1, gap: 8, paddingHorizontal: MARGIN, paddingBottom: runtime.insets.bottom + 12 },
-  field: { flex: 1, paddingTop: 16, paddingBottom: 16, lineHeight: TYPE_SCALE.body.lineHeight },
+  field: {
+    flex: 1,
+    paddingTop: 16,
+    paddingBottom: 16,
+    lineHeight: TYPE_SCALE.body.lineHeight,
+    _web: { outlineStyle: "none" },
+  },
   status: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,10 +1,11 @@
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { type NavigationAction, usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
+import { goBack } from "../../components/BackButton";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
+import { useHoldPage } from "../../components/useHoldPage";
 
 /** Asks before Back, a swipe or closing the tab drops text that could not be saved. */
 export function UnsavedGuard({ active }: { active: boolean }) {
@@ -12,13 +13,7 @@ export function UnsavedGuard({ active }: { active: boolean }) {
   const navigation = useNavigation();
   const [departure, setDeparture] = useState<NavigationAction | null>(null);
   usePreventRemove(active, ({ data }) => setDeparture(data.action));
-
-  useEffect(() => {
-    if (!active || Platform.OS !== "web") return;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener("beforeunload", ask);
-    return () => window.removeEventListener("beforeunload", ask);
-  }, [active]);
+  useHoldPage(useIsFocused() && active, goBack);
 
   if (!departure) return null;
   return (

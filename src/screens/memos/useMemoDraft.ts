@@ -1,8 +1,9 @@
 import { useNavigation } from "expo-router";
 import pLimit from "p-limit";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useOnLeave } from "../../components/useOnLeave";
 import { MAX_MEMO_LENGTH, type Memo } from "../../db/model";
 import { deleteMemo, readMemo, saveMemo } from "../../library/memos";
 import type { Services } from "../../library/services";
@@ -53,11 +54,11 @@ export function useMemoDraft(opened: OpenedMemo): MemoDraft {
     if (!lastSave.failed) navigation.setParams({ id: exists ? opened.id : undefined });
   }, [navigation, opened.id, exists, lastSave.failed]);
 
-  const offerBackIfEmptied = useEffectEvent(() => {
+  // Emptying a memo deletes it, so that too can be undone.
+  useOnLeave(() => {
     if (!isBlank(text) || isBlank(opened.text) || lastSave.failed) return;
     void undoable(t("memos.deleted"), async (session) => () => store(session, opened));
   });
-  useEffect(() => () => offerBackIfEmptied(), []);
 
   function stateOf(): MemoDraft["state"] {
     if (text.length > MAX_MEMO_LENGTH) return "tooLong";

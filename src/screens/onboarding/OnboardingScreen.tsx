@@ -16,6 +16,7 @@ import type { Session } from "../../session/openSession";
 import { savePreferences, usePreferences } from "../../session/preferences";
 import { useSession } from "../../session/SessionContext";
 import { useWrite } from "../../session/useWrite";
+import { TOUCH_TARGET } from "../../styles/tokens";
 import { Panel, PANELS } from "./Panel";
 import { StepDots } from "./StepDots";
 
@@ -88,8 +89,8 @@ export function OnboardingScreen() {
 }
 
 const styles = StyleSheet.create({
-  bar: { flex: 1, minHeight: 44, flexDirection: "row" },
-  skip: { minHeight: 44, marginLeft: "auto" },
+  bar: { flex: 1, minHeight: TOUCH_TARGET, flexDirection: "row" },
+  skip: { minHeight: TOUCH_TARGET, marginLeft: "auto" },
   stage: { flexGrow: 1, justifyContent: "center", gap: 12 },
   aside: { textAlign: "center" },
 });

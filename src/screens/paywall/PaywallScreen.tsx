@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,7 +12,6 @@ import { ListRow } from "../../components/ListRow";
 import { Loading } from "../../components/Loading";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { Text } from "../../components/Text";
 import { type Allowance, countWaiting, readAllowance } from "../../library/overview";
 import { useSession } from "../../session/SessionContext";
 import { useRead } from "../../session/useRead";
@@ -21,6 +21,7 @@ export function PaywallScreen() {
   const { t } = useTranslation();
   const { billing } = useSession();
   const allowance = useRead(["allowance"], readAllowance);
+  const waiting = useRead(["waiting"], countWaiting) ?? 0;
   const products = useQuery({
     queryKey: ["products"],
     queryFn: () => billing.getProducts(),
@@ -37,6 +38,7 @@ export function PaywallScreen() {
   return (
     <Page
       title={t("paywall.title")}
+      lead={allowance && describeNeed(allowance, waiting, t)}
       footer={
         forSale && (
           <>
@@ -58,7 +60,6 @@ export function PaywallScreen() {
         )
       }
     >
-      {allowance && <Reason allowance={allowance} />}
       {products.isPending && <Loading />}
       {forSale && products.isError && (
         <Notice warning text={t("paywall.problem.offline")}>
@@ -91,14 +92,11 @@ export function PaywallScreen() {
   );
 }
 
-function Reason({ allowance: { plan, left } }: { allowance: Allowance }) {
-  const { t } = useTranslation();
-  const waiting = useRead(["waiting"], countWaiting) ?? 0;
-  const reason = plan === "free" && left === 0 ? "spent" : plan;
-  return (
-    <Text tone="inkSoft" style={{ paddingHorizontal: 4, paddingBottom: 6 }}>
-      {t(`paywall.reason.${reason}`, { free: FREE_SCREENSHOTS })}
-      {left === 0 && waiting > 0 && ` ${t("paywall.waiting", { count: waiting })}`}
-    </Text>
-  );
+/** Why the user is here: their plan, and what waits for an unlock. */
+function describeNeed({ plan, left }: Allowance, waiting: number, t: TFunction): string {
+  const situation = plan === "free" && left === 0 ? "spent" : plan;
+  const reason = t(`paywall.reason.${situation}`, { free: FREE_SCREENSHOTS });
+  return left === 0 && waiting > 0
+    ? `${reason} ${t("paywall.waiting", { count: waiting })}`
+    : reason;
 }

@@ -1,13 +1,13 @@
 import { useIsFocused } from "expo-router";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { goBack } from "../../components/BackButton";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { EmptyState } from "../../components/EmptyState";
 import { ListRow } from "../../components/ListRow";
-import { PageBody, PageFooter } from "../../components/Page";
+import { PageBody, PageFooter, PageTitle } from "../../components/Page";
 import { Screen } from "../../components/Screen";
 import { isGranted } from "../../platform/albumAccess";
 import { refreshQueries } from "../../session/queryClient";
@@ -15,6 +15,7 @@ import { useSession } from "../../session/SessionContext";
 import { showToast } from "../../session/toasts";
 import { useRead } from "../../session/useRead";
 import { useWrite } from "../../session/useWrite";
+import { TOUCH_TARGET } from "../../styles/tokens";
 
 export function PermissionScreen() {
   const { t } = useTranslation();
@@ -31,9 +32,9 @@ export function PermissionScreen() {
     album.openSettings().catch(() => showToast({ text: t("permission.cannotOpen") }));
 
   return (
-    <Screen>
+    <Screen bar={<View style={{ height: TOUCH_TARGET }} />}>
       <PageBody>
-        <EmptyState icon="image" title={t("permission.title")} detail={t("permission.detail")} />
+        <PageTitle title={t("permission.title")} lead={t("permission.detail")} />
         <Card>
           <ListRow
             icon="grid"
