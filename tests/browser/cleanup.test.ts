@@ -1,0 +1,89 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { TEST_BUILD } from "../../tools/web/buildWeb";
+import { button, shown, useApp } from "./support/app";
+import { assertAccessible } from "./support/axe";
+import { stored } from "./support/device";
+import {
+  back,
+  downloadFrom,
+  openFromMenu,
+  organizeImages,
+  PARADE,
+  parade,
+  pottery,
+  text,
+} from "./support/journeys";
+import { openDocument, openSentence } from "./support/viewer";
+
+const openApp = useApp(TEST_BUILD);
+const EMPTY = "Mark screenshots reviewed in a document first.";
+
+async function reviewParade(page) {
+  await openDocument(page, PARADE);
+  await openSentence(page, "old bridge");
+  await button(page, "Mark reviewed").click();
+  await button(page, "Reviewed").waitFor();
+  await button(page, "Close").click();
+  await back(page);
+}
+
+/** The browser's album lives in IndexedDB, under keys that end in the file's name. */
+function namesInAlbum(page) {
+  return page.evaluate(async () => {
+    const opening = indexedDB.open("album");
+    await new Promise((resolve) => opening.addEventListener("success", resolve));
+    const keys = opening.result.transaction("images").objectStore("images").getAllKeys();
+    await new Promise((resolve) => keys.addEventListener("success", resolve));
+    return keys.result.map((key) => String(key).match(/(parade|pottery)\.png$/)?.[0]).sort();
+  });
+}
+
+test("check 8: only a reviewed screenshot can be deleted from the album, and its copy stays in the Source Viewer", async (t) => {
+  const { page } = await openApp(t);
+  await organizeImages(page, parade(), pottery());
+  await openFromMenu(page, "Clean up album");
+  await text(page, EMPTY).waitFor();
+  assert.equal(await page.getByRole("checkbox").count(), 0);
+  await back(page);
+
+  await reviewParade(page);
+  await openFromMenu(page, "Clean up album");
+  assert.ok(await button(page, "Delete 0 from album").isDisabled());
+  await page.getByRole("checkbox").check();
+  await assertAccessible(page);
+  await button(page, "Delete 1 from album").click();
+  await button(page, "Delete").click();
+  await text(page, EMPTY).waitFor();
+  assert.deepEqual(await namesInAlbum(page), ["pottery.png"]);
+
+  await back(page);
+  await openDocument(page, PARADE);
+  await openSentence(page, "old bridge");
+  await text(page, "No longer in the album").waitFor();
+});
+
+test("Cleanup offers a backup, and cancelling or leaving its confirmation deletes nothing", async (t) => {
+  const { page } = await openApp(t);
+  await organizeImages(page, parade());
+  await reviewParade(page);
+  await openFromMenu(page, "Clean up album");
+  await text(page, "this app holds the only copy").waitFor();
+  await button(page, /Back up first.*No backup yet/).click();
+  await downloadFrom(page, "Back up now");
+  await back(page);
+  await button(page, /Back up first.*Last backup/).waitFor();
+
+  await button(page, "Select all").click();
+  await button(page, "Delete 1 from album").click();
+  await button(page, "Cancel").click();
+  assert.ok(await page.getByRole("checkbox").isChecked());
+  await button(page, "Delete 1 from album").click();
+  await button(page, "Cancel").waitFor();
+  await page.goBack();
+  await shown(page, "document").waitFor();
+
+  assert.deepEqual(await namesInAlbum(page), ["parade.png"]);
+  assert.deepEqual(await stored(page, "SELECT status FROM screenshots"), [{ status: "processed" }]);
+});
