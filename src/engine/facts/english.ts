@@ -9,7 +9,7 @@ export const ENGLISH: FactWords = {
   cues: {
     announcement: "announce\\w*|results?|winners?|notified|notifications?|decisions?|shortlist\\w*",
     deadline:
-      "deadlines?|due|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|got|open|accepted) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
+      "deadlines?|due|^(?:applications|entries|submissions|registration)\\W*$|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|got|open|accepted) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
     hours: "(?:opening |business |office |store )?hours|(?<!doors |gates )open(?: daily)?",
     opening: "opens|opening|doors(?: open)?|gates open|on sale",
     endTime: "close[sd]?|closing(?: time)?|ends?|end time|finish(?:es)?|shuts?|until|till",

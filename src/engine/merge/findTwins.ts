@@ -3,9 +3,9 @@ import { isMisreadOf } from "./wording";
 
 export type CanPair = (held: Entry, arriving: Entry) => boolean;
 
+const MOST_CANDIDATES = 16;
 // A misread sentence is looked up by either end, among the latest entries that share it.
 const END_LENGTH = 5;
-const CANDIDATES_PER_END = 16;
 // In fewer letters one letter can be the whole point, as in 배추 and 부추, so the place must agree too.
 const SHORTEST_ANYWHERE = 20;
 
@@ -39,7 +39,11 @@ export function findTwins(held: Entry[], arriving: Entry[], canPair: CanPair): M
       taken.add(twin);
     }
   };
-  const sameWords = (entry: Entry): Entry[] => index.get(entry.key) ?? [];
+  const sameWords = (entry: Entry): Entry[] => {
+    const entries = index.get(entry.key) ?? [];
+    while (entries[0] && taken.has(entries[0])) entries.shift();
+    return entries.slice(0, MOST_CANDIDATES);
+  };
   pairAll((entry) =>
     sameWords(entry).filter((other) => other.item.stepNumber === entry.item.stepNumber),
   );
@@ -52,7 +56,7 @@ export function findTwins(held: Entry[], arriving: Entry[], canPair: CanPair): M
   const withSameEnd = (entry: Entry): Entry[] =>
     entry.key.normalize("NFD").length < SHORTEST_ANYWHERE
       ? []
-      : endsOf(entry).flatMap((end) => index.get(end)?.slice(-CANDIDATES_PER_END) ?? []);
+      : endsOf(entry).flatMap((end) => index.get(end)?.slice(-MOST_CANDIDATES) ?? []);
   pairAll((entry) =>
     [...inSamePlace(entry), ...withSameEnd(entry)].filter(
       (other) => !taken.has(other) && isMisreadOf(entry, other),

@@ -1,6 +1,8 @@
 import type { Item } from "../types";
 import { addTo, type Entry } from "./entries";
 
+const LATEST_LISTS = 8;
+
 function byList(entries: Entry[]): Map<string, Entry[]> {
   const lists = new Map<string, Entry[]>();
   for (const entry of entries)
@@ -30,13 +32,16 @@ function overlappingList(
 /** The latest held list that the arriving numbers carry on, downward or upward. */
 function adjoiningList(steps: Entry[], heldLists: Map<string, Entry[]>): string | undefined {
   const numbers = [...new Set(numbersOf(steps))];
-  const gaps = [...heldLists].reverse().map(([list, held]) => {
-    const distances = numbersOf(held).flatMap((number) =>
-      numbers.map((other) => Math.abs(number - other)),
-    );
-    const gap = distances.reduce((least, distance) => Math.min(least, distance));
-    return { list, gap };
-  });
+  const gaps = [...heldLists]
+    .slice(-LATEST_LISTS)
+    .reverse()
+    .map(([list, held]) => {
+      const distances = numbersOf(held).flatMap((number) =>
+        numbers.map((other) => Math.abs(number - other)),
+      );
+      const gap = distances.reduce((least, distance) => Math.min(least, distance));
+      return { list, gap };
+    });
   return (gaps.find(({ gap }) => gap === 1) ?? gaps.slice(0, 1).find(({ gap }) => gap > 0))?.list;
 }
 

@@ -14,7 +14,8 @@ export interface Subject {
 }
 
 const MOST_TERMS = 8;
-const TERMS_OF_A_STATEMENT = 3;
+const TERMS_OF_A_NAME = 3;
+const TERMS_OF_A_STATEMENT = 2;
 const LONGEST_QUOTED_TITLE = 48;
 const SENTENCES_TO_SEARCH = 6;
 
@@ -57,28 +58,28 @@ function shortened(sentence: string): string {
 }
 
 /** For a screen without a title: a name that its opening mentions, or its first full statement. */
-function quotedSubject(reading: Reading): Subject {
-  const prose = reading.sentences
-    .filter((sentence) => sentence.section !== "references")
-    .slice(0, SENTENCES_TO_SEARCH);
-  for (const { text } of prose) {
-    const names = (text.match(PROPER_NAME) ?? []).filter(
-      (name) => name !== text && termsOf(name).length >= TERMS_OF_A_STATEMENT,
-    );
-    if (names[0])
-      return { title: names[0].replace(/^The /, ""), terms: termsOf(names[0]), isTitled: false };
-  }
-  const statement =
-    prose.find(
-      ({ text, section }) => section === "key" && termsOf(text).length >= TERMS_OF_A_STATEMENT,
-    ) ??
-    prose.find(({ text }) => termsOf(text).length >= TERMS_OF_A_STATEMENT) ??
-    prose.find(({ text }) => termsOf(text).length > 1) ??
-    reading.sentences[0];
-  const text = statement?.text ?? "";
+function quotedSubject({ sentences }: Reading): Subject {
   // An ingredient or a step says too little about the whole page to match others by.
-  const namesNothing = statement?.section === "method" || isIngredient(text);
-  return { title: shortened(text), terms: namesNothing ? [] : termsOf(text), isTitled: false };
+  const opening = sentences
+    .slice(0, SENTENCES_TO_SEARCH)
+    .filter(
+      ({ section, text }) =>
+        section !== "references" && section !== "method" && !isIngredient(text),
+    )
+    .map(({ text }) => text);
+  const name = opening
+    .flatMap((text) => (text.match(PROPER_NAME) ?? []).filter((words) => words !== text))
+    .find((words) => termsOf(words).length >= TERMS_OF_A_NAME);
+  const statement = opening.find(
+    (text) =>
+      termsOf(text).length >= TERMS_OF_A_STATEMENT && text.split(" ").length > TERMS_OF_A_STATEMENT,
+  );
+  const source = name?.replace(/^The /, "") ?? statement;
+  return {
+    title: shortened(source ?? opening[0] ?? sentences[0]?.text ?? ""),
+    terms: termsOf(source ?? ""),
+    isTitled: false,
+  };
 }
 
 export function subjectOf(reading: Reading): Subject {
