@@ -1,5 +1,6 @@
 import { removeLeftovers } from "./decoration/leftovers";
 import { removeDecoration } from "./decoration/removeDecoration";
+import { closeEmojiGaps } from "./layout/emojiGaps";
 import { findEntries } from "./layout/entries";
 import { findRows } from "./layout/lines";
 import { findParagraphs } from "./layout/paragraphs";
@@ -14,7 +15,7 @@ import type { Page, Reading } from "./types";
 export function readPage(page: Page): Reading {
   const content = removeDecoration(findRows(page), page);
   const { rows, screen } = content;
-  const paragraphs = joinLines(findParagraphs(rows, screen));
+  const paragraphs = joinLines(findParagraphs(closeEmojiGaps(rows), screen));
   const entries = findEntries(paragraphs, screen);
   const units = removeLeftovers(findSteps(entries), screen);
   return {

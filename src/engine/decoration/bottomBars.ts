@@ -16,6 +16,8 @@ import {
 const BARS_DEPTH = 0.42;
 const LAST_BAR_DEPTH = 0.26;
 const FEWEST_TABS = 3;
+/** Content begins within this share of the width, and the label of a button further in. */
+const WIDEST_MARGIN = 0.13;
 
 const isButton = (line: Line): boolean => isBarWord(line) || soundsLikeButton(line.text);
 
@@ -38,7 +40,8 @@ function isBar(row: Row, depth: number, screen: Screen): boolean {
     return true;
   if (!worded.every(({ text }) => isLabelLike(text))) return false;
   if (depth > LAST_BAR_DEPTH) return worded.length > 1 && worded.every(isButton);
-  return worded.length >= FEWEST_TABS || (row.length > 1 && worded.some(isButton));
+  const isInset = worded.length > 1 && first.x > WIDEST_MARGIN * screen.width;
+  return isInset || worded.length >= FEWEST_TABS || (row.length > 1 && worded.some(isButton));
 }
 
 /** The tabs, buttons, text field and address over `edge`, where the image or the keyboard ends. */

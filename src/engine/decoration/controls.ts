@@ -106,7 +106,8 @@ function isControlLine(line: Line, context: Context): boolean {
   if (COPYRIGHT.test(text) || (isCount(text) && /\d,\d/.test(text))) return true;
   if (mayEndWrap(line, context)) return false;
   if (isCount(text) || isWordList(text) || isNotice(text) || isPager(text)) return true;
-  if (BREADCRUMBS.test(text) || startsAtHome(text)) return line.y < BREADCRUMBS_DEPTH * screen.span;
+  if ((BREADCRUMBS.test(text) && isSmall(line, screen)) || startsAtHome(text))
+    return line.y < BREADCRUMBS_DEPTH * screen.span;
   if (LINK_ARROW.test(text) && isPlainLabel(line) && isSmall(line, screen))
     return !neighboursOf(line).left;
   const { left } = neighboursOf(line);

@@ -16,7 +16,8 @@ const LARGEST_BADGE = 2.8;
 
 const WORD = /\d|[가-힣]{2}|[a-z]{3}/i;
 /** Words too short to tell by their letters: "ok", "할 일", "N/A". */
-const SHORT_WORDS = /^(?:#?[A-Za-z가-힣]+(?: [A-Za-z가-힣]+)*[.!?~:)]*|[A-Z][A-Z&/+#-]+)$/;
+const SHORT_WORDS =
+  /^(?:#?[A-Za-z가-힣]+(?:(?:,? |[,/~·]| [/~-] )[A-Za-z가-힣]+)*[.!?~:)]*|[A-Z][A-Z&/+#-]+)$/;
 const CONNECTOR = /^[-–~→=+×÷]$/;
 const TRAILING_ICON = /^[•·|©®@=_\\ㄱ-ㅣ]$/;
 

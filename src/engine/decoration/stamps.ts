@@ -8,6 +8,7 @@ import {
   endsWithAge,
   isAge,
   isBareCount,
+  isControl,
   isCount,
   isDuration,
   isLabelLike,
@@ -107,7 +108,11 @@ function isPostStamp(line: Line, context: Context): boolean {
     )
   )
     return false;
-  if (isAge(line.text)) return isSmall(line, screen) || (!left && !next && /\D\D$/.test(line.text));
+  if (isAge(line.text))
+    return (
+      (isSmall(line, screen) && (!next || isCount(next.text) || isControl(next.text))) ||
+      (!left && !next && /\D\D$/.test(line.text))
+    );
   if (!left && !next && isCentered(line, screen) && isRecentDay(line.text)) return true;
   if (!isSmall(line, screen) || !isStamp(line.text)) return false;
   if (above && namesFact(above.text)) return false;

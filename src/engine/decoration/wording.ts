@@ -1,6 +1,7 @@
 import * as en from "../lexicon/en/interface";
 import * as ko from "../lexicon/ko/interface";
 import { anyOf, isOneOf } from "../lexicon/wordList";
+import { remember } from "../values/remember";
 
 /** No control, count or stamp is longer, which also keeps the patterns below cheap. */
 const LONGEST_PHRASE = 90;
@@ -12,13 +13,15 @@ const TRAILING_ICON = /(?:[^\p{L}\d)]+|(?<=\S{2}) [A-Za-zㄱ-ㅣ]|(?<=:\d\d|M) ?
 
 type Test = (text: string) => boolean;
 
+const withoutIcons = remember((text) => text.replace(LEADING_ICON, "").replace(TRAILING_ICON, ""));
+
 /** Applies a test to a short text, as it stands and without the icons around it. */
 const phraseTest =
   (test: Test): Test =>
   (text) => {
     if (text.length > LONGEST_PHRASE) return false;
     if (test(text)) return true;
-    const bare = text.replace(LEADING_ICON, "").replace(TRAILING_ICON, "");
+    const bare = withoutIcons(text);
     return bare !== text && test(bare);
   };
 
@@ -62,7 +65,7 @@ export const isNameAndDay = patternTest(
 
 /** The place in a gallery or a video, or its speed: "2 / 5", "18:42 / 51:07", "1.25x". */
 export const isPager = patternTest(
-  String.raw`^(?:\d{1,3} / \d{1,3}|[\d:]{4,8} ?/ ?\d+:[\d:]{2,5}|[012]\.\d\d?x)$`,
+  String.raw`^(?:\d{1,4} (?:/|of) \d{1,4}|[\d:]{4,8} ?/ ?\d+:[\d:]{2,5}|[012]\.\d\d?x)$`,
 );
 export const isClothingSize = patternTest(
   String.raw`^(?:\d?X{0,2}[SL]|M|(?:UK|US|EU) ?\d\d?(?:\.5)?)$`,

@@ -31,7 +31,7 @@ const STEP = new RegExp(
     // Not a decimal, nor a date such as "3. 15."
     String.raw`^(\d\d?) ?\.(?!\d| \d\d?\.(?!\d))`,
     String.raw`^(\d)\uFE0F?\u20E3`,
-    String.raw`^(\d\d?)/(?= \D)`,
+    String.raw`^(\d\d?)(?:/|:| [-–])(?= \D)`,
   ].join("|"),
   "iu",
 );

@@ -13,6 +13,8 @@ const cleaned = (text: string): string => text.replace(INVISIBLE, "").normalize(
 export const isUsableBox = ({ x, y, w, h }: Box): boolean =>
   Number.isFinite(x + y + w + h) && w > 0 && h > 0;
 
+type Piece = Pick<Token, "text" | "start" | "end" | "attached">;
+
 /** One box for each UTF-16 unit of `text`, sharing out `box` by the usual glyph widths. */
 function characterBoxes(text: string, box: Box): Box[] {
   const widths = text.split("").map(textWidth);
@@ -24,38 +26,38 @@ function characterBoxes(text: string, box: Box): Box[] {
   });
 }
 
-/** A box for each character of the tokens in turn, from the block's words if they spell its text. */
-function locateCharacters(block: Block, texts: string[], spaced: boolean[]): Box[] {
-  const words = (block.words ?? []).map((word) => ({
-    ...word,
-    text: cleaned(word.text).replace(/[\s\u200b]/g, ""),
-  }));
-  if (words.every(isUsableBox) && words.map((word) => word.text).join("") === texts.join("")) {
-    return words.flatMap((word) => characterBoxes(word.text, word));
-  }
-  const line = texts.map((text, i) => (spaced[i] ? ` ${text}` : text)).join("");
+function estimateCharacters(block: Block, pieces: Piece[]): Box[] {
+  const line = textOf(pieces);
   return characterBoxes(line, block).filter((_, i) => line[i] !== " ");
+}
+
+/** Each piece's box: from the block's words if they spell its text, however cut, or else estimated. */
+function locatePieces(block: Block, pieces: Piece[]): Box[] {
+  const words = block.words?.every(isUsableBox) ? block.words : [];
+  if (words.length === pieces.length && words.every((word, i) => word.text === pieces[i]?.text))
+    return words;
+  const texts = words.map((word) => cleaned(word.text).replace(/[\s\u200b]/g, ""));
+  const characters =
+    texts.join("") === pieces.map((piece) => piece.text).join("")
+      ? words.flatMap((word, i) => characterBoxes(texts[i] ?? "", word))
+      : estimateCharacters(block, pieces);
+  let offset = 0;
+  return pieces.map(({ text }) => enclose(characters.slice(offset, (offset += text.length))));
 }
 
 /** Cuts a block into tokens, each with its place in the block's text and in the image. */
 export function tokensOf(block: Block, index: number): Token[] {
-  const found = Array.from(block.text.matchAll(TOKEN), (match) => ({
-    text: cleaned(match[0]),
-    start: match.index,
-    end: match.index + match[0].length,
-  })).filter(({ text }) => text !== "");
-  const attached = found.map(({ start }, i) => found[i - 1]?.end === start);
-  const boxes = locateCharacters(
-    block,
-    found.map(({ text }) => text),
-    attached.map((isAttached, i) => i > 0 && !isAttached),
-  );
-  let offset = 0;
-  return found.map(({ text, start, end }, i) => {
-    const { x, y, w, h } = enclose(boxes.slice(offset, (offset += text.length)));
-    return { text, block: index, start, end, attached: attached[i] === true, x, y, w, h };
+  const pieces: Piece[] = [];
+  for (const { 0: characters, index: start } of block.text.matchAll(TOKEN)) {
+    const [text, end] = [cleaned(characters), start + characters.length];
+    if (text !== "") pieces.push({ text, start, end, attached: pieces.at(-1)?.end === start });
+  }
+  const boxes = locatePieces(block, pieces);
+  return pieces.map(({ text, start, end, attached }, i) => {
+    const { x, y, w, h } = boxes[i] as Box;
+    return { text, block: index, start, end, attached, x, y, w, h };
   });
 }
 
-export const textOf = (tokens: readonly Token[]): string =>
+export const textOf = (tokens: readonly Piece[]): string =>
   tokens.map((token, i) => (i === 0 || token.attached ? token.text : ` ${token.text}`)).join("");

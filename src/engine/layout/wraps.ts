@@ -85,6 +85,7 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
     [lineBreak.isDisplay && !showsAmounts, 4],
     [lineBreak.isCentered && !isFull, 2],
     [below.w < above.w / 2 && !isInList, 0.5],
+    [fullness === "margin" && below.tokens.length === 1 && !startsUpper(below), 1],
     [above !== opening, 0.5],
     [lineBreak.isLoose, -3],
     [lineBreak.bothHaveCells, -4],

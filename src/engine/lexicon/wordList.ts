@@ -1,3 +1,5 @@
+import { remember } from "../values/remember";
+
 /** Reads a table written as entries apart by commas. */
 export const wordList = (table: string): string[] =>
   table
@@ -6,7 +8,7 @@ export const wordList = (table: string): string[] =>
     .filter(Boolean);
 
 /** Only the letters, in lower case, so that spacing, counts and icons do not hide a phrase. */
-export const lettersOf = (text: string): string => text.toLowerCase().replace(/\P{L}/gu, "");
+export const lettersOf = remember((text) => text.toLowerCase().replace(/\P{L}/gu, ""));
 
 /** Tests whether a text is one of the phrases in the tables, and nothing more. */
 export function isOneOf(...tables: string[][]): (text: string) => boolean {

@@ -57,7 +57,7 @@ function breaksHangulWord({ before, after, hasRoom, isOnPage }: Wrap): boolean {
     [!isLone && ko.oftenClosingSyllables.includes(last), -1],
     [isOpen || endsPolitely(head), -1],
     // After a particle, "된" and "할" are words of their own.
-    [isOpen && shortWords.has(tail), -5],
+    [!isLone && (isOpen || ko.particles.includes(last)) && shortWords.has(tail), -5],
     [WORD_HEAD.test(tail), -2.5],
     [hasRoom, -2.5],
   ]);

@@ -6,18 +6,18 @@ export const cautions = wordList(`
   be careful, take care (?:not|when|with), watch out, heads[ -]up, disqualif\\w+, ineligible,
   non-?refundable, non-?transferable, forfeit\\w*, at your own risk, void, excluded, excludes, except,
   (?:not|n't|never) (?:be )?(?:allowed|permitted|accepted|eligible|valid|suitable|refund\\w+|covered|included|recommended|responsible|liable|reimbursed|returned|considered|admitted|safe|available|guaranteed|transferable|supported|intended),
-  cannot, can't be, must not, mustn't, may not, should not, shouldn't, must never, should never,
+  cannot(?! (?:thank|wait|believe|recommend|stress)), can't be, must not, mustn't, may not, should not, shouldn't, must never, should never,
   no (?:refunds?|returns|exchanges|entry|parking|smoking|pets|exceptions), final sale, allerg\\w+,
-  keep (?:\\w+ )?(?:away|out of), will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away),
+  keep (?:\\w+ )?(?:\\w+ )?(?:away|out of), will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away),
   not for, may contain, risk of, subject to change, penalt(?:y|ies),
-  (?:we|you|they) can't, be fined, scam,
+  (?:we|you|they) can't(?! (?:thank|wait|believe|miss|beat|go wrong)), be fined, scam,
   (?:not|n't) (?:allow|accept|permit),
   must be accompanied, (?:will not|won't) be \\w+ed, charged an? (?:\\S+ )?fee
 `);
 
 /** Patterns. The same, but only at the start of a sentence or a clause. */
 export const cautionOpenings = wordList(`
-  do not, don'?t(?! (?:worry|miss|know|think|mind|have|really))  , never(?! (?:mind|\\w+ed|worn|been)\\b), avoid, careful, important,
+  do not, don'?t(?! (?:worry|miss|know|think|mind|have|really))  , never(?! (?:mind|\\w+ed|\\w+[^s]s|worn|been)\\b), avoid, careful, important,
   (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware, no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site))
 `);
 

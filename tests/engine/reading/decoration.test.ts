@@ -1,0 +1,148 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+
+import { at, PROSE, prose, read, stack, statusBar, table, textsOf } from "./screen";
+
+const spread = (y, texts, size) =>
+  texts.map((text, i) => at(20 + (i * 370) / texts.length, y, text, size));
+const keys = (y, letters) => spread(y, [...letters], 20);
+
+describe("left out", () => {
+  const cases = {
+    "the status bar": statusBar,
+    "an address bar and the site's bar": [
+      statusBar,
+      at(60, 70, "fund.example.org/grants"),
+      at(16, 120, "City Fund"),
+      at("right", 120, "Sign in"),
+    ],
+    "a tab bar of unknown words": spread(800, ["우리집", "관리비", "소통", "더살림"], 11),
+    buttons: [spread(500, ["Add to Cart", "Buy Now"]), at("center", 600, "예매하기")],
+    "a button with an icon read as a letter": at(16, 500, "Q Learn more"),
+    counts: [
+      at(16, 500, "1,204 likes"),
+      at(16, 560, "조회 416 · 댓글 4", 12),
+      spread(620, ["21", "3.4k", "407"], 12),
+    ],
+    "a byline": at(60, 200, "Ravi Brews @ravibrews · 1d"),
+    "a comment's footer": spread(500, ["2 hr", "Like", "Reply"], 12),
+    "an advert": [
+      at(70, 500, "Meal kits for $1"),
+      at(70, 518, "Delivered daily", 12),
+      at("right", 509, "AD", 10),
+    ],
+    suggestions: [
+      at(16, 450, "You may also like"),
+      spread(580, ["Lamp", "Stool"], 13),
+      spread(598, ["$24", "$89"], 13),
+    ],
+    "a cookie banner": [
+      at(16, 740, "We use cookies on this site.", 12),
+      at("right", 740, "Got it", 12),
+    ],
+    "a keyboard and its field": [
+      at(50, 520, "Message"),
+      spread(570, ["I", "Thanks", "Yeah"]),
+      keys(620, "qwertyuiop"),
+      keys(675, "asdfghjkl"),
+      at("center", 785, "space"),
+    ],
+    "icons and specks": [
+      at(16, 200, "<", 30),
+      at(300, 500, "으", 22),
+      at(100, 600, ". •"),
+      at(90, 650, "Prepare", 4),
+    ],
+  };
+  for (const [name, blocks] of Object.entries(cases)) {
+    test(name, () => assert.deepEqual(textsOf(prose(300), [blocks].flat(2)), PROSE));
+  }
+
+  test("a chat's names, clocks and day", () => {
+    const texts = textsOf(
+      at("center", 150, "2027년 1월 25일 월요일", 11),
+      at(50, 190, "누나", 11),
+      at(60, 215, "숙소는 내가 예약했어"),
+      at(220, 222, "오후 9:58", 10),
+      at(60, 260, "7:30"),
+      at(60, 305, "비밀번호는 문자로 보낼게"),
+      at(50, 800, "메시지 입력"),
+    );
+    assert.deepEqual(texts, ["숙소는 내가 예약했어", "7:30", "비밀번호는 문자로 보낼게"]);
+  });
+
+  test("the navigation bar, whose name is still reported", () => {
+    const { sentences, barTitle } = read(statusBar, at("center", 72, "Lab crew", 17), prose(300));
+    assert.deepEqual([sentences.length, barTitle], [PROSE.length, "Lab crew"]);
+  });
+
+  test("all of a home screen and a lock screen", () => {
+    const apps = [
+      spread(150, ["Photos", "Camera", "Weather", "Clock"], 11),
+      spread(250, ["Maps", "Notes", "Parcelly", "Zeta"], 11),
+    ];
+    assert.deepEqual(textsOf(statusBar, ...apps), []);
+    assert.deepEqual(textsOf(at("center", 170, "11:37", 90)), []);
+  });
+});
+
+describe("kept, though it looks like decoration", () => {
+  const lines = {
+    "interface words in a list": ["Renew passport", "Print", "Share", "Book dentist"],
+    "the word for an advert in a list": ["인적 판매", "광고", "판매 촉진"],
+    "a phone number after a counted word": ["문의 031-555-0142"],
+    "a sighting": ["Last seen on Oct 3 near the tennis courts"],
+    "a path through menus": ["Open Settings > Wi-Fi > Add network"],
+    "a code": ["4821"],
+    "one-syllable words": ["토, 일"],
+  };
+  for (const [name, texts] of Object.entries(lines)) {
+    test(name, () =>
+      assert.deepEqual(textsOf(stack(150, texts), prose(400)), [...texts, ...PROSE]),
+    );
+  }
+
+  const tables = {
+    "interface words in a table": [
+      ["Order", "A-17"],
+      ["Status", "Delivered"],
+    ],
+    "deadlines that read like ages": [
+      ["7일 전", "전액 환불"],
+      ["3일 전", "50% 환불"],
+    ],
+    "a timetable": [
+      ["10:00", "Doors open"],
+      ["12:15", "Lunch"],
+      ["13:00", "Repair clinic"],
+    ],
+  };
+  for (const [name, rows] of Object.entries(tables)) {
+    const expected = [...rows.map((row) => row.join(" ")), ...PROSE];
+    test(name, () => assert.deepEqual(textsOf(table(150, [16, 120], rows), prose(400)), expected));
+  }
+
+  test("the wrapped last word of a sentence", () => {
+    const lines = ["Pick the photos that you like best and then press", "Save"];
+    assert.deepEqual(textsOf(stack(300, lines)), [lines.join(" ")]);
+  });
+
+  test("the first line of a cropped image", () => {
+    assert.deepEqual(textsOf(at(16, 20, "Doors open 10:30"), at(16, 60, "30% 할인")), [
+      "Doors open 10:30",
+      "30% 할인",
+    ]);
+  });
+
+  test("a list that has scrolled up to the status bar", () => {
+    const list = ["bay leaf", "dried oregano", "sea salt"];
+    assert.deepEqual(textsOf(statusBar, stack(70, list)), list);
+  });
+
+  test("a price in the bottom bar", () => {
+    assert.deepEqual(textsOf(prose(300), at(60, 790, "50,000원"), at("right", 790, "채팅하기")), [
+      ...PROSE,
+      "50,000원",
+    ]);
+  });
+});

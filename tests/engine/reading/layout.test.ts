@@ -1,0 +1,148 @@
+import assert from "node:assert/strict";
+import { describe, test } from "node:test";
+
+import { findRows } from "../../../src/engine/layout/lines";
+import { at, pageOf, PROSE, prose, stack, table, textsOf } from "./screen";
+
+const rowsOf = (...blocks) => findRows(pageOf(...blocks)).map((row) => row.map(({ text }) => text));
+
+describe("rows", () => {
+  test("lines at uneven heights share a row, from left to right", () => {
+    const blocks = [at(200, 303, "$42", 24), at(16, 307, "Price"), at(16, 340, "In stock")];
+    assert.deepEqual(rowsOf(blocks), [["Price", "$42"], ["In stock"]]);
+  });
+
+  test("a block that spans two columns is cut at the gap between its words", () => {
+    const words = [at(16, 300, "Weight"), at(300, 300, "2"), at(313, 300, "kg")];
+    assert.deepEqual(rowsOf({ ...words[0], text: "Weight 2 kg", w: 320, words }), [
+      ["Weight", "2 kg"],
+    ]);
+  });
+
+  test("a line that the recognizer broke, or returned twice, is one line", () => {
+    const first = at(16, 300, "Doors open");
+    assert.deepEqual(rowsOf(first, first, at(first.x + first.w + 4, 300, "at noon")), [
+      ["Doors open at noon"],
+    ]);
+  });
+
+  test("a line is dropped under a confidence of 0.5, or without a box", () => {
+    const blocks = [
+      { ...at(16, 300, "kept"), confidence: 0.5 },
+      { ...at(16, 340, "doubtful"), confidence: 0.49 },
+      { ...at(16, 380, "nowhere"), x: NaN },
+    ];
+    assert.deepEqual(rowsOf(blocks), [["kept"]]);
+  });
+});
+
+describe("paragraphs", () => {
+  const joined = {
+    "before a capital": ["Winning pictures will hang all summer in the Old", "Customs House."],
+    "before a digit": ["Cover the pot and let it simmer gently for about", "20 minutes."],
+    "after an abbreviation": ["The designs are reviewed by a panel led by Dr.", "Imogen Vale."],
+    "in Korean": ["신청서는 학과 사무실에 직접 방문하여 담당 조교에게", "제출해 주세요."],
+  };
+  for (const [name, lines] of Object.entries(joined)) {
+    test(`a wrap ${name} is joined`, () =>
+      assert.deepEqual(textsOf(stack(300, lines)), [lines.join(" ")]));
+  }
+
+  const lists = {
+    "in lower case": ["wool socks", "first aid kit", "bug spray", "camp stove"],
+    "in Korean": ["암막 커튼", "욕실 슬리퍼", "파", "빨래 건조대"],
+    "of amounts": ["2 red onions", "1 cup cider vinegar", "3 bay leaves"],
+    "of labels": ["Venue: the courtyard of the old library on Mill Lane", "Time: noon"],
+    "lettered in Korean": ["가. 대상: 관내 중학생", "나. 장소: 시립 도서관", "다. 내용: 코딩 기초"],
+  };
+  for (const [name, lines] of Object.entries(lists)) {
+    test(`a list ${name} stays a list`, () => assert.deepEqual(textsOf(stack(300, lines)), lines));
+  }
+
+  test("centred Korean that its writer broke by hand is one sentence", () => {
+    const lines = ["찻잎을 반죽에 그대로 넣어서", "식은 뒤에도", "향이 진하게 남아요"];
+    assert.deepEqual(textsOf(stack(300, lines, "center")), [lines.join(" ")]);
+  });
+
+  test("the last syllable of a wrapped sentence is kept", () => {
+    const lines = ["접수 마감은 다음 주 금요일 저녁까지로 연장되었습니", "다. 많이 참여해 주세요."];
+    assert.deepEqual(textsOf(stack(300, lines)), [`${lines[0]}다.`, "많이 참여해 주세요."]);
+  });
+
+  test("an unread emoji does not cut a line in two", () => {
+    const blocks = [
+      at(16, 300, "Pizza"),
+      at(78, 300, "or curry for the first night is fine by all of"),
+      at(16, 322, "us here."),
+    ];
+    assert.deepEqual(textsOf(blocks), [
+      "Pizza or curry for the first night is fine by all of us here.",
+    ]);
+  });
+});
+
+describe("labels and values", () => {
+  test("a label takes the value beside it, with the lines that it wraps into", () => {
+    const blocks = [
+      table(
+        300,
+        [16, 150],
+        [
+          ["Deadline", "April 9"],
+          ["Who can apply", "Public elementary schools and"],
+        ],
+      ),
+      at(150, 356, "parent associations"),
+    ];
+    assert.deepEqual(textsOf(...blocks), [
+      "Deadline April 9",
+      "Who can apply Public elementary schools and parent associations",
+    ]);
+  });
+
+  test("a row of two labels and two values is two entries", () => {
+    assert.deepEqual(textsOf(table(300, [16, 130, 210, 330], [["된장", "2큰술", "물", "500ml"]])), [
+      "된장 2큰술",
+      "물 500ml",
+    ]);
+  });
+
+  test("tiles pair each label with the value under it", () => {
+    const blocks = [
+      at(30, 300, "Check-in", 12),
+      at(210, 300, "Checkout", 12),
+      at(30, 320, "Nov 6"),
+      at(210, 320, "Nov 8"),
+    ];
+    assert.deepEqual(textsOf(blocks), ["Check-in Nov 6", "Checkout Nov 8"]);
+  });
+
+  test("two rows of a bill are not taken for tiles", () => {
+    const blocks = [
+      at(16, 300, "Shipping"),
+      at("right", 300, "Free"),
+      at(16, 328, "Total", 18),
+      at("right", 328, "$75.00", 18),
+    ];
+    assert.deepEqual(textsOf(blocks), ["Shipping Free", "Total $75.00"]);
+  });
+
+  test("a list in two columns is not paired", () => {
+    assert.deepEqual(textsOf(table(300, [16, 205], [["2 cups flour", "3 eggs"]])), [
+      "2 cups flour",
+      "3 eggs",
+    ]);
+  });
+
+  test("a table is read by rows, also where it holds only figures", () => {
+    const rows = [
+      ["Size", "Length", "Chest"],
+      ["M", "74", "60"],
+      ["L", "76", "62"],
+    ];
+    assert.deepEqual(textsOf(prose(200), table(300, [16, 150, 280], rows)), [
+      ...PROSE,
+      ...rows.map((row) => row.join(" ")),
+    ]);
+  });
+});

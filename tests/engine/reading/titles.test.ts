@@ -1,0 +1,39 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { at, prose, read, stack, statusBar } from "./screen";
+
+test("the largest words come first, not a price or the line over them", () => {
+  const { titles } = read(
+    at(16, 150, "Kitchen"),
+    at(16, 190, "Pellam Hand Grinder", 22),
+    at(16, 230, "$42.50", 28),
+    prose(300),
+  );
+  assert.deepEqual(titles, ["Pellam Hand Grinder"]);
+});
+
+test("a poster's title is whole, however it is broken", () => {
+  const lines = ["2027 가람시", "자전거 안전", "슬로건 공모전"].map((text, i) =>
+    at("center", 150 + 46 * i, text, 38),
+  );
+  assert.deepEqual(read(lines, prose(400)).titles, ["2027 가람시 자전거 안전 슬로건 공모전"]);
+});
+
+test("a caption names its post, without the account's name", () => {
+  const { titles } = read(
+    at(56, 120, "jachwi_table"),
+    at(16, 400, "jachwi_table 밥도둑 들기름 두부조림"),
+    prose(450),
+  );
+  assert.deepEqual(titles, ["밥도둑 들기름 두부조림"]);
+});
+
+test("the middle of a scroll has none", () => {
+  const blocks = [
+    at("center", 72, "Crumb & Thimble", 17),
+    at(16, 140, "Ingredients", 20),
+    stack(180, ["2 eggs", "1 cup flour"]),
+  ];
+  assert.deepEqual(read(statusBar, ...blocks, prose(300)).titles, []);
+});
