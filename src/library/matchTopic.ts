@@ -5,13 +5,8 @@ import {
   saveProfile,
 } from "../db/repositories/topicIndex";
 import { chooseTopic, likeliestSerials, type TopicMatch } from "../engine/topics/chooseTopic";
-import {
-  type Profile,
-  profileOf,
-  termOf,
-  termsToIndex,
-  termsToLookUp,
-} from "../engine/topics/profile";
+import { termOf, termsToIndex, termsToLookUp } from "../engine/topics/indexTerms";
+import { type Profile, profileOf } from "../engine/topics/profile";
 import type { Reading } from "../engine/types";
 import type { Sql } from "../platform/types";
 

@@ -6,8 +6,9 @@ import { splitItems } from "../../src/engine/merge/splitItems";
 import { append, changed, documentOf, newId, shownTexts } from "./readings";
 
 const WHOLE = "Bring a warm coat because the hall has no heating in winter.";
-const HEAD = "Bring a warm coat because the hall…";
-const TAIL = "…coat because the hall has no heating in winter.";
+const WRAPPED = "Bring a warm|coat because the hall|has no heating in winter.";
+const HEAD = "Bring a warm|coat because the hall…";
+const TAIL = "…coat because the hall|has no heating in winter.";
 
 const sourcesOf = (item) => item.sightings.map((sighting) => sighting.screenshotId);
 const split = (items, screenshotId) =>
@@ -74,21 +75,43 @@ test("an amount under two headings of one screenshot is two items", () => {
 test("a cut sentence gives way to its whole form, which a tap then opens", () => {
   for (const piece of [HEAD, TAIL]) {
     const [first] = documentOf([piece]);
-    const [completed, ...rest] = append([first], "s2", [WHOLE]);
+    const [completed, ...rest] = append([first], "s2", [WRAPPED]);
     assert.deepEqual(
       [completed.id, completed.text, sourcesOf(completed), rest],
       [first.id, WHOLE, ["s2", "s1"], []],
     );
-    assert.deepEqual(shownTexts(documentOf([WHOLE], [piece])), [WHOLE]);
+    assert.deepEqual(shownTexts(documentOf([WRAPPED], [piece])), [WHOLE]);
   }
 });
 
 test("two cut parts join where they overlap, and otherwise both stay", () => {
   assert.deepEqual(shownTexts(documentOf([HEAD], [TAIL])), [WHOLE]);
   assert.deepEqual(shownTexts(documentOf([TAIL], [HEAD])), [WHOLE]);
-  const apart = [[HEAD], ["…no heating in winter."]];
+  const apart = [[HEAD], ["…has no heating in winter."]];
   assert.equal(documentOf(...apart).length, 2);
   assert.deepEqual(documentOf(...apart, [WHOLE]).map(sourcesOf), [["s3", "s1", "s2"]]);
+});
+
+test("words that two sentences merely share are neither joined nor absorbed", () => {
+  assert.equal(
+    documentOf(
+      ["let's try Little Heron Dumplings…"],
+      ["…Little Heron Dumplings closes early on holidays"],
+    ).length,
+    2,
+  );
+  assert.equal(
+    documentOf(["bay leaf", "black peppercorns"], ["1. Crush the|black peppercorns and stir."])
+      .length,
+    3,
+  );
+  const deletedTitle = documentOf(["# …Little Heron"]).map((item) => ({ ...item, deletedAt: 1 }));
+  assert.equal(
+    shownTexts(
+      append(deletedTitle, "s2", ["Little Heron has|the best soup", "We loved Little Heron"]),
+    ).length,
+    2,
+  );
 });
 
 test("the lower lines of a step, read without its number, belong to the step", () => {
@@ -199,7 +222,7 @@ test("after a split, each side's text comes from its own screenshots", () => {
   const { remaining, moved } = split(documentOf([HEAD], [TAIL]), "s2");
   assert.deepEqual(
     [shownTexts(remaining), shownTexts(moved)],
-    [[HEAD.slice(0, -1)], [TAIL.slice(1)]],
+    [["Bring a warm coat because the hall"], ["coat because the hall has no heating in winter."]],
   );
   assert.deepEqual(shownTexts(split(documentOf([HEAD], [WHOLE], [TAIL]), "s2").remaining), [WHOLE]);
 });

@@ -18,7 +18,7 @@ const WORDS =
 
 const sentence = fc
   .array(fc.constantFrom(...WORDS), { minLength: 1, maxLength: 7 })
-  .map((words) => words.join(" "));
+  .map((words) => words.join("|"));
 const line = fc
   .tuple(fc.constantFrom("", "", "", "1. ", "2. ", "3. "), sentence)
   .map(([step, text]) => step + text);
@@ -32,11 +32,11 @@ const scrolls = fc
   .map(([page, windows]) =>
     windows.map(([top, height, hiddenAbove, hiddenBelow]) => {
       const lines = page.slice(top % page.length, (top % page.length) + height + 1);
-      const [first, last] = [lines[0].split(" "), lines.at(-1).split(" ")];
+      const [first, last] = [lines[0].split("|"), lines.at(-1).split("|")];
       if (hiddenBelow > 0 && last.length > hiddenBelow + 1)
-        lines[lines.length - 1] = `${last.slice(0, -hiddenBelow).join(" ")}…`;
+        lines[lines.length - 1] = `${last.slice(0, -hiddenBelow).join("|")}…`;
       if (hiddenAbove > 0 && first.length > hiddenAbove && lines.length > 1)
-        lines[0] = `…${first.slice(hiddenAbove).join(" ")}`;
+        lines[0] = `…${first.slice(hiddenAbove).join("|")}`;
       return lines;
     }),
   );

@@ -8,16 +8,17 @@ export const newId = () => `id-${++lastId}`;
 
 /**
  * A reading of these sentences, one under another. "# " starts a title and "3. " a step, and
- * "…" at either end marks a cut. A step numbered 1 starts a list. An object overrides fields.
+ * "…" at either end marks a cut. "|" is a space at which the screen wrapped. A step numbered 1
+ * starts a list. An object overrides fields.
  */
-export function readingOf(lines, top = 100) {
-  let list = 0;
+export function readingOf(lines) {
+  let [list, y] = [0, 100];
   const titles = [];
   const sentences = lines.map((line, block) => {
     const { text: written, ...fields } = typeof line === "string" ? { text: line } : line;
-    const [, title, step, cutAtStart, text, cutAtEnd] = /^(# )?(?:(\d+)\. )?(…)?(.*?)(…)?$/s.exec(
-      written,
-    );
+    const [, title, step, cutAtStart, wrapped, cutAtEnd] =
+      /^(# )?(?:(\d+)\. )?(…)?(.*?)(…)?$/s.exec(written);
+    const text = wrapped.replaceAll("|", " ");
     if (title) titles.push(text);
     if (step === "1" && block > 0) list++;
     const section = /\w\.\w+\.[a-z]{3}/.test(text)
@@ -28,7 +29,9 @@ export function readingOf(lines, top = 100) {
     return {
       text,
       spans: [{ block, start: 0, end: text.length }],
-      boxes: [{ x: 40, y: top + block * 60, w: text.length * 18, h: 36 }],
+      boxes: wrapped
+        .split("|")
+        .map((words) => ({ x: 40, y: (y += 60), w: words.length * 20, h: 36 })),
       cutAtStart: Boolean(cutAtStart),
       cutAtEnd: Boolean(cutAtEnd),
       section: step ? "method" : section,

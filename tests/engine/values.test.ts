@@ -60,6 +60,7 @@ const SPELLINGS = {
     "14 day": ["two weeks", "14일", "2주"],
     "-18 °C": ["-18°C"],
     "104~212 °F": ["104–212°F"],
+    "55 inch": ["55 inches", "55 in."],
     "3 photo": ["3 photos"],
     "0.5 onion": ["1/2 onion"],
   },

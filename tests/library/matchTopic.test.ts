@@ -30,8 +30,8 @@ async function openLibrary() {
   let [count, now] = [0, 0];
 
   /** Files a screenshot taken `wait` after the last. A new document is named by its first screenshot. */
-  async function file(lines, { wait = DAY, top } = {}) {
-    const [id, reading] = [`s${++count}`, readingOf(lines, top)];
+  async function file(lines, { wait = DAY } = {}) {
+    const [id, reading] = [`s${++count}`, readingOf(lines)];
     const match = await matchTopic(sql, reading, (now += wait));
     const documentId = match.documentId ?? id;
     await sql.execute("INSERT OR IGNORE INTO documents VALUES (?, ?, ?, NULL)", [

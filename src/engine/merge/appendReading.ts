@@ -23,7 +23,16 @@ function itemsOf(reading: Reading, { documentId, screenshotId, newId }: AppendId
     cutAtStart,
     cutAtEnd,
   } of reading.sentences) {
-    const sighting = { text, spans, boxes, cutAtStart, cutAtEnd, screenshotId };
+    // A title stands at the top of its screen, and is whole all the same.
+    const isTitle = reading.titles.includes(text);
+    const sighting = {
+      text,
+      spans,
+      boxes,
+      cutAtStart: cutAtStart && !isTitle,
+      cutAtEnd,
+      screenshotId,
+    };
     const { label = null, value = null } = describeFact(text, heading) ?? {};
     // An amount under two headings, such as sugar for the dough and for the glaze, is two facts.
     const identity = [keyOf(text), stepList, stepNumber, value && heading].join("\n");

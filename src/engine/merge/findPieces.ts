@@ -1,3 +1,4 @@
+import type { Box } from "../types";
 import type { Entry } from "./entries";
 import { joinAtOverlap, negationsIn, positionIn } from "./wording";
 
@@ -7,61 +8,41 @@ export type Overlap =
   | { kind: "whole"; of: Entry; absorbed: Entry[] }
   | { kind: "join"; of: Entry; text: string };
 
-const SHORTEST_FAR_PIECE = 10;
-const SHORTEST_UNFLAGGED_PIECE = 6;
+const boxesOf = ({ item }: Entry): Box[] => item.sightings.flatMap((sighting) => sighting.boxes);
 
-/** Whether the piece's lines are as wide as some of the whole's, as when both show one page. */
+const isAmong = (line: Box, lines: Box[]): boolean =>
+  lines.some(({ x, w }) => Math.abs(x - line.x) + Math.abs(w - line.w) < line.h / 2);
+
+/** Whether the piece's lines are some of the whole's, as when both show one page. */
 function hasLinesOf(piece: Entry, whole: Entry): boolean {
   const [lines, wholeLines] = [piece.item.sightings[0].boxes, whole.item.sightings[0].boxes];
   return (
     lines.length > 0 &&
     lines.length < wholeLines.length &&
-    lines.every((line) =>
-      wholeLines.some(({ x, w }) => Math.abs(x - line.x) + Math.abs(w - line.w) < line.h / 2),
-    )
+    lines.every((line) => isAmong(line, wholeLines))
   );
 }
 
+/** That its words occur in a longer sentence does not make a title or a list entry a piece of it. */
 function isPieceOf(piece: Entry, whole: Entry, isNeighbour: boolean): boolean {
   const position = positionIn(whole.key, piece.key);
-  if (position === null) return false;
-  const { stepNumber } = piece.item;
-  if (stepNumber !== null && whole.item.stepNumber !== null && stepNumber !== whole.item.stepNumber)
+  const [pieceStep, wholeStep] = [piece.item.stepNumber, whole.item.stepNumber];
+  if (position === null || (pieceStep !== null && wholeStep !== null && pieceStep !== wholeStep))
     return false;
   if (hasLinesOf(piece, whole)) return true;
+  if (!isNeighbour) return false;
   // The lower lines of a step, read without its number, can be several sentences.
-  if (
-    isNeighbour &&
-    stepNumber === null &&
-    whole.item.stepNumber !== null &&
-    piece.key.length >= SHORTEST_UNFLAGGED_PIECE
-  )
-    return true;
+  if (pieceStep === null && wholeStep !== null && /[.!?]$/.test(piece.text)) return true;
   const isCut =
     (position === "start" || piece.cutAtStart) && (position === "end" || piece.cutAtEnd);
-  const wasWrapped = whole.item.sightings.some((sighting) => sighting.boxes.length > 1);
-  const keepsMeaning = negationsIn(piece.text) === negationsIn(whole.text);
-  if (!isCut)
-    return (
-      isNeighbour &&
-      wasWrapped &&
-      keepsMeaning &&
-      position !== "middle" &&
-      piece.key.length >= SHORTEST_UNFLAGGED_PIECE
-    );
-  return (
-    (isNeighbour || piece.key.length >= SHORTEST_FAR_PIECE) &&
-    (keepsMeaning || wasWrapped || position === "start")
-  );
+  return isCut && (position === "start" || negationsIn(piece.text) === negationsIn(whole.text));
 }
 
-function joined(held: Entry, arriving: Entry): string | null {
-  const downward =
-    held.cutAtEnd && arriving.cutAtStart ? joinAtOverlap(held.text, arriving.text) : null;
-  return (
-    downward ??
-    (arriving.cutAtEnd && held.cutAtStart ? joinAtOverlap(arriving.text, held.text) : null)
-  );
+/** Two parts of one sentence show one of its lines alike. Shared words alone could be a name. */
+function joined(head: Entry, tail: Entry): string | null {
+  const canJoin =
+    head.cutAtEnd && tail.cutAtStart && boxesOf(tail).some((line) => isAmong(line, boxesOf(head)));
+  return canJoin ? joinAtOverlap(head.text, tail.text) : null;
 }
 
 /** Looks among `candidates`, the neighbours first, for the arriving entry's whole form, its pieces or its other half. */
@@ -77,7 +58,7 @@ export function findOverlap(
   );
   if (piece) return { kind: "whole", of: piece, absorbed: morePieces };
   for (const held of candidates) {
-    const text = joined(held, arriving);
+    const text = joined(held, arriving) ?? joined(arriving, held);
     if (text !== null) return { kind: "join", of: held, text };
   }
   return null;

@@ -54,16 +54,6 @@ function differByLoneLetters(a: string, b: string): boolean {
   return true;
 }
 
-/** Whether two words differ in one letter. */
-export function isOneLetterOff(a: string, b: string): boolean {
-  if (a.length !== b.length || (a[0] !== b[0] && a.at(-1) !== b.at(-1))) return false;
-  const [these, those] = [a.normalize("NFD"), b.normalize("NFD")];
-  const differences = these
-    .split("")
-    .filter((letter, position) => letter !== those[position]).length;
-  return these.length > SHORTEST_MISREAD && these.length === those.length && differences === 1;
-}
-
 export interface Worded {
   text: string;
   key: string;

@@ -1,5 +1,6 @@
 import { evidenceFor } from "./evidence";
-import { type Profile, termOf } from "./profile";
+import { termOf } from "./indexTerms";
+import type { Profile } from "./profile";
 import { coincidenceScore, continuationScore, mentionScore } from "./scores";
 import { sideOf } from "./sides";
 import { asTopic, type Topic } from "./topicOf";

@@ -1,5 +1,5 @@
+import { pairsIn, pairsOf, stemsIn } from "./indexTerms";
 import { type Overlap, overlapOf } from "./overlap";
-import { pairsIn, pairsOf, stemsIn } from "./profile";
 import { areRivals, modelsIn } from "./rivals";
 import { hasPair, type Side, speaksOf, withoutBanner } from "./sides";
 import { mentions } from "./stems";

@@ -3,7 +3,7 @@ import { find as findLinks } from "linkifyjs";
 import { keyOf } from "../merge/wording";
 import type { Reading, Sentence } from "../types";
 import { findValues } from "../values/findValues";
-import { asSearchable, isKorean, stemsOf } from "./stems";
+import { stemsOf } from "./stems";
 import { type Subject, isIngredient, subjectOf, termsOf } from "./subject";
 
 /** A sentence's fingerprint and count of letters, with the top and the width of its last line. */
@@ -23,7 +23,7 @@ export interface Profile {
   details: string[];
   lines: Line[];
   /** Where the title stands, and the terms of the next best title. */
-  titleY: number | null;
+  titleLine: Line | null;
   nextTerms: string[];
   /** The first and last sentences' letters, which a scroll may have cut. */
   head: string;
@@ -37,7 +37,6 @@ export interface Profile {
 // Of a long stitched screenshot, only the two ends are kept.
 const SENTENCES_EACH_END = 40;
 const LONGEST_SENTENCE = 400;
-const KOREAN_TERM_LENGTH = 3;
 const ADDRESS = /(?<!\S)(?=\S*(?:\w\.[a-z]{2}|@\w))\S+/g;
 
 function hashOf(key: string): string {
@@ -90,7 +89,7 @@ export function profileOf(reading: Reading): Profile {
     sentences: stemmed([...reading.titles, ...prose.map(({ text }) => text)]),
     details: stemmed([...details].map(({ text }) => text)),
     lines,
-    titleY: (subject.isTitled ? lines[keys.indexOf(keyOf(subject.title))]?.y : null) ?? null,
+    titleLine: (subject.isTitled ? lines[keys.indexOf(keyOf(subject.title))] : null) ?? null,
     nextTerms: termsOf(reading.titles.find((title) => title !== subject.title) ?? ""),
     head: keys[0] ?? "",
     tail: keys.at(-1) ?? "",
@@ -98,36 +97,3 @@ export function profileOf(reading: Reading): Profile {
     particulars: [...new Set(kept.flatMap(particularsOf))],
   };
 }
-
-export const searchableOf = (sentences: string[]): string =>
-  sentences.map((stems) => asSearchable(stems.split(" "))).join("\n");
-
-export const stemsIn = (profile: Profile): string[] => [
-  ...new Set([...profile.sentences, ...profile.details].flatMap((stems) => stems.split(" "))),
-];
-
-/** A stem as the index holds it. Korean words that begin alike are one term. */
-export const termOf = (stem: string): string =>
-  isKorean(stem) ? stem.slice(0, KOREAN_TERM_LENGTH) : stem;
-
-export const pairsOf = (stems: string[]): string[] =>
-  stems.slice(1).map((stem, position) => `${stems[position]} ${stem}`);
-
-export const pairsIn = (profile: Profile): string[] => [
-  ...new Set(profile.sentences.flatMap((stems) => pairsOf(stems.split(" ")))),
-];
-
-function plainTerms(profile: Profile): string[] {
-  const words = stemsIn(profile).filter((stem) => stem.length > 1 && !/^\d/.test(stem));
-  return [...words.map(termOf), ...profile.lines.map(({ hash }) => hash), ...profile.particulars];
-}
-
-/** The terms to file a screenshot under. Pairs of its subject's words stay rare however large the library grows. */
-export const termsToIndex = (profile: Profile): string[] => [
-  ...new Set([...plainTerms(profile), ...pairsOf(profile.subject.terms)]),
-];
-
-/** The terms under which a screenshot on the same topic could be filed. */
-export const termsToLookUp = (profile: Profile): string[] => [
-  ...new Set([...termsToIndex(profile), ...pairsIn(profile)]),
-];

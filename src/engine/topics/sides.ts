@@ -1,5 +1,4 @@
-import { isOneLetterOff } from "../merge/wording";
-import { type Profile, searchableOf } from "./profile";
+import type { Line, Profile } from "./profile";
 import { asSearchable, isKorean, mentions } from "./stems";
 
 /** One of two screenshots under comparison. */
@@ -13,6 +12,11 @@ export interface Side {
 }
 
 const SAME_SPOT = 10;
+/** An icon beside a name can be read as a letter or two. */
+const STRAY_LETTERS = 2;
+
+const searchableOf = (sentences: string[]): string =>
+  sentences.map((stems) => asSearchable(stems.split(" "))).join("\n");
 
 export function sideOf(profile: Profile, documentTerms?: string[]): Side {
   const { terms, isTitled } = profile.subject;
@@ -30,14 +34,13 @@ export function sideOf(profile: Profile, documentTerms?: string[]): Side {
  * title besides. The next title then counts, or none.
  */
 export function withoutBanner(side: Side, other: Side): Side {
-  const { titleY, nextTerms } = side.profile;
-  const isShared =
-    titleY !== null &&
-    other.profile.lines.some(({ y }) => Math.abs(y - titleY) <= SAME_SPOT) &&
-    side.terms.every((term) => speaksOf(other, term));
-  if (!isShared) return side;
+  const { titleLine, nextTerms } = side.profile;
+  if (!titleLine || !side.terms.every((term) => speaksOf(other, term))) return side;
+  const isInSameSpot = ({ y, length }: Line): boolean =>
+    Math.abs(y - titleLine.y) <= SAME_SPOT && Math.abs(length - titleLine.length) <= STRAY_LETTERS;
+  if (!other.profile.lines.some(isInSameSpot)) return side;
   if (nextTerms.some((term) => !speaksOf(other, term))) return { ...side, terms: nextTerms };
-  const standsAbove = other.profile.titleY !== null && other.profile.titleY > titleY + SAME_SPOT;
+  const standsAbove = (other.profile.titleLine?.y ?? 0) > titleLine.y + SAME_SPOT;
   return standsAbove && other.terms.some((term) => !speaksOf(side, term))
     ? { ...side, terms: [] }
     : side;
@@ -51,10 +54,5 @@ export function hasPair({ searchable }: Side, pair: string): boolean {
 /** A long Korean compound is also mentioned by most of itself: 장학생 by 장학금. */
 export function speaksOf(side: Side, term: string): boolean {
   if (side.terms.includes(term) || mentions(side.searchable, term)) return true;
-  if (/\d/.test(term)) return false;
-  const isCompound = isKorean(term) && term.length > 2;
-  return (
-    (isCompound && side.searchable.includes(term.slice(0, -1))) ||
-    side.terms.some((own) => isOneLetterOff(own, term))
-  );
+  return /^[가-힣]{3,}$/.test(term) && side.searchable.includes(term.slice(0, -1));
 }

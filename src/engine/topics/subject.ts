@@ -19,7 +19,7 @@ const TERMS_OF_A_STATEMENT = 2;
 const LONGEST_QUOTED_TITLE = 48;
 const SENTENCES_TO_SEARCH = 6;
 
-const WORDS_OF_AN_INGREDIENT = 6;
+const WORDS_OF_AN_INGREDIENT = { afterAmount: 6, beforeAmount: 3 };
 const KITCHEN_UNIT = / (?:cup|tsp|g|ml|oz)$/;
 
 const FRAMING = new Set(stemsOf([...english.FRAMING_WORDS, ...korean.FRAMING_WORDS].join(" ")));
@@ -45,10 +45,11 @@ export function termsOf(name: string): string[] {
 /** A few words and a measure, as in "2 cups flour" or "양파 1개". */
 export function isIngredient(text: string): boolean {
   const [value] = findValues(text);
-  if (value?.kind !== "quantity" || text.split(" ").length > WORDS_OF_AN_INGREDIENT) return false;
+  const words = text.split(" ").length;
+  if (value?.kind !== "quantity" || words > WORDS_OF_AN_INGREDIENT.afterAmount) return false;
   return value.start === 0
     ? KITCHEN_UNIT.test(value.normalized)
-    : value.end === text.length && text.split(" ").length <= 3;
+    : value.end === text.length && words <= WORDS_OF_AN_INGREDIENT.beforeAmount;
 }
 
 function shortened(sentence: string): string {

@@ -1,6 +1,6 @@
 import * as english from "./english";
+import { termOf } from "./indexTerms";
 import * as korean from "./korean";
-import { termOf } from "./profile";
 import { stemsOf } from "./stems";
 
 /** In how many documents each term occurs, out of about how many. */

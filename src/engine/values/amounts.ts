@@ -20,7 +20,7 @@ interface Unit {
 const START = "(?<![\\w#]|\\d[.,:/]|[a-z]-|(?<![가-힣])제 ?)";
 const RANGE_START = `(?:(?<from>${FIGURE})(?: ?[-~] ?| to ))?`;
 const SIGNED = `(?:(?<=^|[ (])(?<minus>-)(?=[\\d.]+ ?[°℃℉도]))?`;
-// In "2 달군 팬에", a step's badge stands before a word that only begins like a unit.
+// In "2 달군 팬에", a lone figure stands before a word that only begins like a unit.
 const UNIT_END =
   "(?!(?<=[a-z])[a-z\\d]|(?<=(?<![\\d,])\\d\\d? [가-힣])(?![은는이가을를에씩간])[가-힣])";
 
@@ -49,18 +49,19 @@ const spelling = (kind: ValueKind, source: string, normalize: Spelling["normaliz
   normalize,
 });
 
-/** A number, written as `number` says, and then one of the tables' units. */
+/** A number, written as `number` says, and then one of the tables' units, `unless` the words are another's. */
 function withUnit(
   kind: ValueKind,
   number: string,
   tables: english.Units[],
-  unless = "(?!)",
+  unless: string,
 ): Spelling {
   const units = unitsBySpelling(tables);
   return spelling(
     kind,
     `${number}[ -]?(?!${unless})(?<unit>${anyOf([...units.keys()])})${UNIT_END}`,
     ({ from, to = "", minus, unit = "" }) => {
+      // 5G is a network.
       const known = unit === "G" ? undefined : units.get(unit.toLowerCase());
       return known ? formatAmount(from, parseNumber(to) * (minus ? -1 : 1), known) : null;
     },
@@ -84,8 +85,8 @@ export const AMOUNTS: Spelling[] = [
         factor: english.SCALES[scale.toLowerCase()] ?? 1,
       }),
   ),
-  withUnit("money", FIGURES, [english.CURRENCIES, korean.CURRENCIES], "won['’]t"),
-  withUnit("percent", FIGURES, [english.PERCENT, korean.PERCENT], "(?<= )프로|프로[그젝필]"),
+  withUnit("money", FIGURES, [english.CURRENCIES, korean.CURRENCIES], english.FALSE_UNITS.money),
+  withUnit("percent", FIGURES, [english.PERCENT, korean.PERCENT], korean.FALSE_UNITS.percent),
   spelling(
     "quantity",
     `${START}(?<hours>\\d{1,2}) ?(?:시간|h|hrs?|hours?) ?(?:(?<minutes>\\d{1,2}) ?(?:분|(?:m|mins?|minutes?)\\b)|반(?![납드품입]))`,
@@ -95,7 +96,7 @@ export const AMOUNTS: Spelling[] = [
     "quantity",
     FIGURES,
     [english.MEASURES, korean.MEASURES, korean.COUNTERS],
-    `${anyOf(korean.NAMING_SUFFIXES)}|(?<=\\b(?:19|20)\\d\\d)년`,
+    korean.FALSE_UNITS.quantity,
   ),
 ];
 
@@ -116,12 +117,7 @@ function counting(figure: string): Spelling {
 
 /** Amounts without a known unit after them. */
 export const LOOSE_AMOUNTS: Spelling[] = [
-  withUnit(
-    "quantity",
-    FIGURES,
-    [{ inch: [[1, 'in " ”']] }],
-    "in(?!$|[,;)]| [x×] | wide| deep| tall| high| long)|(?<= ).",
-  ),
+  withUnit("quantity", FIGURES, [english.BARE_INCHES], english.FALSE_UNITS.bareInches),
   spelling(
     "money",
     `${START}(?<to>${SCALED})(?<=[만억천])`,
@@ -145,13 +141,13 @@ export const SPELLED_AMOUNTS: Spelling[] = [
   withUnit(
     "money",
     `(?<![\\d가-힣])(?<to>${SPELLED_SCALED})`,
-    [{ KRW: [[1, "원"]] }],
-    "원[하해인래칙]",
+    [korean.CURRENCIES],
+    korean.FALSE_UNITS.spelledMoney,
   ),
   withUnit(
     "quantity",
     `(?<![a-z가-힣-])(?<to>${anyOf(Object.keys({ ...english.NUMBER_WORDS, ...korean.NUMBER_WORDS }))})(?=[ -]|[가-힣])`,
     [english.MEASURES, korean.MEASURES],
-    "in\\.|(?:person|day|second)\\b|[개달명](?![가-힣]?(?:$|[^가-힣]))",
+    `${english.FALSE_UNITS.spelledQuantity}|${korean.FALSE_UNITS.spelledQuantity}`,
   ),
 ];

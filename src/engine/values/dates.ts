@@ -19,7 +19,7 @@ const YEAR = "(?:19|20)\\d\\d";
 const START = "(?<![\\w/]|\\d[.,:])";
 const END = "(?![\\w/%]|[.,:]\\d)";
 
-export function formatDate(year: number | null, month: number, day: number): string | null {
+function formatDate(year: number | null, month: number, day: number): string | null {
   if (day < 1 || day > (DAYS_IN_MONTH[month - 1] ?? 0)) return null;
   const fullYear = year === null ? "-" : String(year < 100 ? 2000 + year : year);
   return `${fullYear}-${twoDigits(month)}-${twoDigits(day)}`;

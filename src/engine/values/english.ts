@@ -216,3 +216,12 @@ export const UNCOUNTED_WORDS =
   "a after again also an and are as at be because before but by can for from had has have if in instead into is it its may not now of on onwards or out please sharp so than that the then this though till to today tomorrow tonight too until was we were when which will with you".split(
     " ",
   );
+
+export const BARE_INCHES: Units = { inch: [[1, "in"]] };
+
+/** Patterns for words that begin like a unit and are none. */
+export const FALSE_UNITS = {
+  money: "won['’]t",
+  bareInches: "in(?!$|[,;)]| (?:[x×] |wide|deep|tall|high|long))",
+  spelledQuantity: "in\\.|(?:person|day|second)\\b",
+};

@@ -6,7 +6,9 @@ export const WEEKDAYS = "월화수목금토일";
 export const NAMED_TIMES: Record<string, string> = { 정오: "12:00", 자정: "00:00" };
 
 export const MORNING_WORDS = ["오전", "아침", "새벽"];
-export const AFTERNOON_WORDS = ["오후", "낮", "점심", "저녁"];
+export const AFTERNOON_WORDS = ["오후", "저녁"];
+/** These go with 11 in the morning too. */
+export const MIDDAY_WORDS = ["낮", "점심"];
 export const NIGHT_WORD = "밤";
 
 export const RANGE_WORDS = ["부터"];
@@ -100,6 +102,11 @@ export const COUNTERS: Units = {
   포인트: [[1, "포인트"]],
 };
 
-/** A figure before these names a thing, though they begin like a counter. */
-export const NAMING_SUFFIXES =
-  "단계 단지 회차 일차 주차 주년 분기 세대 세기 년도 년생 년대 대학 구역 정거장".split(" ");
+/** Patterns for words that begin like a unit and are none. */
+export const FALSE_UNITS = {
+  percent: "(?<= )프로|프로[그젝필]",
+  quantity:
+    "단[계지]|[회일주]차|주년|분기|세[대기]|년[도생대]|대학|구역|정거장|(?<=\\b(?:19|20)\\d\\d)년",
+  spelledMoney: "원[하해인래칙]|엔",
+  spelledQuantity: "[개달명](?![가-힣]?(?:$|[^가-힣]))",
+};

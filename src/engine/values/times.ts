@@ -7,7 +7,12 @@ type Half = "am" | "pm" | null;
 const NAMED_TIMES = { ...english.NAMED_TIMES, ...korean.NAMED_TIMES };
 const START = "(?<![\\w$£€]|\\d[.,:])";
 const MERIDIEM = "[ap](?:\\. ?m\\b\\.?|m\\b)";
-const PERIOD = anyOf([...korean.MORNING_WORDS, ...korean.AFTERNOON_WORDS, korean.NIGHT_WORD]);
+const PERIOD = anyOf([
+  ...korean.MORNING_WORDS,
+  ...korean.MIDDAY_WORDS,
+  ...korean.AFTERNOON_WORDS,
+  korean.NIGHT_WORD,
+]);
 const HOUR_WORD = anyOf(Object.keys(korean.NUMBER_WORDS));
 
 /** Without "am" or "pm", 7:30 is either; 07:30 and 19:30 are not. */
@@ -24,7 +29,7 @@ function koreanHalf(period: string | undefined, hour: string): Half {
   if (!period) return null;
   if (period === korean.NIGHT_WORD) return Number(hour) % 12 < 5 ? "am" : "pm";
   if (korean.MORNING_WORDS.includes(period)) return "am";
-  return period !== "오후" && period !== "저녁" && Number(hour) === 11 ? "am" : "pm";
+  return korean.MIDDAY_WORDS.includes(period) && Number(hour) === 11 ? "am" : "pm";
 }
 
 const range = (from: string | null, to: string | null): string | null =>
