@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { create } from "zustand";
 
-import { startRun } from "../batch/startRun";
+import { clearQueue, startRun } from "../batch/startRun";
 import type { JobOptions, RunResult, RunScope } from "../batch/types";
-import { runJob } from "./jobs";
+import { runJob, stopJob, useJob } from "./jobs";
 import type { Session } from "./openSession";
 
 /** The last run's result, until the user dismisses it or starts another. */
@@ -35,4 +35,11 @@ export async function organize(session: Session, scope: RunScope): Promise<void>
   useRunResult.setState({ result });
   if (result.outcome === "allowanceSpent") router.navigate("/paywall");
   if (result.outcome === "noAccess") router.navigate("/permission");
+}
+
+/** The Stop button. Unlike a pause in the background, it leaves no run to resume by itself. */
+export async function stopForGood(session: Session): Promise<void> {
+  const organizing = useJob.getState().job?.kind === "working";
+  stopJob();
+  if (organizing) await clearQueue(session);
 }

@@ -1,12 +1,21 @@
 import assert from "node:assert/strict";
-import { readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 
 import sharp from "sharp";
 
 import { enclose } from "../../src/engine/geometry";
-import { addImages, button, organize, practiceImage, runEnded, shown, useApp } from "./support/app";
+import {
+  addImages,
+  button,
+  organize,
+  practiceImage,
+  RUN_TIMEOUT,
+  runEnded,
+  shown,
+  useApp,
+} from "./support/app";
 import { edgeGap, item, onScreen, openDocument, openSentence } from "./support/viewer";
 
 const openApp = useApp();
@@ -79,4 +88,28 @@ test("an empty album, a dropped file that is no image and a corrupt image are ea
   await button(page, "Organize latest 100").click();
   await page.getByText("1 failed (retry in Settings)").waitFor();
   await page.getByText("10 of 10 free left").waitFor();
+});
+
+test("a stopped run keeps what it has done, and does not resume at the next launch", async (t) => {
+  const { page } = await openApp(t);
+  const album = join(__dirname, "../corpus/practice/album");
+  const images = readdirSync(album)
+    .filter((name) => name.endsWith(".png"))
+    .slice(0, 10);
+  await addImages(
+    page,
+    images.map((name) => join(album, name)),
+  );
+  await button(page, "Organize latest 100").click();
+  await shown(page, "document").first().waitFor({ timeout: RUN_TIMEOUT });
+  await button(page, "Stop").click();
+  await page.getByText("Stopped.").waitFor({ timeout: RUN_TIMEOUT });
+  const left = await page.getByText(/free left/).textContent();
+  assert.match(left, /^[1-9] of 10/);
+
+  await page.reload();
+  await shown(page, "document").first().waitFor();
+  await page.waitForTimeout(1500);
+  assert.equal(await page.getByRole("progressbar").count(), 0);
+  assert.equal(await page.getByText(/free left/).textContent(), left);
 });

@@ -8,7 +8,7 @@ export const run = bilingual({
     stopping: "Stopping",
     stop: "Stop",
     outcome: {
-      stopped: "Stopped. The rest wait for the next run.",
+      stopped: "Stopped. The rest wait until you organize again.",
       albumEmpty: "No screenshots found.",
       nothingNew: "Every screenshot is already organized.",
       lowStorage: "Paused: less than 200 MB is free. Make room, then organize again.",
@@ -32,7 +32,7 @@ export const run = bilingual({
     stopping: "멈추는 중",
     stop: "멈추기",
     outcome: {
-      stopped: "멈췄어요. 나머지는 다음에 이어서 정리해요.",
+      stopped: "멈췄어요. 나머지는 정리 버튼을 누르면 이어서 정리해요.",
       albumEmpty: "스크린샷을 찾지 못했어요.",
       nothingNew: "모든 스크린샷을 이미 정리했어요.",
       lowStorage: "남은 공간이 200MB보다 적어 잠시 멈췄어요. 공간을 확보하고 다시 정리해 주세요.",

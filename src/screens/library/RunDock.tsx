@@ -4,9 +4,9 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
-import { ProgressPill } from "../../components/ProgressPill";
+import { JobProgress } from "../../components/JobProgress";
 import { Text } from "../../components/Text";
-import { stopJob, useJob } from "../../session/jobs";
+import { useJob } from "../../session/jobs";
 import { dismissRunResult, organize, useRunResult } from "../../session/organize";
 import { useSession } from "../../session/SessionContext";
 import { dismissToast } from "../../session/toasts";
@@ -39,12 +39,7 @@ export function RunDock() {
         </View>
       ) : null}
       {job ? (
-        <ProgressPill
-          label={t(`run.${job.kind}`)}
-          done={job.done}
-          total={job.total}
-          onStop={stopJob}
-        />
+        <JobProgress job={job} />
       ) : (
         <View style={styles.buttons}>
           <Button kind="primary" label={t("run.start")} style={styles.start} onPress={start} />

@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "../../components/Card";
 import { Choices } from "../../components/Choices";
+import { JobProgress } from "../../components/JobProgress";
 import { ListRow } from "../../components/ListRow";
 import { Page } from "../../components/Page";
-import { ProgressPill } from "../../components/ProgressPill";
 import { formatBytes } from "../../i18n/formatBytes";
 import { storageUsed } from "../../library/overview";
-import { stopJob, useJob } from "../../session/jobs";
+import { useJob } from "../../session/jobs";
 import { savePreferences, usePreferences } from "../../session/preferences";
 import { useRead } from "../../session/useRead";
 import { useWrite } from "../../session/useWrite";
@@ -23,19 +23,7 @@ export function SettingsScreen() {
   const storage = useRead(["storage"], storageUsed);
 
   return (
-    <Page
-      title={t("library.settings")}
-      footer={
-        job && (
-          <ProgressPill
-            label={t(`run.${job.kind}`)}
-            done={job.done}
-            total={job.total}
-            onStop={stopJob}
-          />
-        )
-      }
-    >
+    <Page title={t("library.settings")} footer={job && <JobProgress job={job} />}>
       <Card title={t("settings.language")}>
         <Choices
           label={t("settings.language")}
