@@ -40,3 +40,11 @@ export function findBrowser(): string {
   if (!path) throw new Error("No Chrome or Chromium was found. Install one, or set CHROME_PATH.");
   return path;
 }
+
+/** How to launch that browser, without its own calls home. */
+export function browserOptions(): { executablePath: string; args: string[] } {
+  return {
+    executablePath: findBrowser(),
+    args: ["--disable-background-networking", "--disable-component-update", "--disable-sync"],
+  };
+}

@@ -1,10 +1,5 @@
 import { chromium } from "playwright-core";
 
-import { findBrowser } from "../../../tools/findBrowser";
+import { browserOptions } from "../../../tools/findBrowser";
 
-export function launchBrowser() {
-  return chromium.launch({
-    executablePath: findBrowser(),
-    args: ["--disable-background-networking", "--disable-component-update", "--disable-sync"],
-  });
-}
+export const launchBrowser = () => chromium.launch(browserOptions());
