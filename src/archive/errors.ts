@@ -1,25 +1,23 @@
-export const ARCHIVE_ERROR_CODES = [
+export type ArchiveErrorCode =
   /** Not a zip, or a zip that this app did not make. */
-  "foreign",
+  | "foreign"
   /** The end of the file is missing, as after an unfinished transfer. */
-  "truncated",
+  | "truncated"
   /** A file of the backup is missing, fails its checksum or breaks the format. */
-  "damaged",
+  | "damaged"
   /** Made by a later version of the app. */
-  "newer",
+  | "newer"
   /** Holds a path that leaves its folder. */
-  "unsafePath",
+  | "unsafePath"
   /** Zipped again with a password or an unusual compression. */
-  "unsupportedZip",
+  | "unsupportedZip"
   /** Several backups were zipped into one file. */
-  "severalBackups",
+  | "severalBackups"
   /** Past one of the limits in docs/formats.md. */
-  "tooLarge",
+  | "tooLarge"
   /** The device has too little free space. */
-  "noSpace",
-  "cancelled",
-] as const;
-export type ArchiveErrorCode = (typeof ARCHIVE_ERROR_CODES)[number];
+  | "noSpace"
+  | "cancelled";
 
 /** Why a backup or a restore stopped. The screen translates the code. */
 export class ArchiveError extends Error {
