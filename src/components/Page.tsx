@@ -32,7 +32,12 @@ export function Page({ title, lead, footer, children }: Props) {
 export function PageBody({ children }: { children: ReactNode }) {
   return (
     // Focusable, so that a keyboard can scroll a page that holds no control.
-    <ScrollView tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+    <ScrollView
+      tabIndex={0}
+      // Touches in a page's dialog pass through here, and would only close the keyboard.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ flexGrow: 1 }}
+    >
       <View style={styles.body}>{children}</View>
     </ScrollView>
   );
