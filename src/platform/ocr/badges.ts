@@ -44,6 +44,7 @@ export function readNumber(
 /** A number in a thin ring is the character ①, and any other badge shows a plain number. */
 export function ringedForm(number: string, digit: Mark, badge: Mark): Word | null {
   const isRinged =
+    digit.h > 0.25 * badge.h &&
     Math.abs(digit.ground - badge.ground) < Math.abs(digit.ground - badge.ink) &&
     +number >= 1 &&
     +number <= LAST_RINGED;

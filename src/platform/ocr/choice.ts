@@ -1,7 +1,6 @@
 import type { Glyph } from "./placement";
 import { isSyllable } from "./shapes";
 import { sum } from "./statistics";
-import { T } from "./tune";
 
 const costOf = (glyph: Glyph): number =>
   -2 * Math.log(glyph.chance) + 0.7 * Math.min(glyph.misfit, 4);
@@ -29,10 +28,10 @@ export function vote(readings: readonly Glyph[][]): Glyph[] {
   });
 }
 
-const UNREAD_SLICE = T("US", 3);
-const PER_GLYPH = T("LB", 0.15);
+const UNREAD_SLICE = 3;
+const PER_GLYPH = 0.15;
 /** The English model reads any doubtful syllable as a letter or two, so a letter beside Hangul must earn its place. */
-const SCRIPT_CHANGE = T("SC", 0.8);
+const SCRIPT_CHANGE = 0.8;
 
 interface Way {
   cost: number;
@@ -63,10 +62,11 @@ export function choose(proposed: readonly Glyph[], slices: number): Glyph[] {
 
   const glyphs: Glyph[] = [];
   for (let way = cheapest(waysTo[slices]!); way.glyph; way = way.previous!) glyphs.push(way.glyph);
-  return glyphs.reverse();
+  const afterSpace = new Set(proposed.filter(({ spaced }) => spaced).map(({ from }) => from));
+  return glyphs.reverse().map((glyph) => ({ ...glyph, spaced: afterSpace.has(glyph.from) }));
 }
 
-const isForeign = (text: string): boolean => /[A-Za-z|&=£€¥§©®¢«»{}\\]/.test(text);
+const isForeign = (text: string): boolean => /[A-Za-z|&=『「£€¥§©®¢«»{}\\]/.test(text);
 
 function joinCost(before: Glyph | null, after: Glyph): number {
   if (!before) return 0;

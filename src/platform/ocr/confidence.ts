@@ -16,10 +16,11 @@ export function confidenceIn(words: readonly Glyph[][], ink: Ink): number {
   const length = texts.join("").normalize("NFD").length;
   const slices = glyphs.at(-1)!.to - glyphs[0]!.from;
   // What was left out as icons counts against a remainder that is hardly more than they are.
-  const score = soundness(
-    glyphs,
-    length < SHORT && !/\d|[가-힣]{2}/.test(texts.join(" ")) ? ink.slices.length : slices,
-  );
+  const own = soundness(glyphs, slices);
+  const score =
+    length < SHORT && own < 0.95 && !/\d|[가-힣]{2}/.test(texts.join(" "))
+      ? soundness(glyphs, ink.slices.length)
+      : own;
 
   const readable = length < SHORT ? READABLE_IF_SHORT : READABLE;
   const confidence =

@@ -6,7 +6,6 @@ import { plainForm } from "./lookalikes";
 import { drawScaled } from "./resample";
 import { spell } from "./spelling";
 import type { Language, Tesseract } from "./tesseract";
-import { T } from "./tune";
 
 /** One recognized character. */
 export interface Guess {
@@ -23,22 +22,22 @@ const INPUTS = {
   kor: {
     height: 48,
     stride: 3,
-    band: T("KB", 20.5),
-    middle: T("KM", 23),
-    margin: T("KG", 8),
-    stretch: T("KS", 1),
+    band: 20.5,
+    middle: 23,
+    margin: 8,
+    stretch: 1,
   },
   eng: {
     height: 36,
     stride: 3,
-    band: T("EB", 19.5),
-    middle: T("EM", 17.2),
-    margin: T("EG", 4),
-    stretch: T("ES", 1),
+    band: 19.5,
+    middle: 17.2,
+    margin: 4,
+    stretch: 1,
   },
 };
 
-const END_MARGIN = T("EM2", 8);
+const END_MARGIN = 8;
 
 export interface Attempt {
   language: Language;

@@ -1,6 +1,7 @@
 import { bottom, enclose, right } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
 import { type Bitmap, createBitmap } from "./bitmap";
+import { cluster } from "./clusters";
 import type { Mark } from "./marks";
 
 /** The marks of one line alone, lifted off their ground: 0 is bare and 255 is full ink. */
@@ -45,12 +46,32 @@ export function liftInk(marks: readonly Mark[], grey: Bitmap): Ink {
     }
   }
   if (marks.some((mark) => mark.w > LONGEST_STROKE * box.h)) eraseRules(coverage);
-  const columns = inkedColumns(coverage, box);
-  const slices = joinTouching(columns, Math.max(box.h / SLICES_PER_HEIGHT, 2));
   const dots = marks
     .filter(({ w, h }) => w < 0.3 * box.h && h < 0.45 * box.h)
     .map(({ x, y, w, h }) => ({ x: x + 1, y: y + 1, w: w - 1, h: h - 1 }));
+  return inkOf(coverage, box, dots);
+}
+
+function inkOf(coverage: Bitmap, box: Box, dots: Box[]): Ink {
+  const slices = joinTouching(inkedColumns(coverage, box), Math.max(box.h / SLICES_PER_HEIGHT, 2));
   return { ...box, coverage, slices, dots, cells: joinTouching(slices) };
+}
+
+/** The unconnected pieces of the ink in a small box, each by itself. */
+export function piecesOf(ink: Ink, within: Box): Ink[] {
+  const solid: Box[] = [];
+  for (let y = within.y; y < bottom(within); y++) {
+    for (let x = within.x; x < right(within); x++) {
+      if (isInkedAt(ink, x, y)) solid.push({ x, y, w: 1, h: 1 });
+    }
+  }
+  return cluster(solid, (pixel, search) => search(pixel)).map((pixels) => {
+    const box = enclose(pixels);
+    const coverage = createBitmap(box.w, box.h);
+    for (const { x, y } of pixels)
+      coverage.data[(y - box.y) * box.w + x - box.x] = coverageAt(ink, x, y);
+    return inkOf(coverage, box, []);
+  });
 }
 
 /** Removes underlines and strike-throughs, but not the strokes that cross them. */
@@ -109,4 +130,18 @@ export function fillOf(ink: Ink, box: Box): number {
     for (let x = box.x; x < right(box); x++) if (isInkedAt(ink, x, y)) inked++;
   }
   return inked / (box.w * box.h);
+}
+
+/** The mean width of the strokes in a box: twice their area over the length of their edges. */
+export function strokeWidth(ink: Ink, box: Box): number {
+  let [inked, starts] = [0, 0];
+  for (let y = box.y; y < bottom(box); y++) {
+    for (let x = box.x; x < right(box); x++) {
+      if (!isInkedAt(ink, x, y)) continue;
+      inked++;
+      if (x === box.x || !isInkedAt(ink, x - 1, y)) starts++;
+      if (y === box.y || !isInkedAt(ink, x, y - 1)) starts++;
+    }
+  }
+  return inked / starts;
 }

@@ -1,6 +1,6 @@
 import { bottom, centerX } from "../../engine/geometry";
 import type { Band } from "./band";
-import { coverageAt, type Ink, isInkedAt } from "./ink";
+import { coverageAt, fillOf, type Ink, isInkedAt } from "./ink";
 import type { Glyph } from "./placement";
 import { misfit, shapeOf } from "./shapes";
 import { best } from "./statistics";
@@ -20,7 +20,7 @@ const TWINS = [
   "pP",
   ".,·•",
   "*•·",
-  "-—_·",
+  "-—_",
   ":;",
 ];
 
@@ -36,7 +36,7 @@ const PLAIN: Record<string, string> = {
   ㅣ: "|",
   ㆍ: "·",
   ㅡ: "-",
-  "。": "•",
+  "。": ".",
   "`": "'",
   "‥": "…",
 };
@@ -54,6 +54,16 @@ export function refit(glyph: Glyph, ink: Ink, band: Band): Glyph {
     return { ...glyph, text: "b" };
   if (glyph.text === "e" && glyph.misfit === 0 && !hasCrossbar(glyph, ink))
     return { ...glyph, text: "c" };
+  if (
+    glyph.text === "1" &&
+    glyph.chance < 0.9 &&
+    glyph.w < 0.2 * glyph.h &&
+    fillOf(ink, glyph) > 0.9
+  )
+    return { ...glyph, text: "l", chance: 0.9 };
+  // The model splits its belief between I and l, which `settleWord` tells apart.
+  if (/[Il]/.test(glyph.text) && glyph.misfit === 0 && glyph.w < 0.25 * glyph.h)
+    return { ...glyph, chance: Math.max(glyph.chance, 0.9) };
   // A bar that ends at the baseline is a letter.
   if (glyph.text === "|" && bottom(glyph) < band.top + 1.07 * band.height)
     return {
@@ -62,7 +72,11 @@ export function refit(glyph: Glyph, ink: Ink, band: Band): Glyph {
       chance: Math.max(glyph.chance, 0.9),
       misfit: misfit(shapeOf("I"), glyph, band),
     };
-  if (glyph.text === "-" && glyph.w < 1.35 * glyph.h) glyph = { ...glyph, text: "·" };
+  if (glyph.text === "-" && glyph.w < 1.3 * glyph.h) glyph = { ...glyph, text: "·" };
+  if (glyph.text === "," && glyph.h < 1.3 * glyph.w && glyph.h < 0.25 * band.height)
+    return { ...glyph, text: ".", misfit: 0 };
+  if (glyph.text === "0" && glyph.w > 0.95 * glyph.h && glyph.h > 0.85 * band.height)
+    return { ...glyph, misfit: glyph.misfit + 3 };
   const twins = TWINS.filter((group) => group.includes(glyph.text)).join("");
   if (!twins) return glyph;
   const misfitAs = (text: string): number => misfit(shapeOf(text), glyph, band);
@@ -97,10 +111,10 @@ function hasCrossbar(glyph: Glyph, ink: Ink): boolean {
 export const settleWord = (word: string): string =>
   word
     .replace(/(?<=[a-z])[I|](?=[a-z]|\W*$)/g, "l")
-    .replace(/^(\W*)l(?=$|['’][a-z]|[fnst]\W*$|[A-Z]{2})/, "$1I")
+    .replace(/^(\W*)l(?=$|['’][a-z]|[cdf-hjkmnp-tvwx]|[A-Z]{2})/, "$1I")
     .replace(/^[I1](?=bs?\W*$)/, "l")
     .replace(/(?<=[A-Z]{2})l(?![a-z])|(?<=\bA)l(?![a-z])|(?<=[A-Z])l(?=[A-Z])/g, "I")
-    .replace(/(?<=\d[.,:]?)[Oo]+(?![A-Za-z])|(?<![A-Za-z])O(?=[.,:]?\d\d)/g, (letters) =>
-      "0".repeat(letters.length),
+    .replace(/(?<![A-Za-z])(?:\d|O(?=[.,:]?\d\d))[\dOo.,:]*(?![A-Za-z])/g, (number) =>
+      number.replace(/o/gi, "0"),
     )
     .replace(/^0(?=[A-Z]+(?![\da-z]))/, "O");

@@ -13,7 +13,7 @@ export interface Mark extends Outline {
   calm: number;
   /** The share of its box that is inked. */
   fill: number;
-  /** The share of its box that is neither ink nor ground. High in emoji and photos. */
+  /** The share of its box that is neither ink, ground nor an edge. High in emoji and photos. */
   shading: number;
   /** How many strokes a row or a column crosses on average. About 1 for a blob or a bar. */
   crossings: number;
@@ -37,7 +37,7 @@ export function findMarks(grey: Bitmap): Mark[] {
   const tallest = Math.max(Math.min(grey.width, grey.height) * TALLEST, TALLEST_IN_PIXELS);
   const marks = outlines
     .filter(({ w, h }) => h <= tallest && w >= 2 && h >= 2 && w + h > 4)
-    .map((outline) => measure(outline, grey))
+    .map((outline) => measure(outline, grey, labels))
     .filter(({ ink, ground }) => ink !== ground);
 
   const encloses = (outer: Mark, inner: Mark): boolean =>
@@ -73,7 +73,7 @@ export function findMarks(grey: Bitmap): Mark[] {
     if (inside.some((inner) => isContent(inner, outer)) && isConvex(outer)) {
       dropped.add(outer);
       if (outer.w > 1.25 * outer.h || outer.h > 1.25 * outer.w) continue;
-      for (const inner of inside) if (inner.h > 0.25 * outer.h) inner.badge ??= outer;
+      for (const inner of inside) inner.badge ??= outer;
     } else {
       for (const inner of inside) if (isInverse(inner, outer)) dropped.add(inner);
     }
@@ -104,15 +104,16 @@ function isContent(inner: Mark, outer: Mark): boolean {
   if (inner.h < 7 || outer.w < 0.8 * outer.h) return false;
   if (!isInverse(inner, outer)) return inner.h > 0.3 * outer.h || inner.crossings > 1.2;
   if (outer.fill < 0.6) return false;
-  if (inner.crossings > 1.25)
+  if (inner.crossings > 1.25 && inner.fill < 0.78)
     return inner.h > 0.3 * outer.h || outer.crossings < 1.8 || outer.w > 2 * outer.h;
   const isCentered = Math.abs(centerX(inner) - centerX(outer)) < 0.1 * outer.w;
   const isLikeOne =
-    inner.w < 0.65 * inner.h && inner.w * inner.h * inner.fill < 0.1 * outer.w * outer.h;
+    inner.w < (inner.fill < 0.6 ? 0.85 : 0.65) * inner.h &&
+    inner.w * inner.h * inner.fill < 0.1 * outer.w * outer.h;
   return isCentered && isLikeOne && inner.h > 0.28 * outer.h && outer.w < 1.25 * outer.h;
 }
 
-function measure(outline: Outline, grey: Bitmap): Mark {
+function measure(outline: Outline, grey: Bitmap, labels: Int32Array): Mark {
   const { width, data } = grey;
   // An outline starts one pixel before its ink.
   const { label, x, y, w, h } = outline;
@@ -135,7 +136,12 @@ function measure(outline: Outline, grey: Bitmap): Mark {
   for (let row = y + 1; row < y + h; row++) {
     for (let at = row * width + x + 1, end = at + w - 1; at < end; at++) {
       const distance = Math.abs(data[at]! - ink);
-      if (4 * distance > contrast && 8 * Math.abs(data[at]! - ground) > contrast) shaded++;
+      if (
+        labels[at] === 0 &&
+        3.3 * distance > contrast &&
+        5 * Math.abs(data[at]! - ground) > contrast
+      )
+        shaded++;
       if (2 * distance >= contrast) continue;
       inked++;
       if (!isInk(at - 1)) rowStarts++;

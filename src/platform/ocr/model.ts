@@ -16,8 +16,6 @@ const RECODER = 22;
 const RESERVED = 3;
 /** The size of the last hidden layer, and a bias. */
 const WEIGHTS_PER_OUTPUT = 513;
-/** Backslashes are rare on a screen, and mostly read into icons. */
-const SPARE_LETTER = "\\";
 const FIRST_NAME = 0x100;
 
 /** The output that Tesseract reports under `name`. */
@@ -39,10 +37,14 @@ export function openModel(file: Uint8Array): OpenModel {
     .map((entry) => entry.slice(0, entry.indexOf(" ")));
   const letters = readLetters(view, offsetOf(RECODER), characters);
 
-  // Tesseract prints the last output as a blank, so a spare letter takes the place of é or a final ㅎ.
-  const spare = letters.indexOf(SPARE_LETTER);
-  swapOutputs(view, offsetOf(NETWORK), letters.length + 1, spare, letters.length - 1);
-  [letters[spare], letters[letters.length - 1]] = [letters.at(-1)!, ""];
+  // Tesseract splits a line at output 0, a space, and prints the last letter, é or a final ㅎ, as a blank.
+  for (const [output, spare] of [
+    [0, letters.indexOf("}")],
+    [letters.length - 1, letters.indexOf("\\")],
+  ] as const) {
+    swapOutputs(view, offsetOf(NETWORK), letters.length + 1, output, spare);
+    [letters[output], letters[spare]] = [letters[spare]!, letters[output]!];
+  }
 
   const outputs = letters.map((_, output) => output).slice(1);
   const names = [

@@ -25,7 +25,7 @@ interface Path {
 const DRIFT = 1.1;
 const WIDEST = 1.9;
 const CUT_THROUGH_INK = 0.35;
-const UNREAD_SLICE = 0.6;
+const UNREAD_SLICE = 0.4;
 const UNREAD_SPECK = 0.2;
 
 /**
@@ -66,7 +66,7 @@ export function place(
     const latest = Math.max(...paths.keys());
     for (const [start, path] of paths) {
       if (start < latest && slices[start]!.x < guess.x - reach - WIDEST * band.height) continue;
-      offer(next, start, { ...path, cost: path.cost + 3 * guess.chance });
+      offer(next, start, { ...path, cost: path.cost + 2 * guess.chance + 4 * guess.chance ** 8 });
       if (start === to || slices[start]!.x > guess.x + reach) continue;
 
       const { x } = slices[start]!;

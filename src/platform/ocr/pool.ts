@@ -22,6 +22,8 @@ interface Lane {
   abort: (error: Error) => void;
 }
 
+const RELEASED = "The recognizer was released";
+
 /** A recognizer that starts up to `concurrency` threads as images arrive. */
 export function createPooledRecognizer(
   files: Files,
@@ -31,6 +33,7 @@ export function createPooledRecognizer(
   const limit = pLimit(concurrency);
   const running = new Set<Lane>();
   const idle = new Set<Lane>();
+  let releases = 0;
 
   async function close(lane: Lane, reason: Error): Promise<void> {
     if (!running.delete(lane)) return;
@@ -50,8 +53,10 @@ export function createPooledRecognizer(
     return lane;
   }
 
-  async function recognize(imagePath: string): Promise<Block[]> {
+  async function recognize(imagePath: string, askedAfter: number): Promise<Block[]> {
     const bytes = await files.read(imagePath);
+    // A read that waited through a release would start a thread that nothing ends.
+    if (askedAfter !== releases) throw new Error(RELEASED);
     if (!bytes) throw new Error(`There is no stored image at ${imagePath}`);
     const lane = takeLane();
     try {
@@ -70,10 +75,10 @@ export function createPooledRecognizer(
 
   return {
     concurrency,
-    recognize: (imagePath) => limit(recognize, imagePath),
+    recognize: (imagePath) => limit(recognize, imagePath, releases),
     async release() {
-      const reason = new Error("The recognizer was released");
-      await Promise.all([...running].map((lane) => close(lane, reason)));
+      releases++;
+      await Promise.all([...running].map((lane) => close(lane, new Error(RELEASED))));
     },
   };
 }

@@ -7,6 +7,7 @@ import { liftInk } from "./ink";
 import { findLines } from "./lines";
 import { findMarks } from "./marks";
 import { isSyllable } from "./shapes";
+import { withSmallDigits } from "./smallDigits";
 import type { Language, Tesseract } from "./tesseract";
 import { transcribe } from "./transcribe";
 import { onBand, toBlock } from "./words";
@@ -43,7 +44,8 @@ function readStrip(grey: Bitmap, tesseract: Tesseract): Block[] {
       else blocks.push({ ...word, confidence: number.confidence, words: [word] });
       continue;
     }
-    const block = toBlock(transcribe(tesseract, ink, expected), ink);
+    const transcript = transcribe(tesseract, ink, expected);
+    const block = toBlock(withSmallDigits(tesseract, transcript, ink), ink);
     if (!block) continue;
     if (block.confidence > 0.8 && [...block.text].filter(isSyllable).length >= 2) expected = "kor";
     blocks.push(block);

@@ -41,9 +41,19 @@ export function findSymbols(ink: Ink, band: Band): Glyph[] {
     const gapAfter = (ink.cells[at + 1]?.x ?? Infinity) - right(cell);
     const leads = at === 0 && gapAfter > 0.3 * band.height;
     const speck = speckIn(cell, ink, band) ?? (isStem(cell, ink, band) ? "l" : null);
-    const text = speck ?? signIn(cell, ink, band, leads);
+    const text = speck ?? signIn(cell, ink.cells[at + 1], ink, band, leads);
     return text
-      ? [{ ...cell, text, chance: speck ? 0.85 : 1, spaced: false, from, to, misfit: 0 }]
+      ? [
+          {
+            ...cell,
+            text,
+            chance: speck === "l" ? 0.55 : speck ? 0.85 : 1,
+            spaced: false,
+            from,
+            to,
+            misfit: 0,
+          },
+        ]
       : [];
   });
 }
@@ -57,9 +67,15 @@ function speckIn(cell: Box, ink: Ink, band: Band): string | null {
 
 /** An l or an I in a sans-serif typeface, between which the model often splits its belief. */
 const isStem = (cell: Box, ink: Ink, band: Band): boolean =>
-  cell.w < 0.2 * cell.h && misfit(shapeOf("l"), cell, band) === 0 && fillOf(ink, cell) > 0.95;
+  cell.w < 0.2 * cell.h && misfit(shapeOf("l"), cell, band) === 0 && fillOf(ink, cell) > 0.75;
 
-function signIn(cell: Box, ink: Ink, band: Band, leads: boolean): string | null {
+function signIn(
+  cell: Box,
+  next: Box | undefined,
+  ink: Ink,
+  band: Band,
+  leads: boolean,
+): string | null {
   if (cell.w < 0.45 * band.height || cell.h < 0.3 * band.height) return null;
   const isInked: Figure = (x, y) => {
     const column = Math.min(Math.floor(((x + 1) / 2) * cell.w), cell.w - 1);
@@ -71,6 +87,9 @@ function signIn(cell: Box, ink: Ink, band: Band, leads: boolean): string | null 
     return points.filter(({ x, y }) => holds(x, y)).length / points.length;
   };
   if (fillOf(ink, cell) < 0.5 && isArrow(cell, isInked)) return "→";
+  const isPrice =
+    next !== undefined && misfit({ ...shapeOf("0"), width: [0.1, 0.9] }, next, band) === 0;
+  if (isPrice && isWonSign(cell, isInked, band)) return "₩";
   if (cell.w > 1.25 * cell.h || cell.h > 1.25 * cell.w) return null;
 
   const likeness = (figure: Figure): number =>
@@ -94,6 +113,17 @@ function signIn(cell: Box, ink: Ink, band: Band, leads: boolean): string | null 
   const corners = (from: number, until: number): boolean =>
     [-1, 1].every((x) => reaches(x, -1, from, until) && reaches(x, 1, from, until));
   return corners(0.8, 1) ? "□" : corners(0.55, 0.75) ? "○" : null;
+}
+
+/** A W, with three arms above and two feet below, and a bar right across it. */
+function isWonSign({ w, h }: Box, isInked: Figure, band: Band): boolean {
+  if (w < 0.85 * h || w > 1.6 * h || h > 1.1 * band.height || h < 0.85 * band.height) return false;
+  const rowAt = (y: number): string =>
+    Array.from({ length: w }, (_, x) => (isInked((2 * x + 1) / w - 1, y) ? "#" : " ")).join("");
+  if (!/^ *#+ +#+ +#+ *$/.test(rowAt(-0.85)) || !/^ +#+ +#+ +$/.test(rowAt(0.85))) return false;
+  return Array.from({ length: 13 }, (_, i) => rowAt(i / 16 - 0.45)).some((row) =>
+    /^ ?#+ ?$/.test(row),
+  );
 }
 
 /** The barbs close in on the shaft towards its end. */

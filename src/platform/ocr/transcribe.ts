@@ -9,7 +9,6 @@ import { isSyllable } from "./shapes";
 import { best } from "./statistics";
 import { findSymbols } from "./symbols";
 import type { Language, Tesseract } from "./tesseract";
-import { T } from "./tune";
 
 export interface Transcript {
   glyphs: Glyph[];
@@ -22,14 +21,14 @@ interface Stretch {
   to: number;
 }
 
-const SURE = T("SK", 0.88);
+const SURE = 0.88;
 /** Other sizes at which a doubtful word is read again. */
 const SECOND_LOOKS = {
-  kor: [{ zoom: T("Z1", 1.35) }, { zoom: T("Z2", 1.1), stretch: T("Z3", 1.1) }],
+  kor: [{ zoom: 1.35 }, { zoom: 1.1, stretch: 1.1 }],
   eng: [{ zoom: 1.2 }, { zoom: 1, stretch: 1.3 }],
 };
 /** The Korean model has no Latin letters, and reads them as digits with full confidence. */
-const DOUBT_IN_KOREAN_DIGITS = T("KD", 0.5);
+const DOUBT_IN_KOREAN_DIGITS = 0.5;
 
 const within = (glyphs: readonly Glyph[], { from, to }: Stretch): Glyph[] =>
   glyphs.filter((glyph) => glyph.from >= from && glyph.to <= to);
@@ -122,27 +121,31 @@ export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): 
     const voted = choose(korean, slices.length);
 
     const fences = voted.filter(
-      (glyph) => isSyllable(glyph.text) && glyph.chance > 0.6 && glyph.misfit < T("FM", 0.25),
+      (glyph) => isSyllable(glyph.text) && glyph.chance > 0.6 && glyph.misfit < 0.25,
     );
     const latin = [...fences, null]
       .map((fence, at) => ({ from: fences[at - 1]?.to ?? 0, to: fence?.from ?? slices.length }))
       .filter((stretch) => mayBeLatin(within(voted, stretch), stretch, band))
       .flatMap((stretch) => {
-        // A price is often set larger than the words around it.
+        // A price or a step's number is often set larger than the words around it.
         const digits = within(voted, stretch).filter(({ text }) => /\d/.test(text));
+        const isLarger =
+          digits.length > 0 &&
+          digits.every(({ h }) => h > (digits.length >= 3 ? 1.08 : 1.16) * band.height);
         const english = read(stretch, {
           language: "eng",
-          band:
-            digits.length >= 3 && digits.every(({ h }) => h > 1.08 * band.height)
-              ? bandUnder(digits, band)
-              : band,
+          band: isLarger ? bandOf(digits, "eng") : band,
         });
         return confirm(stretch, english, "eng");
       });
     const isDisputed = (glyph: Glyph): boolean =>
-      /[\dㄱ-ㅣ]/.test(glyph.text) &&
+      !isSyllable(glyph.text) &&
       latin.some(
-        ({ text, from, to }) => /[A-Za-z]/.test(text) && from < glyph.to && glyph.from < to,
+        (other) =>
+          /[A-Za-z]/.test(other.text) &&
+          (other.chance > 0.9 || trustIn(other) > 0.6) &&
+          other.from < glyph.to &&
+          glyph.from < other.to,
       );
     return settle(band, [
       ...korean.map((glyph) =>
@@ -167,7 +170,7 @@ export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): 
         return (
           h > 0.8 * band.height &&
           w > 1.45 * h &&
-          soundness(within(glyphs, word), word.to - word.from) < T("SE", 0.75)
+          soundness(within(glyphs, word), word.to - word.from) < 0.75
         );
       })
     );
@@ -189,5 +192,7 @@ export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): 
   if (hangulShare(korean) > 0.4) return best([english, finishKorean(korean)], quality);
   const { band, glyphs } = finishEnglish(english);
   const mixed = settle(band, [...glyphs, ...korean.glyphs.filter(isSureSyllable)]);
+  if (korean.glyphs.filter(isSureSyllable).length >= 2)
+    return best([mixed, finishKorean(korean)], quality);
   return quality(korean) > quality(mixed) + 0.15 ? korean : mixed;
 }

@@ -1,0 +1,106 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+
+import sharp from "sharp";
+
+import { createNodeRecognizer } from "../../src/platform/node/recognizer";
+import { readable, screen, shapes, text } from "./draw";
+
+const images = new Map();
+const recognizer = createNodeRecognizer({ read: async (path) => images.get(path) ?? null });
+after(() => recognizer.release());
+
+function recognize(bytes) {
+  const path = `images/${images.size}`;
+  images.set(path, bytes);
+  return recognizer.recognize(path);
+}
+const read = async (bytes) => readable(await recognize(bytes));
+const column = (lines, style) => lines.map((line, at) => text(line, 60, 40 + 80 * at, style));
+
+const NOTICE = ["접수는 3월 10일 오후 6시까지", "Tickets cost $12.50 at the door."];
+
+test("reads Korean with its spaces, and the Latin letters and numbers inside it", async () => {
+  const lines = [
+    "감자를 깨끗이 씻어 두세요",
+    "설탕 300g, 우유 250ml 준비",
+    "참가비 15,000원 (1인 기준)",
+    "문의 help@garden.example.org",
+  ];
+  assert.deepEqual(await read(await screen(column(lines))), lines);
+});
+
+test("reads signs that neither model knows", async () => {
+  const lines = ["① 신청서를 내려받습니다", "서울역 → 부산역", "Add ½ cup of milk", "가격 ₩9,900"];
+  assert.deepEqual(await read(await screen(column(lines))), lines);
+});
+
+test("parts columns, and gives each word its own box", async () => {
+  const blocks = await recognize(
+    await screen([text("Total weight", 60, 100), text("37.5 kg", 800, 100)]),
+  );
+  const [label, value] = blocks.sort((a, b) => a.x - b.x);
+  assert.deepEqual(readable(blocks), ["Total weight", "37.5 kg"]);
+  assert.ok(Math.abs(label.x - 60) <= 4 && Math.abs(value.x - 800) <= 4);
+  const [first, second] = label.words;
+  assert.deepEqual([first.text, second.text], ["Total", "weight"]);
+  assert.ok(first.x + first.w < second.x && second.x + second.w === label.x + label.w);
+});
+
+test("lines of one type size are equally tall, whatever their letters", async () => {
+  const lines = ["some more cream", "TOTAL 2400", "Happy (really) jumping", "오늘의 저녁 메뉴"];
+  const heights = (await recognize(await screen(column(lines)))).map(({ h }) => h);
+  assert.equal(heights.length, lines.length);
+  assert.ok(Math.max(...heights) < 1.15 * Math.min(...heights), heights.join());
+});
+
+test("reads light text on a bubble and a badge, and nothing in a picture", async () => {
+  const image = await screen([
+    shapes(`<rect x="40" y="30" width="600" height="110" rx="40" fill="#0a7aff"/>
+      <circle cx="96" cy="236" r="36" fill="#2a7d2e"/>
+      <radialGradient id="sun"><stop stop-color="#fd5"/><stop offset="1" stop-color="#c33"/></radialGradient>
+      <rect x="60" y="340" width="900" height="320" fill="#357"/><circle cx="300" cy="480" r="90" fill="url(#sun)"/>`),
+    text("See you at the station", 80, 66, { color: "#fff" }),
+    text("3", 85, 221, { color: "#fff", size: 40 }),
+    text("Knead the dough", 170, 218),
+  ]);
+  assert.deepEqual((await read(image)).sort(), ["3", "Knead the dough", "See you at the station"]);
+});
+
+test("an image as people really save it reads like a clean one", async () => {
+  const clean = await screen(column(NOTICE));
+  const saved = {
+    jpeg: sharp(clean).jpeg({ quality: 60 }).toBuffer(),
+    halved: sharp(clean).resize(540).png().toBuffer(),
+    grey16: sharp(clean).toColourspace("grey16").png().toBuffer(),
+    sideways: sharp(clean).rotate(270).withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+    dark: screen(column(NOTICE, { color: "#ddd" }), { background: "#121212" }),
+    faint: screen(column(NOTICE, { color: "#bbb" })),
+    darkOnClear: screen(column(NOTICE), { background: "#0000" }),
+    lightOnClear: screen(column(NOTICE, { color: "#fff" }), { background: "#0000" }),
+  };
+  for (const [name, image] of Object.entries(saved))
+    assert.deepEqual(await read(await image), NOTICE, name);
+});
+
+test("a very tall image loses and doubles no line", async () => {
+  const lines = Array.from({ length: 40 }, (_, at) => `Row ${at + 20}`);
+  const layers = lines.map((line, at) => text(line, 60, 30 + 149 * at));
+  assert.deepEqual(await read(await screen(layers, { height: 6000 })), lines);
+});
+
+test("a blank image and a single pixel give no blocks", async () => {
+  const blank = await screen([]);
+  assert.deepEqual(await recognize(blank), []);
+  assert.deepEqual(await recognize(await sharp(blank).resize(1, 1).toBuffer()), []);
+});
+
+test("a broken image rejects, and the next is still read", async () => {
+  const png = await screen(column(NOTICE));
+  for (const whole of [png, await sharp(png).jpeg().toBuffer()]) {
+    await assert.rejects(recognize(whole.subarray(0, whole.length >> 1)));
+  }
+  await assert.rejects(recognize(new Uint8Array([1, 2, 3])));
+  await assert.rejects(recognizer.recognize("images/none"), /no stored image/);
+  assert.deepEqual(await read(png), NOTICE);
+});
