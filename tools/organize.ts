@@ -14,6 +14,7 @@ const CAUSES: Record<FailureCause, string> = {
 
 const EARLY_ENDS: Partial<Record<RunOutcome, string>> = {
   stopped: "Stopped",
+  albumError: "The folder could not be read",
   lowStorage: `The temporary folder has under ${MIN_FREE_BYTES / 1e6} MB free`,
   storageError: "The temporary folder could not be written",
 };

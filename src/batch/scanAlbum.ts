@@ -3,8 +3,8 @@ import { linksOfAssets, saveLinks } from "../db/repositories/albumLinks";
 import { readAppState, updateAppState } from "../db/repositories/appState";
 import { saveScreenshots } from "../db/repositories/screenshots";
 import type { Services } from "../library/services";
-import type { AlbumAsset, Sql } from "../platform/types";
-import { requireRunning } from "./preconditions";
+import type { AlbumAsset, AlbumPage, Sql } from "../platform/types";
+import { requireAccess, requireRunning } from "./preconditions";
 import { relinkRestored } from "./relink";
 import { RunHalted } from "./types";
 
@@ -27,7 +27,7 @@ export async function queueLatest(services: Services, signal?: AbortSignal): Pro
   let hasPhotos = false;
   let cursor: string | null = null;
   do {
-    const page = await readPage(services, cursor, LATEST_PAGE_SIZE, signal);
+    const page = await listAlbum(services, cursor, LATEST_PAGE_SIZE, signal);
     hasPhotos ||= page.assets.length > 0;
     for (const { asset, isQueued } of await unorganized(services, page.assets, signal)) {
       if (found === BATCH_SIZE) break;
@@ -52,7 +52,7 @@ export async function queueNew(services: Services, signal?: AbortSignal): Promis
   let newest = lastScanAt;
   let cursor: string | null = null;
   do {
-    const page = await readPage(services, cursor, NEW_PAGE_SIZE, signal);
+    const page = await listAlbum(services, cursor, NEW_PAGE_SIZE, signal);
     const recent = page.assets.filter((asset) => asset.capturedAt >= lastScanAt);
     for (const { asset, isQueued } of await unorganized(services, recent, signal)) {
       if (!isQueued) unknown.set(asset.id, asset);
@@ -69,10 +69,16 @@ export async function queueNew(services: Services, signal?: AbortSignal): Promis
   });
 }
 
-function readPage({ album }: Services, cursor: string | null, size: number, signal?: AbortSignal) {
+function listAlbum(
+  services: Services,
+  cursor: string | null,
+  size: number,
+  signal?: AbortSignal,
+): Promise<AlbumPage> {
   requireRunning(signal);
-  return album.page(cursor, size).catch(() => {
-    throw new RunHalted("noAccess");
+  return services.album.page(cursor, size).catch(async () => {
+    await requireAccess(services);
+    throw new RunHalted("albumError");
   });
 }
 

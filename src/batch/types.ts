@@ -16,6 +16,7 @@ export type RunOutcome =
   | "allowanceSpent"
   | "lowStorage"
   | "noAccess"
+  | "albumError"
   | "storageError";
 
 export interface Progress {

@@ -1,10 +1,10 @@
-import { router } from "expo-router";
 import { create } from "zustand";
 
 import { clearQueue, startRun } from "../batch/startRun";
 import type { JobOptions, RunResult, RunScope } from "../batch/types";
 import { runJob, stopJob, useJob } from "./jobs";
 import type { Session } from "./openSession";
+import { promptWith } from "./prompts";
 
 /** The last run's result, until the user dismisses it or starts another. */
 export const useRunResult = create<{ result: RunResult | null }>(() => ({ result: null }));
@@ -33,8 +33,8 @@ export async function organize(session: Session, scope: RunScope): Promise<void>
   const result = await runJob("working", run, { quiet: !asked });
   if (!asked && !foundWork) return;
   useRunResult.setState({ result });
-  if (result.outcome === "allowanceSpent") router.navigate("/paywall");
-  if (result.outcome === "noAccess") router.navigate("/permission");
+  if (result.outcome === "allowanceSpent") promptWith("/paywall");
+  if (result.outcome === "noAccess") promptWith("/permission");
 }
 
 /** The Stop button. Unlike a pause in the background, it leaves no run to resume by itself. */

@@ -130,3 +130,9 @@ test("access revoked during a run leaves the rest waiting", async () => {
   assert.equal((await startRun(services, "latest")).outcome, "noAccess");
   assert.deepEqual(await statuses(services), times(3, "pending"));
 });
+
+test("an album that fails while access is granted is not taken for missing access", async () => {
+  const services = await deviceWith(3);
+  services.album.page = () => Promise.reject(new Error("the media store is busy"));
+  assert.equal((await startRun(services, "latest")).outcome, "albumError");
+});

@@ -2,6 +2,7 @@ import { Stack } from "expo-router";
 import { useUnistyles } from "react-native-unistyles";
 
 import { usePreferences } from "../../session/preferences";
+import { usePrompts } from "../../session/prompts";
 import { useCatchUp } from "../../session/useCatchUp";
 
 const ROUTES = [
@@ -21,6 +22,7 @@ export function Navigator() {
   const onboarded = usePreferences((preferences) => preferences.onboarded);
   const { theme } = useUnistyles();
   useCatchUp();
+  usePrompts();
 
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.ground } }}>
