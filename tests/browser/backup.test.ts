@@ -3,7 +3,7 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, shown, useApp } from "./support/app";
+import { button, shown, serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { force, stored } from "./support/device";
 import {
@@ -20,7 +20,7 @@ import {
 } from "./support/journeys";
 import { contains, openDocument, openSentence } from "./support/viewer";
 
-const openApp = useApp(TEST_BUILD);
+const openApp = serveApp(TEST_BUILD);
 
 async function addStandaloneMemo(page, words) {
   await openFromMenu(page, "Memos");

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, shown, useApp } from "./support/app";
+import { button, shown, serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { stored } from "./support/device";
 import {
@@ -17,7 +17,7 @@ import {
 } from "./support/journeys";
 import { openDocument, openSentence } from "./support/viewer";
 
-const openApp = useApp(TEST_BUILD);
+const openApp = serveApp(TEST_BUILD);
 const EMPTY = "Mark screenshots reviewed in a document first.";
 
 async function reviewParade(page) {
@@ -61,7 +61,7 @@ test("check 8: only a reviewed screenshot can be deleted from the album, and its
   await back(page);
   await openDocument(page, PARADE);
   await openSentence(page, "old bridge");
-  await text(page, "No longer in the album").waitFor();
+  await text(page, "Not found in the album").waitFor();
 });
 
 test("Cleanup offers a backup, and cancelling or leaving its confirmation deletes nothing", async (t) => {

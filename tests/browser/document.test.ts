@@ -2,12 +2,13 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
-import { addImages, button, organize, practiceImage, shown, useApp } from "./support/app";
+import { addImages, button, organize, practiceImage, shown, serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { drawPage } from "./support/drawnPage";
+import { downloadFrom } from "./support/journeys";
 import { item, openDocument, openSentence, viewerAtRest } from "./support/viewer";
 
-const openApp = useApp();
+const openApp = serveApp();
 
 const DRONES = "Do not fly drones over the ferry terminal";
 const STEPS = [
@@ -160,12 +161,8 @@ test("the Document", async (t) => {
     await page.getByRole("heading", { level: 1, name: "Night photos / 2027" }).waitFor();
 
     await documentMenu(page, "Export");
-    const download = page.waitForEvent("download");
-    await button(page, /^Markdown/).click();
-    assert.match(
-      readFileSync(await (await download).path(), "utf8"),
-      /# Night photos \/ 2027[^]*## Key points/,
-    );
+    const exported = await downloadFrom(page, /^Markdown/);
+    assert.match(readFileSync(exported, "utf8"), /# Night photos \/ 2027[^]*## Key points/);
   });
 
   await t.test("a source splits off and merges back", async () => {

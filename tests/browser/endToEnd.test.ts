@@ -14,11 +14,11 @@ import {
   RUN_TIMEOUT,
   runEnded,
   shown,
-  useApp,
+  serveApp,
 } from "./support/app";
 import { edgeGap, item, onScreen, openDocument, openSentence } from "./support/viewer";
 
-const openApp = useApp();
+const openApp = serveApp();
 const truth = JSON.parse(readFileSync(join(__dirname, "../corpus/practice/truth.json"), "utf8"));
 
 const CASES = [

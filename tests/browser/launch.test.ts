@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { answerOnboarding, button, useApp } from "./support/app";
+import { answerOnboarding, button, serveApp } from "./support/app";
 import { force } from "./support/device";
 import { heading, subscribe, text } from "./support/journeys";
 
-const openApp = useApp();
+const openApp = serveApp();
 
 test("the release build ignores the test switches", async (t) => {
   const { page } = await openApp(t, { onboarded: false });

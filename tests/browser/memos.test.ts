@@ -2,12 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, shown, useApp } from "./support/app";
+import { button, shown, serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { force } from "./support/device";
 import { back, openFromMenu, text, writeMemo } from "./support/journeys";
 
-const openApp = useApp(TEST_BUILD);
+const openApp = serveApp(TEST_BUILD);
 
 const field = (page) => page.getByRole("textbox", { name: "Memo" });
 const listed = (page, words) => shown(page, "memo").filter({ hasText: words });

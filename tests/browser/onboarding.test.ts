@@ -9,13 +9,13 @@ import {
   finishOnboarding,
   organize,
   shown,
-  useApp,
+  serveApp,
 } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { force, leaveAndReturn, stored, timesSettingsOpened } from "./support/device";
 import { heading, parade, text } from "./support/journeys";
 
-const openApp = useApp(TEST_BUILD);
+const openApp = serveApp(TEST_BUILD);
 
 test("check 1: with photo access denied, onboarding ends at the Permission screen and nothing is processed", async (t) => {
   const { page } = await openApp(t, { onboarded: false });

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, shown, useApp } from "./support/app";
+import { button, shown, serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { stored } from "./support/device";
 import {
@@ -16,7 +16,7 @@ import {
 } from "./support/journeys";
 import { item } from "./support/viewer";
 
-const openApp = useApp(TEST_BUILD);
+const openApp = serveApp(TEST_BUILD);
 
 test("search shows a sentence with its section, leads to it, and says when nothing matches", async (t) => {
   const { page } = await openApp(t);

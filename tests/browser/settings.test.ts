@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, RUN_TIMEOUT, useApp } from "./support/app";
+import { button, RUN_TIMEOUT, serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { stored } from "./support/device";
 import {
@@ -18,7 +18,7 @@ import {
 } from "./support/journeys";
 import { item, openDocument } from "./support/viewer";
 
-const openApp = useApp(TEST_BUILD);
+const openApp = serveApp(TEST_BUILD);
 
 /** Leaves items that the present rules would not make, so that a rebuild shows. */
 const ageItems = (page) => stored(page, "UPDATE items SET text = 'Older rules: ' || text");

@@ -5,7 +5,7 @@ import { test } from "node:test";
 import sharp from "sharp";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { addImages, button, RUN_TIMEOUT, shown, useApp } from "./support/app";
+import { addImages, button, RUN_TIMEOUT, shown, serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { force, stored } from "./support/device";
 import {
@@ -24,7 +24,7 @@ import {
 } from "./support/journeys";
 import { item, openDocument } from "./support/viewer";
 
-const openApp = useApp(TEST_BUILD);
+const openApp = serveApp(TEST_BUILD);
 const PAYWALL = "Organize without limits";
 
 async function blankScreenshot(number) {

@@ -2,8 +2,9 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
-import { addImages, button, organize, PHONE, shown, useApp } from "./support/app";
+import { addImages, button, organize, PHONE, shown, serveApp } from "./support/app";
 import { drawPage, PAGE_WIDTH } from "./support/drawnPage";
+import { downloadFrom } from "./support/journeys";
 import {
   contains,
   edgeGap,
@@ -14,7 +15,7 @@ import {
   viewerAtRest,
 } from "./support/viewer";
 
-const openApp = useApp();
+const openApp = serveApp();
 
 const SENTENCE = "Bring your own apron to the glazing day.";
 const OTHER = "Beginners get help with every shape.";
@@ -39,9 +40,8 @@ async function wheelZoom(page, at, deltaY) {
 async function wordsBox(page, drawing, sentence) {
   await button(page, "More").click();
   await button(page, "Export").click();
-  const download = page.waitForEvent("download");
-  await button(page, /^JSON/).click();
-  const [{ items }] = JSON.parse(readFileSync(await (await download).path(), "utf8")).documents;
+  const exported = await downloadFrom(page, /^JSON/);
+  const [{ items }] = JSON.parse(readFileSync(exported, "utf8")).documents;
   const [box] = items.find(({ text }) => text === sentence).source.boxes;
   const ink = drawing.boxes.get(sentence);
   assert.ok(edgeGap({ ...box, y: ink.y, h: ink.h }, ink) <= 2, "it starts and ends with the ink");

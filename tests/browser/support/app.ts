@@ -20,7 +20,7 @@ export interface OpenOptions extends BrowserContextOptions {
 }
 
 /** Serves a build for one test file. `WEB_BUILD` names another folder to serve. */
-export function useApp(build = RELEASE_BUILD) {
+export function serveApp(build = RELEASE_BUILD) {
   let browser: Browser;
   let site: Site;
   before(async () => {
