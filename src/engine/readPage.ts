@@ -14,13 +14,13 @@ import type { Page, Reading } from "./types";
 /** Turns the recognized lines of one screenshot into sectioned sentences. See docs/reading.md. */
 export function readPage(page: Page): Reading {
   const content = removeDecoration(findRows(page), page);
-  const { rows, screen } = content;
+  const { rows, screen, barTitle } = content;
   const paragraphs = joinLines(findParagraphs(closeEmojiGaps(rows), screen));
   const entries = findEntries(paragraphs, screen);
   const units = removeLeftovers(findSteps(entries), screen);
   return {
     sentences: markCuts(toSentences(units, screen), content),
-    titles: findTitles(units, screen),
-    ...(content.barTitle !== null && { barTitle: content.barTitle }),
+    titles: findTitles(units, barTitle, screen),
+    ...(barTitle !== null && { barTitle }),
   };
 }

@@ -1,15 +1,17 @@
 import { isCentered } from "../layout/columns";
+import { middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
+import { areStacked, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
-import { middleOf } from "./keyboard";
-import { isBarWord, statesValue } from "./topBars";
 import {
   isBareCount,
+  isBarWord,
   isControl,
   isLabelLike,
-  isPrompt,
+  isMessagePrompt,
   isWebAddress,
   soundsLikeButton,
+  statesValue,
 } from "./wording";
 
 // Distances from the bottom edge, as shares of the image's span.
@@ -19,39 +21,48 @@ const FEWEST_TABS = 3;
 /** Content begins within this share of the width, and the label of a button further in. */
 const WIDEST_MARGIN = 0.13;
 
-const isButton = (line: Line): boolean => isBarWord(line) || soundsLikeButton(line.text);
+const isButton = ({ text }: Line): boolean => isBarWord(text) || soundsLikeButton(text);
 
 function isBar(row: Row, depth: number, screen: Screen): boolean {
   const worded = row.filter(({ text }) => text.length > 1 && !isBareCount(text));
   const [first, second] = worded;
   if (!first) return false;
-  const address = worded.find(
-    (line) => isWebAddress(line.text) && (isCentered(line, screen) || isControl(first.text)),
-  );
-  if (address)
-    return (
-      row.length > 1 &&
-      worded.every((line) => line === address || line.text.length <= 2 || isControl(line.text))
-    );
-  if (isPrompt(first.text)) return true;
-  if (worded.some(statesValue)) return false;
+  const address = worded.find((line) => isWebAddress(line.text));
+  if (address) {
+    const hasControl = worded.some(({ text }) => isControl(text));
+    return hasControl || (row.length > 1 && worded.length === 1 && isCentered(address, screen));
+  }
+  if (isMessagePrompt(first.text)) return true;
+  if (worded.some(({ text }) => statesValue(text))) return false;
   // A banner's plea with its button.
-  if (worded.length === 2 && second && isControl(second.text) && soundsLikeButton(first.text))
+  if (worded.length === 2 && isControl(second?.text ?? "") && soundsLikeButton(first.text))
     return true;
   if (!worded.every(({ text }) => isLabelLike(text))) return false;
   if (depth > LAST_BAR_DEPTH) return worded.length > 1 && worded.every(isButton);
+  if (row.length > 1 && worded.some(isButton)) return true;
   const isInset = worded.length > 1 && first.x > WIDEST_MARGIN * screen.width;
-  return isInset || worded.length >= FEWEST_TABS || (row.length > 1 && worded.some(isButton));
+  return (isInset || worded.length >= FEWEST_TABS) && !worded.some(({ text }) => /\d/.test(text));
 }
 
 /** The tabs, buttons, text field and address over `edge`, where the image or the keyboard ends. */
 export function findBottomBars(rows: Row[], edge: number, screen: Screen): Line[] {
+  const depthOf = (row: Row): number => (edge - middleOf(row)) / screen.span;
+  const hasFigures = (row: Row): boolean =>
+    row.some(({ text }) => /\d/.test(text) && !isBareCount(text));
   return rows.flatMap((row, i) => {
-    const depth = (edge - middleOf(row)) / screen.span;
-    if (depth > BARS_DEPTH || !isBar(row, depth, screen)) return [];
-    const above = rows[i - 1];
-    const isTableRow =
-      above && areTableRows(above, row) && above.every(({ text }) => text.length > 1);
-    return isTableRow && !isBar(above, depth, screen) ? [] : row;
+    if (depthOf(row) > BARS_DEPTH || !isBar(row, depthOf(row), screen)) return [];
+    // A row of a table, the labels of tiles, or text that wraps.
+    const [above = [], below = []] = [rows[i - 1], rows[i + 1]];
+    const continuesTable =
+      areTableRows(above, row) &&
+      !above.every(isButton) &&
+      above.some(({ text }) => text.length > 2);
+    const wraps =
+      row[0] && below[0] && areStacked(row[0], below[0]) && shareLeftEdge(row[0], below[0]);
+    return continuesTable ||
+      (wraps && !row.some(isButton)) ||
+      (areTableRows(row, below) && hasFigures(below))
+      ? []
+      : row;
   });
 }

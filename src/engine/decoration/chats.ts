@@ -2,7 +2,7 @@ import { lineOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
 import { textOf } from "../layout/tokens";
 import { isSmall } from "./context";
-import { isClock, isDuration, isPrompt, mentionsMessage } from "./wording";
+import { isClock, isDuration, isMessagePrompt, mentionsMessage } from "./wording";
 
 const CLOCKS_OF_A_CHAT = 3;
 /** The times of a timetable begin before this share of the width, where a chat's never do. */
@@ -26,8 +26,9 @@ export function looksLikeChat(rows: Row[], screen: Screen): boolean {
   if (new Set(clocks.map((line) => Math.round(line.y / line.h))).size >= CLOCKS_OF_A_CHAT)
     return true;
   return (
-    lines.some(({ text, y }) => y > screen.height / 2 && mentionsMessage(text) && isPrompt(text)) &&
-    lines.every(({ size, text }) => size < HEADLINE_SIZE * screen.bodySize || text.length < 6)
+    lines.some(
+      ({ text, y }) => y > screen.height / 2 && mentionsMessage(text) && isMessagePrompt(text),
+    ) && lines.every(({ size, text }) => size < HEADLINE_SIZE * screen.bodySize || text.length < 6)
   );
 }
 

@@ -3,7 +3,7 @@ import { isBadge, withoutBullet } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
 import { textOf } from "../layout/tokens";
 import { type Context, siblingsOf } from "./context";
-import { isClothingSize } from "./wording";
+import { isClothingSize, isControl } from "./wording";
 
 /** Text under both of these, against the body's size and the span, is inside a photo. */
 const TINY = { ofBody: 0.45, ofSpan: 0.018 };
@@ -18,6 +18,8 @@ const WORD = /\d|[가-힣]{2}|[a-z]{3}/i;
 /** Words too short to tell by their letters: "ok", "할 일", "N/A". */
 const SHORT_WORDS =
   /^(?:#?[A-Za-z가-힣]+(?:(?:,? |[,/~·]| [/~-] )[A-Za-z가-힣]+)*[.!?~:)]*|[A-Z][A-Z&/+#-]+)$/;
+/** Signal bars, or the button for recent apps. */
+const BARS = /^[.,]?[Il]?l{2,3}$/;
 const CONNECTOR = /^[-–~→=+×÷]$/;
 const TRAILING_ICON = /^[•·|©®@=_\\ㄱ-ㅣ]$/;
 
@@ -47,7 +49,8 @@ function isIcon(line: Line, context: Context): boolean {
     /[A-Zㄱ-ㅣ]/.test(text)
   )
     return true;
-  if (WORD.test(text) || (text !== "" && isBadge(text))) return false;
+  if (BARS.test(text)) return true;
+  if (WORD.test(text) || isControl(text) || (text !== "" && isBadge(text))) return false;
   const { left, right } = context.neighboursOf(line);
   if (CONNECTOR.test(text)) return !left || !right;
   // Other scripts are passed on as they are.

@@ -1,9 +1,9 @@
-import { centerY } from "../geometry";
+import { middleOf } from "../layout/lines";
 import type { Row, Screen } from "../layout/model";
 import * as en from "../lexicon/en/interface";
 import * as ko from "../lexicon/ko/interface";
 import { lettersOf } from "../lexicon/wordList";
-import { isLabelLike, isPrompt, isSpaceKey } from "./wording";
+import { isLabelLike, isMessagePrompt, isSpaceKey } from "./wording";
 
 const KEYS_IN_A_ROW = 6;
 // Shares of the image's span.
@@ -15,9 +15,6 @@ const SUGGESTIONS_HEIGHT = 0.165;
 const LETTER_RUNS = [...en.keyboardRows, ...ko.keyboardRows].map((keys) =>
   keys.slice(0, KEYS_IN_A_ROW),
 );
-
-export const middleOf = (row: Row): number =>
-  row.reduce((top, line) => Math.min(top, centerY(line)), Infinity);
 
 function isKeyRow(row: Row, fewestKeys: number): boolean {
   const tokens = row.flatMap((line) => line.tokens);
@@ -45,6 +42,6 @@ export function findKeyboard(rows: Row[], { height, span }: Screen): number {
     (row) =>
       middleOf(row) >= top ||
       (middleOf(row) > top - SUGGESTIONS_HEIGHT * span &&
-        row.every(({ text }) => isLabelLike(text) && !isPrompt(text))),
+        row.every(({ text }) => isLabelLike(text) && !isMessagePrompt(text))),
   );
 }

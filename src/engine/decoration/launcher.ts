@@ -1,6 +1,5 @@
 import type { Row } from "../layout/model";
-import { statesValue } from "./topBars";
-import { isClock, isControl, isDestination, isLabelLike, isStamp } from "./wording";
+import { isClock, isControl, isDestination, isLabelLike, isStamp, statesValue } from "./wording";
 
 const APP_GRID = { rows: 2, columns: 4, knownNames: 4 };
 const DIAL_KEYS = 6;
@@ -25,7 +24,7 @@ export function isLauncher(rows: Row[], span: number): boolean {
   if (grid.length >= APP_GRID.rows) {
     return (
       grid.flat().filter(({ text }) => isDestination(text)).length >= APP_GRID.knownNames &&
-      lines.every((line) => isLabelLike(line.text) && !statesValue(line))
+      texts.every((text) => isLabelLike(text) && !statesValue(text))
     );
   }
   return (

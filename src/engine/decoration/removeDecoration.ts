@@ -1,5 +1,5 @@
 import { bottom } from "../geometry";
-import { bodySizeOf } from "../layout/lines";
+import { bodySizeOf, middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
 import { findNeighbours } from "../layout/neighbours";
 import type { Size } from "../types";
@@ -9,7 +9,7 @@ import { detachClock, looksLikeChat } from "./chats";
 import type { Context } from "./context";
 import { findControls } from "./controls";
 import { findIcons, trimIcon } from "./icons";
-import { findKeyboard, middleOf } from "./keyboard";
+import { findKeyboard } from "./keyboard";
 import { isLauncher } from "./launcher";
 import { findOverlays } from "./overlays";
 import { findStamps } from "./stamps";

@@ -1,3 +1,4 @@
+import { hasValue } from "../layout/labels";
 import * as en from "../lexicon/en/interface";
 import * as ko from "../lexicon/ko/interface";
 import { anyOf, isOneOf } from "../lexicon/wordList";
@@ -10,6 +11,8 @@ const LONGEST_LABEL = { words: 4, characters: 28 };
 /** What icons before and after the words are read as: signs, or one letter apart. */
 const LEADING_ICON = /^(?:[^\p{L}\d#@$£€₩([]+|[\p{L}@#] (?=\d|\S{2}))/u;
 const TRAILING_ICON = /(?:[^\p{L}\d)]+|(?<=\S{2}) [A-Za-zㄱ-ㅣ]|(?<=:\d\d|M) ?v{1,2})$/u;
+
+const FIGURE = /[$£€₩]|\d ?%|\d[-./~]\d|:\d\d|\d{4}/;
 
 type Test = (text: string) => boolean;
 
@@ -25,6 +28,12 @@ const phraseTest =
     return bare !== text && test(bare);
   };
 
+/** A listed phrase may have a count beside it, but "Save 20%" and "Tickets $28" are facts. */
+function listTest(...tables: string[][]): Test {
+  const isListed = phraseTest(isOneOf(...tables));
+  return (text) => isListed(text) && !FIGURE.test(text);
+}
+
 function patternTest(source: string): Test {
   const pattern = new RegExp(source, "iu");
   return phraseTest((phrase) => pattern.test(phrase));
@@ -32,11 +41,14 @@ function patternTest(source: string): Test {
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
-export const isControl = phraseTest(isOneOf(en.controls, ko.controls));
-export const isDestination = phraseTest(isOneOf(en.destinations, ko.destinations));
-export const isAdvertMark = phraseTest(isOneOf(en.advertMarks, ko.advertMarks));
-export const isSpaceKey = phraseTest(isOneOf(en.spaceKeys, ko.spaceKeys));
-export const isPrompt = patternTest(`^${anyOf(en.prompts, ko.prompts)}[.…?]*$`);
+export const isControl = listTest(en.controls, ko.controls);
+export const isDestination = listTest(en.destinations, ko.destinations);
+export const isAdvertMark = listTest(en.advertMarks, ko.advertMarks);
+export const isSpaceKey = listTest(en.spaceKeys, ko.spaceKeys);
+const isSearchPrompt = patternTest(`^${anyOf(en.searchPrompts, ko.searchPrompts)}[.…?]*$`);
+export const isMessagePrompt = patternTest(
+  `^${anyOf(en.messagePrompts, ko.messagePrompts)}[.…?]*$`,
+);
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);
 export const headsSuggestions = patternTest(`^${anyOf(en.suggestions, ko.suggestions)}$`);
 export const mentionsCookies = patternTest(anyOf(en.cookieNotices, ko.cookieNotices));
@@ -104,6 +116,18 @@ export const isStamp = phraseTest((phrase) => {
   if (/[~–—$£€%]| - /.test(phrase) || !words.every((word) => stampWords.has(word))) return false;
   return words.length > 0 || /\d:\d\d|\d{4}[./-] ?\d|\d\d[./]\d\d[./]\d\d/.test(phrase);
 });
+
+/** What a bar at the top or the bottom of an app may say. */
+export const isBarWord = (text: string): boolean =>
+  isControl(text) ||
+  isDestination(text) ||
+  isSearchPrompt(text) ||
+  isMessagePrompt(text) ||
+  isPager(text);
+
+/** Whether a text has a date or an amount that is more than a stamp or a page's number. */
+export const statesValue = (text: string): boolean =>
+  !isStamp(text) && !isPager(text) && hasValue(text);
 
 /** The parts of a line such as "Ravi · 3h · Edited". */
 export const partsOf = (text: string): string[] => text.split(/ ?[·•|] ?/).filter(Boolean);

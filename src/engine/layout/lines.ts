@@ -110,6 +110,9 @@ export function findRows(page: Page): Row[] {
   );
 }
 
+export const middleOf = (row: Row): number =>
+  row.reduce((top, line) => Math.min(top, centerY(line)), Infinity);
+
 /** The font size that half of the characters do not exceed. */
 export function bodySizeOf(runs: readonly Run[]): number {
   let remaining = runs.reduce((sum, run) => sum + run.text.length, 0) / 2;

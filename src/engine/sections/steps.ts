@@ -6,7 +6,7 @@ import { endsSentence } from "../sentences/grammar";
 import { gapBetween, joinBadges } from "./badges";
 
 /** The rest of a step stands at most this far under its last line. */
-const STEP_GAP_EM = 1.1;
+const STEP_GAP_EM = 0.9;
 /** Two steps stand at most this far apart, with a picture between them. */
 const LIST_GAP_EM = 6;
 /** A badge stands further from its text than this, where a space is narrower. */

@@ -44,6 +44,7 @@ function breaksHangulWord({ before, after, hasRoom, isOnPage }: Wrap): boolean {
 
   const weight = weigh([
     [startsMidWord(tail), 5],
+    [ko.joinedPairs.includes(last + tail.charAt(0)), 5],
     [isOnPage(head.slice(-2) + tail.slice(0, head.length > 1 ? 1 : 2)), 3],
     [isLone && isWordPart(head), 3],
     [isLone && shortNouns.has(head), 1],
@@ -57,7 +58,7 @@ function breaksHangulWord({ before, after, hasRoom, isOnPage }: Wrap): boolean {
     [!isLone && ko.oftenClosingSyllables.includes(last), -1],
     [isOpen || endsPolitely(head), -1],
     // After a particle, "된" and "할" are words of their own.
-    [!isLone && (isOpen || ko.particles.includes(last)) && shortWords.has(tail), -5],
+    [!isLone && (isOpen || ko.particles.includes(last)) && shortWords.has(after), -5],
     [WORD_HEAD.test(tail), -2.5],
     [hasRoom, -2.5],
   ]);

@@ -57,8 +57,7 @@ function rankOf(entry: Entry, position: number, leads: boolean, screen: Screen):
   return position === 0 && isCaption(entry, screen) ? 0.5 : 0;
 }
 
-/** The lines that could name the page's subject, best first. */
-export function findTitles(units: Unit[], screen: Screen): string[] {
+function findOwnTitles(units: Unit[], screen: Screen): string[] {
   const first = units
     .slice(0, FIRST_ENTRIES)
     .filter(({ entry }) => !ADDRESS_OR_ACCOUNT.test(entry.text));
@@ -77,4 +76,24 @@ export function findTitles(units: Unit[], screen: Screen): string[] {
     .filter(({ rank }, _, [best]) => rank > RIVAL_RANK * (best?.rank ?? 0))
     .slice(0, MOST_TITLES)
     .map(({ text }) => text);
+}
+
+/** A bar's title names the subject, and not the app, if the text uses half of its words. */
+function echoesText(barTitle: string, units: Unit[]): boolean {
+  const text = units
+    .map(({ entry }) => entry.text)
+    .filter((line) => !/[@/]/.test(line))
+    .join(" ")
+    .toLowerCase();
+  const words = barTitle.toLowerCase().match(/[a-z]{4,}|[가-힣]{2,}/g) ?? [];
+  return words.length > 1 && 2 * words.filter((word) => text.includes(word)).length >= words.length;
+}
+
+/** The lines that could name the page's subject, best first. */
+export function findTitles(units: Unit[], barTitle: string | null, screen: Screen): string[] {
+  const own = findOwnTitles(units, screen);
+  // A chat's name says who talks, and they talk of many things.
+  return own.length === 0 && barTitle !== null && !screen.isChat && echoesText(barTitle, units)
+    ? [barTitle]
+    : own;
 }

@@ -35,7 +35,8 @@ export const destinations = wordList(`
   interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm, accept,
   decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message, chat,
   yes, no, maybe, keypad, recents, voicemail, dms,
-  q&a
+  q&a,
+  recipe, item
 `);
 
 /** Patterns. How a button's label begins. */
@@ -48,14 +49,15 @@ export const buttonOpenings = wordList(`
   swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit, watch, write, call, ask
 `);
 
-/** Patterns. The grey prompts of text fields. */
-export const prompts = wordList(`
-  (?:text |chat |rcs |sms )?message(?: [#@]?\\S+)?, imessage, search(?: (?:or|for|in) .*| \\S+)?,
+/** Patterns. The grey prompts of search fields. */
+export const searchPrompts = wordList(`search .*, what are you looking for, where to`);
+
+/** Patterns. The grey prompts of fields for a message or a comment. */
+export const messagePrompts = wordList(`
+  (?:text |chat |rcs |sms )?message(?: [#@]?\\S+)?, imessage,
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
   (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask anything, say something, start a message,
-  join the (?:conversation|discussion), what do you think, type here, your message, aa,
-  what are you looking for, where to,
-  new message
+  join the (?:conversation|discussion), what do you think, type here, your message, aa, new message
 `);
 
 /** Patterns. Whole lines that an app or a site writes around what it shows. */

@@ -79,3 +79,9 @@ export const quotingWords = wordList(`라고, 라는, 하고, 하는`);
 
 /** Words that cry out before the sentence that they belong to. */
 export const alerts = wordList(`주의, 경고, 중요, 필독, 잠깐, 팁, 꿀팁`);
+
+/** Pairs of syllables that seldom have a space between them. */
+export const joinedPairs = wordList(`
+  에서, 에게, 때문, 요일, 큰술, 시간, 분간, 일간, 한테, 니까, 는지, 더라, 그만, 만큼, 님께, 안내, 안전, 잘못, 준비, 다시, 홈페,
+  페이, 공모, 모전, 수상, 올리, 올려, 올라, 내려, 늘어, 꺼내, 떠오, 보내
+`);

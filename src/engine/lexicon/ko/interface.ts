@@ -40,10 +40,13 @@ export const buttonNouns = wordList(`
   확인, 요청, 이동, 작성, 관리, 전달
 `);
 
-/** Patterns. The grey prompts of text fields. */
-export const prompts = wordList(`
-  (?:\\S+ )?(?:\\S+ )?(?:문자 ?)?(?:메시지|메세지|댓글|답글|질문|검색어|내용|의견)[을를]? ?(?:입력|보내|남겨|남기|추가|작성|게시|달아|달기)\\S*(?: \\S*세요)?,
-  (?:문자 ?)?메시지, (?:\\S+ )?(?:\\S+ )?(?:\\S+ )?검색(?:하기|해 ?보세요)?,
+/** Patterns. The grey prompts of search fields. */
+export const searchPrompts = wordList(`.*검색(?:하기|해 ?보세요)?, .*검색어.*`);
+
+/** Patterns. The grey prompts of fields for a message or a comment. */
+export const messagePrompts = wordList(`
+  (?:\\S+ )?(?:\\S+ )?(?:문자 ?)?(?:메시지|메세지|댓글|답글|질문|내용|의견)[을를]? ?(?:입력|보내|남겨|남기|추가|작성|게시|달아|달기)\\S*(?: \\S*세요)?,
+  (?:문자 ?)?메시지,
   무엇이든 물어 ?보세요
 `);
 

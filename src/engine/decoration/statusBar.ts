@@ -1,0 +1,49 @@
+import { isCentered } from "../layout/columns";
+import { middleOf } from "../layout/lines";
+import type { Line, Row, Screen } from "../layout/model";
+import { isStamp } from "./wording";
+
+/** As a share of the image's span. */
+const STATUS_BAR_DEPTH = 0.105;
+/** Where, as shares of the width, the icons begin, and where nothing but icons stands alone. */
+const ICONS_FROM = 0.5;
+const CORNER_FROM = 0.75;
+/** A carrier's name, or what a few icons are read as, is no longer than this. */
+const LONGEST_SIGN = 8;
+
+const CLOCK = /\b\d\d?:\d\d(?!\d)|^\d\d?[. ]\d\d$/;
+const NETWORK = /^(?:\S+ ){0,2}(?:LTE|[345]G)\b(?: \S+)?$/;
+const WORD_OR_PRICE = /[가-힣]{3}|[A-Za-z]{5}|[$£€₩]|\d,\d{3}/;
+
+export const isAtTop = (row: Row, screen: Screen): boolean =>
+  middleOf(row) < STATUS_BAR_DEPTH * screen.span;
+
+/** A clock, a network or a charge, with no more beside it than a carrier's name or icons. */
+function showsStatus({ text, x }: Line, screen: Screen): boolean {
+  const rest = text.replace(CLOCK, "");
+  if (rest === text)
+    return NETWORK.test(text) || (/\d ?%/.test(text) && x > ICONS_FROM * screen.width);
+  return (
+    !WORD_OR_PRICE.test(rest) &&
+    !CLOCK.test(rest) &&
+    ((rest.length <= LONGEST_SIGN && (isStamp(text) || !/[가-힣]{2}/.test(rest))) ||
+      x > ICONS_FROM * screen.width)
+  );
+}
+
+export function isStatusBar(row: Row, screen: Screen): boolean {
+  if (!isAtTop(row, screen)) return false;
+  const mayBeIcons = ({ text, x }: Line, from: number): boolean =>
+    !WORD_OR_PRICE.test(text) && (x > from * screen.width || text.length <= 2);
+  const signs = row.filter((line) => showsStatus(line, screen));
+  if (signs.length === 0)
+    return row.every((line) => mayBeIcons(line, CORNER_FROM) && !/[가-힣]/.test(line.text));
+  // Where the clock is in the middle, the carrier is on the left.
+  const hasCarrier = signs.length > 1 || signs.some((line) => isCentered(line, screen));
+  return row.every(
+    (line) =>
+      signs.includes(line) ||
+      (mayBeIcons(line, ICONS_FROM) && !/[가-힣]{2}/.test(line.text)) ||
+      (hasCarrier && line.text.length <= LONGEST_SIGN),
+  );
+}
