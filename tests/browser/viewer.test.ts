@@ -165,6 +165,22 @@ test("the Source Viewer", async (t) => {
     await assertLitAtThreeZooms(page, FOOT, await wordsBox(page, tall, FOOT));
   });
 
+  await t.test("a route scrolls the document to an item and flashes it", async () => {
+    await button(page, "Back").click();
+    await button(page, "Search documents").click();
+    await page.locator("input").fill("Pier 26");
+    await button(page, /^Pier 26/).click();
+    const flash = await page.getByTestId("flash").boundingBox();
+    assert.ok(
+      contains(
+        { x: 0, y: 0, w: PHONE.width, h: PHONE.height },
+        { ...flash, w: flash.width, h: flash.height },
+      ),
+    );
+    assert.ok(Math.abs(flash.y - (await item(page, "Pier 26").boundingBox()).y) < 4);
+    await page.getByTestId("flash").waitFor({ state: "detached" });
+  });
+
   await t.test("Back returns to the same place in the document", async () => {
     const sentence = item(page, "Pier 20 ");
     await sentence.scrollIntoViewIfNeeded();
