@@ -13,8 +13,6 @@ export interface Claim extends Omit<Statement, "words" | "value" | "start" | "en
   screenshotIds: string[];
 }
 
-const statementIn = remember((text) => readStatement(text));
-
 /** A text's meanings, to search with `mentions`. */
 export const searchableOf = remember((text) => asSearchable(meaningsOf(text)));
 
@@ -23,7 +21,7 @@ export const shareSource = (a: Claim, b: Claim): boolean =>
 
 function claimOf(item: Item): Claim | null {
   if (item.label === null || item.value === null || item.deletedAt !== null) return null;
-  const statement = statementIn(item.text);
+  const statement = readStatement(item.text);
   return {
     item,
     // The stored label may come from a heading, which the text alone does not show.

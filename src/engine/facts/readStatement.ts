@@ -1,4 +1,5 @@
 import { stemsOf } from "../topics/stems";
+import { remember } from "../values/remember";
 import type { KnownLabel, Measure, Statement } from "./labels";
 import { codeIn, placeIn } from "./names";
 import { type StatedValue, statedValues } from "./statedValues";
@@ -121,8 +122,7 @@ function weightOf({ known }: Statement, { measure }: StatedValue): number {
   return clarity * MEASURES_BY_WEIGHT.length + MEASURES_BY_WEIGHT.indexOf(measure);
 }
 
-/** Of all that a sentence states, the value with the clearest label. */
-export function readStatement(sentence: string, heading = ""): Statement | null {
+function mainStatement(sentence: string, heading: string): Statement | null {
   const text = sentence.slice(0, LONGEST_STATEMENT).replace(/\s/g, " ");
   const values = statedValues(text);
   const namedPlace = placeIn(text, values, "namedPlaces");
@@ -133,4 +133,12 @@ export function readStatement(sentence: string, heading = ""): Statement | null 
     .sort((a, b) => weightOf(b.statement, b.value) - weightOf(a.statement, a.value));
   if (best?.statement.known) return best.statement;
   return placeIn(text, values, "meetingPlaces") ?? codeIn(text, values) ?? best?.statement ?? null;
+}
+
+const withoutHeading = remember((sentence) => mainStatement(sentence, ""));
+
+/** Of all that a sentence states, the value with the clearest label. The heading labels a bare value. */
+export function readStatement(sentence: string, heading = ""): Statement | null {
+  const statement = withoutHeading(sentence);
+  return heading && !statement?.words ? mainStatement(sentence, heading) : statement;
 }

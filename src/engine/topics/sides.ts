@@ -15,8 +15,7 @@ const SAME_SPOT = 10;
 /** An icon beside a name can be read as a letter or two. */
 const STRAY_LETTERS = 2;
 
-const searchableOf = (sentences: string[]): string =>
-  sentences.map((stems) => asSearchable(stems.split(" "))).join("\n");
+const searchableOf = (sentences: string[]): string => asSearchable([sentences.join(" \n ")]);
 
 export function sideOf(profile: Profile, documentTerms?: string[]): Side {
   const { terms, isTitled } = profile.subject;

@@ -1,3 +1,4 @@
+import { remember } from "../values/remember";
 import { anyOf } from "../values/value";
 import * as english from "./english";
 import * as korean from "./korean";
@@ -22,7 +23,7 @@ function englishStem(word: string): string {
 }
 
 /** The part of a folded word that stays the same in every sentence. Null if the word names nothing. */
-export function stemOf(word: string): string | null {
+function stemOf(word: string): string | null {
   if (FUNCTION_WORDS.has(word)) return null;
   if (!isKorean(word))
     return /\d/.test(word) ? word.replaceAll("-", "") : word.length > 1 ? englishStem(word) : null;
@@ -39,16 +40,12 @@ function splitWord(word: string): string[] {
   return /\d/.test(latin) ? [latin] : latin.split("-");
 }
 
+const stemsOfWord = remember((word) => splitWord(word).flatMap((part) => stemOf(part) ?? []));
+
 /** The stems of a text's meaningful words, in order. */
 export function stemsOf(text: string): string[] {
-  const stems: string[] = [];
-  for (const word of fold(text).replace(english.PHRASAL_NOUN, "$1$2").match(WORD) ?? []) {
-    for (const part of splitWord(word)) {
-      const stem = stemOf(part);
-      if (stem) stems.push(stem);
-    }
-  }
-  return stems;
+  const words = fold(text).replace(english.PHRASAL_NOUN, "$1$2").match(WORD) ?? [];
+  return words.flatMap((word) => stemsOfWord(word));
 }
 
 /** Stems as a text to search with `mentions`. Korean spaces its compounds freely, so those spaces go. */
