@@ -102,18 +102,19 @@ function isLoneButton(line: Line, context: Context): boolean {
 
 function isControlLine(line: Line, context: Context): boolean {
   const { text } = line;
-  const { screen, neighboursOf } = context;
+  const { screen } = context;
+  const { left } = context.neighboursOf(line);
   if (COPYRIGHT.test(text) || (isCount(text) && /\d,\d/.test(text))) return true;
   if (mayEndWrap(line, context)) return false;
   if (isCount(text) || isWordList(text) || isNotice(text) || isPager(text)) return true;
   if ((BREADCRUMBS.test(text) && isSmall(line, screen)) || startsAtHome(text))
     return line.y < BREADCRUMBS_DEPTH * screen.span;
-  if (LINK_ARROW.test(text) && isPlainLabel(line) && isSmall(line, screen))
-    return !neighboursOf(line).left;
-  const { left } = neighboursOf(line);
+  if (LINK_ARROW.test(text) && isPlainLabel(line) && isSmall(line, screen)) return !left;
+  // A button at the end of a row that has its value already.
   if (left && isDestination(text) && /: \S/.test(left.text)) return true;
   if (!left && PHOTO_NUMBER.test(text)) return line.x > CORNER_FROM * screen.width;
   if (!isControl(text)) return isLoneButton(line, context);
+  // "Done!" is something that a person said.
   if (/\p{L}[.!?]$/u.test(text)) return false;
   return (
     LONG_PHRASE.test(text) || siblingsOf(line, context).every((sibling) => isControl(sibling.text))

@@ -8,13 +8,14 @@ import { isClothingSize, isControl } from "./wording";
 /** Text under both of these, against the body's size and the span, is inside a photo. */
 const TINY = { ofBody: 0.45, ofSpan: 0.018 };
 
-/** A line that the screen's edge cut through is read as this many odd letters, or more. */
 const GARBLED_TOKENS = 5;
-
 /** Against the body's size. A larger ring holds an icon, and no step's number. */
 const LARGEST_BADGE = 2.8;
 
 const WORD = /\d|[가-힣]{2}|[a-z]{3}/i;
+/** Accented words and other scripts, which are passed on as they are. */
+const FOREIGN_WORD = /[À-ɏ]\p{L}|\p{L}[À-ɏ]|[^\P{L}a-zㄱ-ㅣ가-힣A-Z]{2}/u;
+
 /** Words too short to tell by their letters: "ok", "할 일", "N/A". */
 const SHORT_WORDS =
   /^(?:#?[A-Za-z가-힣]+(?:(?:,? |[,/~·]| [/~-] )[A-Za-z가-힣]+)*[.!?~:)]*|[A-Z][A-Z&/+#-]+)$/;
@@ -24,38 +25,34 @@ const CONNECTOR = /^[-–~→=+×÷]$/;
 const TRAILING_ICON = /^[•·|©®@=_\\ㄱ-ㅣ]$/;
 
 /** One letter is text where a list, a wrap or a value goes with it: "파", "물" beside "200ml". */
-function isLoneLetter(line: Line, context: Context): boolean {
-  const next = context.neighboursOf(line).right;
-  return (
-    !(next && isClothingSize(line.text) && isClothingSize(next.text)) &&
-    !siblingsOf(line, context).some(
-      (sibling) =>
-        sibling.text.length > 1 ||
-        (next && sibling.text !== line.text && /[가-힣]/.test(line.text)),
-    ) &&
-    !(next && haveSameSize(line, next) && /^\d/.test(next.text))
-  );
+function belongsToText(letter: Line, context: Context): boolean {
+  const next = context.neighboursOf(letter).right;
+  const siblings = siblingsOf(letter, context);
+  if (siblings.some(({ text }) => text.length > 1)) return true;
+  if (!next) return false;
+  // Days of the week differ from row to row, where an icon repeats.
+  const isLabel = /[가-힣]/.test(letter.text) && siblings.some(({ text }) => text !== letter.text);
+  const areSizes = isClothingSize(letter.text) && isClothingSize(next.text);
+  return isLabel || areSizes || (haveSameSize(letter, next) && /^\d/.test(next.text));
 }
+
+/** Single Korean and Latin letters in a jumble, as when the screen's edge cuts through a line. */
+const isGarbled = ({ text, tokens }: Line): boolean =>
+  tokens.length >= GARBLED_TOKENS &&
+  /[가-힣]/.test(text) &&
+  /[A-Zㄱ-ㅣ]/.test(text) &&
+  !/\d\d|[가-힣]{2}|[a-z]{3}/i.test(text);
 
 function isIcon(line: Line, context: Context): boolean {
   const { bodySize, span } = context.screen;
   if (line.size < Math.min(TINY.ofBody * bodySize, TINY.ofSpan * span)) return !isBadge(line.text);
-  if (/^[①-⑳]$/.test(line.text) && line.size > LARGEST_BADGE * bodySize) return true;
+  if (/^[①-⑳]$/.test(line.text)) return line.size > LARGEST_BADGE * bodySize;
   const text = textOf(withoutBullet(line.tokens));
-  if (
-    line.tokens.length >= GARBLED_TOKENS &&
-    !/\d\d|[가-힣]{2}|[a-z]{3}/i.test(text) &&
-    /[가-힣]/.test(text) &&
-    /[A-Zㄱ-ㅣ]/.test(text)
-  )
-    return true;
-  if (BARS.test(text)) return true;
-  if (WORD.test(text) || isControl(text) || (text !== "" && isBadge(text))) return false;
+  if (BARS.test(text) || isGarbled(line)) return true;
+  if (WORD.test(text) || FOREIGN_WORD.test(text) || isControl(text) || isBadge(text)) return false;
   const { left, right } = context.neighboursOf(line);
   if (CONNECTOR.test(text)) return !left || !right;
-  // Other scripts are passed on as they are.
-  if (/[^\P{L}\p{Script=Latin}\p{Script=Hangul}]{2}|\p{Script=Latin}{3}/u.test(text)) return false;
-  return !SHORT_WORDS.test(text) || (text.length === 1 && isLoneLetter(line, context));
+  return !SHORT_WORDS.test(text) || (text.length === 1 && !belongsToText(line, context));
 }
 
 /** Icons, specks and bits of photos that were read as characters. */

@@ -11,32 +11,27 @@ import { isBareCount, isLabelLike } from "./wording";
 
 /** How many entries before and after count as an entry's surroundings. */
 const NEARBY = 4;
-/** A number of this many digits by itself, in the body's size, is a code that someone kept. */
-const SHORTEST_CODE = /^\d{3,}(?: \d{3,})*$/;
+
+/** Such a number by itself, in the body's size, is a code that someone kept. */
+const CODE = /^\d{3,}(?: \d{3,})*$/;
 
 const FORMULA = /\w [-–~=+×÷/<>] \w/;
+/** What shows a token to be more than an icon. Among small counts, icons pass for more. */
+const WORDED = { small: /\d|\p{L}{3}|[가-힣]{2}/u, usual: /[\d가-힣]|\p{L}{2}/u };
+
+const isNumber = (word: string): boolean => isBareCount(word) || isBadge(word);
 
 /** Numbers that say nothing without the icons or the step that they stood by. */
 function isStrayNumber(entry: Entry, before: Entry | undefined, screen: Screen): boolean {
   const { text, cells, tokens } = entry;
-  if (cells.every((cell) => isBadge(cell.text)) && cells.length === 1) return true;
-  const isNumber = (word: string): boolean => isBareCount(word) || isBadge(word);
-  const areNumbers =
-    tokens.some((token) => isNumber(token.text)) &&
-    tokens.every(
-      (token) =>
-        isNumber(token.text) ||
-        !(isSmall(entry, screen) ? /\d|\p{L}{3}|[가-힣]{2}/u : /[\d가-힣]|\p{L}{2}/u).test(
-          token.text,
-        ),
-    );
-  if (
-    !areNumbers ||
-    areTableRows(before?.cells, cells) ||
-    cells.some((cell) => FORMULA.test(cell.text))
-  )
+  if (isBadge(text)) return true;
+  const worded = isSmall(entry, screen) ? WORDED.small : WORDED.usual;
+  const words = tokens.map((token) => token.text);
+  if (!words.some(isNumber) || words.some((word) => worded.test(word) && !isNumber(word)))
     return false;
-  return cells.length > 1 || isSmall(entry, screen) || !SHORTEST_CODE.test(text);
+  if (areTableRows(before?.cells, cells) || cells.some((cell) => FORMULA.test(cell.text)))
+    return false;
+  return cells.length > 1 || isSmall(entry, screen) || !CODE.test(text);
 }
 
 /** One character is a fragment unless it is an entry of a list. */

@@ -2,13 +2,14 @@ import { bottom, centerY } from "../geometry";
 import type { Line, Row } from "../layout/model";
 import { areStacked } from "../layout/neighbours";
 import { type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
-import { headsSuggestions, isAdvertMark, mentionsCookies } from "./wording";
+import { headsSuggestions, isAdvertMark, mentionsCookies, mentionsSite } from "./wording";
 
 /** An advert's lines stand closer to each other than this, and to the content further. */
 const ADVERT_GAP_EM = 0.95;
 const ADVERT_ROWS = 4;
 const BANNER_LINES = 4;
 const SUGGESTION_ROWS = 6;
+const PICTURE_HEIGHT_EM = 3;
 
 const gapBetween = (above: Row, below: Row): number =>
   Math.min(...below.map((line) => line.y)) - Math.max(...above.map(bottom));
@@ -22,7 +23,7 @@ function advertAround(rows: Row[], marked: number, { screen }: Context): Row[] {
   let [first, last] = [marked, marked];
   while (last - marked <= ADVERT_ROWS && touches(last)) last++;
   while (marked - first <= ADVERT_ROWS && touches(first - 1)) first--;
-  if (marked - first > 2) first = marked;
+  if (marked - first > ADVERT_ROWS / 2) first = marked;
   return last - first > ADVERT_ROWS ? [] : rows.slice(first, last + 1);
 }
 
@@ -41,10 +42,15 @@ function blockAround(line: Line, { neighboursOf }: Context): Line[] {
 }
 
 /** A heading over suggestions, and the cards side by side under it. */
-function suggestionsFrom(rows: Row[], heading: number): Row[] {
-  const cards = rows.slice(heading + 1, heading + 1 + SUGGESTION_ROWS);
+function suggestionsFrom(rows: Row[], heading: number, { screen }: Context): Row[] {
+  const [title, cards] = [
+    rows[heading] as Row,
+    rows.slice(heading + 1, heading + 1 + SUGGESTION_ROWS),
+  ];
+  // Without pictures over them, the rows are a table that the writer made, and stay.
+  if (cards[0] && gapBetween(title, cards[0]) < PICTURE_HEIGHT_EM * screen.bodySize) return [title];
   const end = cards.findIndex((row) => row.length < 2);
-  return [rows[heading] as Row, ...(end < 0 ? cards : cards.slice(0, end))];
+  return [title, ...(end < 0 ? cards : cards.slice(0, end))];
 }
 
 /** Adverts, suggestions and cookie banners. */
@@ -58,8 +64,10 @@ export function findOverlays(rows: Row[], context: Context): Line[] {
     );
     if (mark) return [mark, ...advertAround(rows, index, context).flat()];
     if (row[0] && headsSuggestions(row[0].text) && !mayEndWrap(row[0], context))
-      return suggestionsFrom(rows, index).flat();
+      return suggestionsFrom(rows, index, context).flat();
     const banner = row.find((line) => centerY(line) > height - span && mentionsCookies(line.text));
-    return banner ? [...row, ...blockAround(banner, context)] : [];
+    const block = banner ? blockAround(banner, context) : [];
+    // A recipe may use cookies too.
+    return block.some(({ text }) => mentionsSite(text)) ? [...row, ...block] : [];
   });
 }

@@ -33,9 +33,8 @@ const SUBTITLE = { gapEm: 0.7, size: 0.9 };
 
 const hasBarWord = (row: Row): boolean => row.some(({ text }) => isBarWord(text));
 
-const isAddressField = ({ tokens, x }: Line, screen: Screen): boolean =>
-  x > MARGIN * screen.span &&
-  tokens.some(({ text }) => text.length > 2) &&
+const isAddressField = ({ tokens }: Line, screen: Screen): boolean =>
+  tokens.some(({ text, x }) => text.length > 2 && x > MARGIN * screen.span) &&
   // A field hides the scheme, which a link in a message shows.
   tokens.every(({ text }) => text.length <= 2 || (isWebAddress(text) && !text.includes("://")));
 

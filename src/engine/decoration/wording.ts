@@ -52,6 +52,7 @@ export const isMessagePrompt = patternTest(
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);
 export const headsSuggestions = patternTest(`^${anyOf(en.suggestions, ko.suggestions)}$`);
 export const mentionsCookies = patternTest(anyOf(en.cookieNotices, ko.cookieNotices));
+export const mentionsSite = patternTest(anyOf(en.siteWords, ko.siteWords));
 export const mentionsMessage = patternTest(anyOf(en.messageWords, ko.messageWords));
 export const endsWithViews = patternTest(` ${anyOf(en.viewCounts, ko.viewCounts)}$`);
 export const startsAtHome = patternTest(`^${anyOf(en.homeWords, ko.homeWords)} ?[>›»/]`);

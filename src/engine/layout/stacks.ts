@@ -36,12 +36,10 @@ export function findStacks(rows: Row[], neighboursOf: NeighboursOf): Line[][] {
   const stackEndingIn = new Map<Line, Line[]>();
   for (const line of rows.flat()) {
     const { above } = neighboursOf(line);
-    let stack =
-      above && areStacked(above, line) && areAligned(above, line)
-        ? stackEndingIn.get(above)
-        : undefined;
-    if (above && stack) stackEndingIn.delete(above);
-    else stacks.push((stack = []));
+    const fits = above !== undefined && areStacked(above, line) && areAligned(above, line);
+    const stack = (fits && stackEndingIn.get(above)) || [];
+    if (fits) stackEndingIn.delete(above);
+    if (stack.length === 0) stacks.push(stack);
     stack.push(line);
     stackEndingIn.set(line, stack);
   }

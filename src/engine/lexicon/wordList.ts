@@ -1,6 +1,6 @@
 import { remember } from "../values/remember";
 
-/** Reads a table written as entries apart by commas. */
+/** Reads a table written as entries apart by commas. In a pattern, `\x2c` stands for a comma. */
 export const wordList = (table: string): string[] =>
   table
     .split(",")

@@ -14,6 +14,15 @@ const SMALLEST_CAPTION = 0.9;
 /** A title stands among this many first entries. */
 const FIRST_ENTRIES = 6;
 const MOST_TITLES = 3;
+/** What each sign is worth, where the body's size is worth 1. */
+const RANK = {
+  caption: 0.5,
+  bracketed: 1,
+  length: 0.2,
+  fullLength: 20,
+  perPosition: 0.05,
+  figures: 0.1,
+};
 /** A line under this share of the best one's rank is a subtitle or a heading. */
 const RIVAL_RANK = 0.8;
 /** The share of a title that is words rather than dates and amounts, at least. */
@@ -51,10 +60,17 @@ function rankOf(entry: Entry, position: number, leads: boolean, screen: Screen):
   const { text } = entry;
   const size = entry.size / screen.bodySize;
   if (size > (leads && !endsSentence(text) ? TITLE_SIZE.first : TITLE_SIZE.later)) {
-    return 1 + size + Math.min(text.length, 20) / 100 - position / 20 - Number(hasValue(text)) / 10;
+    const length = Math.min(text.length / RANK.fullLength, 1);
+    return (
+      RANK.bracketed +
+      size +
+      RANK.length * length -
+      RANK.perPosition * position -
+      (hasValue(text) ? RANK.figures : 0)
+    );
   }
-  if (/^\[.{6,}\]$/.test(text)) return 1;
-  return position === 0 && isCaption(entry, screen) ? 0.5 : 0;
+  if (/^\[.{6,}\]$/.test(text)) return RANK.bracketed;
+  return position === 0 && isCaption(entry, screen) ? RANK.caption : 0;
 }
 
 function findOwnTitles(units: Unit[], screen: Screen): string[] {

@@ -94,6 +94,8 @@ describe("kept, though it looks like decoration", () => {
     "a sighting": ["Last seen on Oct 3 near the tennis courts"],
     "a path through menus": ["Open Settings > Wi-Fi > Add network"],
     "a code": ["4821"],
+    "an offer that begins like a button": ["Save 20%"],
+    "a word that stands alone and before an amount": ["eggs", "milk", "eggs 12"],
     "one-syllable words": ["토, 일"],
   };
   for (const [name, texts] of Object.entries(lines)) {
@@ -125,6 +127,24 @@ describe("kept, though it looks like decoration", () => {
   test("the wrapped last word of a sentence", () => {
     const lines = ["Pick the photos that you like best and then press", "Save"];
     assert.deepEqual(textsOf(stack(300, lines)), [lines.join(" ")]);
+  });
+
+  test("cookies in a recipe", () => {
+    const line = "For the base we use cookies and butter.";
+    assert.deepEqual(textsOf(prose(300), at(16, 600, line)), [...PROSE, line]);
+  });
+
+  test("small times at the end of a table's rows", () => {
+    const rows = [
+      ["Departs", "09:42"],
+      ["Change", "10:15"],
+      ["Arrives", "11:05"],
+    ];
+    const blocks = rows.flatMap(([label, time], i) => [
+      at(16, 150 + 34 * i, label),
+      at("right", 150 + 34 * i, time, 12),
+    ]);
+    assert.deepEqual(textsOf(blocks, prose(400)), [...rows.map((row) => row.join(" ")), ...PROSE]);
   });
 
   test("the first line of a cropped image", () => {

@@ -37,3 +37,10 @@ test("the middle of a scroll has none", () => {
   ];
   assert.deepEqual(read(statusBar, ...blocks, prose(300)).titles, []);
 });
+
+test("the bar's title is one only when the text speaks of it", () => {
+  const text = stack(150, ["Stir the miso with mirin.", "Brush it over the salmon."]);
+  const titlesUnder = (bar) => read(statusBar, at("center", 72, bar, 17), text).titles;
+  assert.deepEqual(titlesUnder("Miso Glazed Salmon"), ["Miso Glazed Salmon"]);
+  assert.deepEqual(titlesUnder("Weeknight Kitchen"), []);
+});

@@ -7,18 +7,18 @@ export const controls = wordList(`
   shop now, order now, book now, apply now, pay now, join now, learn more, read more, show more,
   show less, see more, see less, see all, view all, view more, load more, show all, more info,
   see translation, translate, translate post, sign in, sign up, sign out, log in, log out, login,
-  follow, following, follow back, unfollow, subscribe, subscribed, reply, reply all, forward, share,
-  repost, retweet, quote, like, comment, bookmark, copy, copy link, copy text, copy code, select text,
-  select all, clear all, pin, unpin, edit, edited, delete, dismiss, undo, install, download, print,
-  back to top, jump to recipe, get directions, get started, get tickets, make offer, checkout,
-  proceed to checkout, accept all, reject all, manage settings, mark as read, inbox, to me, online,
-  typing, active now, delivered, seen, read aloud, view in browser, open in app, open app, use app,
-  skip to content, write a review, not now, got a question, see details, view details, aa, cc, alt,
-  imessage, search, cancel, close, back, done, next, previous, skip, filter, filters, sort, sort by,
-  most relevant, top comments, newest first, verified purchase, helpful, report, pinned, op, live,
-  new, new arrival, best seller, bestseller, save, saved, join, joined, send, rsvp, upvote, award,
-  swipe up to open, press home to unlock, swipe to unlock, new messages, unread messages,
-  enter passcode, emergency, emergency call,
+  follow, following, follow back, unfollow, subscribe, subscribed, reply, reply all, forward,
+  share, repost, retweet, quote, like, comment, bookmark, copy, copy link, copy text, copy code,
+  select text, select all, clear all, pin, unpin, edit, edited, delete, dismiss, undo, install,
+  download, print, back to top, jump to recipe, get directions, get started, get tickets,
+  make offer, checkout, proceed to checkout, accept all, reject all, manage settings, mark as read,
+  inbox, to me, online, typing, active now, delivered, seen, read aloud, view in browser,
+  open in app, open app, use app, skip to content, write a review, not now, got a question,
+  see details, view details, aa, cc, alt, imessage, search, cancel, close, back, done, next,
+  previous, skip, filter, filters, sort, sort by, most relevant, top comments, newest first,
+  verified purchase, helpful, report, pinned, op, live, new, new arrival, best seller, bestseller,
+  save, saved, join, joined, send, rsvp, upvote, award, swipe up to open, press home to unlock,
+  swipe to unlock, new messages, unread messages, enter passcode, emergency, emergency call,
   quote this post, copy link to post
 `);
 
@@ -27,26 +27,25 @@ export const destinations = wordList(`
   home, explore, discover, browse, feed, for you, trending, timeline, popular, latest, top, all,
   notifications, alerts, activity, updates, messages, chats, calls, contacts, profile, account, me,
   you, settings, more, menu, library, favorites, favourites, wishlist, cart, bag, basket, orders,
-  shop, store, categories, deals, overview, details, about, reviews, photos, videos, posts, replies,
-  comments, media, info, description, specs, map, maps, directions, call, website, start, news,
-  events, groups, community, trips, tickets, wallet, calendar, camera, clock, weather, notes, mail,
-  music, files, reminders, folders, lists, recipes, ingredients, steps, method, nutrition, help, faq,
-  privacy, terms, terms of use, privacy policy, accessibility, contact, contact us, source, going,
-  interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm, accept,
-  decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message, chat,
-  yes, no, maybe, keypad, recents, voicemail, dms,
-  q&a,
-  recipe, item
+  shop, store, categories, deals, overview, details, about, reviews, photos, videos, posts,
+  replies, comments, media, info, description, specs, map, maps, directions, call, website, start,
+  news, events, groups, community, trips, tickets, wallet, calendar, camera, clock, weather, notes,
+  mail, music, files, reminders, folders, lists, recipes, ingredients, steps, method, nutrition,
+  help, faq, privacy, terms, terms of use, privacy policy, accessibility, contact, contact us,
+  source, going, interested, invite, compare, open, apply, book, reserve, order, pay, continue,
+  confirm, accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today,
+  message, chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item
 `);
 
 /** Patterns. How a button's label begins. */
 export const buttonOpenings = wordList(`
   add, apply, book, browse, buy, cancel, change, chat, check, choose, claim, compare, confirm,
-  contact, continue, copy, create, download, edit, email, enrol+, explore, find, get, go, hide, join,
-  jump, leave, load, manage, mark, message, open, order, pay, play, print, proceed, quote, rate, read,
-  redeem, register, remind, remove, renew, reply, report, request, reschedule, reserve, return, save,
-  scan, schedule, search, see, select, send, set, share, shop, show, sign, start, submit, subscribe,
-  swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit, watch, write, call, ask
+  contact, continue, copy, create, download, edit, email, enrol+, explore, find, get, go, hide,
+  join, jump, leave, load, manage, mark, message, open, order, pay, play, print, proceed, quote,
+  rate, read, redeem, register, remind, remove, renew, reply, report, request, reschedule, reserve,
+  return, save, scan, schedule, search, see, select, send, set, share, shop, show, sign, start,
+  submit, subscribe, swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit,
+  watch, write, call, ask
 `);
 
 /** Patterns. The grey prompts of search fields. */
@@ -57,27 +56,34 @@ export const messagePrompts = wordList(`
   (?:text |chat |rcs |sms )?message(?: [#@]?\\S+)?, imessage,
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
   (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask anything, say something, start a message,
-  join the (?:conversation|discussion), what do you think, type here, your message, aa, new message
+  join the (?:conversation|discussion), what do you think, type here, your message, aa,
+  new message
 `);
 
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
 export const notices = wordList(`
   (?:view|see|show|read|load|hide) (?:all |more |previous |\\d+ )*(?:comments?|repl(?:y|ies)|reviews|answers|photos|thread),
-  liked by .*, last seen (?:today|yesterday|recently).*, active \\d.* ago, tap here (?:for|to) \\S+(?: \\S+)?, replying to @.*,
-  .* (?:is|are) typing, .* (?:joined|left) the (?:group|chat|channel), .*end-to-end encrypted.*,
-  .*all rights reserved.*, (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*, \\d+ (?:people )?found this helpful,
-  was this .*helpful, sent from my \\S+, swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
+  liked by .*, last seen (?:today|yesterday|recently).*, active \\d.* ago,
+  tap here (?:for|to) \\S+(?: \\S+)?, replying to @.*, .* (?:is|are) typing,
+  .* (?:joined|left) the (?:group|chat|channel), .*end-to-end encrypted.*, .*all rights reserved.*,
+  (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*,
+  \\d+ (?:people )?found this helpful, was this .*helpful, sent from my \\S+,
+  swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
   (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
 
 /** Patterns. Headings over what the app suggests next. */
 export const suggestions = wordList(`
-  you (?:may|might) also (?:like|enjoy), (?:more|related|similar|recommended|suggested|other|popular|trending) (?:recipes|posts|articles|stories|items|products|videos|events|listings|jobs|for you|like this),
-  (?:customers|people) also .*, frequently bought together, up next, read next, more from (?!@).*, more to explore,
-  goes well with, pairs well with, complete the look, recently viewed, (?:others|shoppers) also .*, more by .*
+  you (?:may|might) also (?:like|enjoy),
+  (?:more|related|similar|recommended|suggested|other|popular|trending) (?:recipes|posts|articles|stories|items|products|videos|events|listings|jobs|for you|like this),
+  (?:customers|people) also .*, frequently bought together, up next, read next, more from (?!@).*,
+  more to explore, goes well with, pairs well with, complete the look, recently viewed,
+  (?:others|shoppers) also .*, more by .*
 `);
 
 export const cookieNotices = wordList(`uses? cookies, cookie (?:policy|settings|preferences)`);
+
+export const siteWords = wordList(`site, policy, experience, analytics, brows, privacy, personali`);
 
 export const advertMarks = wordList(`ad, ads, advert, advertisement, sponsored, promoted`);
 
@@ -85,8 +91,8 @@ export const advertMarks = wordList(`ad, ads, advert, advertisement, sponsored, 
 export const counted = wordList(`
   like, likes, comment, comments, reply, replies, share, shares, view, views, repost, reposts,
   retweets, quotes, bookmarks, saves, follower, followers, following, subscribers, member, members,
-  online, review, reviews, rating, ratings, vote, votes, upvotes, reactions, watching, sold, helpful,
-  answers, posts, participants, notes, claps, boosts, favorites, favourites, stars
+  online, review, reviews, rating, ratings, vote, votes, upvotes, reactions, watching, sold,
+  helpful, posts, claps, boosts, favorites, favourites
 `);
 
 /** Words that may stand among counts. */
@@ -100,10 +106,10 @@ export const ages = wordList(`
 
 /** The words of a time stamp or a day divider. */
 export const stampWords = wordList(`
-  am, pm, a, p, m, at, today, yesterday, now, read, seen, sent, delivered, edited, posted, st, nd, rd,
-  th, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun, monday, tuesday, wednesday, thursday,
-  friday, saturday, sunday, jan, feb, mar, apr, may, jun, jul, aug, sep, sept, oct, nov, dec,
-  january, february, march, april, june, july, august, september, october, november, december
+  am, pm, a, p, m, at, today, yesterday, now, read, seen, sent, delivered, edited, posted, st, nd,
+  rd, th, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun, monday, tuesday, wednesday,
+  thursday, friday, saturday, sunday, jan, feb, mar, apr, may, jun, jul, aug, sep, sept, oct, nov,
+  dec, january, february, march, april, june, july, august, september, october, november, december
 `);
 
 export const keyboardRows = wordList(`qwertyuiop, asdfghjkl, zxcvbnm`);

@@ -4,36 +4,42 @@ import { wordList } from "../wordList";
 export const cautions = wordList(`
   caution, warning, beware, danger(?:ous)?, hazard(?:ous)?, toxic, prohibited, forbidden, banned,
   be careful, take care (?:not|when|with), watch out, heads[ -]up, disqualif\\w+, ineligible,
-  non-?refundable, non-?transferable, forfeit\\w*, at your own risk, void, excluded, excludes, except,
+  non-?refundable, non-?transferable, forfeit\\w*, at your own risk, void, excluded, excludes,
+  except,
   (?:not|n't|never) (?:be )?(?:allowed|permitted|accepted|eligible|valid|suitable|refund\\w+|covered|included|recommended|responsible|liable|reimbursed|returned|considered|admitted|safe|available|guaranteed|transferable|supported|intended),
-  cannot(?! (?:thank|wait|believe|recommend|stress)), can't be, must not, mustn't, may not, should not, shouldn't, must never, should never,
+  cannot(?! (?:thank|wait|believe|recommend|stress)), can't be, must not, mustn't, may not,
+  should not, shouldn't, must never, should never,
   no (?:refunds?|returns|exchanges|entry|parking|smoking|pets|exceptions), final sale, allerg\\w+,
-  keep (?:\\w+ )?(?:\\w+ )?(?:away|out of), will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away),
-  not for, may contain, risk of, subject to change, penalt(?:y|ies),
+  keep (?:\\w+ )?(?:\\w+ )?(?:away|out of),
+  will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away), not for, may contain,
+  risk of, subject to change, penalt(?:y|ies),
   (?:we|you|they) can't(?! (?:thank|wait|believe|miss|beat|go wrong)), be fined, scam,
-  (?:not|n't) (?:allow|accept|permit),
-  must be accompanied, (?:will not|won't) be \\w+ed, charged an? (?:\\S+ )?fee
+  (?:not|n't) (?:allow|accept|permit), must be accompanied, (?:will not|won't) be \\w+ed,
+  charged an? (?:\\S+ )?fee
 `);
 
 /** Patterns. The same, but only at the start of a sentence or a clause. */
 export const cautionOpenings = wordList(`
-  do not, don'?t(?! (?:worry|miss|know|think|mind|have|really))  , never(?! (?:mind|\\w+ed|\\w+[^s]s|worn|been)\\b), avoid, careful, important,
-  (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware, no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site))
+  do not, don'?t(?! (?:worry|miss|know|think|mind|have|really)),
+  never(?! (?:mind|\\w+ed|\\w+[^s]s|worn|been)\\b), avoid, careful, important,
+  (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware,
+  no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site))
 `);
 
 /** Patterns. How a line that names a source begins. */
 export const sourceOpenings = wordList(`
-  (?:sources?|credits?|references?|photos?|via|citation|ref): , (?:recipe )?adapted from, (?:photos?|recipe|written|words) by,
-  via @, source\\b, courtesy of,
+  (?:sources?|credits?|references?|photos?|via|citation|ref):, (?:recipe )?adapted from,
+  (?:photos?|recipe|written|words) by, via @, source\\b, courtesy of,
   (?:organi[sz]ed|published) by, organi[sz]er:
 `);
 
 export const cautionHeadings = wordList(`
-  please note, important, important information, important notes, important notice, warning, warnings,
-  caution, cautions, precautions, safety, safety information, safety notes, safety warnings,
-  restrictions, exclusions, fine print, the fine print, small print, the small print, disclaimer,
-  things to avoid, what to avoid, not allowed, prohibited items, watch out, attention, allergens,
-  house rules, before you go, know before you go, terms and conditions, terms & conditions
+  please note, important, important information, important notes, important notice, warning,
+  warnings, caution, cautions, precautions, safety, safety information, safety notes,
+  safety warnings, restrictions, exclusions, fine print, the fine print, small print,
+  the small print, disclaimer, things to avoid, what to avoid, not allowed, prohibited items,
+  watch out, attention, allergens, house rules, before you go, know before you go,
+  terms and conditions, terms & conditions
 `);
 
 export const amountHeadings = wordList(`ingredients`);
@@ -49,27 +55,29 @@ export const referenceHeadings = wordList(`
 /** Headings that say nothing of the subject. */
 export const plainHeadings = wordList(`
   you will need, what you need, what you'll need, notes, tips, overview, summary, details,
-  description, about, about this item, about this product, about this event, product details, features,
-  key features, highlights, specifications, specs, at a glance, how to apply, how to enter,
-  how it works, how to use, what to do, eligibility, requirements, key dates, nutrition, reviews,
-  customer reviews, comments, order summary, information, equipment, good to know, introduction
+  description, about, about this item, about this product, about this event, product details,
+  features, key features, highlights, specifications, specs, at a glance, how to apply,
+  how to enter, how it works, how to use, what to do, eligibility, requirements, key dates,
+  nutrition, reviews, customer reviews, comments, order summary, information, equipment,
+  good to know, introduction
 `);
 
 /** Names of facts, which may stand above their value. */
 export const labels = wordList(`
-  date, dates, time, when, where, date and time, date & time, venue, location, address, place, deadline,
-  price, cost, fee, entry fee, total, subtotal, amount, amount due, due date, balance, prize, hours,
-  opening hours, phone, email, website, contact, host, organizer, organiser, check-in, check-out,
-  checkout, guests, departs, arrives, departure, arrival, gate, seat, seats, boarding, flight, platform,
-  passenger, confirmation code, confirmation number, booking reference, order number, tracking number,
-  estimated delivery, prep, prep time, cook, cook time, total time, serves, servings, yield, calories,
-  duration, size, weight, colour, color, material, salary, pay, expires, valid until, difficulty
+  date, dates, time, when, where, date and time, date & time, venue, location, address, place,
+  deadline, price, cost, fee, entry fee, total, subtotal, amount, amount due, due date, balance,
+  prize, hours, opening hours, phone, email, website, contact, host, organizer, organiser,
+  check-in, check-out, checkout, guests, departs, arrives, departure, arrival, gate, seat, seats,
+  boarding, flight, platform, passenger, confirmation code, confirmation number, booking reference,
+  order number, tracking number, estimated delivery, prep, prep time, cook, cook time, total time,
+  serves, servings, yield, calories, duration, size, weight, colour, color, material, salary, pay,
+  expires, valid until, difficulty
 `);
 
 /** Last words that make a few words the name of a fact. */
-export const labelHeads = wordList(
-  `date, time, fee, prize, price, limit, number, code, total, paid, due, deadline, amount`,
-);
+export const labelHeads = wordList(`
+  date, time, fee, prize, price, limit, number, code, total, paid, due, deadline, amount
+`);
 
 /** Labels whose value is a place, so that its numbers count nothing. */
 export const placeLabels = wordList(`address, location, venue, where, place`);
