@@ -3,20 +3,32 @@ import { Worker } from "node:worker_threads";
 
 import { wrap } from "comlink";
 import nodeEndpoint from "comlink/dist/umd/node-adapter";
+import { buildSync } from "esbuild";
 // sharp must load on the main thread first, or its libraries unload with the first worker to end.
 import "sharp";
 
-import { createPooledRecognizer, type ImageReader } from "../ocr/pool";
+import { createPooledRecognizer, type ImageReader, MAX_THREADS } from "../ocr/pool";
 import type { Files, Recognizer } from "../types";
 
-const MAX_THREADS = 4;
-
 export function createNodeRecognizer(files: Files): Recognizer {
+  let script: string | undefined;
   return createPooledRecognizer(files, Math.min(availableParallelism(), MAX_THREADS), (onCrash) => {
-    const worker = new Worker(require.resolve("./recognizerWorker"), {
-      execArgv: ["--require", require.resolve("tsx/cjs")],
-    });
+    const worker = new Worker((script ??= bundleWorker()), { eval: true, execArgv: [] });
     worker.on("error", onCrash);
     return { reader: wrap<ImageReader>(nodeEndpoint(worker)), end: () => worker.terminate() };
   });
+}
+
+/** Bundled as for the browser, since tsx's wrappers around functions and imports slow the pixel work. */
+function bundleWorker(): string {
+  const entry = require.resolve("./recognizerWorker");
+  const { outputFiles } = buildSync({
+    entryPoints: [entry],
+    bundle: true,
+    write: false,
+    platform: "node",
+    external: ["sharp"],
+    banner: { js: `require = require("node:module").createRequire(${JSON.stringify(entry)});` },
+  });
+  return outputFiles[0]!.text;
 }

@@ -6,6 +6,6 @@ export const modelPath = (language: Language): string =>
   require.resolve(`@tesseract.js-data/${language}/4.0.0_best_int/${language}.traineddata.gz`);
 
 export const installedAssets: TesseractAssets = {
-  core: (name) => (require(`tesseract.js-core/${name}`) as () => Promise<Core>)(),
+  core: (name) => (require(require.resolve(`tesseract.js-core/${name}`)) as () => Promise<Core>)(),
   model: (language) => readFile(modelPath(language)),
 };

@@ -1,8 +1,9 @@
 import { centerY, enclose, right } from "../../engine/geometry";
-import type { Block, Box, Word } from "../../engine/types";
+import type { Block, Box } from "../../engine/types";
+import { onBand } from "./block";
 import { guess } from "./guesses";
 import { fillOf, type Ink } from "./ink";
-import type { Mark } from "./marks";
+import { isInverse, type Mark } from "./mark";
 import { mean } from "./statistics";
 import type { Tesseract } from "./tesseract";
 
@@ -17,41 +18,39 @@ const ATTEMPTS = [
 ] as const;
 
 /** The number that a short line shows alone, as on a step's badge, or null if it shows none. */
-export function readNumber(
-  tesseract: Tesseract,
-  ink: Ink,
-  isOnBadge: boolean,
-): { text: string; confidence: number } | null {
+export function readNumber(tesseract: Tesseract, ink: Ink, isOnBadge: boolean): Block | null {
   const { cells } = ink;
-  const { y, h, w } = enclose(cells);
+  const box = enclose(cells);
+  const { w, h } = box;
+  const band = { top: box.y, height: h };
+  const found = (text: string, confidence: number): Block => {
+    const word = { text, ...onBand(box, band) };
+    return { ...word, confidence, words: [word] };
+  };
   if (cells.length > (isOnBadge ? 2 : 1) || cells.some((cell) => cell.h < 0.85 * h)) return null;
   if (w > (cells.length === 2 ? 1.7 : isOnBadge ? 1.15 : 0.9) * h) return null;
   // A bare stroke is a cursor or a divider, unless it stands on a badge.
   if (cells.length === 1 && fillOf(ink, cells[0]!) > 0.85)
-    return isOnBadge && w < 0.3 * h ? { text: "1", confidence: 0.6 } : null;
+    return isOnBadge && w < 0.3 * h ? found("1", 0.6) : null;
 
   for (const attempt of ATTEMPTS) {
-    const guesses = guess(tesseract, ink, cells, { ...attempt, band: { top: y, height: h } });
-    const text = guesses.map((found) => found.text).join("");
+    const guesses = guess(tesseract, ink, cells, { ...attempt, band });
+    const text = guesses.map((character) => character.text).join("");
     const confidence = mean(guesses.map(({ chance }) => chance));
     if (confidence < 0.7 || text.length !== cells.length) continue;
-    if (/^\d+$/.test(text)) return { text, confidence };
+    if (/^\d+$/.test(text)) return found(text, confidence);
     if (confidence > 0.95) break;
   }
   return null;
 }
 
-/** A number in a thin ring is the character ①, and any other badge shows a plain number. */
-export function ringedForm(number: string, digit: Mark, badge: Mark): Word | null {
-  const isRinged =
-    digit.h > 0.25 * badge.h &&
-    Math.abs(digit.ground - badge.ground) < Math.abs(digit.ground - badge.ink) &&
-    +number >= 1 &&
-    +number <= LAST_RINGED;
-  const { x, y, w, h } = badge;
-  return isRinged
-    ? { text: String.fromCharCode(RINGED_ONE + Number(number) - 1), x, y, w, h }
-    : null;
+/** A number in a thin ring is the character ①. Null on any other badge, which shows a plain number. */
+export function ringedForm({ text, confidence }: Block, digit: Mark, badge: Mark): Block | null {
+  const number = Number(text);
+  if (isInverse(digit, badge) || digit.h < 0.25 * badge.h || number < 1 || number > LAST_RINGED)
+    return null;
+  const word = { text: String.fromCharCode(RINGED_ONE + number - 1), ...enclose([badge]) };
+  return { ...word, confidence, words: [word] };
 }
 
 /** Puts a ringed number back into the line that it opens or interrupts. */

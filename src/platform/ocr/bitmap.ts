@@ -20,10 +20,12 @@ export function toGrey(image: Rgba): Bitmap {
   const { data } = image;
   const grey = createBitmap(image.width, image.height);
   const shades = grey.data;
+  const pixels = new DataView(data.buffer, data.byteOffset, data.byteLength);
   let opacity = 255;
-  for (let i = 0, at = 0; i < shades.length; i++, at += 4) {
-    shades[i] = (77 * data[at]! + 150 * data[at + 1]! + 29 * data[at + 2]!) >> 8;
-    opacity &= data[at + 3]!;
+  for (let i = 0; i < shades.length; i++) {
+    const pixel = pixels.getInt32(4 * i, true);
+    shades[i] = (77 * (pixel & 255) + 150 * ((pixel >> 8) & 255) + 29 * ((pixel >> 16) & 255)) >> 8;
+    opacity &= pixel >> 24;
   }
   if (opacity < 255) flatten(shades, data);
   return grey;

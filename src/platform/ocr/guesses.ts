@@ -17,27 +17,16 @@ export interface Guess {
   spaced: boolean;
 }
 
-/** Each model's input height, the width of its steps, and where it expects the band. */
+/**
+ * In pixels of each model's input: its height, the height and the middle of the band at which it
+ * reads screen text best, and the margin before a line. English sees a quote in a wider margin.
+ */
 const INPUTS = {
-  kor: {
-    height: 48,
-    stride: 3,
-    band: 20.5,
-    middle: 23,
-    margin: 8,
-    stretch: 1,
-  },
-  eng: {
-    height: 36,
-    stride: 3,
-    band: 19.5,
-    middle: 17.2,
-    margin: 4,
-    stretch: 1,
-  },
+  kor: { height: 48, band: 20.5, middle: 23, margin: 8 },
+  eng: { height: 36, band: 19.5, middle: 17.2, margin: 4 },
 };
-
 const END_MARGIN = 8;
+const STEP_WIDTH = 3;
 
 export interface Attempt {
   language: Language;
@@ -57,7 +46,7 @@ export function guess(
   const { language, band, zoom = 1, stretch = 1 } = attempt;
   const input = INPUTS[language];
   const scaleY = (input.band * zoom) / band.height;
-  const scaleX = scaleY * input.stretch * stretch;
+  const scaleX = scaleY * stretch;
   const [left, end] = [cells[0]!.x, right(cells.at(-1)!)];
   const width = Math.ceil((end - left) * scaleX) + input.margin + END_MARGIN;
   const start = left - input.margin / scaleX;
@@ -83,7 +72,7 @@ export function guess(
           {
             text: plainForm(text),
             chance,
-            x: start + (((first + last) / 2 + 0.5) * input.stride) / scaleX,
+            x: start + (((first + last) / 2 + 0.5) * STEP_WIDTH) / scaleX,
             spaced: spelled[at - 1]?.text === " ",
           },
         ],

@@ -2,7 +2,7 @@ import { bottom, enclose, right } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
 import { type Bitmap, createBitmap } from "./bitmap";
 import { cluster } from "./clusters";
-import type { Mark } from "./marks";
+import type { Mark } from "./mark";
 
 /** The marks of one line alone, lifted off their ground: 0 is bare and 255 is full ink. */
 export interface Ink extends Box {
@@ -105,7 +105,7 @@ function inkedColumns({ width, height, data }: Bitmap, origin: Box): Box[] {
 }
 
 /** Joins boxes that follow each other without a gap, until they are `widest` wide. */
-export function joinTouching(boxes: readonly Box[], widest = Infinity): Box[] {
+function joinTouching(boxes: readonly Box[], widest = Infinity): Box[] {
   const joined: Box[] = [];
   for (const box of boxes) {
     const open = joined.at(-1);

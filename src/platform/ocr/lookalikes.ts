@@ -6,23 +6,7 @@ import { misfit, shapeOf } from "./shapes";
 import { best } from "./statistics";
 
 /** Characters drawn alike but for their size or place in the line, which the models barely see. */
-const TWINS = [
-  "0o",
-  "Oo",
-  "9g",
-  "8g",
-  "cC",
-  "sS",
-  "vV",
-  "wW",
-  "xX×",
-  "zZ",
-  "pP",
-  ".,·•",
-  "*•·",
-  "-—_",
-  ":;",
-];
+const TWINS = "0o Oo 9g 8g cC sS vV wW xX× zZ pP .,·• *•· -—_ :;".split(" ");
 
 /** The Korean model's full-width and jamo stand-ins for common characters. */
 const PLAIN: Record<string, string> = {
@@ -43,40 +27,39 @@ const PLAIN: Record<string, string> = {
 
 export const plainForm = (text: string): string => PLAIN[text] ?? text;
 
-/** Swaps a character for its twin where the ink plainly has the twin's size and place. */
+/** Swaps a character for its look-alike where the ink plainly shows the other one. */
 export function refit(glyph: Glyph, ink: Ink, band: Band): Glyph {
-  if (
-    glyph.text === "h" &&
-    glyph.misfit === 0 &&
-    strokesDownMiddle(glyph, ink) === 2 &&
-    isInkedAt(ink, centerX(glyph), bottom(glyph) - 1.5)
-  )
-    return { ...glyph, text: "b" };
-  if (glyph.text === "e" && glyph.misfit === 0 && !hasCrossbar(glyph, ink))
-    return { ...glyph, text: "c" };
-  if (
-    glyph.text === "1" &&
-    glyph.chance < 0.9 &&
-    glyph.w < 0.2 * glyph.h &&
-    fillOf(ink, glyph) > 0.9
-  )
-    return { ...glyph, text: "l", chance: 0.9 };
-  // The model splits its belief between I and l, which `settleWord` tells apart.
-  if (/[Il]/.test(glyph.text) && glyph.misfit === 0 && glyph.w < 0.25 * glyph.h)
-    return { ...glyph, chance: Math.max(glyph.chance, 0.9) };
-  // A bar that ends at the baseline is a letter.
-  if (glyph.text === "|" && bottom(glyph) < band.top + 1.07 * band.height)
-    return {
-      ...glyph,
-      text: "I",
-      chance: Math.max(glyph.chance, 0.9),
-      misfit: misfit(shapeOf("I"), glyph, band),
-    };
-  if (glyph.text === "-" && glyph.w < 1.3 * glyph.h) glyph = { ...glyph, text: "·" };
-  if (glyph.text === "," && glyph.h < 1.3 * glyph.w && glyph.h < 0.25 * band.height)
+  const { text, w, h } = glyph;
+  const fits = glyph.misfit === 0;
+  if (text === "h" && fits && hasBowl(glyph, ink)) return { ...glyph, text: "b" };
+  if (text === "e" && fits && !hasCrossbar(glyph, ink)) return { ...glyph, text: "c" };
+  if (text === "," && h < 1.3 * w && h < 0.25 * band.height)
     return { ...glyph, text: ".", misfit: 0 };
-  if (glyph.text === "0" && glyph.w > 0.95 * glyph.h && glyph.h > 0.85 * band.height)
+  if (text === "-" && w < 1.3 * h) return bestTwin({ ...glyph, text: "·" }, band);
+  // No zero is as wide as it is tall.
+  if (text === "0" && w > 0.95 * h && h > 0.85 * band.height)
     return { ...glyph, misfit: glyph.misfit + 3 };
+
+  // The model splits its belief over these bars, and `settleWord` tells them apart.
+  const letter = barLetter(glyph, ink, band);
+  if (!letter) return bestTwin(glyph, band);
+  return {
+    ...glyph,
+    text: letter,
+    chance: Math.max(glyph.chance, 0.9),
+    misfit: misfit(shapeOf(letter), glyph, band),
+  };
+}
+
+/** The letter that an upright bar on the baseline stands for. */
+function barLetter(glyph: Glyph, ink: Ink, band: Band): string | null {
+  const { text, w, h, chance } = glyph;
+  if (text === "|") return bottom(glyph) < band.top + 1.07 * band.height ? "I" : null;
+  if (text === "1") return chance < 0.9 && w < 0.2 * h && fillOf(ink, glyph) > 0.9 ? "l" : null;
+  return /[Il]/.test(text) && glyph.misfit === 0 && w < 0.25 * h ? text : null;
+}
+
+function bestTwin(glyph: Glyph, band: Band): Glyph {
   const twins = TWINS.filter((group) => group.includes(glyph.text)).join("");
   if (!twins) return glyph;
   const misfitAs = (text: string): number => misfit(shapeOf(text), glyph, band);
@@ -86,17 +69,17 @@ export function refit(glyph: Glyph, ink: Ink, band: Band): Glyph {
   return { ...glyph, text, misfit: Math.max(glyph.misfit - gain, 0) };
 }
 
-/** The most strokes that every column near the middle of a glyph crosses: 1 for h and 2 for b. */
-function strokesDownMiddle(glyph: Glyph, ink: Ink): number {
-  const counts = [0.4, 0.5, 0.6].map((share) => {
-    const x = glyph.x + share * glyph.w;
+/** Two strokes down the middle, the lower one on the baseline, which a b has and an h lacks. */
+function hasBowl(glyph: Glyph, ink: Ink): boolean {
+  const strokesAt = (x: number): number => {
     let strokes = 0;
     for (let y = glyph.y; y < bottom(glyph); y++) {
       if (isInkedAt(ink, x, y) && (y === glyph.y || !isInkedAt(ink, x, y - 1))) strokes++;
     }
     return strokes;
-  });
-  return Math.min(...counts);
+  };
+  const isClosed = isInkedAt(ink, centerX(glyph), bottom(glyph) - 1.5);
+  return isClosed && [0.4, 0.5, 0.6].every((share) => strokesAt(glyph.x + share * glyph.w) >= 2);
 }
 
 /** Even the faintest stroke through the middle, which an e has and a c lacks. */
@@ -110,11 +93,10 @@ function hasCrossbar(glyph: Glyph, ink: Ink): boolean {
 /** Settles, by the rest of the word, the characters that most typefaces draw the same: I and l, O and 0. */
 export const settleWord = (word: string): string =>
   word
-    .replace(/(?<=[a-z])[I|](?=[a-z]|\W*$)/g, "l")
+    .replace(/(?<=[a-z])[I|](?=[aeiouyl]|\W*$)/g, "l")
     .replace(/^(\W*)l(?=$|['’][a-z]|[cdf-hjkmnp-tvwx]|[A-Z]{2})/, "$1I")
-    .replace(/^[I1](?=bs?\W*$)/, "l")
+    .replace(/^I(?=bs?\W*$)/, "l")
     .replace(/(?<=[A-Z]{2})l(?![a-z])|(?<=\bA)l(?![a-z])|(?<=[A-Z])l(?=[A-Z])/g, "I")
     .replace(/(?<![A-Za-z])(?:\d|O(?=[.,:]?\d\d))[\dOo.,:]*(?![A-Za-z])/g, (number) =>
       number.replace(/o/gi, "0"),
-    )
-    .replace(/^0(?=[A-Z]+(?![\da-z]))/, "O");
+    );

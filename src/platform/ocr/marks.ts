@@ -2,26 +2,8 @@ import { bottom, centerX, centerY, right } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
 import type { Bitmap } from "./bitmap";
 import { indexBoxes } from "./clusters";
-import { type Outline, traceOutlines } from "./outlines";
-
-/** A letter, a part of one, or a few that touch. Some icons and specks pass for marks too. */
-export interface Mark extends Outline {
-  /** The shades of the mark and of what it lies on. */
-  ink: number;
-  ground: number;
-  /** The share of its surroundings that is plain ground. Low in photos. */
-  calm: number;
-  /** The share of its box that is inked. */
-  fill: number;
-  /** The share of its box that is neither ink, ground nor an edge. High in emoji and photos. */
-  shading: number;
-  /** How many strokes a row or a column crosses on average. About 1 for a blob or a bar. */
-  crossings: number;
-  /** The same for rows alone. It grows with each letter that touches the next. */
-  stems: number;
-  /** The small circle or square around it, as on a step's number. */
-  badge: Mark | null;
-}
+import { isInverse, type Mark, measure } from "./mark";
+import { traceOutlines } from "./outlines";
 
 const FAINTEST_INK = 28;
 /** In shorter sides of the image, but never less than `TALLEST_IN_PIXELS`. */
@@ -43,14 +25,12 @@ export function findMarks(grey: Bitmap): Mark[] {
   const encloses = (outer: Mark, inner: Mark): boolean =>
     RAYS.every(({ dx, dy }) => {
       let [x, y] = [Math.floor(centerX(inner)), Math.floor(centerY(inner))];
-      for (
-        ;
-        x >= outer.x && x < right(outer) && y >= outer.y && y < bottom(outer);
-        x += dx, y += dy
-      ) {
+      while (x >= outer.x && x < right(outer) && y >= outer.y && y < bottom(outer)) {
         const at = y * grey.width + x;
         // A diagonal ray could slip between two pixels of a thin outline.
         if (labels[at] === outer.label || labels[at + dx] === outer.label) return true;
+        x += dx;
+        y += dy;
       }
       return false;
     });
@@ -95,10 +75,6 @@ const isFrame = (outer: Mark, held: readonly Mark[]): boolean =>
   outer.w > 2 * outer.h &&
   held.filter(({ h, crossings }) => h < 0.55 * outer.h && crossings > 1.3).length >= 3;
 
-/** Whether `inner` lies on `outer` itself, as a hole or a button's label does, or on its ground. */
-const isInverse = (inner: Mark, outer: Mark): boolean =>
-  Math.abs(inner.ground - outer.ground) > Math.abs(inner.ground - outer.ink);
-
 /** Tells a label on a button, or a digit in a ring, from the hole of a letter. */
 function isContent(inner: Mark, outer: Mark): boolean {
   if (inner.h < 7 || outer.w < 0.8 * outer.h) return false;
@@ -111,80 +87,4 @@ function isContent(inner: Mark, outer: Mark): boolean {
     inner.w < (inner.fill < 0.6 ? 0.85 : 0.65) * inner.h &&
     inner.w * inner.h * inner.fill < 0.1 * outer.w * outer.h;
   return isCentered && isLikeOne && inner.h > 0.28 * outer.h && outer.w < 1.25 * outer.h;
-}
-
-function measure(outline: Outline, grey: Bitmap, labels: Int32Array): Mark {
-  const { width, data } = grey;
-  // An outline starts one pixel before its ink.
-  const { label, x, y, w, h } = outline;
-  const around = surroundings(outline, grey).sort();
-  const ground = around[around.length >> 1]!;
-
-  let [darkest, lightest] = [255, 0];
-  for (let row = y; row < y + h; row++) {
-    for (let at = row * width + x, end = at + w; at < end; at++) {
-      const shade = data[at]!;
-      if (shade < darkest) darkest = shade;
-      if (shade > lightest) lightest = shade;
-    }
-  }
-  const ink = ground - darkest > lightest - ground ? darkest : lightest;
-  const contrast = Math.abs(ink - ground);
-
-  let [inked, shaded, rowStarts, columnStarts] = [0, 0, 0, 0];
-  const isInk = (at: number): boolean => 2 * Math.abs(data[at]! - ink) < contrast;
-  for (let row = y + 1; row < y + h; row++) {
-    for (let at = row * width + x + 1, end = at + w - 1; at < end; at++) {
-      const distance = Math.abs(data[at]! - ink);
-      if (
-        labels[at] === 0 &&
-        3.3 * distance > contrast &&
-        5 * Math.abs(data[at]! - ground) > contrast
-      )
-        shaded++;
-      if (2 * distance >= contrast) continue;
-      inked++;
-      if (!isInk(at - 1)) rowStarts++;
-      if (!isInk(at - width)) columnStarts++;
-    }
-  }
-  let plain = 0;
-  for (const shade of around) if (6 * Math.abs(shade - ground) <= contrast) plain++;
-
-  const area = (w - 1) * (h - 1);
-  return {
-    label,
-    x,
-    y,
-    w,
-    h,
-    ink,
-    ground,
-    calm: plain / around.length,
-    fill: inked / area,
-    shading: shaded / area,
-    crossings: Math.max(rowStarts / (h - 1), columnStarts / (w - 1)),
-    stems: rowStarts / (h - 1),
-    badge: null,
-  };
-}
-
-/** The shades on a frame just outside the box. */
-function surroundings(box: Box, { width, height, data }: Bitmap): Uint8Array {
-  const [left, top] = [Math.max(box.x - 1, 0), Math.max(box.y - 1, 0)];
-  const [last, lowest] = [
-    Math.min(right(box) + 1, width - 1),
-    Math.min(bottom(box) + 1, height - 1),
-  ];
-  const shades = new Uint8Array(2 * (last - left + lowest - top));
-  let count = 0;
-  for (let x = left; x < last; x++) {
-    shades[count++] = data[top * width + x]!;
-    shades[count++] = data[lowest * width + x + 1]!;
-  }
-  for (let y = top; y < lowest; y++) {
-    shades[count++] = data[(y + 1) * width + left]!;
-    shades[count++] = data[y * width + last]!;
-  }
-  return shades;
 }

@@ -68,14 +68,23 @@ export function traceOutlines(grey: Bitmap): Outlines {
 
 /** How sharply each pixel differs from the next to its right or below, and each tile's sharpest. */
 function measureEdges({ width, height, data }: Bitmap): { edges: Uint8Array; peaks: Bitmap } {
+  const words = new DataView(data.buffer, data.byteOffset, data.byteLength);
   const edges = new Uint8Array(width * height);
   const peaks = createBitmap(Math.ceil(width / TILE), Math.ceil(height / TILE));
   for (let y = 0; y < height - 1; y++) {
     const tiles = (y >> 2) * peaks.width;
     for (let x = 0, at = y * width; x < width - 1; x++, at++) {
+      // Most of a screen is flat, which four pixels at a time show.
+      if (x < width - 4) {
+        const four = words.getInt32(at, true);
+        if (four === words.getInt32(at + 1, true) && four === words.getInt32(at + width, true)) {
+          x += 3;
+          at += 3;
+          continue;
+        }
+      }
       const across = data[at + 1]! - data[at]!;
       const down = data[at + width]! - data[at]!;
-      if ((across | down) === 0) continue;
       const edge = Math.max(Math.abs(across), Math.abs(down));
       edges[at] = edge;
       if (edge > peaks.data[tiles + (x >> 2)]!) peaks.data[tiles + (x >> 2)] = edge;

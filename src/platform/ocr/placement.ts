@@ -4,13 +4,17 @@ import type { Band } from "./band";
 import type { Guess } from "./guesses";
 import { isSyllable, misfit, shapeOf } from "./shapes";
 
-/** A recognized character on its ink: the slices `from` up to `to` of its line. */
-export interface Glyph extends Box {
+/** The slices `from` up to `to` of a line. */
+export interface Stretch {
+  from: number;
+  to: number;
+}
+
+/** A recognized character on its ink. */
+export interface Glyph extends Box, Stretch {
   text: string;
   chance: number;
   spaced: boolean;
-  from: number;
-  to: number;
   /** How badly the ink suits the character. */
   misfit: number;
 }
@@ -29,14 +33,13 @@ const UNREAD_SLICE = 0.4;
 const UNREAD_SPECK = 0.2;
 
 /**
- * Lays guesses on the slices `from` up to `to`, in order, so that each covers ink of its own shape.
+ * Lays guesses on a stretch of slices, in order, so that each covers ink of its own shape.
  * A guess that no ink accounts for is left out, and ink that no guess accounts for is left bare.
  */
 export function place(
   guesses: readonly Guess[],
   slices: readonly Box[],
-  from: number,
-  to: number,
+  { from, to }: Stretch,
   band: Band,
 ): Glyph[] {
   // The best way to have placed the guesses so far, by the slice at which it ends.

@@ -1,8 +1,8 @@
-import { enclose } from "../../engine/geometry";
 import type { Block, Size } from "../../engine/types";
 import { joinStrips, planStrips, type Strip } from "../strips";
 import { readNumber, ringedForm, withRingedNumber } from "./badges";
 import { type Bitmap, type Rgba, toGrey } from "./bitmap";
+import { toBlock } from "./block";
 import { liftInk } from "./ink";
 import { findLines } from "./lines";
 import { findMarks } from "./marks";
@@ -10,7 +10,6 @@ import { isSyllable } from "./shapes";
 import { withSmallDigits } from "./smallDigits";
 import type { Language, Tesseract } from "./tesseract";
 import { transcribe } from "./transcribe";
-import { onBand, toBlock } from "./words";
 
 /** A decoded, upright image. */
 export interface Picture extends Size {
@@ -37,11 +36,9 @@ function readStrip(grey: Bitmap, tesseract: Tesseract): Block[] {
 
     const number = readNumber(tesseract, ink, badge !== null);
     if (number) {
-      const { y, h } = enclose(ink.cells);
-      const word = { text: number.text, ...onBand(enclose(ink.cells), { top: y, height: h }) };
-      const ringed = badge && ringedForm(number.text, marks[0]!, badge);
-      if (ringed) rings.push({ ...ringed, confidence: number.confidence, words: [ringed] });
-      else blocks.push({ ...word, confidence: number.confidence, words: [word] });
+      const ringed = badge && ringedForm(number, marks[0]!, badge);
+      if (ringed) rings.push(ringed);
+      else blocks.push(number);
       continue;
     }
     const transcript = transcribe(tesseract, ink, expected);

@@ -4,9 +4,9 @@ import { readNumber } from "./badges";
 import type { Band } from "./band";
 import { trustIn } from "./choice";
 import { type Ink, piecesOf } from "./ink";
+import type { Transcript } from "./looks";
 import type { Glyph } from "./placement";
 import type { Tesseract } from "./tesseract";
-import type { Transcript } from "./transcribe";
 
 const FRACTIONS = new Map([..."½⅓⅔¼¾⅕⅖⅗⅘⅙⅚⅛⅜⅝⅞"].map((sign) => [sign.normalize("NFKC"), sign]));
 const POWERS: Record<string, string> = { "2": "m²", "3": "m³" };

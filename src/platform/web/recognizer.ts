@@ -1,9 +1,7 @@
 import { wrap } from "comlink";
 
-import { createPooledRecognizer, type ImageReader } from "../ocr/pool";
+import { createPooledRecognizer, type ImageReader, MAX_THREADS } from "../ocr/pool";
 import type { Files, Recognizer } from "../types";
-
-const MAX_THREADS = 4;
 
 export function createWebRecognizer(files: Files): Recognizer {
   // One core is left to the screen, where there are more than two.

@@ -1,2 +1,0 @@
-export const T = (name: string, value: number): number =>
-  Number(globalThis.process?.env[name] ?? value);
