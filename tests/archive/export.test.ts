@@ -2,8 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { shareExport } from "../../src/archive/export/shareExport";
+import { startRun } from "../../src/batch/startRun";
 import { deviceWith, documentOf } from "../durability/device";
 import { livedInDevice } from "../durability/livedIn";
+import { recipe } from "../support/scenes";
 import { WORDS } from "./words";
 
 const library = livedInDevice();
@@ -38,4 +40,17 @@ for (const [format, extension] of Object.entries({ markdown: "md", csv: "csv", j
 test("an empty library gives valid JSON", async () => {
   const { documents, memos } = JSON.parse((await exported(await deviceWith(), "json", null)).text);
   assert.deepEqual([documents, memos], [[], []]);
+});
+
+test("identical photos are one screenshot, and each is named among the sources", async () => {
+  const device = await deviceWith();
+  const first = device.album.add(recipe, { fileName: "first.png" });
+  device.album.add(device.album.photos.get(first.id).bytes, { fileName: "again.png" });
+  await startRun(device, "latest");
+  const [{ sources }] = JSON.parse((await exported(device, "json", null)).text).documents;
+  assert.deepEqual(
+    sources.map(({ fileName }) => fileName),
+    ["first.png", "again.png"],
+  );
+  assert.equal(sources[0].id, sources[1].id);
 });

@@ -33,6 +33,7 @@ async function render(format, { title = "Title", items = [], memo = null }) {
     document: { id: "d", title, ...times },
     items,
     sources: new Map([["s", SOURCE]]),
+    photos: [SOURCE],
     memos: memo === null ? [] : [{ id: "m", text: memo, ...times }],
   };
   let text = "";

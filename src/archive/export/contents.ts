@@ -6,6 +6,8 @@ export interface ExportedDocument {
   /** In display order, without the deleted ones. */
   items: Item[];
   sources: Map<string, Screenshot>;
+  /** The sources, then the album's identical photos, each under its own name and time. */
+  photos: Screenshot[];
   memos: Memo[];
 }
 

@@ -29,7 +29,7 @@ async function* jsonArray<Value>(
 }
 
 function describeDocument(exported: ExportedDocument): object {
-  const { document, items, sources, memos } = exported;
+  const { document, items, photos, memos } = exported;
   return {
     id: document.id,
     title: document.title,
@@ -37,7 +37,7 @@ function describeDocument(exported: ExportedDocument): object {
     updatedAt: isoTime(document.updatedAt),
     mode: document.mode,
     userEdited: document.userEdited,
-    sources: [...sources.values()].map((source) => ({
+    sources: photos.map((source) => ({
       id: source.id,
       fileName: source.fileName,
       capturedAt: isoTime(source.capturedAt),

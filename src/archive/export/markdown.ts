@@ -21,7 +21,7 @@ export async function* asMarkdown(
 }
 
 function documentText(exported: ExportedDocument, words: ExportWords): string {
-  const { document, items, memos, sources } = exported;
+  const { document, items, memos, photos } = exported;
   const conflictNumbers = numberConflicts(items);
   const linesOf = (item: Item): string[] =>
     itemLines(item, conflictNumbers.get(item.conflictGroupId), words);
@@ -33,7 +33,7 @@ function documentText(exported: ExportedDocument, words: ExportWords): string {
   }
   if (memos.length > 0) parts.push(heading(2, words.memos), ...memos.map(memoText));
   parts.push(heading(2, words.sources));
-  for (const { fileName, capturedAt } of sources.values()) {
+  for (const { fileName, capturedAt } of photos) {
     parts.push(`- ${oneLine(fileName)} (${localMinute(capturedAt)})\n`);
   }
   return `${parts.join("")}\n`;

@@ -1,6 +1,7 @@
 import { strToU8 } from "fflate";
 
-import type { Memo, TopicDocument } from "../../db/model";
+import type { Memo, Screenshot, TopicDocument } from "../../db/model";
+import { linksOfScreenshots } from "../../db/repositories/albumLinks";
 import { allDocuments, findDocument } from "../../db/repositories/documents";
 import { itemsOfDocuments } from "../../db/repositories/items";
 import { allMemos, memosOfDocument } from "../../db/repositories/memos";
@@ -64,8 +65,18 @@ async function readDocument(sql: Sql, document: TopicDocument): Promise<Exported
     document,
     items: inDisplayOrder(await itemsOfDocuments(sql, [document.id])),
     sources: new Map(sources.map((source) => [source.id, source])),
+    photos: [...sources, ...(await identicalPhotos(sql, sources))],
     memos: (await memosOfDocument(sql, document.id)).filter(isShown),
   };
+}
+
+async function identicalPhotos(sql: Sql, sources: Screenshot[]): Promise<Screenshot[]> {
+  const byId = new Map(sources.map((source) => [source.id, source]));
+  const links = await linksOfScreenshots(sql, [...byId.keys()]);
+  return links.flatMap(({ screenshotId, fileName, capturedAt }) => {
+    const source = byId.get(screenshotId);
+    return source && source.fileName !== fileName ? { ...source, fileName, capturedAt } : [];
+  });
 }
 
 async function standaloneMemos(sql: Sql): Promise<Memo[]> {

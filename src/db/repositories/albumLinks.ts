@@ -22,6 +22,17 @@ export function linksOfAssets(
   );
 }
 
+/** Oldest first. */
+export function linksOfScreenshots(sql: Sql, screenshotIds: string[]): Promise<AlbumLink[]> {
+  return select(
+    sql,
+    `SELECT asset_id AS id, file_name AS fileName, captured_at AS capturedAt,
+       screenshot_id AS screenshotId
+     FROM album_links WHERE screenshot_id IN ${JSON_LIST} ORDER BY captured_at, file_name`,
+    [JSON.stringify(screenshotIds)],
+  );
+}
+
 export function saveLinks(sql: Sql, links: AlbumLink[]): Promise<void> {
   return upsert(
     sql,
