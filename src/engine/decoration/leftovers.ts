@@ -34,14 +34,14 @@ function isStrayNumber(entry: Entry, before: Entry | undefined, screen: Screen):
   return cells.length > 1 || isSmall(entry, screen) || !CODE.test(text);
 }
 
-/** One character is a fragment unless it is an entry of a list. */
-const isFragment = (entry: Entry, nearby: Entry[]): boolean =>
-  withoutBullet(entry.tokens).length === 0 ||
-  (entry.text.length < 2 &&
-    !(
-      /[가-힣]/.test(entry.text) &&
-      nearby.some((other) => shareLeftEdge(entry, other) && haveSameSize(entry, other))
-    ));
+/** One Korean syllable, or two Latin letters, are a fragment unless they are an entry of a list. */
+function isFragment(entry: Entry, nearby: Entry[], screen: Screen): boolean {
+  if (withoutBullet(entry.tokens).length === 0) return true;
+  const isShortWord =
+    /^[가-힣]$/.test(entry.text) || (/^[a-z]{2}$/i.test(entry.text) && !screen.isChat);
+  if (!isShortWord) return entry.text.length < 2;
+  return !nearby.some((other) => shareLeftEdge(entry, other) && haveSameSize(entry, other));
+}
 
 /** A few small words above the text and in line with nothing, such as a street's name on a map. */
 const isAdrift = (entry: Entry, nearby: Entry[], screen: Screen): boolean =>
@@ -61,7 +61,7 @@ export function removeLeftovers(units: Unit[], screen: Screen): Unit[] {
       .slice(Math.max(0, i - NEARBY), i + NEARBY + 1)
       .filter((other) => other !== entry);
     return !(
-      isFragment(entry, nearby) ||
+      isFragment(entry, nearby, screen) ||
       isStrayNumber(entry, entries[i - 1], screen) ||
       (i < firstBodyText && isAdrift(entry, nearby, screen))
     );

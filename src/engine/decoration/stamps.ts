@@ -24,6 +24,7 @@ const LONGEST_BYLINE_WORDS = 8;
 /** A chat's stamp is at most this share of the size of the message over it. */
 const STAMP_SIZE = 0.87;
 
+const READ_TICKS = /[ \d][v✓✔]{1,2}$/;
 const HANDLE = /(?:^| )@[\w.]+(?: |$)/;
 /** An account's name and a short age: "rainy_spokes · 3d". */
 const ACCOUNT_AND_AGE = /^(?=.*[_.·•])[\w./]+ (?:\S )?\w+$/;
@@ -62,6 +63,7 @@ function isChatStamp(line: Line, { screen, neighboursOf }: Context): boolean {
   const { text, size } = line;
   const { left, right, above } = neighboursOf(line);
   if (size < screen.bodySize && isNameAndDay(text)) return true;
+  if (READ_TICKS.test(text) && (isStamp(text) || isDuration(text))) return true;
   if (isSmall(line, screen) || (above && size < STAMP_SIZE * above.size)) {
     return [isStamp, isAge, isDuration, isBareCount, isNameAndClock].some((test) => test(text));
   }

@@ -1,4 +1,5 @@
 import { hasValue } from "../layout/labels";
+import { isBadge, markerOf } from "../layout/markers";
 import type { Entry, Screen } from "../layout/model";
 import * as en from "../lexicon/en/sections";
 import * as ko from "../lexicon/ko/sections";
@@ -32,20 +33,27 @@ export interface Heading {
   isGeneric: boolean;
 }
 
+/** The heading that a text is by its words alone, also after a number as in "3. 유의사항". */
+export function knownHeadingOf(text: string): Heading | null {
+  if (text.length > LONGEST_HEADING) return null;
+  const name = text.slice(markerOf(text)?.length).replace(TRANSLATION, "").trim();
+  if (/\d/.test(name)) return null;
+  const section = SECTION_HEADINGS.find(([, names]) => names(name))?.[0] ?? null;
+  const isGeneric = name.split(" ").length <= LONGEST_GENERIC_WORDS;
+  return section || isPlainHeading(name) ? { section, isGeneric } : null;
+}
+
 /** `nearby` are the entries before and after, which tell a heading's mark from a list's bullet. */
 export function headingOf(
-  { text, cells, size, tokens }: Entry,
+  { text, cells, size }: Entry,
   screen: Screen,
   nearby: Entry[] = [],
 ): Heading | null {
-  if (cells.length > 1 || text.length > LONGEST_HEADING) return null;
-  if (!/\d/.test(text)) {
-    const name = text.replace(TRANSLATION, "");
-    const section = SECTION_HEADINGS.find(([, names]) => names(name))?.[0] ?? null;
-    if (section || isPlainHeading(name)) {
-      return { section, isGeneric: tokens.length <= LONGEST_GENERIC_WORDS };
-    }
-  }
+  if (text.length > LONGEST_HEADING || cells.filter((cell) => !isBadge(cell.text)).length > 1)
+    return null;
+  const known = knownHeadingOf(text);
+  // "2 links" is an amount.
+  if (known && !/^\d+ [a-z]/.test(text)) return known;
   const isMarked = HEADING_MARK.test(text) && nearby.every((other) => other.text[0] !== text[0]);
   const standsOut = isMarked || text.endsWith(":") || size > HEADING_SIZE * screen.bodySize;
   return standsOut && !endsWithStop(text) && !hasValue(text)

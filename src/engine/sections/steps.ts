@@ -4,6 +4,7 @@ import type { Entry, Token } from "../layout/model";
 import { hangsUnder } from "../layout/stacks";
 import { endsSentence } from "../sentences/grammar";
 import { gapBetween, joinBadges } from "./badges";
+import { knownHeadingOf } from "./headings";
 
 /** The rest of a step stands at most this far under its last line. */
 const STEP_GAP_EM = 0.9;
@@ -55,6 +56,7 @@ function findNumbers(entries: Entry[]): Map<Entry, NumberMarker> {
   const numbered = entries.flatMap((entry) => {
     const marker = markerOf(entry.text);
     if (!marker || marker.kind === "bullet" || isBadge(entry.text)) return [];
+    if (knownHeadingOf(entry.text)?.section === "cautions" && !endsSentence(entry.text)) return [];
     return marker.kind === "step" || mayBeBareStep(entry) ? [{ entry, marker }] : [];
   });
   const follow = (i: number): boolean => {

@@ -65,6 +65,14 @@ describe("headings", () => {
     );
   });
 
+  test("a numbered heading over cautions is no step", () => {
+    const sentences = sentencesOf(["3. 유의사항", "노트북은 개별 지참"]);
+    assert.deepEqual(
+      sentences.map(({ text, section }) => [text, section]),
+      [["노트북은 개별 지참", "cautions"]],
+    );
+  });
+
   test("a warning that ends like a heading is an item", () => {
     assert.deepEqual(
       sentencesOf(["기름이 튀니 주의하세요"]).map(({ section }) => section),
