@@ -19,7 +19,9 @@ export function toBlock({ glyphs, band }: Transcript, ink: Ink): Block | null {
 
   const words = kept.map((word) => {
     const characters = word.map(
-      (glyph, at) => pointBetween(word[at - 1], glyph, ink, band) + glyph.text,
+      (glyph, at) =>
+        pointBetween(word[at - 1], glyph, ink, band) +
+        (at === 0 && isLetterO(glyph, word[1]) ? "O" : glyph.text),
     );
     return { text: settleWord(characters.join("")), ...onBand(enclose(word), band) };
   });
@@ -34,6 +36,10 @@ export const onBand = ({ x, w }: Box, { top, height }: Band): Box => ({
   y: Math.round(top - 0.2 * height),
   h: Math.round(1.5 * height),
 });
+
+/** Rounder than a zero, at the head of a word in capitals. */
+const isLetterO = ({ text, w, h }: Glyph, next: Glyph | undefined): boolean =>
+  text === "0" && w > 0.8 * h && /[A-Z]/.test(next?.text ?? "");
 
 /** The point in a number, or the apostrophe in a word, that was overlooked for lying in its neighbour's columns. */
 function pointBetween(before: Glyph | undefined, after: Glyph, ink: Ink, band: Band): string {

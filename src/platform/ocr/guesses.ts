@@ -4,6 +4,7 @@ import type { Band } from "./band";
 import type { Ink } from "./ink";
 import { plainForm } from "./lookalikes";
 import { drawScaled } from "./resample";
+import { isSyllable } from "./shapes";
 import { spell } from "./spelling";
 import type { Language, Tesseract } from "./tesseract";
 
@@ -27,6 +28,8 @@ const INPUTS = {
 };
 const END_MARGIN = 8;
 const STEP_WIDTH = 3;
+/** In band heights: how far ahead of a syllable's middle the model spells it. */
+const SYLLABLE_LEAD = 0.28;
 
 export interface Attempt {
   language: Language;
@@ -72,7 +75,10 @@ export function guess(
           {
             text: plainForm(text),
             chance,
-            x: start + (((first + last) / 2 + 0.5) * STEP_WIDTH) / scaleX,
+            x:
+              start +
+              (((first + last) / 2 + 0.5) * STEP_WIDTH) / scaleX +
+              (isSyllable(text) ? SYLLABLE_LEAD * band.height : 0),
             spaced: spelled[at - 1]?.text === " ",
           },
         ],

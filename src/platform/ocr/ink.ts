@@ -145,3 +145,14 @@ export function strokeWidth(ink: Ink, box: Box): number {
   }
   return inked / starts;
 }
+
+/** How many strokes a column crosses between two rows. */
+export function strokesDown(ink: Ink, x: number, top: number, end: number): number {
+  let strokes = 0;
+  for (let y = top, wasInked = false; y < end; y++) {
+    const isInked = isInkedAt(ink, x, y);
+    if (isInked && !wasInked) strokes++;
+    wasInked = isInked;
+  }
+  return strokes;
+}

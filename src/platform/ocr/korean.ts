@@ -1,5 +1,7 @@
+import { enclose } from "../../engine/geometry";
+import type { Box } from "../../engine/types";
 import { type Band, bandOf } from "./band";
-import { choose, trustIn } from "./choice";
+import { choose, soundness, trustIn } from "./choice";
 import type { Ink } from "./ink";
 import {
   confirm,
@@ -36,9 +38,10 @@ export function finishKorean(tesseract: Tesseract, ink: Ink, first: Transcript):
     if (isPunctuation && !isInDoubt({ glyphs, band }, ink, stretch)) return [];
     const english = look(tesseract, ink, stretch, {
       language: "eng",
-      band: bandOfDigits(glyphs, band),
+      band: bandOfDigits(glyphs, ink.slices.slice(stretch.from, stretch.to), band),
     });
-    return confirm(tesseract, ink, stretch, english, "eng");
+    const isJunk = soundness(english.glyphs, stretch.to - stretch.from) < 0.3;
+    return isJunk ? [] : confirm(tesseract, ink, stretch, english, "eng");
   });
 
   const letters = latin.filter(
@@ -67,8 +70,9 @@ function betweenSyllables(glyphs: readonly Glyph[], ink: Ink): Stretch[] {
 }
 
 /** A price or a step's number is often set larger than the words around it. */
-function bandOfDigits(glyphs: readonly Glyph[], line: Band): Band {
+function bandOfDigits(glyphs: readonly Glyph[], slices: readonly Box[], line: Band): Band {
   const digits = glyphs.filter(({ text }) => /\d/.test(text));
+  const measured = digits.length === 1 && glyphs.length === 1 ? [enclose(slices)] : digits;
   const tall = (digits.length >= 3 ? 1.08 : 1.16) * line.height;
-  return digits.length > 0 && digits.every(({ h }) => h > tall) ? bandOf(digits, "eng") : line;
+  return digits.length > 0 && measured.every(({ h }) => h > tall) ? bandOf(measured, "eng") : line;
 }

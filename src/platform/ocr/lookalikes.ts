@@ -1,8 +1,9 @@
 import { bottom, centerX } from "../../engine/geometry";
 import type { Band } from "./band";
-import { coverageAt, fillOf, type Ink, isInkedAt } from "./ink";
+import { coverageAt, type Ink, isInkedAt, strokesDown } from "./ink";
+import { recheckSyllable } from "./jamo";
 import type { Glyph } from "./placement";
-import { misfit, shapeOf } from "./shapes";
+import { isSyllable, misfit, shapeOf } from "./shapes";
 import { best } from "./statistics";
 
 /** Characters drawn alike but for their size or place in the line, which the models barely see. */
@@ -11,7 +12,6 @@ const TWINS = "0o Oo 9g 8g cC sS vV wW xX× zZ pP .,·• *•· -—_ :;".split
 /** The Korean model's full-width and jamo stand-ins for common characters. */
 const PLAIN: Record<string, string> = {
   Ｌ: "L",
-  ｌ: "l",
   "＊": "*",
   "，": ",",
   "、": ",",
@@ -21,7 +21,6 @@ const PLAIN: Record<string, string> = {
   ㆍ: "·",
   ㅡ: "-",
   "。": ".",
-  "`": "'",
   "‥": "…",
 };
 
@@ -30,6 +29,7 @@ export const plainForm = (text: string): string => PLAIN[text] ?? text;
 /** Swaps a character for its look-alike where the ink plainly shows the other one. */
 export function refit(glyph: Glyph, ink: Ink, band: Band): Glyph {
   const { text, w, h } = glyph;
+  if (isSyllable(text)) return { ...glyph, text: recheckSyllable(glyph, ink) };
   const fits = glyph.misfit === 0;
   if (text === "h" && fits && hasBowl(glyph, ink)) return { ...glyph, text: "b" };
   if (text === "e" && fits && !hasCrossbar(glyph, ink)) return { ...glyph, text: "c" };
@@ -55,9 +55,23 @@ export function refit(glyph: Glyph, ink: Ink, band: Band): Glyph {
 function barLetter(glyph: Glyph, ink: Ink, band: Band): string | null {
   const { text, w, h, chance } = glyph;
   if (text === "|") return bottom(glyph) < band.top + 1.07 * band.height ? "I" : null;
-  if (text === "1") return chance < 0.9 && w < 0.2 * h && fillOf(ink, glyph) > 0.9 ? "l" : null;
+  if (text === "i")
+    return w < 0.25 * h && h > 0.9 * band.height && isUnbroken(glyph, ink) ? "l" : null;
+  if (text === "1") return chance < 0.9 && w < 0.45 * h && fillsCorners(glyph, ink) ? "l" : null;
   return /[Il]/.test(text) && glyph.misfit === 0 && w < 0.25 * h ? text : null;
 }
+
+/** With no trace of the gap under a dot. */
+const isUnbroken = (glyph: Glyph, ink: Ink): boolean =>
+  Array.from({ length: glyph.h - 2 }, (_, row) => glyph.y + 1 + row).every(
+    (y) => coverageAt(ink, centerX(glyph), y) > 200,
+  );
+
+/** A bare or a serifed I reaches all four corners of its box, which no 1 does. */
+const fillsCorners = ({ x, y, w, h }: Glyph, ink: Ink): boolean =>
+  [x, x + w - 1].every((side) =>
+    [y, y + h - 2].every((end) => coverageAt(ink, side, end) + coverageAt(ink, side, end + 1) > 90),
+  );
 
 function bestTwin(glyph: Glyph, band: Band): Glyph {
   const twins = TWINS.filter((group) => group.includes(glyph.text)).join("");
@@ -71,13 +85,7 @@ function bestTwin(glyph: Glyph, band: Band): Glyph {
 
 /** Two strokes down the middle, the lower one on the baseline, which a b has and an h lacks. */
 function hasBowl(glyph: Glyph, ink: Ink): boolean {
-  const strokesAt = (x: number): number => {
-    let strokes = 0;
-    for (let y = glyph.y; y < bottom(glyph); y++) {
-      if (isInkedAt(ink, x, y) && (y === glyph.y || !isInkedAt(ink, x, y - 1))) strokes++;
-    }
-    return strokes;
-  };
+  const strokesAt = (x: number): number => strokesDown(ink, x, glyph.y, bottom(glyph));
   const isClosed = isInkedAt(ink, centerX(glyph), bottom(glyph) - 1.5);
   return isClosed && [0.4, 0.5, 0.6].every((share) => strokesAt(glyph.x + share * glyph.w) >= 2);
 }

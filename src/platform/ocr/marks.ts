@@ -77,7 +77,15 @@ const isFrame = (outer: Mark, held: readonly Mark[]): boolean =>
 
 /** Tells a label on a button, or a digit in a ring, from the hole of a letter. */
 function isContent(inner: Mark, outer: Mark): boolean {
-  if (inner.h < 7 || outer.w < 0.8 * outer.h) return false;
+  if (inner.h < 7) return false;
+  // No letter with a hole is as solid as a bubble, or as thin as a card's border.
+  if (
+    inner.crossings > 1.25 &&
+    inner.fill < 0.7 &&
+    (outer.fill > 0.8 || (inner.h < 0.25 * outer.h && !isInverse(inner, outer)))
+  )
+    return true;
+  if (outer.w < 0.8 * outer.h) return false;
   if (!isInverse(inner, outer)) return inner.h > 0.3 * outer.h || inner.crossings > 1.2;
   if (outer.fill < 0.6) return false;
   if (inner.crossings > 1.25 && inner.fill < 0.78)

@@ -1,7 +1,7 @@
 /** A `.traineddata` file, changed so that Tesseract reports every output of its network. */
 export interface OpenModel {
   file: Uint8Array;
-  /** By output: a space, a character, a conjoining jamo, or `NO_FINAL`. Three spell a syllable. */
+  /** By output: a space, a character, a conjoining jamo, `NO_FINAL`, or "" for the blank. */
   letters: string[];
 }
 
@@ -13,9 +13,11 @@ const NETWORK = 17;
 const CHARACTER_SET = 21;
 const RECODER = 22;
 /** A character set opens with a space and two entries that stand for the network's blank. */
-const RESERVED = 3;
+const RESERVED = ["NULL", "Joined", "|Broken|0|1"];
 /** The size of the last hidden layer, and a bias. */
 const WEIGHTS_PER_OUTPUT = 513;
+/** Three of the English model's and three of the Korean one's. */
+const RAREST_SIGNS = "§™«‥`ｌ";
 const FIRST_NAME = 0x100;
 
 /** The output that Tesseract reports under `name`. */
@@ -24,7 +26,7 @@ export const outputNamed = (name: string): number =>
 
 /**
  * Tesseract drops the parts of a line that spell a syllable outside its character set. Here each
- * output becomes a character of its own, so that nothing is dropped and its search has little to do.
+ * output becomes a character of its own, so that nothing is dropped.
  */
 export function openModel(file: Uint8Array): OpenModel {
   const view = new DataView(file.buffer, file.byteOffset, file.byteLength);
@@ -35,27 +37,27 @@ export function openModel(file: Uint8Array): OpenModel {
     .split("\n")
     .slice(1)
     .map((entry) => entry.slice(0, entry.indexOf(" ")));
-  const letters = readLetters(view, offsetOf(RECODER), characters);
+  // The last output is the blank, which the network emits between letters.
+  const letters = [...readLetters(view, offsetOf(RECODER), characters), ""];
 
-  // Tesseract splits a line at output 0, a space, and prints the last letter, é or a final ㅎ, as a blank.
-  for (const [output, spare] of [
-    [0, letters.indexOf("}")],
-    [letters.length - 1, letters.indexOf("\\")],
-  ] as const) {
-    swapOutputs(view, offsetOf(NETWORK), letters.length + 1, output, spare);
-    [letters[output], letters[spare]] = [letters[spare]!, letters[output]!];
+  // Tesseract splits a line at output 0 and prints no name for the last two, so rare signs go there.
+  const last = letters.length - 1;
+  const signs = [...RAREST_SIGNS].filter((sign) => letters.includes(sign));
+  for (const output of [0, last - 1, last]) {
+    const sign = signs.shift()!;
+    const spare = letters.indexOf(sign);
+    swapOutputs(view, offsetOf(NETWORK), letters.length, output, spare);
+    [letters[output], letters[spare]] = [sign, letters[output]!];
   }
 
-  const outputs = letters.map((_, output) => output).slice(1);
-  const names = [
-    "NULL",
-    "Joined",
-    "|Broken|0|1",
-    ...outputs.map((output) => String.fromCharCode(FIRST_NAME + output)),
-  ];
-  const entries = names.map((name) => `${name} 0 Common 0\n`).join("");
-  file.set(new TextEncoder().encode(`${names.length}\n${entries}`), offsetOf(CHARACTER_SET));
-  writeRecoder(view, offsetOf(RECODER), [0, letters.length, letters.length, ...outputs]);
+  const names = letters.slice(1, -1).map((_, at) => String.fromCharCode(FIRST_NAME + 1 + at));
+  const entries = [...RESERVED, ...names].map((name) => `${name} 0 Common 0\n`);
+  file.set(
+    new TextEncoder().encode(`${entries.length}\n${entries.join("")}`),
+    offsetOf(CHARACTER_SET),
+  );
+  // Its own search goes unused, so it is left one character to find: the blank, which every line has.
+  writeRecoder(view, offsetOf(RECODER), [0, last, last, letters.indexOf("")]);
   return { file, letters };
 }
 
@@ -66,7 +68,7 @@ function readLetters(view: DataView, recoder: number, characters: readonly strin
   characters.forEach((character, id) => {
     const count = view.getInt32(at + 1, true);
     const parts = count === 1 ? [character] : [...character.normalize("NFD"), NO_FINAL];
-    for (let i = 0; id >= RESERVED && i < count; i++)
+    for (let i = 0; id >= RESERVED.length && i < count; i++)
       letters[view.getInt32(at + 5 + 4 * i, true)] = parts[i]!;
     at += 5 + 4 * count;
   });

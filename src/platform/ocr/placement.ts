@@ -29,7 +29,7 @@ interface Path {
 const DRIFT = 1.1;
 const WIDEST = 1.9;
 const CUT_THROUGH_INK = 0.35;
-const UNREAD_SLICE = 0.4;
+const UNREAD_SLICE = 0.55;
 const UNREAD_SPECK = 0.2;
 
 /**
@@ -64,12 +64,14 @@ export function place(
     const reach = DRIFT * band.height;
     const shape = shapeOf(guess.text);
     const hasParts = isSyllable(guess.text) || /[^\w.,]/.test(guess.text);
+    // Sure punctuation often lies in its neighbour's columns, where no ink seems to suit it.
+    const omission = (/[.,'’]/.test(guess.text) && guess.chance > 0.85 ? 5 : 3) * guess.chance;
     skipUntil(guess.x + reach);
     const next = new Map<number, Path>();
     const latest = Math.max(...paths.keys());
     for (const [start, path] of paths) {
       if (start < latest && slices[start]!.x < guess.x - reach - WIDEST * band.height) continue;
-      offer(next, start, { ...path, cost: path.cost + 2 * guess.chance + 4 * guess.chance ** 8 });
+      offer(next, start, { ...path, cost: path.cost + omission });
       if (start === to || slices[start]!.x > guess.x + reach) continue;
 
       const { x } = slices[start]!;

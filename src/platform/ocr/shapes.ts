@@ -22,7 +22,8 @@ const WIDE: Range = [0.75, 1.4];
 const SHAPES: [characters: string, width: Range, top: Range, bottom: Range][] = [
   ["023456789bdhké£¥?", USUAL, TALL, BASELINE],
   ["1", [0.1, 0.65], TALL, BASELINE],
-  ["ABCDEFGHKLNOPRSTUVXYZ&#€", [0.48, 1.1], TALL, BASELINE],
+  ["ABEFHKLNPRSTUVXYZ&#€", [0.48, 1.1], TALL, BASELINE],
+  ["CDGO", [0.6, 1.1], TALL, BASELINE],
   ["JQ", [0.25, 1.1], TALL, [0.93, 1.3]],
   ["MW%", WIDE, TALL, BASELINE],
   ["Iil!", [0.06, 0.48], TALL, BASELINE],

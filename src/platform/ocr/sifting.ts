@@ -11,14 +11,17 @@ export function siftRow(row: Line): Line[] {
   return marks.length > 0 ? splitAtNewStyle(lineOf(marks)).filter(looksLikeText) : [];
 }
 
-/** Emoji are shaded where letters are flat. */
-function withoutEmoji({ marks, h: height }: Line): Mark[] {
+/** Emoji are shaded where letters are flat, and seldom in the letters' own shade. */
+function withoutEmoji(row: Line): Mark[] {
+  const { marks } = row;
   const shadings = marks.map(({ shading }) => shading);
-  const usual = marks.length > 2 ? quantile(shadings, 0.3) : 0;
-  const emoji = marks.filter(
-    ({ w, h, shading }) =>
-      h > 0.6 * height && w > 0.55 * h && w < 1.8 * h && shading > 0.08 + 3 * usual,
-  );
+  const usualShading = marks.length > 2 ? quantile(shadings, 0.3) : 0;
+  const usualInk = median(marks.map(({ ink }) => ink));
+  const emoji = marks.filter(({ w, h, ink, ground, shading }) => {
+    if (h < 0.6 * row.h || w < 0.55 * h || w > 1.8 * h) return false;
+    const isOtherShade = Math.abs(ink - usualInk) > 0.15 * Math.abs(ink - ground);
+    return shading > (isOtherShade ? 0.08 : 0.25) + 3 * usualShading;
+  });
   return marks.filter((mark) => !emoji.some((picture) => overlapX(picture, mark) > 0.8 * mark.w));
 }
 

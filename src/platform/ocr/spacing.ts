@@ -24,10 +24,10 @@ export function splitAtSpaces(glyphs: readonly Glyph[], band: Band): Glyph[][] {
 
 /** The models miss spaces beside digits and signs, so a gap near the line's usual `space` is one too. */
 function narrowestSpace(before: Glyph, after: Glyph, space: number): number {
+  if (before.text === "1" && /[\d.,:]/.test(after.text)) return 0.58;
   if (after.spaced) return /[A-Za-z]/.test(before.text) ? 0.14 : 0.22;
   const pair = before.text + after.text;
   if (/^[ㄱ-ㅣ]{2}$|[.,:;!?%)\]’”」』]$|^[([‘“「『]/.test(pair)) return Math.max(1.2 * space, 0.55);
-  if (pair === "11") return 0.6;
   if (/^[★☆]{2}$/.test(pair)) return Infinity;
   // A 1 stands in the middle of a cell as wide as any digit's.
   const padding =

@@ -39,6 +39,8 @@ const IN_USE = new Set(
   ),
 );
 
+export const isInUse = (syllable: string): boolean => IN_USE.has(syllable);
+
 /** 1 for a syllable's initial, 2 for its vowel, 3 for its final, and 0 for any other letter. */
 function placeOf(letter: string): number {
   if (letter < "\u1100" || letter > "\u11ff") return 0;
@@ -67,7 +69,7 @@ function priorOf(before: Prefix, letter: string): number {
   if (!mayFollow(before.letter, letter)) return BROKEN_SYLLABLE;
   if (placeOf(letter) < 3) return 1;
   const syllable = toSyllable(`${before.parent?.letter}${before.letter}${letter}`);
-  return IN_USE.has(syllable) ? 1 : UNUSED_SYLLABLE;
+  return isInUse(syllable) ? 1 : UNUSED_SYLLABLE;
 }
 
 const toSyllable = (jamo: string): string => jamo.replace(NO_FINAL, "").normalize("NFC");
