@@ -25,6 +25,7 @@ test("reads Korean with its spaces, and the Latin letters and numbers inside it"
     "감자를 깨끗이 씻어 두세요",
     "설탕 300g, 우유 250ml 준비",
     "참가비 15,000원 (1인 기준)",
+    "물을 붓고 달걀을 끓여요",
     "문의 help@garden.example.org",
   ];
   assert.deepEqual(await read(await screen(column(lines))), lines);
@@ -65,6 +66,29 @@ test("reads light text on a bubble and a badge, and nothing in a picture", async
     text("Knead the dough", 170, 218),
   ]);
   assert.deepEqual((await read(image)).sort(), ["3", "Knead the dough", "See you at the station"]);
+});
+
+test("reads a price that is larger than its label, and a small bubble's words", async () => {
+  const image = await screen([
+    text("할인가", 60, 62),
+    text("39,900원", 195, 48, { size: 62, color: "#d00" }),
+    shapes(`<rect x="40" y="200" width="150" height="220" rx="36" fill="#fe0"/>`),
+    text("좋아", 72, 250),
+    text("가자", 72, 320),
+  ]);
+  assert.equal((await read(image)).join(" "), "할인가 39,900원 좋아 가자");
+});
+
+test("reads a white caption on a busy photo", async () => {
+  const tiles = Array.from({ length: 2700 }, (_, at) => {
+    const shade = (at * at * 37) % 190;
+    return `<rect x="${(at % 90) * 12}" y="${Math.floor(at / 90) * 12}" width="12" height="12" fill="rgb(${shade},${shade},${shade})"/>`;
+  });
+  const image = await screen([
+    shapes(tiles.join("")),
+    text("Open until 9 tonight", 80, 140, { size: 70, color: "#fff" }),
+  ]);
+  assert.deepEqual(await read(image), ["Open until 9 tonight"]);
 });
 
 test("an image as people really save it reads like a clean one", async () => {

@@ -105,7 +105,7 @@ function inkedColumns({ width, height, data }: Bitmap, origin: Box): Box[] {
 }
 
 /** Joins boxes that follow each other without a gap, until they are `widest` wide. */
-function joinTouching(boxes: readonly Box[], widest = Infinity): Box[] {
+export function joinTouching(boxes: readonly Box[], widest = Infinity): Box[] {
   const joined: Box[] = [];
   for (const box of boxes) {
     const open = joined.at(-1);

@@ -2,7 +2,7 @@ import { enclose } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
 import { type Band, bandOf } from "./band";
 import { choose, soundness, trustIn } from "./choice";
-import type { Ink } from "./ink";
+import { type Ink, joinTouching } from "./ink";
 import {
   confirm,
   isInDoubt,
@@ -27,8 +27,10 @@ const DISPUTED = 0.5;
 export function finishKorean(tesseract: Tesseract, ink: Ink, first: Transcript): Transcript {
   const { band } = first;
   const korean = wordStretches(ink, band).flatMap((word) => {
-    const glyphs = within(first.glyphs, word);
-    return glyphs.some(isUnsureSyllable) ? confirm(tesseract, ink, word, first, "kor") : glyphs;
+    const reading = atOwnSize(tesseract, ink, word, { glyphs: within(first.glyphs, word), band });
+    return reading.glyphs.some(isUnsureSyllable)
+      ? confirm(tesseract, ink, word, reading, "kor")
+      : reading.glyphs;
   });
 
   const chosen = choose(korean, ink.slices.length);
@@ -53,6 +55,29 @@ export function finishKorean(tesseract: Tesseract, ink: Ink, first: Transcript):
     return isDisputed ? { ...glyph, chance: glyph.chance * DISPUTED } : glyph;
   });
   return settle([...weighed, ...latin], ink, band);
+}
+
+/** Reads a word again if it is set larger or smaller than the rest of its line, as a price often is. */
+function atOwnSize(tesseract: Tesseract, ink: Ink, word: Stretch, reading: Transcript): Transcript {
+  const soundnessOf = ({ glyphs }: Transcript): number => soundness(glyphs, word.to - word.from);
+  const slices = ink.slices.slice(word.from, word.to);
+  if (
+    !reading.glyphs.some(
+      ({ text, chance, misfit }) => /[\d가-힣]/.test(text) && chance > 0.7 && misfit > 1,
+    )
+  )
+    return reading;
+  const hasHangul = reading.glyphs.some(({ text }) => isSyllable(text));
+  const band = bandOf(joinTouching(slices), hasHangul ? "kor" : "eng");
+  const again = look(tesseract, ink, word, { language: "kor", band }, false);
+  const isOtherSize = Math.abs(again.band.height / reading.band.height - 1) > 0.15;
+  // Without a final consonant to show its height, a small "syllable" is Latin letters: AI, not 시.
+  const isPlausible =
+    again.glyphs.some(({ text }) => text.normalize("NFD").length === 3) ||
+    again.band.height > reading.band.height;
+  return isOtherSize && isPlausible && soundnessOf(again) > Math.max(soundnessOf(reading), 0.7)
+    ? again
+    : reading;
 }
 
 const isUnsureSyllable = (glyph: Glyph): boolean =>

@@ -54,17 +54,18 @@ export function isInDoubt({ glyphs, band }: Transcript, ink: Ink, { from, to }: 
     .some((slice, at) => slice.h > 0.5 * band.height && !isRead(from + at));
 }
 
-/** Reads a stretch with one model. A whole line also shows where its band truly lies. */
+/** Reads a stretch with one model. A band that was only supposed is corrected by what is read. */
 export function look(
   tesseract: Tesseract,
   ink: Ink,
   stretch: Stretch,
   attempt: Attempt,
+  isBandKnown = stretch.to - stretch.from < ink.slices.length,
 ): Transcript {
   const slices = ink.slices.slice(stretch.from, stretch.to);
   const guesses = guess(tesseract, ink, slices, attempt);
   const placed = place(guesses, ink.slices, stretch, attempt.band);
-  const band = slices.length === ink.slices.length ? bandUnder(placed, attempt.band) : attempt.band;
+  const band = isBandKnown ? attempt.band : bandUnder(placed, attempt.band);
   const glyphs = band === attempt.band ? placed : place(guesses, ink.slices, stretch, band);
   return { band, glyphs: glyphs.map((glyph) => refit(glyph, ink, band)) };
 }

@@ -3,7 +3,10 @@ import { joinStrips, planStrips, type Strip } from "../strips";
 import { readNumber, ringedForm, withRingedNumber } from "./badges";
 import { type Bitmap, type Rgba, toGrey } from "./bitmap";
 import { toBlock } from "./block";
+import { joinAcrossEmoji } from "./bridges";
+import { withCaptions } from "./captions";
 import { liftInk } from "./ink";
+import type { Line } from "./line";
 import { findLines } from "./lines";
 import { findMarks } from "./marks";
 import { isSyllable } from "./shapes";
@@ -25,12 +28,18 @@ export function readImage(picture: Picture, tesseract: Tesseract): Block[] {
 }
 
 function readStrip(grey: Bitmap, tesseract: Tesseract): Block[] {
-  // The longest lines come first, as they show the language most surely.
-  const lines = findLines(findMarks(grey)).sort((a, b) => b.marks.length - a.marks.length);
+  const read = (lines: Line[], image: Bitmap): Block[] => readLines(lines, image, tesseract);
+  const marks = findMarks(grey);
+  const blocks = read(joinAcrossEmoji(findLines(marks), grey), grey);
+  return withCaptions(blocks, marks, grey, read);
+}
+
+function readLines(lines: Line[], grey: Bitmap, tesseract: Tesseract): Block[] {
   const blocks: Block[] = [];
   const rings: Block[] = [];
   let expected: Language = "eng";
-  for (const { marks, badge } of lines) {
+  // The longest lines come first, as they show the language most surely.
+  for (const { marks, badge } of lines.sort((a, b) => b.marks.length - a.marks.length)) {
     const ink = liftInk(marks, grey);
     if (ink.cells.length === 0) continue;
 

@@ -10,10 +10,12 @@ export function splitAtSpaces(glyphs: readonly Glyph[], band: Band): Glyph[][] {
   const gaps = glyphs.map((glyph, at) =>
     at === 0 ? Infinity : (glyph.x - right(glyphs[at - 1]!)) / band.height,
   );
-  const space = median([
-    USUAL_SPACE,
-    ...gaps.filter((gap, at) => glyphs[at]!.spaced && gap > 0.2 && gap < 1.3),
-  ]);
+  const spaces = gaps.filter((gap, at) => glyphs[at]!.spaced && gap > 0.2 && gap < 1.3);
+  // Spaces are wide only where letters stand apart too, and not because an emoji was left out.
+  const space = Math.min(
+    median([USUAL_SPACE, ...spaces]),
+    Math.max(3 * median(gaps), 1.15 * USUAL_SPACE),
+  );
   const words: Glyph[][] = [];
   glyphs.forEach((glyph, at) => {
     if (at === 0 || gaps[at]! > narrowestSpace(glyphs[at - 1]!, glyph, space)) words.push([glyph]);

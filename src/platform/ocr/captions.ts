@@ -1,0 +1,49 @@
+import { overlapX, overlapY } from "../../engine/geometry";
+import type { Block, Box } from "../../engine/types";
+import { type Bitmap, createBitmap } from "./bitmap";
+import { type Line, strokesOf } from "./line";
+import { findLines } from "./lines";
+import type { Mark } from "./mark";
+import { findMarks } from "./marks";
+
+/** Darker shades than this are taken for the photo. */
+const OFF_WHITE = 205;
+/** How many marks on an uneven ground betray a photo. */
+const PHOTO_MARKS = 25;
+/** The confidence that a caption needs, and that a line needs to stand against one. */
+const CLEAR = 0.75;
+
+/**
+ * Adds the white text on photos, whose edges run into the photo's own. It is looked for again in an
+ * image of the lightest shades alone. `read` reads lines of that image.
+ */
+export function withCaptions(
+  blocks: Block[],
+  marks: readonly Mark[],
+  grey: Bitmap,
+  read: (lines: Line[], image: Bitmap) => Block[],
+): Block[] {
+  if (marks.filter(({ calm, h }) => calm < 0.6 && h > 6).length < PHOTO_MARKS) return blocks;
+  const whites = createBitmap(grey.width, grey.height);
+  for (let at = 0; at < grey.data.length; at++) {
+    if (grey.data[at]! > OFF_WHITE)
+      whites.data[at] = Math.min(6 * (grey.data[at]! - OFF_WHITE), 255);
+  }
+
+  const clear = blocks.filter(({ confidence }) => confidence >= CLEAR);
+  const lines = findLines(findMarks(whites).filter(({ ink, ground }) => ink - ground > 200)).filter(
+    (line) =>
+      line.w > 2 * line.h &&
+      strokesOf(line) > 6 &&
+      !clear.some((block) => shareIn(block, line) > 0.6),
+  );
+  const captions = read(lines, whites).filter(({ confidence }) => confidence >= CLEAR);
+  return [
+    ...blocks.filter((block) => !captions.some((caption) => shareIn(caption, block) > 0.5)),
+    ...captions,
+  ];
+}
+
+/** The share of `box` that lies in `area`. */
+const shareIn = (area: Box, box: Box): number =>
+  (Math.max(overlapX(area, box), 0) * Math.max(overlapY(area, box), 0)) / (box.w * box.h);
