@@ -6,6 +6,7 @@ import { openConflictCount } from "../engine/conflicts/markConflicts";
 import { keyFact } from "../engine/facts/keyFact";
 import type { Item } from "../engine/types";
 import type { Sql } from "../platform/types";
+import { withRivalValues } from "./openConflicts";
 
 /**
  * The one way to write a document. `items` is its whole list, deleted ones included, and `stored`
@@ -19,8 +20,9 @@ export async function storeDocument(
 ): Promise<void> {
   const live = items.filter((item) => item.deletedAt === null);
   const shown = live.filter((item) => item.verdict !== "superseded");
+  const fact = keyFact(shown, document.title);
   await saveDocument(sql, document, {
-    keyFact: keyFact(shown, document.title)?.text ?? null,
+    keyFact: fact && withRivalValues(shown, fact),
     itemCount: shown.length,
     conflictCount: openConflictCount(items),
   });

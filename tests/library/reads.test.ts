@@ -19,7 +19,7 @@ test("a Library row sums up its document, and the last updated comes first", asy
 
   const [{ keyFact, updatedAt, ...row }, second] = (await libraryPage(services)).rows;
 
-  assert.match(keyFact, /Deadline/);
+  assert.match(keyFact, /^Deadline: .*10 ≠ .*15$/);
   assert.deepEqual(row, {
     id,
     title: "Harbor Light Photo Contest",

@@ -5,9 +5,10 @@ import { StyleSheet } from "react-native-unistyles";
 import { Icon } from "../../components/Icon";
 import { Tappable } from "../../components/Tappable";
 import { Text } from "../../components/Text";
-import { describeFact, KNOWN_LABELS } from "../../engine/facts/describeFact";
+import { KNOWN_LABELS } from "../../engine/facts/describeFact";
 import type { Item } from "../../engine/types";
 import { useDates } from "../../i18n/useDates";
+import { valueWords } from "../../library/openConflicts";
 import { radius, TOUCH_TARGET } from "../../styles/tokens";
 import { type ItemActions, ItemPressable } from "./ItemPressable";
 
@@ -16,12 +17,6 @@ interface Props {
   /** When an item's words were last seen in a screenshot. */
   lastSeenAt: (item: Item) => number;
   actions: ItemActions;
-}
-
-function valueWords({ text }: Item): string | null {
-  const fact = describeFact(text);
-  const words = fact ? text.slice(fact.start, fact.end) : text;
-  return words === text ? null : words;
 }
 
 export function ConflictCard({ sides, lastSeenAt, actions }: Props) {
@@ -49,7 +44,8 @@ export function ConflictCard({ sides, lastSeenAt, actions }: Props) {
       </View>
       <View style={styles.sides}>
         {oldestFirst.map((side) => {
-          const value = valueWords(side);
+          const words = valueWords(side);
+          const value = words === side.text ? null : words;
           return (
             <ItemPressable key={side.id} item={side} actions={actions} style={styles.side}>
               <View style={styles.top}>

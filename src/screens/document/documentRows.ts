@@ -1,4 +1,5 @@
 import { type Item, type Section, SECTIONS } from "../../engine/types";
+import { isInOpenConflict } from "../../library/openConflicts";
 
 export type DocumentRow = { key: string } & (
   | { kind: "heading"; section: Section }
@@ -6,17 +7,6 @@ export type DocumentRow = { key: string } & (
   | { kind: "item"; item: Item; startsAnotherList: boolean }
   | { kind: "conflict"; sides: Item[] }
 );
-
-export const isInOpenConflict = (item: Item): boolean =>
-  item.conflictGroupId !== null && item.verdict === null;
-
-/** The sides of the item's open conflict, or the item alone. */
-export function sidesOf(items: Item[], item: Item): Item[] {
-  if (!isInOpenConflict(item)) return [item];
-  return items.filter(
-    (other) => other.conflictGroupId === item.conflictGroupId && isInOpenConflict(other),
-  );
-}
 
 /** Each open conflict stands once: at its first side under Conditions, else at its first side. */
 function conflictsByHost(items: Item[]): Map<Item, Item[]> {

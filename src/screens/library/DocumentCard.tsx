@@ -23,7 +23,7 @@ export function DocumentCard({ row }: { row: LibraryRow }) {
           {row.title}
         </Text>
         {row.keyFact && (
-          <Text variant="detail" tone="inkSoft" numberOfLines={1}>
+          <Text variant="detail" tone="inkSoft" numberOfLines={row.conflictCount > 0 ? 2 : 1}>
             {row.keyFact}
           </Text>
         )}
