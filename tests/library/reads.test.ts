@@ -19,7 +19,7 @@ test("a Library row sums up its document, and the last updated comes first", asy
 
   const [{ keyFact, updatedAt, ...row }, second] = (await libraryPage(services)).rows;
 
-  assert.match(keyFact, /^Deadline: .*10 ≠ .*15$/);
+  assert.equal(keyFact, "Deadline: 3/10 ≠ 3/15 ≠ 3/20 ≠ 3/25");
   assert.deepEqual(row, {
     id,
     title: "Harbor Light Photo Contest",
