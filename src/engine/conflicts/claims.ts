@@ -1,42 +1,75 @@
-import { KNOWN_LABELS, type Statement } from "../facts/labels";
-import { readStatement } from "../facts/readStatement";
+import { KNOWN_LABELS, labelFor, type Statement } from "../facts/labels";
+import { readStatements } from "../facts/readStatements";
 import { meaningsOf } from "../facts/vocabulary";
 import { asSearchable } from "../topics/stems";
 import type { Item } from "../types";
-import { type ParsedValue, parseValue } from "../values/compareValues";
+import { familyOf, type ParsedValue, parseValue } from "../values/compareValues";
+import { completeFigure } from "../values/completeFigure";
 import { remember } from "../values/remember";
 
-/** An item that gives a value, ready to be compared. */
-export interface Claim extends Omit<Statement, "words" | "value" | "start" | "end"> {
+/** One value that an item gives, ready to be compared. */
+export interface Claim extends Pick<Statement, "known" | "novelty"> {
   item: Item;
+  statement: Statement;
+  /** The label and value that the item stores while this claim is in dispute. */
+  label: string;
+  normalized: string;
   value: ParsedValue;
-  screenshotIds: string[];
+  family: string;
+  isChange: boolean;
 }
+
+/** A bare figure is tried with only so many of the document's units. */
+const MOST_UNITS = 12;
 
 /** A text's meanings, to search with `mentions`. */
 export const searchableOf = remember((text) => asSearchable(meaningsOf(text)));
 
-export const shareSource = (a: Claim, b: Claim): boolean =>
-  a.screenshotIds.some((id) => b.screenshotIds.includes(id));
+export const sourceOf = (claim: Claim): string => claim.item.sightings[0].screenshotId;
 
-function claimOf(item: Item): Claim | null {
-  if (item.label === null || item.value === null || item.deletedAt !== null) return null;
-  const statement = readStatement(item.text);
+export const shareSource = ({ item: a }: Claim, { item: b }: Claim): boolean =>
+  a.sightings.some((ours) =>
+    b.sightings.some((theirs) => ours.screenshotId === theirs.screenshotId),
+  );
+
+function claimOf(item: Item, statement: Statement, normalized = statement.value): Claim {
+  // The stored label may come from a heading, which the text alone does not show.
+  const label = (normalized === item.value ? item.label : null) ?? labelFor(statement);
+  const value = parseValue(normalized);
+  // A step's "turn it down to 160°C" is an instruction, not news.
+  const novelty = item.stepNumber === null ? statement.novelty : "none";
   return {
     item,
-    // The stored label may come from a heading, which the text alone does not show.
-    known: KNOWN_LABELS.find((label) => label === item.label) ?? statement?.known ?? null,
-    subject: statement?.subject ?? [],
-    tier: statement?.tier ?? "",
-    isRow: statement?.isRow ?? false,
-    isOutright: statement?.isOutright ?? false,
-    isChange: statement?.isChange ?? false,
-    value: parseValue(item.value),
-    screenshotIds: item.sightings.map((sighting) => sighting.screenshotId),
+    statement,
+    known: KNOWN_LABELS.find((known) => known === label) ?? statement.known,
+    label,
+    normalized,
+    value,
+    family: familyOf(value),
+    novelty,
+    isChange: novelty === "change",
   };
 }
 
-const isPlainPrice = ({ known, isRow, subject, tier }: Claim): boolean =>
+const isFigure = ({ statement }: Claim): boolean => /^[\d.]+$/.test(statement.value);
+
+/** Each bare figure becomes one claim for each unit that the document uses. */
+function withUnits(claims: Claim[]): Claim[] {
+  const dimensions = new Set<string>();
+  for (const claim of claims) {
+    if (!isFigure(claim)) for (const { dimension } of claim.value) dimensions.add(dimension);
+  }
+  const units = [...dimensions].slice(0, MOST_UNITS);
+  return claims.flatMap((claim) =>
+    isFigure(claim)
+      ? units
+          .flatMap((unit) => completeFigure(claim.normalized, unit) ?? [])
+          .map((normalized) => claimOf(claim.item, claim.statement, normalized))
+      : claim,
+  );
+}
+
+const isPlainPrice = ({ known, statement: { isRow, subject, tier } }: Claim): boolean =>
   known === "price" && isRow && subject.length === 0 && tier === "";
 
 const amountOf = (claim: Claim): number => Number(claim.value[0]?.from[0]);
@@ -54,11 +87,16 @@ function isStruckOut(claim: Claim, beside: Claim | undefined): boolean {
 /** The claims among the items, in reading order. */
 export function claimsOf(items: Item[]): Claim[] {
   const claims = items
-    .flatMap((item) => claimOf(item) ?? [])
-    .sort((a, b) => a.item.order - b.item.order);
-  return claims.map((claim, position) =>
-    isStruckOut(claim, claims[position - 1]) || isStruckOut(claim, claims[position + 1])
-      ? { ...claim, known: "listPrice" }
-      : claim,
+    .filter((item) => item.deletedAt === null)
+    .sort((a, b) => a.order - b.order)
+    .flatMap((item) => readStatements(item.text).map((statement) => claimOf(item, statement)));
+  const prices = claims.filter((claim) => !claim.statement.isFaint && claim.family !== "%");
+  const struckOut = new Set(
+    prices.filter(
+      (claim, at) => isStruckOut(claim, prices[at - 1]) || isStruckOut(claim, prices[at + 1]),
+    ),
+  );
+  return withUnits(claims).map((claim) =>
+    struckOut.has(claim) ? { ...claim, known: "listPrice" } : claim,
   );
 }

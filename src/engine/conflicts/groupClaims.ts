@@ -1,4 +1,5 @@
-import { compareValues, familyOf } from "../values/compareValues";
+import type { Item } from "../types";
+import { compareValues } from "../values/compareValues";
 import { type Claim, shareSource } from "./claims";
 import { type Link, linkOf } from "./links";
 import type { Sources } from "./sources";
@@ -8,7 +9,7 @@ const RIVALS_OF_FAMILY = 16;
 const RIVALS_OF_LABEL = 6;
 
 export const differ = (a: Claim, b: Claim): boolean =>
-  (compareValues(a.value, b.value) ?? "same") !== "same";
+  compareValues(a.value, b.value) === "different";
 
 function takeRecent(
   lists: Map<string, Claim[]>,
@@ -27,10 +28,9 @@ function linksBetween(claims: Claim[], sources: Sources): Link[] {
   const links: Link[] = [];
   const earlier = new Map<string, Claim[]>();
   for (const b of claims) {
-    const family = familyOf(b.value);
     const rivals = new Set([
-      ...takeRecent(earlier, family, b, RIVALS_OF_FAMILY),
-      ...takeRecent(earlier, `${family} ${b.item.label}`, b, RIVALS_OF_LABEL),
+      ...takeRecent(earlier, b.family, b, RIVALS_OF_FAMILY),
+      ...takeRecent(earlier, `${b.family} ${b.label}`, b, RIVALS_OF_LABEL),
     ]);
     for (const a of rivals) {
       const link = linkOf(a, b, sources);
@@ -40,25 +40,42 @@ function linksBetween(claims: Claim[], sources: Sources): Link[] {
   return links;
 }
 
-/** Drops the links of a claim that fits several entries of one list equally well. */
-function withoutDoubts(links: Link[]): Link[] {
-  const firstLinks = new Map<string, Link>();
-  const doubtful = new Set<Link>();
+/** Of rivals that are not one thing, a claim disputes only its best match, and none if two fit alike. */
+function bestMatches(links: Link[]): Link[] {
+  const linksOf = new Map<Claim, Map<Claim, Link>>();
   for (const link of links) {
-    if (link.agrees || link.points === Infinity) continue;
-    for (const [claim, rival] of [
-      [link.a, link.b],
-      [link.b, link.a],
-    ] as const) {
-      const key = `${claim.item.id} ${rival.screenshotIds[0]} ${link.points}`;
-      const first = firstLinks.get(key) ?? link;
-      firstLinks.set(key, first);
-      const firstRival = first.a === claim ? first.b : first.a;
-      if (differ(rival, firstRival) && !rival.isChange && !firstRival.isChange)
-        doubtful.add(link).add(first);
-    }
+    linksOf.set(link.a, (linksOf.get(link.a) ?? new Map<Claim, Link>()).set(link.b, link));
+    linksOf.set(link.b, (linksOf.get(link.b) ?? new Map<Claim, Link>()).set(link.a, link));
   }
-  return links.filter((link) => !doubtful.has(link));
+  function isOutdone(claim: Claim, match: Claim, points: number): boolean {
+    const matchLinks = linksOf.get(match);
+    for (const [rival, link] of linksOf.get(claim) ?? []) {
+      if (link.agrees || link.points < points || rival === match || matchLinks?.has(rival))
+        continue;
+      if (link.points > points || (shareSource(rival, match) && differ(rival, match))) return true;
+    }
+    return false;
+  }
+  return links.filter(
+    ({ a, b, agrees, points }) =>
+      agrees || points === Infinity || !(isOutdone(a, b, points) || isOutdone(b, a, points)),
+  );
+}
+
+/** An item has one mark, so it stays in the surest of its conflicts. */
+function withEachItemOnce(groups: Claim[][]): Claim[][] {
+  const taken = new Set<Item>();
+  return groups.flatMap((group) => {
+    const free = [...new Map(group.map((claim) => [claim.item, claim])).values()].filter(
+      ({ item }) => !taken.has(item),
+    );
+    if (
+      !free.some((claim) => free.slice(0, RIVALS_OF_FAMILY).some((other) => differ(claim, other)))
+    )
+      return [];
+    for (const { item } of free) taken.add(item);
+    return [free];
+  });
 }
 
 /** One screenshot's list holds several things, so a group takes only one of its entries. */
@@ -73,7 +90,7 @@ function mixLists(these: Claim[], those: Claim[]): boolean {
 /** The sets of claims that give different values for one thing. The surest links are made first. */
 export function groupClaims(claims: Claim[], sources: Sources): Claim[][] {
   const groups = new Map(claims.map((claim) => [claim, [claim]]));
-  const links = withoutDoubts(linksBetween(claims, sources));
+  const links = bestMatches(linksBetween(claims, sources));
   links.sort(
     (x, y) =>
       Number(y.agrees) - Number(x.agrees) ||
@@ -92,5 +109,5 @@ export function groupClaims(claims: Claim[], sources: Sources): Claim[][] {
     }
     if (!agrees) disputed.push(a);
   }
-  return [...new Set(disputed.map((claim) => groups.get(claim) ?? []))];
+  return withEachItemOnce([...new Set(disputed.map((claim) => groups.get(claim) ?? []))]);
 }

@@ -1,8 +1,8 @@
-import type { KnownLabel } from "../facts/labels";
-import { mentions } from "../topics/stems";
-import { compareValues, familyOf, type Likeness } from "../values/compareValues";
-import { type Claim, searchableOf, shareSource } from "./claims";
+import { compareValues, GAP, gapBetween, parseValue } from "../values/compareValues";
+import { type Claim, shareSource } from "./claims";
+import { hasPlainLabel, labelPoints } from "./labelPoints";
 import type { Sources } from "./sources";
+import { subjectPoints } from "./subjectPoints";
 
 /** Two claims that speak of one thing, and how surely. */
 export interface Link {
@@ -15,95 +15,68 @@ export interface Link {
 const POINTS_TO_CONFLICT = 5;
 /** Equal values need less: that they agree is itself a sign. */
 const POINTS_TO_AGREE = 3;
-const LIKENESS_POINTS: Record<Likeness, number> = { same: 1, near: 1, far: 0, remote: -2 };
-
-const RELATED_LABELS: KnownLabel[][] = [
-  ["date", "time"],
-  ["price", "fee"],
-  ["hours", "opening"],
-  ["hours", "endTime"],
-  ["hours", "time"],
-];
-/** Labels that many things on one page can have, unlike a deadline or a prize. */
-const PLAIN_LABELS: (KnownLabel | null)[] = [
-  "date",
-  "time",
-  "price",
-  "fee",
-  "capacity",
-  "duration",
-  null,
-];
-/** A page gives many grams or minutes, but seldom two wattages or two counts of photos. */
-const EVERYDAY_FAMILY =
-  /^(?:moment|code|%|[A-Z]{3}|g|oz|ml|fl\.oz|cup|tsp|mm|inch|min|day|month|piece|large|small|medium)$/;
-
-/** Null if the labels rule out that the claims speak of one thing. */
-function labelPoints(a: Claim, b: Claim): number | null {
-  const [ours, theirs] = [a.known, b.known];
-  if (a.tier !== b.tier) return null;
-  if (ours && theirs)
-    return ours === theirs ||
-      RELATED_LABELS.some((pair) => pair.includes(ours) && pair.includes(theirs))
-      ? 3
-      : null;
-  if (!ours && !theirs) return EVERYDAY_FAMILY.test(familyOf(a.value)) ? 1 : 3;
-  return PLAIN_LABELS.includes(ours ?? theirs) || (ours ? b : a).isChange ? 2 : 0;
-}
-
-function countFound({ subject }: Claim, other: Claim): number {
-  const searchable = searchableOf(other.item.text);
-  return subject.filter((stem) => mentions(searchable, stem)).length;
-}
-
-function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
-  const [brief, full] = a.subject.length <= b.subject.length ? [a, b] : [b, a];
-  if (full.subject.length === 0) return a.known || b.known ? 1 : 2;
-  const fullFound = countFound(full, brief);
-  if (fullFound === full.subject.length) return 4;
-  if (brief.subject.length === 0) {
-    const isOneOfAKind = full.isOutright || (!full.isRow && !PLAIN_LABELS.includes(full.known));
-    return Math.max(Number(isOneOfAKind), Math.min(2, sources.countMentions(brief, full.subject)));
-  }
-  // Two rows that differ by a word, such as Latte and Iced latte, are two things.
-  if (a.isRow && b.isRow) return -2;
-  const briefFound = countFound(brief, full);
-  return briefFound === brief.subject.length ? 3 : briefFound + fullFound > 0 ? 1 : -2;
-}
+const NEWS_POINTS = { change: 2, hint: 1, none: 0, oldValue: 5, nearest: 0.4 };
+const ONLY_RIVAL_POINTS = 1;
+const PASSING_PLACE_POINTS = -2;
 
 const areStepsOfOneList = ({ item: a }: Claim, { item: b }: Claim): boolean =>
   a.stepList !== null && a.stepList === b.stepList && a.stepNumber !== b.stepNumber;
 
-/** The user has judged the two together, so they stay together. */
-const areSettled = ({ item: a }: Claim, { item: b }: Claim): boolean =>
-  a.verdict !== null && b.verdict !== null && a.conflictGroupId === b.conflictGroupId;
+const isJudged = ({ item, normalized }: Claim): boolean =>
+  item.verdict !== null && item.value === normalized;
 
-/** The points for two claims, their values aside. */
-function wordingPoints(earlier: Claim, later: Claim, sources: Sources): number {
-  if (areSettled(earlier, later)) return Infinity;
-  const byLabel = labelPoints(earlier, later);
-  if (byLabel === null || areStepsOfOneList(earlier, later)) return -Infinity;
-  // One page does not disagree with itself, unless it says that it has changed its mind.
-  const isCorrection = later.isChange && !later.isRow;
-  if (shareSource(earlier, later) && !(isCorrection && !earlier.isChange)) return -Infinity;
-  const points =
-    byLabel + subjectPoints(earlier, later, sources) + Number(earlier.isChange || later.isChange);
-  const mayBeListed = !isCorrection && (PLAIN_LABELS.includes(earlier.known) || !later.known);
-  return points + LIKENESS_POINTS.same >= POINTS_TO_AGREE &&
-    mayBeListed &&
-    sources.areOnOnePage(earlier, later)
-    ? -Infinity
-    : points;
+/** The user has judged the two together, so they stay together. */
+const areSettled = (a: Claim, b: Claim): boolean =>
+  isJudged(a) && isJudged(b) && a.item.conflictGroupId === b.item.conflictGroupId;
+
+/** What speaks for the claim being news about its rival. */
+function newsPoints(claim: Claim, rival: Claim, areRelated: boolean, sources: Sources): number {
+  const { oldValues, isRow, subject } = claim.statement;
+  if (oldValues.some((old) => compareValues(parseValue(old), rival.value) === "same"))
+    return NEWS_POINTS.oldValue;
+  const couldMeanIt =
+    claim.novelty === "change" ||
+    (areRelated && !isRow) ||
+    (claim.novelty === "hint" && subject.length === 0);
+  const isOnlyRival = couldMeanIt && sources.isOnlyRival(rival, claim);
+  return NEWS_POINTS[claim.novelty] + (isOnlyRival ? ONLY_RIVAL_POINTS : 0);
+}
+
+/** Where the words leave a choice, news most likely replaces the nearest value. */
+function gapPoints(gap: number, isNews: boolean): number {
+  if (gap > GAP.near) return gap > GAP.far ? -2 : 0;
+  return 1 + (isNews ? NEWS_POINTS.nearest * (GAP.near - gap) : 0);
+}
+
+/** A bare figure must be near its rival to share its unit. A place named in passing must be news. */
+function faintPoints(a: Claim, b: Claim, gap: number): number {
+  if (!a.statement.isFaint && !b.statement.isFaint) return 0;
+  if (a.family !== "place") return gap <= GAP.near ? 0 : -Infinity;
+  return a.isChange || b.isChange ? PASSING_PLACE_POINTS : -Infinity;
 }
 
 /** The link between a claim and a later one, if they speak of one thing. */
 export function linkOf(a: Claim, b: Claim, sources: Sources): Link | null {
-  const byWording = wordingPoints(a, b, sources);
-  const likeness =
-    byWording + LIKENESS_POINTS.same < POINTS_TO_AGREE ? null : compareValues(a.value, b.value);
-  if (likeness === null) return null;
-  const [agrees, points] = [likeness === "same", byWording + LIKENESS_POINTS[likeness]];
-  return points >= (agrees ? POINTS_TO_AGREE : POINTS_TO_CONFLICT)
-    ? { a, b, agrees, points }
-    : null;
+  if (a.item === b.item || areStepsOfOneList(a, b)) return null;
+  const isSettled = areSettled(a, b);
+  // One page does not disagree with itself, unless it says that it has changed its mind.
+  const isCorrection = b.isChange && !a.isChange && !b.statement.isRow;
+  if (!isSettled && !isCorrection && shareSource(a, b)) return null;
+  const gap = gapBetween(a.value, b.value);
+  if (gap === null) return null;
+  const agrees = gap === GAP.same;
+  if (isSettled) return { a, b, agrees, points: Infinity };
+
+  const byLabel = labelPoints(a, b) + faintPoints(a, b, gap);
+  if (byLabel === -Infinity) return null;
+  const bySubject = subjectPoints(a, b, sources);
+  const areRelated = bySubject > 1;
+  const points =
+    byLabel +
+    bySubject +
+    Math.max(newsPoints(a, b, areRelated, sources), newsPoints(b, a, areRelated, sources)) +
+    gapPoints(gap, a.isChange || b.isChange);
+  if (points < (agrees ? POINTS_TO_AGREE : POINTS_TO_CONFLICT)) return null;
+  const mayBeListed = !isCorrection && (hasPlainLabel(a) || !b.known);
+  return mayBeListed && sources.areOnOnePage(a, b) ? null : { a, b, agrees, points };
 }

@@ -3,7 +3,7 @@ import { type Claim, claimsOf } from "./claims";
 import { differ, groupClaims } from "./groupClaims";
 import { Sources } from "./sources";
 
-type Mark = Pick<Item, "conflictGroupId" | "verdict">;
+type Mark = Pick<Item, "conflictGroupId" | "verdict"> & Partial<Pick<Item, "label" | "value">>;
 
 const UNMARKED: Mark = { conflictGroupId: null, verdict: null };
 
@@ -22,23 +22,29 @@ function verdictsOf(group: Claim[]): (Verdict | null)[] {
   return isResolved ? verdicts : verdicts.map(() => null);
 }
 
-/** Gives one group id to the items that state different values for one thing, and clears the rest. */
+/**
+ * Gives one group id to the items that state different values for one thing, and clears the rest.
+ * An item with several values takes the disputed one as its label and value.
+ */
 export function markConflicts(items: Item[], newId: () => string): Item[] {
   const marks = new Map<Item, Mark>();
   const takenIds = new Set<string>();
-  for (const group of groupClaims(claimsOf(items), new Sources(items))) {
+  const claims = claimsOf(items);
+  for (const group of groupClaims(claims, new Sources(items, claims))) {
     const heldIds = group.map((claim) => claim.item.conflictGroupId);
     const conflictGroupId = heldIds.find((id) => id !== null && !takenIds.has(id)) ?? newId();
     takenIds.add(conflictGroupId);
     const verdicts = verdictsOf(group);
-    group.forEach(({ item }, position) =>
-      marks.set(item, { conflictGroupId, verdict: verdicts[position] ?? null }),
+    group.forEach(({ item, label, normalized: value }, position) =>
+      marks.set(item, { conflictGroupId, verdict: verdicts[position] ?? null, label, value }),
     );
   }
   return items.map((item) => {
     const mark = marks.get(item) ?? UNMARKED;
     const isUnchanged =
-      item.conflictGroupId === mark.conflictGroupId && item.verdict === mark.verdict;
+      item.conflictGroupId === mark.conflictGroupId &&
+      item.verdict === mark.verdict &&
+      item.value === (mark.value ?? item.value);
     return isUnchanged || item.deletedAt !== null ? item : { ...item, ...mark };
   });
 }

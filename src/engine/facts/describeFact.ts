@@ -1,4 +1,5 @@
-import { readStatement } from "./readStatement";
+import { labelFor } from "./labels";
+import { readStatements } from "./readStatements";
 
 export { KNOWN_LABELS, type KnownLabel } from "./labels";
 
@@ -14,8 +15,10 @@ export interface Fact {
 
 /** What a sentence states, if it gives a value for something. */
 export function describeFact(text: string, heading?: string | null): Fact | null {
-  const statement = readStatement(text, heading ?? "");
+  const statement = readStatements(text, heading ?? "").find(
+    (candidate) => !candidate.isFaint && labelFor(candidate) !== "",
+  );
   if (!statement) return null;
-  const { known, tier, words, value, start, end } = statement;
-  return { label: known && !(tier && words) ? known : words, value, start, end };
+  const { value, start, end } = statement;
+  return { label: labelFor(statement), value, start, end };
 }

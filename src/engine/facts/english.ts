@@ -4,12 +4,15 @@ const PLACE_NOUN =
   "(?:[Vv]enue|VENUE|[Ll]ocation|LOCATION|[Mm]eeting (?:point|place|spot)|[Aa]ddress)";
 const PLACE_NAME =
   "(?<value>(?:[A-Z]|room |\\d+ [A-Z])[\\w'’&.-]*(?: (?:(?:of|the|de|&) )?[A-Z\\d][\\w'’&.-]*){0,6}(?: (?:hall|room|library|cafe|park|gym|centre|center|station|entrance))?)";
+const PLACE_KIND =
+  "(?:[Hh]all|[Rr]oom|[Ll]ibrary|[Cc]af[eé]|[Pp]ark|[Gg]ym|[Cc]ent(?:re|er)|[Ss]tation|[Ee]ntrance|[Ss]tudio|[Tt]heat(?:re|er)|[Aa]uditorium|[Cc]hurch|[Ss]chool|[Ff]ield|[Cc]ourt(?:yard)?|[Pp]avilion|[Hh]otel|[Bb]uilding|[Ll]obby|[Ll]ounge|[Gg]ardens?|[Ss]quare|[Pp]ub|[Aa]nnexe?|[Cc]afeteria|[Cc]lubhouse|[Gg]allery|[Aa]rena|[Pp]ier|[Ll]ot)";
+const PLACE_OF_A_KIND = `(?<value>(?:(?!(?:to|at|in|the|of|for|an?|is|and) )[\\w'’.-]+ ){0,3}${PLACE_KIND}(?: [A-Z]?\\d+[A-Z]?| [A-Z])?)\\b`;
 
 export const ENGLISH: FactWords = {
   cues: {
     announcement: "announce\\w*|results?|winners?|notified|notifications?|decisions?|shortlist\\w*",
     deadline:
-      "deadlines?|due|^(?:applications|entries|submissions|registration)\\W*$|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|got|open|accepted) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
+      "deadlines?|due(?! to)|^(?:applications|entries|submissions|registration)\\W*$|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|has|got|open|accepted|giv\\w+ \\w+) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
     hours: "(?:opening |business |office |store )?hours|(?<!doors |gates )open(?: daily)?",
     opening: "opens|opening|doors(?: open)?|gates open|on sale",
     endTime: "close[sd]?|closing(?: time)?|ends?|end time|finish(?:es)?|shuts?|until|till",
@@ -33,7 +36,7 @@ export const ENGLISH: FactWords = {
     second: "(?:second|2nd) (?:prize|place|round)|runners?[- ]up|round (?:2|two)",
     third: "(?:third|3rd) (?:prize|place|round)|round (?:3|three)",
     early: "early[- ]?bird|advance|presale",
-    late: "late|(?:at|on) the door",
+    late: "(?<!running )late|(?:at|on) the door",
     student: "students?|concessions?",
     child: "child(?:ren)?|kids?|juniors?",
     senior: "seniors?",
@@ -44,48 +47,71 @@ export const ENGLISH: FactWords = {
     weekday: "weekdays?",
     yearly: "annual(?:ly)?|yearly|(?:per|a) year",
     total: "(?:sub)?total|altogether",
-    refund: "refunds?|cancel\\w*",
+    refund: "refunds?|cancel(?:lations?)?",
+    threshold: "(?:orders?|spend) (?:over|above)|minimum (?:order|spend)",
     extra: "spare|extra|additional|replacement|used|refurbished|second-?hand",
   },
   fillers:
-    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?",
+    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?|estimated?|expected|forward",
   synonyms: [
     "weight weighs weigh heavy",
     "capacity holds hold fits volume",
     "temperature temp oven bake preheat roast",
     "departure departs depart leaves leave leaving",
-    "arrival arrives arrive lands land",
+    "arrival arrives arrive arriving lands land delivery delivered",
     "serves servings makes yield yields",
     "salary pay pays wage",
     "height tall",
     "width wide",
     "warranty guarantee",
     "dose dosage",
+    "rent pcm",
+    "pickup collection collect",
+    "bag baggage luggage suitcase",
+    "rate interest apr apy aer",
+    "exam test midterm",
+    "minimum min least",
+    "distance route",
   ],
   clauseBreaks:
-    "\\b(?:and|but|so|because|since|though|although|which|that|if|said|says|say|think|heard|told \\w+|confirmed)\\b",
+    "\\b(?:and|but|so|because|since|though|although|which|that|if|said|says|say|think|heard|told \\w+|confirmed|due to|while)\\b",
   asides:
     "^.*\\b(?:it|them|mine|ours|these|this one)\\b|\\b(?:i|we|you|they|he|she|there)(?:['’]\\w+)?(?: (?:can|could|will|have|had|are|just|only|also|all|now|actually|must|need to|have to|should))* \\w+|^(?:just )?(?:\\w+ed|got|bought|saw|found)(?= (?:a|an|the|my|one|for|up|at)\\b)|\\b(?:on|at|from) (?:the )?\\w+ (?=is|are|for|$)",
   prose: "\\b(?:is|are|was|be|it|i|we|you|they|the|at)\\b|['’]s |[a-z]{3}[.!]$",
   outright: "\\b(?:price|date|time) (?:is|will be)(?: now)?",
   subjectFollows: "(?: each)? (?:for|of) ",
   beforeChangedRange:
-    "\\b(?:mov|chang|push|extend|postpon|reschedul|delay|forward|switch|drop|rais|lower|reduc|increas|up\\b|down\\b).* from ",
+    "\\b(?:mov|chang|push|extend|postpon|reschedul|delay|forward|switch|drop|rais|lower|reduc|increas|bump|shift|cut|went|gone|rose|fell|jump|up\\b|down\\b).* from ",
   momentJoints: "at|on|from|by",
   nameFillers: "'s\\b|\\bthe\\b",
   change:
-    "now|moved?|moving|chang(?:e[ds]?|ing)|pushed|extended|postponed|rescheduled|delayed|brought forward|switched|updated?|correction|revised|actually|instead|(?:went|gone) (?:up|down)|dropped|raised|lowered|reduced|increased|new",
+    "(?<!(?:book|order|apply|shop|buy|register|enter|join|call|for|by|until|available|out|can|right) |^)now|^now(?= (?:it|they|we|the|only|just|\\W?\\d))|running (?:late|behind)|won['’]t (?:\\w+ ){1,3}until|moved|moving|changed|changing|change of \\w+|(?:date|time|price|room|venue|gate|schedule) change|push(?:ed|ing)|bump(?:ed|ing)|shift(?:ed|ing)|slipped|extend(?:ed|ing)|extension|postponed|re(?:scheduled|booked|timed|located|vised)|delayed|(?:brought|pulled|put) (?:\\w+ )?(?:forward|back|up)|switch(?:ed|ing)|swapped|updated?|correct(?:ion|ed)|amended|adjusted|typo|misprint|mistake|wrong|outdated|out of date|(?:scratch|make) that|make it|my bad|i meant|actually|instead|after all|no longer|any ?more|(?:went|gone|going|goes|came|come|marked) (?:up|down)|(?:up|down) from|down to|dropped|fell|fallen|rose|risen|rising|jumped|hiked|raised|lowered|reduced|slashed|knocked|increased|decreased|doubled|halved|upped|shortened|expanded|new (?:\\w+ )?(?:date|time|deadline|price|rate|fee|venue|location|total|limit|hours|code)",
+  beforeNewValue:
+    "\\b(?:(?!limited|capped|restricted)\\w{2,}ed|move|push|bump|shift|change|switch|extend|drop|cut|knock|lower|raise|rises?|back|forward|it up)\\b(?:(?! from )[^,\\d]){0,30}(?<!ed up) to(?: only| just| about)?",
+  hint: "new|apparently|turns? out|turned out|says?|said|told|heard|according|quoted|checked|called|rang|heads up|fyi|btw|really|in fact|ended up|more like|closer to|today|this (?:year|time|morning)",
+  noChange:
+    "^\\W*(?:last )?(?:updated|revised)(?: on)?\\W*$|still|^ ?i(?:['’](?:m|ll) (?!afraid|sorry|told)|(?: \\w+)? my )|same as|unchanged|stays?|remains?|as (?:planned|before|usual)|(?:not|n['’]t|never|no) (?:been )?(?:chang|mov|go)\\w+|(?:may|can|could|might) be \\w+ed",
+  beforeDifference: "\\b(?:by|another|an extra|save[sd]?)",
+  afterDifference: " (?:more|less|later|earlier|late|early|longer|shorter|cheaper|ago)\\b",
+  beforeFigure:
+    "(?:\\b(?:to|is|are|be|was|its|now|at|for|only|just|about|around|like|actually|pay|paid|costs?|charg\\w+|said|says|wants?|asking|do|it|me|us|of)|['’]s)",
+  vagueUnits: { pounds: ["GBP"], degrees: ["°C", "°F"], "°": ["°C", "°F"] },
   beforeOldValue:
-    "\\b(?:not(?: at| on)?|instead of|rather than|was|were|used to be|(?:up|down) from|originally|previously)",
+    "\\b(?:not(?: at| on| the)?|instead of|rather than|no longer|was|were|used to be|(?:up|down) from|originally|previously)",
   namedPlaces: [
     `^\\W{0,3}(?:New )?(?:${PLACE_NOUN}|Where|WHERE|Place|PLACE)(?: ?[:|–-] ?| (?!I )(?=[A-Z\\d]))(?<value>.{2,80})`,
     `\\b${PLACE_NOUN}\\b[^.,]{0,40}?(?: is(?: now)?| will be| (?:changed|moved|switched) to|:) (?:at |in )?(?<value>[^,;!(]{2,60}?)(?= (?:now|instead|not|because|this|since|and|but|so)\\b|[,;!(]|$)`,
     `\\b(?:[Mm]oved|[Mm]oving|relocated|switched)(?: \\w+){0,5}? to (?:the )?${PLACE_NAME}`,
+    `\\b(?:[Mm]oved|[Mm]oving|relocated|switched|changed)(?: \\w+){0,5}? to (?:the )?${PLACE_OF_A_KIND}`,
   ],
   meetingPlaces: [
     "\\b[Mm]eet(?: up| us| me)? (?:at|in|outside|by) the (?<value>[a-z]+(?: (?!at|on|in|for|and|to|instead|now)[a-z]+)?)",
     `\\b(?:[Mm]eet(?:ing)?(?: up| us| me)?|held|takes? place|happening|hosted|(?:[Ii]t|[Ww]e)(?:['’]s|['’]re| is| are| will be|['’]ll be))(?: now| actually)? (?:at|in|outside) (?:the )?${PLACE_NAME}`,
   ],
-  codeJoints: " is(?: now)?| (?:has )?changed to| number| no\\.",
+  passingPlaces: [
+    `(?:^\\W{0,3}(?=(?:[A-Z]\\S* )*${PLACE_KIND})(?!The )|\\b(?:at|in|to|use|using) (?:the )?)${PLACE_OF_A_KIND}`,
+  ],
+  codeJoints:
+    "(?: is|['’]s)?(?: now| actually)| is|(?: has| was| got|['’]s)?(?: been)? \\w+ed to| number| no\\.",
   codes: "gate|seat|platform|room|terminal|password|passcode|pin|code|locker|table|flight",
 };

@@ -21,7 +21,7 @@ export const KNOWN_LABELS = [
 
 export type KnownLabel = (typeof KNOWN_LABELS)[number];
 
-/** What a value measures, which decides the labels that it can have. A date may carry its hour. */
+/** What a value measures, which decides the labels that it can have. A date may carry its hour, and a figure has no unit. */
 export type Measure =
   | "date"
   | "time"
@@ -30,9 +30,13 @@ export type Measure =
   | "people"
   | "span"
   | "temperature"
-  | "quantity";
+  | "quantity"
+  | "figure";
 
-/** The main thing that a sentence states. */
+/** Whether the words say that the value has changed, or only hint that it is news. */
+export type Novelty = "change" | "hint" | "none";
+
+/** One value that a sentence gives, and what for. */
 export interface Statement {
   /** The general label, where the words call for one. */
   known: KnownLabel | null;
@@ -40,16 +44,26 @@ export interface Statement {
   words: string;
   /** Stems of what the value belongs to. Empty in "Price: $5" and in "it costs $5". */
   subject: string[];
+  /** Stems of all else that the sentence speaks of. */
+  context: string[];
   tier: string;
   /** A label and its value, rather than prose. */
   isRow: boolean;
   /** It says outright what its value is, as in "the ceremony time is". */
   isOutright: boolean;
-  isChange: boolean;
+  /** A figure without a unit, or a place named in passing: no fact until another source disputes it. */
+  isFaint: boolean;
+  novelty: Novelty;
   value: string;
+  /** The values that the sentence says no longer hold. */
+  oldValues: string[];
   start: number;
   end: number;
 }
+
+/** The label that an item stores. A tier such as a second prize keeps its own words. */
+export const labelFor = ({ known, tier, words }: Statement): string =>
+  known && !(tier && words) ? known : words;
 
 /** One language's way of speaking of facts. Each string is a pattern's alternatives. */
 export interface FactWords {
@@ -74,6 +88,21 @@ export interface FactWords {
   subjectFollows?: string;
   /** Says that a value has changed. */
   change: string;
+  /** Stands right before, or right after, a value that something has come to, whatever the verb. */
+  beforeNewValue?: string;
+  afterNewValue?: string;
+  /** Reports what someone heard or found. */
+  hint: string;
+  /** Says that a value stands, or only might change. */
+  noChange: string;
+  /** Stands right before, or right after, an amount that is only the size of a change. */
+  beforeDifference?: string;
+  afterDifference: string;
+  /** Stands right before, or right after, a figure whose unit goes without saying. */
+  beforeFigure?: string;
+  afterFigure?: string;
+  /** What else the word after a figure may mean. */
+  vagueUnits?: Record<string, string[]>;
   /** Stands right before, or right after, a value that no longer holds. */
   beforeOldValue: string;
   afterOldValue?: string;
@@ -87,9 +116,10 @@ export interface FactWords {
   labelEndings?: string;
   /** Makes no difference to a name. */
   nameFillers?: string;
-  /** Patterns whose group `value` is a place: the sentence's point, or where something happens. */
+  /** Patterns whose group `value` is a place: the sentence's point, where something happens, or any. */
   namedPlaces: string[];
   meetingPlaces: string[];
+  passingPlaces: string[];
   /** Labels of a value that is a name rather than an amount. */
   codes: string;
   codeJoints: string;

@@ -1,13 +1,13 @@
 import { fold } from "../topics/stems";
 import type { Statement } from "./labels";
+import { noveltyOf } from "./novelty";
 import type { StatedValue } from "./statedValues";
 import {
-  CHANGE,
   CLAUSE_BREAK,
   CODE,
   isRowLabel,
   NAME_FILLER,
-  PLACES,
+  contextIn,
   subjectIn,
   wordsOf,
 } from "./vocabulary";
@@ -20,6 +20,7 @@ function namedBy(match: RegExpExecArray | null, text: string, sign: "@" | "#"): 
     .match(/[\p{L}\p{N}]+/gu);
   if (!match || !words) return null;
   const start = match.index + match[0].lastIndexOf(name);
+  const end = start + name.length;
   const label = match.groups?.label ?? "";
   const clause =
     text
@@ -30,13 +31,16 @@ function namedBy(match: RegExpExecArray | null, text: string, sign: "@" | "#"): 
     known: sign === "@" ? "place" : null,
     words: wordsOf(label).join(" "),
     subject: sign === "@" ? [] : subjectIn(clause, "quantity"),
+    context: contextIn(`${text.slice(0, start)} ${text.slice(end)}`, "quantity"),
     tier: "",
     isRow: match.index === 0 && isRowLabel(text.slice(0, start), ""),
     isOutright: false,
-    isChange: CHANGE.test(text),
+    isFaint: false,
+    novelty: noveltyOf(text, start, end),
     value: sign + words.join(" "),
+    oldValues: [],
     start,
-    end: start + name.length,
+    end,
   };
 }
 
@@ -44,12 +48,8 @@ const overlaps = (name: Statement, value: StatedValue): boolean =>
   value.start < name.end && name.start < value.end;
 
 /** "Moved to Friday" names no place, though an address in a row may well hold a figure. */
-export function placeIn(
-  text: string,
-  values: StatedValue[],
-  patterns: keyof typeof PLACES,
-): Statement | null {
-  for (const pattern of PLACES[patterns]) {
+export function placeIn(text: string, values: StatedValue[], patterns: RegExp[]): Statement | null {
+  for (const pattern of patterns) {
     const place = namedBy(pattern.exec(text), text, "@");
     if (
       place &&

@@ -1,12 +1,19 @@
+import { isUnit } from "../values/amounts";
 import { formatDayOfMonth, weekdayIn } from "../values/dates";
 import { findValues, isRangeSign, type Value } from "../values/findValues";
+import { DECIMAL, parseNumber } from "../values/numbers";
 import type { Measure } from "./labels";
 import {
   AFTER_DAY_OF_MONTH,
+  AFTER_DIFFERENCE,
+  AFTER_FIGURE,
   AFTER_OLD_VALUE,
+  BEFORE_DIFFERENCE,
+  BEFORE_FIGURE,
   BEFORE_CHANGED_RANGE,
   BEFORE_OLD_VALUE,
   MOMENT_JOINT,
+  VAGUE_UNITS,
 } from "./vocabulary";
 
 export interface StatedValue {
@@ -15,6 +22,14 @@ export interface StatedValue {
   start: number;
   end: number;
 }
+
+export interface StatedValues {
+  current: StatedValue[];
+  /** Those that the sentence says no longer hold. */
+  old: StatedValue[];
+}
+
+const LONE_FIGURE = new RegExp(`(?<![^ ])(?!0)${DECIMAL}k?(?![\\w/%-]|[.,:]\\d)`, "g");
 
 const MEASURES_BY_UNIT = new Map<string | undefined, Measure>([
   ["person", "people"],
@@ -34,18 +49,20 @@ function stated({ kind, normalized, start, end }: Value, text: string): StatedVa
     return { measure: kind, value: weekday ? `${normalized}, ${weekday}` : normalized, start, end };
   }
   if (kind !== "quantity") return { measure: kind, value: normalized, start, end };
-  // 15일까지 is a day of the month far more often than a span of 15 days.
-  const day =
-    /^\d+일$/.test(words) &&
-    AFTER_DAY_OF_MONTH.test(text.slice(end)) &&
-    formatDayOfMonth(Number.parseInt(words));
-  if (day) return { measure: "date", value: day, start, end };
   return {
     measure: MEASURES_BY_UNIT.get(normalized.split(" ")[1]) ?? "quantity",
     value: normalized,
     start,
     end,
   };
+}
+
+/** 15일까지 is a day of the month more often than a span of 15 days. */
+function asDayOfMonth({ start, end }: StatedValue, text: string): StatedValue | null {
+  const words = text.slice(start, end);
+  const isDay = /^\d+일$/.test(words) && AFTER_DAY_OF_MONTH.test(text.slice(end));
+  const value = isDay ? formatDayOfMonth(Number.parseInt(words)) : null;
+  return value === null ? null : { measure: "date", value, start, end };
 }
 
 /** A day and its hour are one value. Of a period from one such moment to another, the end counts. */
@@ -66,25 +83,69 @@ function joined(first: StatedValue, second: StatedValue, text: string): StatedVa
 }
 
 /** In "moved from 7pm to 8pm" the two ends are an old value and a new one, not a range. */
-function withoutOldEnd(value: StatedValue, text: string): StatedValue {
-  const joint = /(?<= to )/.exec(text.slice(value.start, value.end));
-  if (!joint || !BEFORE_CHANGED_RANGE.test(text.slice(0, value.start))) return value;
-  return { ...value, value: value.value.replace(/[^ ]*~/, ""), start: value.start + joint.index };
+function endsOfChange(value: StatedValue, text: string): [StatedValue, StatedValue] | null {
+  const joint = / to /.exec(text.slice(value.start, value.end));
+  const [, from, to, rest = ""] = /^([^ ]*)~([^ ]*)(.*)/.exec(value.value) ?? [];
+  if (!joint || !to || !BEFORE_CHANGED_RANGE.test(text.slice(0, value.start))) return null;
+  const at = value.start + joint.index;
+  return [
+    { ...value, value: from + rest, end: at },
+    { ...value, value: to + rest, start: at + joint[0].length },
+  ];
 }
 
-/** The values that a sentence asserts, without those that it says no longer hold. */
-export function statedValues(text: string): StatedValue[] {
+/** The decimals stay as written, since 8.30 may be a time. */
+const plainFigure = (figure: string): string =>
+  figure.endsWith("k")
+    ? String(parseNumber(figure.slice(0, -1)) * 1000)
+    : figure.replace(/[ ,]/g, "");
+
+/** Figures whose unit is left out or unclear, as in "down to 1875". Another source may supply it. */
+function figuresIn(text: string, values: Value[]): StatedValue[] {
+  return [...text.matchAll(LONE_FIGURE)].flatMap(({ 0: written, index: start }) => {
+    const end = start + written.length;
+    const figure = { measure: "figure", value: plainFigure(written), start, end } as const;
+    const holder = values.find((value) => value.start < end && start < value.end);
+    const unit = text.slice(end, holder?.end ?? end).trim();
+    const meanings = VAGUE_UNITS.get(unit);
+    if (meanings)
+      return meanings.map((meaning) => ({ ...figure, value: `${figure.value} ${meaning}` }));
+    // In "down to 35 online", any word passes for what is counted.
+    const isBare = !holder || (holder.normalized.endsWith(` ${unit}`) && !isUnit(unit));
+    const isAmount = BEFORE_FIGURE.test(text.slice(0, start)) || AFTER_FIGURE.test(text.slice(end));
+    return isBare && isAmount ? figure : [];
+  });
+}
+
+/** An amount that says by how much something changed, as in "30 minutes later". */
+const isDifference = ({ measure, start, end }: StatedValue, text: string): boolean =>
+  !["date", "time", "percent"].includes(measure) &&
+  (BEFORE_DIFFERENCE.test(text.slice(0, start)) || AFTER_DIFFERENCE.test(text.slice(end)));
+
+export function statedValues(text: string): StatedValues {
+  const found = findValues(text);
   const values: StatedValue[] = [];
-  for (const found of findValues(text)) {
-    const value = withoutOldEnd(stated(found, text), text);
+  const spans: StatedValue[] = [];
+  const replaced: StatedValue[] = [];
+  for (const written of found) {
+    const whole = stated(written, text);
+    const day = asDayOfMonth(whole, text);
+    if (day) spans.push(whole);
+    const [oldEnd, value] = endsOfChange(whole, text) ?? [null, day ?? whole];
+    if (oldEnd) replaced.push(oldEnd);
     const last = values.at(-1);
     const moment = last && joined(last, value, text);
     if (moment) values.pop();
     values.push(moment ?? value);
   }
-  const current = values.filter(
-    ({ start, end }) =>
-      !BEFORE_OLD_VALUE.test(text.slice(0, start)) && !AFTER_OLD_VALUE.test(text.slice(end)),
+  const all = [...values, ...spans, ...figuresIn(text, found)].filter(
+    (value) => !isDifference(value, text),
   );
-  return current.length > 0 ? current : values;
+  const denied = all.filter(
+    ({ start, end }) =>
+      BEFORE_OLD_VALUE.test(text.slice(0, start)) || AFTER_OLD_VALUE.test(text.slice(end)),
+  );
+  // "It was $99 when I looked" puts nothing in its value's place.
+  if (denied.length === all.length) return { current: all, old: replaced };
+  return { current: all.filter((value) => !denied.includes(value)), old: [...replaced, ...denied] };
 }

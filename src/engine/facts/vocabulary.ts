@@ -16,6 +16,12 @@ const patternOf = (choose: Choice): string =>
 const wordsPattern = (choose: Choice): string =>
   `(?:(?<![a-z])(?:${choose(ENGLISH) ?? NOTHING})(?![a-z])|${choose(KOREAN) ?? NOTHING})`;
 
+const anywhere = (choose: Choice): RegExp => new RegExp(wordsPattern(choose), "i");
+const rightBefore = (choose: Choice): RegExp => new RegExp(`${patternOf(choose)}:? $`, "i");
+const rightAfter = (choose: Choice): RegExp => new RegExp(`^${patternOf(choose)}`, "i");
+const eachOf = (choose: (words: FactWords) => string[]): RegExp[] =>
+  LANGUAGES.flatMap(choose).map((source) => new RegExp(source));
+
 /** The labels that each kind of value can have, the most particular first. */
 const LABELS_BY_MEASURE: Record<Measure, (keyof FactWords["cues"])[]> = {
   date: ["announcement", "deadline", "opening", "date", "time"],
@@ -26,6 +32,7 @@ const LABELS_BY_MEASURE: Record<Measure, (keyof FactWords["cues"])[]> = {
   span: ["duration"],
   temperature: [],
   quantity: [],
+  figure: ["shipping", "deposit", "prize", "fee", "price", "capacity", "time"],
 };
 
 const CUES = new Map(
@@ -33,10 +40,7 @@ const CUES = new Map(
     measure,
     labels.map((label) => ({
       label,
-      cue: new RegExp(
-        wordsPattern((words) => words.cues[label]),
-        "i",
-      ),
+      cue: anywhere((words) => words.cues[label]),
       suffix: new RegExp(`^ ?${wordsPattern((words) => words.suffixes[label])}`, "i"),
     })),
   ]),
@@ -51,13 +55,15 @@ const TIERS = Object.keys({ ...ENGLISH.tiers, ...KOREAN.tiers })
   .filter(Boolean)
   .map((tier) => ({
     tier,
-    pattern: new RegExp(
-      wordsPattern((words) => words.tiers[tier]),
-      "i",
-    ),
+    pattern: anywhere((words) => words.tiers[tier]),
   }));
 const NOT_SUBJECT = new RegExp(
-  `${wordsPattern((words) => [words.fillers, words.change, ...Object.values(words.tiers)].join("|"))}[가-힣]*`,
+  `${wordsPattern((words) => [words.fillers, words.change, words.noChange, ...Object.values(words.tiers)].join("|"))}[가-힣]*`,
+  "gi",
+);
+// Korean hints are endings, and the whole predicate goes with them.
+const HINTING_WORD = new RegExp(
+  `(?<![가-힣])[가-힣]{0,8}?${wordsPattern((words) => words.hint)}[가-힣]*`,
   "gi",
 );
 const ASIDES = new RegExp(
@@ -74,21 +80,26 @@ const SYNONYMS = new Map(
   ),
 );
 
-export const CHANGE = new RegExp(
-  wordsPattern((words) => words.change),
-  "i",
-);
+export const CHANGE = anywhere((words) => words.change);
+export const HINT = anywhere((words) => words.hint);
+export const NO_CHANGE = anywhere((words) => words.noChange);
 export const CLAUSE_BREAK = new RegExp(
   `[;!?()]|, | [-–—·|/] |${patternOf((words) => words.clauseBreaks)}`,
   "i",
 );
-export const OUTRIGHT = new RegExp(`${patternOf((words) => words.outright)} $`, "i");
-export const SUBJECT_FOLLOWS = new RegExp(`^${patternOf((words) => words.subjectFollows)}`, "i");
-export const BEFORE_OLD_VALUE = new RegExp(
-  `${patternOf((words) => words.beforeOldValue)}:? $`,
-  "i",
+export const OUTRIGHT = rightBefore((words) => words.outright);
+export const SUBJECT_FOLLOWS = rightAfter((words) => words.subjectFollows);
+export const BEFORE_OLD_VALUE = rightBefore((words) => words.beforeOldValue);
+export const AFTER_OLD_VALUE = rightAfter((words) => words.afterOldValue);
+export const BEFORE_NEW_VALUE = rightBefore((words) => words.beforeNewValue);
+export const AFTER_NEW_VALUE = rightAfter((words) => words.afterNewValue);
+export const BEFORE_DIFFERENCE = rightBefore((words) => words.beforeDifference);
+export const AFTER_DIFFERENCE = rightAfter((words) => words.afterDifference);
+export const BEFORE_FIGURE = rightBefore((words) => words.beforeFigure);
+export const AFTER_FIGURE = rightAfter((words) => words.afterFigure);
+export const VAGUE_UNITS = new Map(
+  LANGUAGES.flatMap((words) => Object.entries(words.vagueUnits ?? {})),
 );
-export const AFTER_OLD_VALUE = new RegExp(`^${patternOf((words) => words.afterOldValue)}`);
 export const BEFORE_CHANGED_RANGE = new RegExp(
   `${patternOf((words) => words.beforeChangedRange)}$`,
   "i",
@@ -97,19 +108,16 @@ export const MOMENT_JOINT = new RegExp(
   `^[.,]? ?(?:${patternOf((words) => words.momentJoints)}|[@·|-])? ?$`,
   "i",
 );
-export const AFTER_DAY_OF_MONTH = new RegExp(`^${patternOf((words) => words.afterDayOfMonth)}`);
+export const AFTER_DAY_OF_MONTH = rightAfter((words) => words.afterDayOfMonth);
 export const LABEL_ENDING = new RegExp(`${patternOf((words) => words.labelEndings)}$`);
 export const NAME_FILLER = new RegExp(`${patternOf((words) => words.nameFillers)}|['.]`, "g");
 export const CODE = new RegExp(
   `(?<label>${wordsPattern((words) => words.codes)})${patternOf((words) => words.codeJoints)}?:? (?<value>[a-z#*]{0,12}-?\\d[\\w#*]{0,15})`,
   "i",
 );
-export const PLACES = {
-  namedPlaces: LANGUAGES.flatMap((words) => words.namedPlaces).map((source) => new RegExp(source)),
-  meetingPlaces: LANGUAGES.flatMap((words) => words.meetingPlaces).map(
-    (source) => new RegExp(source),
-  ),
-};
+export const NAMED_PLACES = eachOf((words) => words.namedPlaces);
+export const MEETING_PLACES = eachOf((words) => words.meetingPlaces);
+export const PASSING_PLACES = eachOf((words) => words.passingPlaces);
 
 /** The most words that a label has. */
 export const LABEL_WORDS = 4;
@@ -141,9 +149,18 @@ export const tierIn = (words: string): string =>
 export const meaningsOf = (text: string): string[] =>
   stemsOf(text).map((stem) => SYNONYMS.get(stem) ?? stem);
 
-/** What the words speak of, once all that merely labels a value is taken out. */
-export function subjectIn(words: string, measure: Measure): string[] {
-  const uncued = words.replace(ANY_CUE.get(measure) ?? "", " ").trimStart();
-  const rest = uncued.replace(ASIDES, " ").replace(NOT_SUBJECT, " ");
-  return [...new Set(meaningsOf(rest))].filter((stem) => !/^\d/.test(stem));
-}
+const namingStems = (words: string): string[] =>
+  [...new Set(meaningsOf(words.replace(HINTING_WORD, " ").replace(NOT_SUBJECT, " ")))].filter(
+    (stem) => !/^\d/.test(stem),
+  );
+
+const withoutCues = (words: string, measure: Measure): string =>
+  words.replace(ANY_CUE.get(measure) ?? "", " ").trimStart();
+
+/** All that the words speak of, once what merely labels a value is taken out. */
+export const contextIn = (words: string, measure: Measure): string[] =>
+  namingStems(withoutCues(words, measure));
+
+/** The same without the asides: what a value belongs to. */
+export const subjectIn = (words: string, measure: Measure): string[] =>
+  namingStems(withoutCues(words, measure).replace(ASIDES, " "));

@@ -151,3 +151,6 @@ export const SPELLED_AMOUNTS: Spelling[] = [
     `${english.FALSE_UNITS.spelledQuantity}|${korean.FALSE_UNITS.spelledQuantity}`,
   ),
 ];
+
+export const isUnit = (word: string): boolean =>
+  [english.MEASURES, english.PERCENT, korean.COUNTERS].some((units) => Object.hasOwn(units, word));

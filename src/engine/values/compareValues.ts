@@ -1,3 +1,5 @@
+import { remember } from "./remember";
+
 /** One side of a value, such as the day or the hour of a moment. A doubt has several readings. */
 interface Facet {
   /** "date", "weekday", "time", "place", "code", or an amount's unit. */
@@ -8,14 +10,12 @@ interface Facet {
 
 export type ParsedValue = Facet[];
 
-/** `near` values could be two reports of one thing. `remote` ones hardly could. */
-export type Likeness = "same" | "near" | "far" | "remote";
+/** A gap up to `near` could lie between two reports of one thing. One past `far` hardly could. */
+export const GAP = { same: 0, near: 1, far: 2 };
 
-const LIKENESSES: Likeness[] = ["same", "near", "far", "remote"];
 const NEAR_DAYS = 45;
 const NEAR_MINUTES = 180;
-const NEAR_RATIO = 1.7;
-const REMOTE_RATIO = 3;
+const NEAR_RATIO = 1.73;
 
 function parseFacet(part: string): Facet {
   if (/^[@#]/.test(part)) {
@@ -32,7 +32,7 @@ function parseFacet(part: string): Facet {
 }
 
 /** Reads a fact's value: normalized values joined by commas, `@` and a place, or `#` and a code. */
-export const parseValue = (value: string): ParsedValue => value.split(", ").map(parseFacet);
+export const parseValue = remember((value): ParsedValue => value.split(", ").map(parseFacet));
 
 const isMoment = (dimension: string): boolean => ["date", "weekday", "time"].includes(dimension);
 
@@ -41,64 +41,81 @@ export function familyOf([facet]: ParsedValue): string {
   return !facet || isMoment(facet.dimension) ? "moment" : facet.dimension;
 }
 
-function compareDates(a: string, b: string): Likeness {
+function daysBetween(a: string, b: string): number {
   const [first = [], second = []] = [a, b].map((date) => date.replace(/^-/, "").split("-"));
-  const gaps = [365, 30, 1].map((days, part) =>
-    first[part] && second[part] ? (Number(first[part]) - Number(second[part])) * days : 0,
+  const days = [372, 31, 1].reduce(
+    (sum, length, part) =>
+      first[part] && second[part]
+        ? sum + (Number(first[part]) - Number(second[part])) * length
+        : sum,
+    0,
   );
-  if (gaps.every((gap) => gap === 0)) return "same";
-  return Math.abs(gaps.reduce((sum, gap) => sum + gap)) <= NEAR_DAYS ? "near" : "far";
+  // Without years, 28 December is close to 4 January.
+  return first[0] && second[0] ? Math.abs(days) : Math.min(Math.abs(days), 372 - Math.abs(days));
 }
 
-function compareTimes(a: string, b: string): Likeness {
-  const minutes = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-  return Math.abs(minutes(a) - minutes(b)) <= NEAR_MINUTES ? "near" : "far";
-}
+const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** A place named more briefly is the same place. */
-function comparePlaces(a: string, b: string): Likeness {
-  const names = (whole: string, part: string): boolean =>
-    part
-      .split(" ")
-      .every((word) =>
-        (/^\w{1,3}$/.test(word) ? whole.split(" ") : whole.replaceAll(" ", "")).includes(word),
-      );
-  return names(a, b) || names(b, a) ? "same" : "near";
-}
+const namesPlace = (whole: string, part: string): boolean =>
+  part
+    .split(" ")
+    .every((word) =>
+      (/^\w{1,3}$/.test(word) ? whole.split(" ") : whole.replaceAll(" ", "")).includes(word),
+    );
 
-function compareReadings(dimension: string, a: string, b: string): Likeness {
-  if (a === b) return "same";
-  if (dimension === "date") return compareDates(a, b);
-  if (dimension === "time") return compareTimes(a, b);
-  if (dimension === "place") return comparePlaces(a, b);
-  if (dimension === "weekday" || dimension === "code") return "near";
-  const ratio = Math.abs(Math.max(Number(a), Number(b)) / Math.min(Number(a), Number(b)));
-  return ratio <= NEAR_RATIO ? "near" : ratio <= REMOTE_RATIO ? "far" : "remote";
-}
-
-function compareFacets(a: Facet, b: Facet): number {
-  const closest = (these: string[], those: string[]): number => {
-    let best = LIKENESSES.length - 1;
-    for (const one of these) {
-      for (const other of those)
-        best = Math.min(best, LIKENESSES.indexOf(compareReadings(a.dimension, one, other)));
+function readingGap(dimension: string, a: string, b: string): number {
+  if (a === b) return GAP.same;
+  switch (dimension) {
+    case "date":
+      return Math.min(GAP.far, daysBetween(a, b) / NEAR_DAYS);
+    case "time":
+      return Math.min(GAP.far, Math.abs(minutesOf(a) - minutesOf(b)) / NEAR_MINUTES);
+    case "place":
+      return namesPlace(a, b) || namesPlace(b, a) ? GAP.same : GAP.near;
+    case "weekday":
+      return 1 / NEAR_DAYS;
+    case "code":
+      return GAP.near;
+    default: {
+      const ratio = Number(a) / Number(b);
+      return ratio > 0 ? Math.abs(Math.log(ratio)) / Math.log(NEAR_RATIO) : Infinity;
     }
-    return best;
-  };
-  const isRange = (facet: Facet): boolean => facet.from[0] !== facet.to[0];
-  const ends = [closest(a.from, b.from), closest(a.to, b.to)];
-  if (isRange(a) === isRange(b)) return Math.max(...ends);
+  }
+}
+
+function closestGap(dimension: string, these: string[], those: string[]): number {
+  let closest = Infinity;
+  for (const one of these) {
+    for (const other of those) closest = Math.min(closest, readingGap(dimension, one, other));
+  }
+  return closest;
+}
+
+const isRange = (facet: Facet): boolean => facet.from[0] !== facet.to[0];
+
+function facetGap(a: Facet, b: Facet): number {
+  const fromGap = closestGap(a.dimension, a.from, b.from);
+  if (!isRange(a) && !isRange(b)) return fromGap;
+  const toGap = closestGap(a.dimension, a.to, b.to);
+  if (isRange(a) && isRange(b)) return Math.max(fromGap, toGap);
   const [range, single] = isRange(a) ? [a, b] : [b, a];
   const amount = Number(single.from[0]);
-  return Number(range.from[0]) <= amount && amount <= Number(range.to[0]) ? 0 : Math.min(...ends);
+  const isWithin = Number(range.from[0]) <= amount && amount <= Number(range.to[0]);
+  return isWithin ? GAP.same : Math.min(fromGap, toGap);
 }
 
-/** Judges by what both values state: a date without a year fits any year. Null if that is nothing. */
-export function compareValues(a: ParsedValue, b: ParsedValue): Likeness | null {
-  let worst = -1;
+/** How far apart two values are in what both state: a date without a year fits any year. Null if that is nothing. */
+export function gapBetween(a: ParsedValue, b: ParsedValue): number | null {
+  let widest: number | null = null;
   for (const facet of a) {
     const other = b.find(({ dimension }) => dimension === facet.dimension);
-    if (other) worst = Math.max(worst, compareFacets(facet, other));
+    if (other) widest = Math.max(widest ?? GAP.same, facetGap(facet, other));
   }
-  return LIKENESSES[worst] ?? null;
+  return widest;
+}
+
+export function compareValues(a: ParsedValue, b: ParsedValue): "same" | "different" | null {
+  const gap = gapBetween(a, b);
+  return gap === null ? null : gap === GAP.same ? "same" : "different";
 }

@@ -24,6 +24,7 @@ export const NAMED_TIMES: Record<string, string> = {
 };
 
 export const RANGE_WORDS = ["to", "until", "till", "through", "thru"];
+export const BETWEEN = { opening: "between ", joint: " and " };
 
 export const NUMBER_WORDS: Record<string, number> = {
   "half a": 0.5,
@@ -175,7 +176,7 @@ export const MEASURES: Units = {
   person: [
     [
       1,
-      "person people persons guests participants attendees players seats spots places spaces pax",
+      "person people persons guests participants attendees players seats spots places spaces pax students kids children attendee volunteers runners",
     ],
   ],
   serving: [[1, "serving servings portions"]],
@@ -190,6 +191,8 @@ export const COUNTING_WORDS: Record<string, string> = {
   capacity: "person",
   guests: "person",
   spots: "person",
+  spaces: "person",
+  places: "person",
   "class size": "person",
   "group size": "person",
   "party size": "person",

@@ -69,7 +69,10 @@ function joinAsRange(from: Value, to: Value, text: string): Value | null {
   const [first, unit] = from.normalized.split(" ");
   const [last, lastUnit] = to.normalized.split(" ");
   if (from.kind !== to.kind || unit !== lastUnit || `${first}${last}`.includes("~")) return null;
-  if (!RANGE_SIGN.test(text.slice(from.end, to.start))) return null;
+  const joint = text.slice(from.end, to.start);
+  const isBetween =
+    joint === english.BETWEEN.joint && text.endsWith(english.BETWEEN.opening, from.start);
+  if (!isBetween && !RANGE_SIGN.test(joint)) return null;
   return { ...from, end: to.end, normalized: `${first}~${to.normalized}` };
 }
 

@@ -26,3 +26,10 @@ export function anyOf(words: readonly string[]): string {
 }
 
 export const twoDigits = (number: number): string => String(number).padStart(2, "0");
+
+/** The text with spaces in place of the values. */
+export const withoutValues = (text: string, values: Pick<Value, "start" | "end">[]): string =>
+  values.reduce(
+    (rest, { start, end }) => rest.slice(0, start) + " ".repeat(end - start) + rest.slice(end),
+    text,
+  );

@@ -1,10 +1,15 @@
 import { stemsOf } from "../topics/stems";
 import { remember } from "../values/remember";
+import { withoutValues } from "../values/value";
 import type { KnownLabel, Measure, Statement } from "./labels";
 import { codeIn, placeIn } from "./names";
-import { type StatedValue, statedValues } from "./statedValues";
+import { noveltyOf } from "./novelty";
+import { type StatedValue, type StatedValues, statedValues } from "./statedValues";
 import {
-  CHANGE,
+  contextIn,
+  MEETING_PLACES,
+  NAMED_PLACES,
+  PASSING_PLACES,
   CLAUSE_BREAK,
   cuedLabel,
   isRowLabel,
@@ -24,7 +29,9 @@ interface Clause {
 }
 
 const LONGEST_STATEMENT = 400;
+const MOST_VALUES = 6;
 const MEASURES_BY_WEIGHT: Measure[] = [
+  "figure",
   "percent",
   "quantity",
   "span",
@@ -80,7 +87,7 @@ function asLabel(words: string[]): string {
 function statementAbout(
   text: string,
   value: StatedValue,
-  values: StatedValue[],
+  { current: values, old }: StatedValues,
   heading: string,
 ): Statement {
   const { measure, start, end } = value;
@@ -97,6 +104,7 @@ function statementAbout(
     wordsAfter.slice(0, LABEL_WORDS),
   ];
   const countedNoun = /\d[ -]([a-z]+)$/.exec(text.slice(start, end))?.[1] ?? "";
+  const oldValues = old.filter((other) => other.measure === measure).map((other) => other.value);
   return {
     known: known ?? (measure === "money" && subject.length === 0 ? "price" : null),
     words:
@@ -105,40 +113,59 @@ function statementAbout(
       countedNoun ||
       lastWords.join(" "),
     subject,
+    context: contextIn(withoutValues(text, [...values, ...old]), measure),
     tier: tierIn(
       [...wordsBefore.slice(-LABEL_WORDS - 1), ...wordsAfter.slice(0, LABEL_WORDS - 1)].join(" "),
     ),
     isRow: isRowLabel(text.slice(0, start), clause.after),
     isOutright: OUTRIGHT.test(clause.before),
-    isChange: CHANGE.test(text),
+    isFaint: measure === "figure",
+    novelty: oldValues.length > 0 ? "change" : noveltyOf(text, start, end),
     value: value.value,
+    oldValues,
     start,
     end,
   };
 }
 
-function weightOf({ known }: Statement, { measure }: StatedValue): number {
+function weightOf({ known, novelty }: Statement, { measure }: StatedValue): number {
   const clarity = known === null ? 0 : SIDE_LABELS.includes(known) ? 1 : 2;
-  return clarity * MEASURES_BY_WEIGHT.length + MEASURES_BY_WEIGHT.indexOf(measure);
+  const rank = 2 * clarity + Number(novelty === "change");
+  return rank * MEASURES_BY_WEIGHT.length + MEASURES_BY_WEIGHT.indexOf(measure);
 }
 
-function mainStatement(sentence: string, heading: string): Statement | null {
+function statementsIn(sentence: string, heading: string): Statement[] {
   const text = sentence.slice(0, LONGEST_STATEMENT).replace(/\s/g, " ");
-  const values = statedValues(text);
-  const namedPlace = placeIn(text, values, "namedPlaces");
-  if (namedPlace) return namedPlace;
-  const [best] = values
-    .map((value) => ({ value, statement: statementAbout(text, value, values, heading) }))
-    .filter(({ statement }) => statement.known || statement.words)
-    .sort((a, b) => weightOf(b.statement, b.value) - weightOf(a.statement, a.value));
-  if (best?.statement.known) return best.statement;
-  return placeIn(text, values, "meetingPlaces") ?? codeIn(text, values) ?? best?.statement ?? null;
+  const stated = statedValues(text);
+  const values = stated.current.filter(({ measure }) => measure !== "figure");
+  const namedPlace = placeIn(text, values, NAMED_PLACES);
+  const place = namedPlace ?? placeIn(text, values, MEETING_PLACES);
+  const code = codeIn(text, values);
+  const passingPlace = place || code ? null : placeIn(text, values, PASSING_PLACES);
+  const ofValues = stated.current
+    .slice(0, MOST_VALUES)
+    .filter(
+      ({ start }) => ![place, code].some((name) => name && name.start <= start && start < name.end),
+    )
+    .map((value) => ({ value, statement: statementAbout(text, value, stated, heading) }))
+    .sort((a, b) => weightOf(b.statement, b.value) - weightOf(a.statement, a.value))
+    .map(({ statement }) => statement);
+  const inOrder = [
+    namedPlace,
+    ...ofValues.filter(({ known }) => known),
+    place,
+    code,
+    ...ofValues,
+    passingPlace && { ...passingPlace, isFaint: true },
+  ];
+  return [...new Set(inOrder)].filter((statement) => statement !== null);
 }
 
-const withoutHeading = remember((sentence) => mainStatement(sentence, ""));
+const withoutHeading = remember((sentence) => statementsIn(sentence, ""));
 
-/** Of all that a sentence states, the value with the clearest label. The heading labels a bare value. */
-export function readStatement(sentence: string, heading = ""): Statement | null {
-  const statement = withoutHeading(sentence);
-  return heading && !statement?.words ? mainStatement(sentence, heading) : statement;
+/** All that a sentence states, the clearest label first. The heading labels a bare value. */
+export function readStatements(sentence: string, heading = ""): Statement[] {
+  const statements = withoutHeading(sentence);
+  const isBare = statements.some(({ words, isFaint }) => !words && !isFaint);
+  return heading && isBare ? statementsIn(sentence, heading) : statements;
 }
