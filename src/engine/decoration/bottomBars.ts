@@ -32,7 +32,11 @@ function isBar(row: Row, depth: number, screen: Screen): boolean {
     const hasControl = worded.some(({ text }) => isControl(text));
     return hasControl || (row.length > 1 && worded.length === 1 && isCentered(address, screen));
   }
-  if (isMessagePrompt(first.text)) return true;
+  if (
+    isMessagePrompt(first.text) ||
+    (second && isLabelLike(first.text) && isMessagePrompt(second.text))
+  )
+    return true;
   if (worded.some(({ text }) => statesValue(text))) return false;
   // A banner's plea with its button.
   if (worded.length === 2 && isControl(second?.text ?? "") && soundsLikeButton(first.text))

@@ -9,6 +9,8 @@ import { hangsUnder } from "../layout/stacks";
 const SMALL_TEXT = 0.9;
 /** The entries of an airy list, such as a checklist, stand at most this far apart. */
 const LIST_PITCH_EM = 3.2;
+/** How many lines up and down a block is followed. */
+const BLOCK_REACH = 4;
 
 /** What a rule may ask about a line's surroundings. */
 export interface Context {
@@ -47,4 +49,18 @@ export function mayEndWrap(line: Line, { neighboursOf }: Context): boolean {
     isWide(above) &&
     !/[.!?]$|^#/.test(above.text)
   );
+}
+
+/** The line and the others of its block of text. */
+export function blockAround(line: Line, { neighboursOf }: Context): Line[] {
+  const block = [line];
+  for (const side of ["above", "below"] as const) {
+    let last = line;
+    for (let n = 0; n < BLOCK_REACH; n++) {
+      const next = neighboursOf(last)[side];
+      if (!next || !(side === "above" ? areStacked(next, last) : areStacked(last, next))) break;
+      block.push((last = next));
+    }
+  }
+  return block;
 }

@@ -1,12 +1,15 @@
-import { bottom, centerX } from "../geometry";
+import { bottom, centerX, right } from "../geometry";
 import { hasValue, namesFact } from "../layout/labels";
+import { splitBefore } from "../layout/lines";
 import type { Line, Row } from "../layout/model";
-import { shareLeftEdge } from "../layout/neighbours";
+import { shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows, standsOver } from "../layout/tables";
+import { textOf } from "../layout/tokens";
 import { type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
 import {
   endsInButtonNoun,
   isAge,
+  isAppAction,
   isBareCount,
   isClothingSize,
   isControl,
@@ -16,6 +19,7 @@ import {
   isLabelLike,
   isNotice,
   isPager,
+  isPhotoNumber,
   isStamp,
   partsOf,
   soundsLikeButton,
@@ -33,41 +37,47 @@ const LARGEST_BUTTON_TEXT = 1.35;
 const BUTTON_ROOM_EM = 1.4;
 /** A button stands most often within this share of the span from the bottom. */
 const BUTTON_DEPTH = 0.4;
-/** The number of a photo stands in its corner, beyond this share of the width. */
+/** The number of a photo, or the counts beside a video, stand beyond this share of the width. */
 const CORNER_FROM = 0.84;
 const FEWEST_SIZES = 3;
+/** This many small words after the name of a tab are tabs too. */
+const FEWEST_TABS = 4;
 const VALUE_GAP_EM = 1.2;
+const PHRASE_GAP_EM = 0.7;
 
 const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
-const PHOTO_NUMBER = /^\d\d?\/\d\d?$/;
 const COPYRIGHT = /^(?:©|copyright\b).{0,40}\d{4}/i;
 const LINK_ARROW = /^[^<]*\p{L} ?[>›]$/u;
 /** A control of several words, or a long Korean one, is no entry of anyone's list. */
 const LONG_PHRASE = /[가-힣]{3}|\S\S \S\S|^\[/;
 
 const isInterfaceWord = (text: string): boolean =>
-  isControl(text) || isDestination(text) || isCount(text);
+  isControl(text) || isDestination(text) || isCount(text) || isNotice(text);
 
-function isWordList(text: string): boolean {
-  const parts = partsOf(text);
-  return parts.length > 1 && parts.every(isInterfaceWord);
+/** A line's parts, apart by dots, bars or gaps wider than a space. */
+const phrasesOf = ({ tokens, size }: Line): string[] =>
+  splitBefore(tokens, (token, last) => token.x - right(last) > PHRASE_GAP_EM * size).flatMap(
+    (phrase) => partsOf(textOf(phrase)),
+  );
+
+/** "Privacy · Terms", or "3h Like Reply" under a comment. */
+function listsControls(row: Row): boolean {
+  const phrases = row.flatMap(phrasesOf);
+  const isWhen = (text: string): boolean => isAge(text) || isDuration(text) || isStamp(text);
+  const isFooter = (parts: string[]): boolean =>
+    parts.some(isControl) && parts.every((part) => isInterfaceWord(part) || isWhen(part));
+  if (phrases.length > 1) return isFooter(phrases) || phrases.every(isInterfaceWord);
+  const words = phrases[0]?.split(" ") ?? [];
+  return words.length > 2 && isAge(words[0] ?? "") && isFooter(words);
 }
 
 const isPlainLabel = ({ text }: Line): boolean =>
   isLabelLike(text) && (isCount(text) || isBareCount(text) || !hasValue(text));
 
-/** "3h  Like  Reply", under a comment. */
-const isCommentFooter = (row: Row): boolean =>
-  row.some(({ text }) => isControl(text) || isWordList(text)) &&
-  row.every(
-    ({ text }) =>
-      isInterfaceWord(text) || isWordList(text) || isAge(text) || isDuration(text) || isStamp(text),
-  );
-
 /** Tabs, a row of buttons, a choice of sizes, or the counts under a post. */
-function isControlRow(row: Row): boolean {
+function isControlRow(row: Row, { screen }: Context): boolean {
   if (row.length < 2) return false;
-  if (isCommentFooter(row)) return true;
+  if (listsControls(row)) return true;
   if (row.length >= FEWEST_SIZES && row.every(({ text }) => isClothingSize(text))) return true;
   if (!row.every(isPlainLabel)) return false;
   const texts = row.map((line) => line.text).filter((text) => !isBareCount(text));
@@ -77,6 +87,12 @@ function isControlRow(row: Row): boolean {
     (text) =>
       isInterfaceWord(text) || soundsLikeButton(text) || (row.length > 2 && soundsLikeTab(text)),
   );
+  if (
+    row.length >= FEWEST_TABS &&
+    isDestination(row[0]?.text ?? "") &&
+    row.every((line) => isSmall(line, screen) && !/\d/.test(line.text))
+  )
+    return true;
   return known.length === texts.length || (row.length > 2 && 2 * known.length >= row.length);
 }
 
@@ -86,8 +102,8 @@ function isLoneButton(line: Line, context: Context): boolean {
   if (screen.isChat || line.size > LARGEST_BUTTON_TEXT * screen.bodySize) return false;
   if (!soundsLikeButton(line.text) || !isPlainLabel(line) || siblingsOf(line, context).length > 0)
     return false;
-  const { left, right, above, below } = neighboursOf(line);
-  if (right || (above && shareLeftEdge(line, above))) return false;
+  const { left, right: next, above, below } = neighboursOf(line);
+  if (next || (above && shareLeftEdge(line, above))) return false;
   if (below && standsOver(line, below, BUTTON_ROOM_EM)) return false;
   // Beside a label it is the value.
   if (left) return !isLabelLike(left.text) || /\d/.test(left.text);
@@ -106,13 +122,14 @@ function isControlLine(line: Line, context: Context): boolean {
   const { left } = context.neighboursOf(line);
   if (COPYRIGHT.test(text) || (isCount(text) && /\d,\d/.test(text))) return true;
   if (mayEndWrap(line, context)) return false;
-  if (isCount(text) || isWordList(text) || isNotice(text) || isPager(text)) return true;
+  if (isCount(text) || listsControls([line]) || isNotice(text) || isPager(text)) return true;
+  if (isAppAction(text)) return siblingsOf(line, context).every((other) => isAppAction(other.text));
   if ((BREADCRUMBS.test(text) && isSmall(line, screen)) || startsAtHome(text))
     return line.y < BREADCRUMBS_DEPTH * screen.span;
   if (LINK_ARROW.test(text) && isPlainLabel(line) && isSmall(line, screen)) return !left;
   // A button at the end of a row that has its value already.
   if (left && isDestination(text) && /: \S/.test(left.text)) return true;
-  if (!left && PHOTO_NUMBER.test(text)) return line.x > CORNER_FROM * screen.width;
+  if (!left && isPhotoNumber(text)) return line.x > CORNER_FROM * screen.width;
   if (!isControl(text)) return isLoneButton(line, context);
   // "Done!" is something that a person said.
   if (/\p{L}[.!?]$/u.test(text)) return false;
@@ -121,9 +138,18 @@ function isControlLine(line: Line, context: Context): boolean {
   );
 }
 
+/** The counts under icons down the right edge of a video, some of which have a row to themselves. */
+function findRail(rows: Row[], { screen }: Context): Line[] {
+  const isAtEdge = ({ x, text }: Line): boolean =>
+    x > CORNER_FROM * screen.width && isBareCount(text);
+  const [first, second] = rows.flatMap(([line]) => (line && isAtEdge(line) ? [line] : []));
+  const counts = rows.flat().filter((line) => first && isAtEdge(line) && shareCenter(first, line));
+  return second || counts.some(({ text }) => /\p{L}$/u.test(text)) ? counts : [];
+}
+
 /** Buttons, tabs, counts and what else an app writes around the content. */
 export function findControls(rows: Row[], context: Context): Line[] {
-  const areControls = rows.map(isControlRow);
+  const areControls = rows.map((row) => isControlRow(row, context));
   const labelsValue = (line: Line): boolean => {
     const { below } = context.neighboursOf(line);
     return (
@@ -138,9 +164,10 @@ export function findControls(rows: Row[], context: Context): Line[] {
     (areTableRows(rows[i - 1], rows[i]) &&
       (!areControls[i - 1] || areTableRows(rows[i - 2], rows[i - 1]))) ||
     (areTableRows(rows[i], rows[i + 1]) && !areControls[i + 1]);
-  return rows.flatMap((row, i) => {
+  const controls = rows.flatMap((row, i) => {
     if (row.some(labelsValue)) return [];
     if (isInTable(i) && !row.some(({ text }) => isCount(text))) return [];
     return areControls[i] ? row : row.filter((line) => isControlLine(line, context));
   });
+  return [...controls, ...findRail(rows, context)];
 }

@@ -1,4 +1,4 @@
-import { haveSameSize, lineOf } from "../layout/lines";
+import { haveSameSize } from "../layout/lines";
 import { isBadge, withoutBullet } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
 import { textOf } from "../layout/tokens";
@@ -22,7 +22,8 @@ const SHORT_WORDS =
 /** Signal bars, or the button for recent apps. */
 const BARS = /^[.,]?[Il]?l{2,3}$/;
 const CONNECTOR = /^[-–~→=+×÷]$/;
-const TRAILING_ICON = /^[•·|©®@=_\\ㄱ-ㅣ]$/;
+/** Shapes inside words, as where text shows through a bar. */
+const BLOTTED = /[a-z][■●][a-z]{1,9}[■●]/;
 
 /** One letter is text where a list, a wrap or a value goes with it: "파", "물" beside "200ml". */
 function belongsToText(letter: Line, context: Context): boolean {
@@ -45,10 +46,12 @@ const isGarbled = ({ text, tokens }: Line): boolean =>
 
 function isIcon(line: Line, context: Context): boolean {
   const { bodySize, span } = context.screen;
-  if (line.size < Math.min(TINY.ofBody * bodySize, TINY.ofSpan * span)) return !isBadge(line.text);
+  const tiny = Math.min(TINY.ofBody * bodySize, TINY.ofSpan * span);
+  // The width of "1" says little of its size.
+  if (line.size < tiny) return !isBadge(line.text) || line.h < tiny;
   if (/^[①-⑳]$/.test(line.text)) return line.size > LARGEST_BADGE * bodySize;
   const text = textOf(withoutBullet(line.tokens));
-  if (BARS.test(text) || isGarbled(line)) return true;
+  if (BARS.test(text) || BLOTTED.test(text) || isGarbled(line)) return true;
   if (WORD.test(text) || FOREIGN_WORD.test(text) || isControl(text) || isBadge(text)) return false;
   const { left, right } = context.neighboursOf(line);
   if (CONNECTOR.test(text)) return !left || !right;
@@ -58,10 +61,3 @@ function isIcon(line: Line, context: Context): boolean {
 /** Icons, specks and bits of photos that were read as characters. */
 export const findIcons = (rows: Row[], context: Context): Line[] =>
   rows.flat().filter((line) => isIcon(line, context));
-
-/** A line without the icon that was read as its last word. */
-export function trimIcon(line: Line): Line {
-  const { tokens } = line;
-  const hasIcon = tokens.length > 1 && TRAILING_ICON.test(tokens.at(-1)?.text ?? "");
-  return hasIcon ? lineOf(tokens.slice(0, -1)) : line;
-}

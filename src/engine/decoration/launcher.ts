@@ -1,34 +1,82 @@
-import type { Row } from "../layout/model";
-import { isClock, isControl, isDestination, isLabelLike, isStamp, statesValue } from "./wording";
+import { bottom } from "../geometry";
+import type { Line, Row } from "../layout/model";
+import { type Context, isSmall } from "./context";
+import { isClock, isDestination, isLabelLike, isStamp, isWeekdays, statesValue } from "./wording";
 
-const APP_GRID = { rows: 2, columns: 4, knownNames: 4 };
-const DIAL_KEYS = 6;
-const DIAL_KEY = /^(?:\S )?[\d①-⑨]$/;
-/** A lock screen's clock is at least this large, against the image's span. */
-const LOCK_CLOCK_SIZE = 0.12;
+const APP_GRID = { rows: 2, columns: 4, knownNames: 3 };
+/** A lock screen's clock is this large against the span, and ends above this share of the height. */
+const LOCK_CLOCK = { size: 0.12, depth: 0.45 };
+const KEYPAD_ROWS = /123|456|789/;
+/** Against the span. The figures of a table are smaller. */
+const SMALLEST_KEY = 0.05;
+const LONGEST_KEY = 7;
+const DAYS_IN_A_ROW = 5;
 
-/** A home screen, a lock screen or a dial pad: only apps' names, a clock or keys. */
-export function isLauncher(rows: Row[], span: number): boolean {
-  const lines = rows.flat();
-  const texts = lines.map((line) => line.text);
-  if (texts.filter((text) => DIAL_KEY.test(text)).length >= DIAL_KEYS) {
-    return texts.every(
-      (text) =>
-        DIAL_KEY.test(text) ||
-        isDestination(text) ||
-        isControl(text) ||
-        /^[A-Z *#+]{1,7}$/.test(text),
-    );
-  }
+/** The names under the icons of a home screen. What its widgets say is left. */
+function findAppNames(rows: Row[], { screen }: Context): Line[] {
   const grid = rows.filter((row) => row.length >= APP_GRID.columns);
-  if (grid.length >= APP_GRID.rows) {
-    return (
-      grid.flat().filter(({ text }) => isDestination(text)).length >= APP_GRID.knownNames &&
-      texts.every((text) => isLabelLike(text) && !statesValue(text))
-    );
-  }
-  return (
-    lines.some(({ text, size }) => isClock(text) && size > LOCK_CLOCK_SIZE * span) &&
-    texts.every((text) => isStamp(text) || isControl(text))
-  );
+  const isName = ({ text }: Line): boolean => isLabelLike(text) && !statesValue(text);
+  const known = grid.flat().filter(({ text }) => isDestination(text));
+  if (grid.length < APP_GRID.rows || known.length < APP_GRID.knownNames) return [];
+  const hasProse = rows.flat().some((line) => !isName(line) && line.w > screen.width / 2);
+  return (hasProse ? grid.filter((row) => row.every(isName)) : rows).flat().filter(isName);
 }
+
+/** A lock screen's clock with the day next to it. Its notifications are left. */
+function findLockClock(rows: Row[], { screen }: Context): Line[] {
+  const isHugeClock = (line: Line): boolean =>
+    line.size > LOCK_CLOCK.size * screen.span &&
+    bottom(line) < LOCK_CLOCK.depth * screen.height &&
+    isClock(line.text);
+  const i = rows.findIndex((row) => row.some(isHugeClock));
+  if (i < 0) return [];
+  const days = [rows[i - 1], rows[i + 1]].flatMap(
+    (row) => row?.filter(({ text }) => isStamp(text)) ?? [],
+  );
+  // With other text and no day, it is a timer or a result.
+  const isAlone = rows.every((row, r) => r === i || row.every((line) => isSmall(line, screen)));
+  return days.length > 0 || isAlone ? [...(rows[i] as Row), ...days] : [];
+}
+
+/** The keys of a dial pad or a calculator. What was typed is left. */
+function findKeypad(rows: Row[], { screen }: Context): Line[] {
+  const isKey = ({ text }: Line): boolean => text.length <= LONGEST_KEY;
+  const digitsOf = (row: Row): string =>
+    row.map(({ text }) => text.normalize("NFKC").replace(/\D/g, "")).join("");
+  const isKeyRow = (row: Row): boolean => row.length > 1 && row.every(isKey);
+  const digitRows = rows.filter(
+    (row) =>
+      isKeyRow(row) &&
+      row.some(({ size }) => size > SMALLEST_KEY * screen.span) &&
+      digitsOf(row).length <= 4 &&
+      KEYPAD_ROWS.test(digitsOf(row)),
+  );
+  if (digitRows.length < 2) return [];
+  const first = rows.indexOf(digitRows[0] as Row);
+  const top = rows.findLastIndex((row, i) => i < first && !isKeyRow(row)) + 1;
+  return rows.slice(top).flat().filter(isKey);
+}
+
+/** The days of a month's grid, and the weekdays over them. */
+function findCalendar(rows: Row[]): Line[] {
+  const isWeek = (row: Row = []): boolean => {
+    const days = row.flatMap((line) => line.tokens).map(({ text }) => Number(text));
+    const following = days.filter((day, i) => day - 1 === days[i - 1]);
+    return following.length + 1 >= DAYS_IN_A_ROW;
+  };
+  const weeks = rows.map((row) => isWeek(row));
+  if (weeks.filter(Boolean).length < 2) return [];
+  const isDays = (row: Row): boolean => row.every(({ text }) => /^\d\d?$/.test(text));
+  return rows
+    .filter(
+      (row, i) =>
+        weeks[i] ||
+        (isDays(row) && (weeks[i - 1] || weeks[i + 1])) ||
+        isWeekdays(row.map(({ text }) => text).join("")),
+    )
+    .flat();
+}
+
+/** What the phone's own screens show: apps' names, a clock, keys or the days of a month. */
+export const findLaunchers = (rows: Row[], context: Context): Line[] =>
+  [findAppNames, findLockClock, findKeypad, findCalendar].flatMap((find) => find(rows, context));

@@ -1,5 +1,6 @@
+import { bottom } from "../geometry";
 import { isCentered } from "../layout/columns";
-import { hasValue } from "../layout/labels";
+import { hasValue, namesFact } from "../layout/labels";
 import { haveSameSize } from "../layout/lines";
 import { isBadge, withoutBullet } from "../layout/markers";
 import type { Entry, Screen } from "../layout/model";
@@ -7,10 +8,12 @@ import { shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
 import type { Unit } from "../sections/steps";
 import { isSmall } from "./context";
-import { isBareCount, isLabelLike } from "./wording";
+import { isBareCount, isBarWord, isLabelLike, isSmallTalk } from "./wording";
 
 /** How many entries before and after count as an entry's surroundings. */
 const NEARBY = 4;
+/** An entry this far from all others goes with none. */
+const APART_EM = 3;
 
 /** Such a number by itself, in the body's size, is a code that someone kept. */
 const CODE = /^\d{3,}(?: \d{3,})*$/;
@@ -51,9 +54,19 @@ const isAdrift = (entry: Entry, nearby: Entry[], screen: Screen): boolean =>
   !nearby.some((other) => shareLeftEdge(entry, other)) &&
   !hasValue(entry.text);
 
+/** The name of a fact whose value is a picture, such as stars, or lies past the screen's edge. */
+const isBareLabel = (entry: Entry, nearby: Entry[]): boolean =>
+  entry.cells.length === 1 &&
+  entry.tokens.length === 1 &&
+  namesFact(entry.text) &&
+  nearby.every(
+    (other) => Math.max(other.y - bottom(entry), entry.y - bottom(other)) > APART_EM * entry.size,
+  );
+
 /** Takes out what shows as decoration only once labels and badges have found their text. */
 export function removeLeftovers(units: Unit[], screen: Screen): Unit[] {
   const entries = units.map((unit) => unit.entry);
+  if (entries.every(({ text }) => isBarWord(text) && !/\d/.test(text))) return [];
   const firstBodyText = entries.findIndex((entry) => !isSmall(entry, screen));
   return units.filter(({ entry, step }, i) => {
     if (step) return true;
@@ -62,6 +75,7 @@ export function removeLeftovers(units: Unit[], screen: Screen): Unit[] {
       .filter((other) => other !== entry);
     return !(
       isFragment(entry, nearby, screen) ||
+      (screen.isChat ? isSmallTalk(entry.text) : isBareLabel(entry, nearby)) ||
       isStrayNumber(entry, entries[i - 1], screen) ||
       (i < firstBodyText && isAdrift(entry, nearby, screen))
     );

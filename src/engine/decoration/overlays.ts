@@ -1,13 +1,11 @@
 import { bottom, centerY } from "../geometry";
 import type { Line, Row } from "../layout/model";
-import { areStacked } from "../layout/neighbours";
-import { type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
+import { blockAround, type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
 import { headsSuggestions, isAdvertMark, mentionsCookies, mentionsSite } from "./wording";
 
 /** An advert's lines stand closer to each other than this, and to the content further. */
 const ADVERT_GAP_EM = 0.95;
 const ADVERT_ROWS = 4;
-const BANNER_LINES = 4;
 const SUGGESTION_ROWS = 6;
 const PICTURE_HEIGHT_EM = 3;
 
@@ -25,20 +23,6 @@ function advertAround(rows: Row[], marked: number, { screen }: Context): Row[] {
   while (marked - first <= ADVERT_ROWS && touches(first - 1)) first--;
   if (marked - first > ADVERT_ROWS / 2) first = marked;
   return last - first > ADVERT_ROWS ? [] : rows.slice(first, last + 1);
-}
-
-/** The line and the others of its block of text. */
-function blockAround(line: Line, { neighboursOf }: Context): Line[] {
-  const block = [line];
-  for (const side of ["above", "below"] as const) {
-    let last = line;
-    for (let n = 0; n < BANNER_LINES; n++) {
-      const next = neighboursOf(last)[side];
-      if (!next || !(side === "above" ? areStacked(next, last) : areStacked(last, next))) break;
-      block.push((last = next));
-    }
-  }
-  return block;
 }
 
 /** A heading over suggestions, and the cards side by side under it. */

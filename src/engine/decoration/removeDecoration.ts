@@ -3,14 +3,15 @@ import { bodySizeOf, middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
 import { findNeighbours } from "../layout/neighbours";
 import type { Size } from "../types";
+import { detach } from "./attachments";
 import { findBottomBars } from "./bottomBars";
 import { removeAccountNames } from "./captions";
-import { detachClock, looksLikeChat } from "./chats";
+import { findSystemLines, looksLikeChat } from "./chats";
 import type { Context } from "./context";
 import { findControls } from "./controls";
-import { findIcons, trimIcon } from "./icons";
+import { findIcons } from "./icons";
 import { findKeyboard } from "./keyboard";
-import { isLauncher } from "./launcher";
+import { findLaunchers } from "./launcher";
 import { findOverlays } from "./overlays";
 import { findStamps } from "./stamps";
 import { findTopBars } from "./topBars";
@@ -57,19 +58,18 @@ function describeScreen(rows: Row[], { width, height }: Size): Screen {
 
 /** Takes out the lines that belong to the phone or the app. */
 export function removeDecoration(pageRows: Row[], size: Size): Content {
-  const allRows = pageRows.map((row) => row.flatMap(detachClock).map(trimIcon));
+  const allRows = pageRows.map((row) => row.flatMap(detach));
   const screen = describeScreen(allRows, size);
   const keyboard = findKeyboard(allRows, screen);
   const edge = keyboard < 0 ? size.height : middleOf(allRows[keyboard] as Row);
   const textRows = sift(keyboard < 0 ? allRows : allRows.slice(0, keyboard), screen, findIcons);
   const { rowCount, title } = findTopBars(textRows, screen);
   const underBars = textRows.slice(rowCount);
-  const inFrame = isLauncher(underBars, screen.span)
-    ? []
-    : without(underBars, findBottomBars(underBars, edge, screen));
+  const inFrame = without(underBars, findBottomBars(underBars, edge, screen));
+  const rules = [findLaunchers, findOverlays, findControls, findStamps, findSystemLines];
   const lastBar = textRows[rowCount - 1]?.[0];
   return {
-    rows: removeAccountNames(sift(inFrame, screen, findOverlays, findControls, findStamps), title),
+    rows: removeAccountNames(sift(inFrame, screen, ...rules), title),
     screen,
     barTitle: title,
     top: lastBar ? bottom(lastBar) : 0,

@@ -1,17 +1,20 @@
 import { bottom } from "../geometry";
+import { isCentered } from "../layout/columns";
 import { startsWithLabel } from "../layout/labels";
 import { middleOf } from "../layout/lines";
 import { isListed } from "../layout/markers";
 import type { Line, Row, Screen } from "../layout/model";
-import { areStacked, shareCenter, shareLeftEdge } from "../layout/neighbours";
+import { areStacked, pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
 import { endsSentence } from "../sentences/grammar";
+import type { Box } from "../types";
 import { isAtTop, isStatusBar } from "./statusBar";
 import {
   isBareCount,
   isBarWord,
   isClock,
   isLabelLike,
+  isPhotoNumber,
   isStamp,
   isWebAddress,
   statesValue,
@@ -30,6 +33,8 @@ const SMALLEST_LOGO = 1.05;
 const LONGEST_BAR_TITLE_WORDS = 5;
 /** A second line under a bar's title stands closer than this, and is smaller. */
 const SUBTITLE = { gapEm: 0.7, size: 0.9 };
+/** How far the edges and sizes of two lines of one style differ, and how far apart they stand. */
+const TWIN = { edgeEm: 0.2, size: 0.04, pitchEm: 3.5 };
 
 const hasBarWord = (row: Row): boolean => row.some(({ text }) => isBarWord(text));
 
@@ -39,7 +44,9 @@ const isAddressField = ({ tokens }: Line, screen: Screen): boolean =>
   tokens.every(({ text }) => text.length <= 2 || (isWebAddress(text) && !text.includes("://")));
 
 function mayBeBarTitle({ text, tokens, w, size }: Line, screen: Screen): boolean {
-  if (w > WIDEST_BAR_TITLE * screen.width || size > LARGEST_BAR_TEXT * screen.span) return false;
+  const isLogo = /^(?:\S )?[a-z]+$/i.test(text) && (tokens.at(-1) as Box).x > MARGIN * screen.span;
+  if (w > WIDEST_BAR_TITLE * screen.width || (size > LARGEST_BAR_TEXT * screen.span && !isLogo))
+    return false;
   if (tokens.length > LONGEST_BAR_TITLE_WORDS || (endsSentence(text) && !/(?:\.\.|…)$/.test(text)))
     return false;
   return (
@@ -47,14 +54,35 @@ function mayBeBarTitle({ text, tokens, w, size }: Line, screen: Screen): boolean
   );
 }
 
+/** Whether a line is set as the content under it is: as the next entries are, or a later heading. */
+function isSetLikeContent(title: Line, under: Row[], screen: Screen): boolean {
+  const isNear = (a: number, b: number): boolean => Math.abs(a - b) < TWIN.edgeEm * title.size;
+  const hasSameSize = (line: Line): boolean => Math.abs(line.size / title.size - 1) < TWIN.size;
+  if (title.size < SMALLEST_LOGO * screen.bodySize) {
+    const isInLine = (line: Line): boolean =>
+      isNear(title.x, line.x) || (isCentered(title, screen) && isCentered(line, screen));
+    const next = under.slice(0, 2).flat();
+    return next.some(
+      (line) => hasSameSize(line) && isInLine(line) && pitchBetween(title, line) < TWIN.pitchEm,
+    );
+  }
+  const twin = under.findIndex((row) =>
+    row.some((line) => hasSameSize(line) && isNear(title.x, line.x)),
+  );
+  // A heading has its text straight under it.
+  const text = under[0]?.[0];
+  return twin > 0 && text !== undefined && isNear(title.x, text.x) && text.size < title.size;
+}
+
 /** Whether a row is a bar, rather than content that has scrolled up to the status bar. */
-function isNavigationBar(row: Row, next: Row | undefined, screen: Screen): boolean {
+function isNavigationBar(row: Row, under: Row[], screen: Screen): boolean {
+  const [next] = under;
   const titles = row
     .filter(({ text }) => text.length > 2 || /[가-힣]{2}/.test(text))
     .filter(({ text }) => !isBarWord(text));
   const [title, below] = [titles[0], next?.[0]];
   if (areTableRows(row, next) && !hasBarWord(next ?? [])) return false;
-  if (!title) return true;
+  if (!title || (isCentered(title, screen) && isPhotoNumber(title.text))) return true;
   if (titles.length > 1 || !mayBeBarTitle(title, screen)) return false;
   if (hasBarWord(row)) return true;
   if (row.length > 1 && row.some(({ text }) => isClock(text))) return false;
@@ -66,6 +94,7 @@ function isNavigationBar(row: Row, next: Row | undefined, screen: Screen): boole
   return (
     !isAtMargin &&
     !runsOn &&
+    !isSetLikeContent(title, under, screen) &&
     !(isListed(title.text) && title.size < SMALLEST_LOGO * screen.bodySize)
   );
 }
@@ -109,7 +138,7 @@ export function findTopBars(rows: Row[], screen: Screen): TopBars {
   const bar = nextRow();
   if (
     !bar ||
-    !isNavigationBar(bar, rows[rowCount + 1], screen) ||
+    !isNavigationBar(bar, rows.slice(rowCount + 1), screen) ||
     (hasAddress && !isSiteBar(bar))
   ) {
     return { rowCount, title: null };

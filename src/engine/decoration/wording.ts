@@ -41,15 +41,18 @@ function patternTest(source: string): Test {
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
-export const isControl = listTest(en.controls, ko.controls);
+const koreanVerbs = ko.controls.map((noun) => noun + ko.verbEnding);
+export const isControl = listTest(en.controls, ko.controls, koreanVerbs);
 export const isDestination = listTest(en.destinations, ko.destinations);
 export const isAdvertMark = listTest(en.advertMarks, ko.advertMarks);
 export const isSpaceKey = listTest(en.spaceKeys, ko.spaceKeys);
+export const isWeekdays = listTest(en.weekdayRows, ko.weekdayRows);
 const isSearchPrompt = patternTest(`^${anyOf(en.searchPrompts, ko.searchPrompts)}[.…?]*$`);
 export const isMessagePrompt = patternTest(
   `^${anyOf(en.messagePrompts, ko.messagePrompts)}[.…?]*$`,
 );
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);
+export const isAppAction = patternTest(`^${anyOf(en.appActions, ko.appActions)}$`);
 export const headsSuggestions = patternTest(`^${anyOf(en.suggestions, ko.suggestions)}$`);
 export const mentionsCookies = patternTest(anyOf(en.cookieNotices, ko.cookieNotices));
 export const mentionsSite = patternTest(anyOf(en.siteWords, ko.siteWords));
@@ -80,6 +83,8 @@ export const isNameAndDay = patternTest(
 export const isPager = patternTest(
   String.raw`^(?:\d{1,4} (?:/|of) \d{1,4}|[\d:]{4,8} ?/ ?\d+:[\d:]{2,5}|[012]\.\d\d?x)$`,
 );
+/** "2/5", which is also a date. */
+export const isPhotoNumber = (text: string): boolean => /^\d\d?\/\d\d?$/.test(text);
 export const isClothingSize = patternTest(
   String.raw`^(?:\d?X{0,2}[SL]|M|(?:UK|US|EU) ?\d\d?(?:\.5)?)$`,
 );
@@ -117,6 +122,17 @@ export const isStamp = phraseTest((phrase) => {
   if (/[~–—$£€%]| - /.test(phrase) || !words.every((word) => stampWords.has(word))) return false;
   return words.length > 0 || /\d:\d\d|\d{4}[./-] ?\d|\d\d[./]\d\d[./]\d\d/.test(phrase);
 });
+
+const SMALL_TALK = new RegExp(`^${anyOf(en.smallTalk, ko.smallTalk)}$`);
+const CHAT_FILLER = new RegExp(`^${anyOf(en.chatFillers, ko.chatFillers)}$`);
+
+/** A greeting, thanks or laughter, and nothing more. */
+export function isSmallTalk(text: string): boolean {
+  if (text.length > LONGEST_PHRASE || /[\d?]/.test(text)) return false;
+  const words = text.toLowerCase().match(/[ㄱ-ㅣ]+|[^\P{L}ㄱ-ㅣ]+/gu) ?? [];
+  const others = words.filter((word) => !SMALL_TALK.test(word));
+  return others.length < words.length && others.every((word) => CHAT_FILLER.test(word));
+}
 
 /** What a bar at the top or the bottom of an app may say. */
 export const isBarWord = (text: string): boolean =>

@@ -12,6 +12,8 @@ const SPACE_EM = 0.6;
 /** Text narrower than this does not wrap unless something beside it makes it. */
 const NARROWEST_COLUMN_EM = 9;
 const CELL_PADDING_EM = 2;
+/** An edge at which this many blocks of text break is the margin of a card or a bubble. */
+const BLOCKS_AT_A_MARGIN = 3;
 // Shares of the image's width.
 const WIDEST_MARGIN = 0.1;
 const NARROWEST_FULL_BUBBLE = 0.55;
@@ -29,14 +31,17 @@ export interface Columns {
   edgeOf: (line: Line) => number;
 }
 
+const columnOf = (line: Line, screen: Screen): number =>
+  Math.floor(line.x / (COLUMN_WIDTH_EM * screen.bodySize));
+
 export function findColumns(lines: Line[], neighboursOf: NeighboursOf, screen: Screen): Columns {
-  const columnOf = (line: Line): number => Math.floor(line.x / (COLUMN_WIDTH_EM * screen.bodySize));
   const edges = new Map<number, number>();
   for (const line of lines) {
-    edges.set(columnOf(line), Math.max(edges.get(columnOf(line)) ?? 0, right(line)));
+    const column = columnOf(line, screen);
+    edges.set(column, Math.max(edges.get(column) ?? 0, right(line)));
   }
   const edgeOf = (line: Line): number =>
-    Math.max(...[-1, 0, 1].map((step) => edges.get(columnOf(line) + step) ?? 0));
+    Math.max(...[-1, 0, 1].map((step) => edges.get(columnOf(line, screen) + step) ?? 0));
   return { screen, neighboursOf, edgeOf };
 }
 
@@ -75,8 +80,8 @@ function fullnessOf(
   return reach > edgeOf(above) && wouldBeWide ? "column" : "block";
 }
 
-/** The fullness of each line of a block of text. The last has nothing to wrap into. */
-export function measureFullness(stack: Line[], columns: Columns): Fullness[] {
+/** The last line has nothing to wrap into. */
+function measureStack(stack: Line[], columns: Columns): Fullness[] {
   const block = enclose(stack);
   let nextCellX = Infinity;
   return stack.map((line, i) => {
@@ -84,4 +89,19 @@ export function measureFullness(stack: Line[], columns: Columns): Fullness[] {
     if (next || right(line) > nextCellX) nextCellX = next?.x ?? Infinity;
     return below ? fullnessOf(line, below, block, nextCellX, columns) : "none";
   });
+}
+
+/** The fullness of each line of each block of text. */
+export function measureFullness(stacks: Line[][], columns: Columns): Fullness[][] {
+  const measured = stacks.map((stack) => measureStack(stack, columns));
+  const edges = stacks.map(([first]) => columns.edgeOf(first as Line));
+  const blocksAt = new Map<number | undefined, number>();
+  measured.forEach((fullness, i) => {
+    if (fullness.includes("column")) blocksAt.set(edges[i], (blocksAt.get(edges[i]) ?? 0) + 1);
+  });
+  return measured.map((fullness, i) =>
+    (blocksAt.get(edges[i]) ?? 0) < BLOCKS_AT_A_MARGIN
+      ? fullness
+      : fullness.map((own) => (own === "column" ? "margin" : own)),
+  );
 }

@@ -1,5 +1,5 @@
 import { endsSentence } from "../sentences/grammar";
-import { type Columns, findColumns, isWide, measureFullness } from "./columns";
+import { type Columns, findColumns, type Fullness, isWide, measureFullness } from "./columns";
 import { splitBefore } from "./lines";
 import type { Line, Row, Screen } from "./model";
 import {
@@ -44,8 +44,16 @@ function bothHaveCells(opening: Line, above: Line, below: Line, of: NeighboursOf
   });
 }
 
-function splitStack(stack: Line[], columns: Columns, usualPitch: number): Line[][] {
-  const fullness = measureFullness(stack, columns);
+function splitStack(
+  stack: Line[],
+  fullness: Fullness[],
+  columns: Columns,
+  usualPitch: number,
+): Line[][] {
+  const [first] = stack as [Line];
+  const isCenteredBlock =
+    stack.every((line) => shareCenter(first, line)) &&
+    stack.some((line) => !shareLeftEdge(first, line));
   const pitches = pitchesIn(stack);
   const closes = stack.map((line) => endsSentence(line.text));
   const closesLater = stack.map((line, i) => closes[i] || /[a-z가-힣][.!?] /.test(line.text));
@@ -67,7 +75,7 @@ function splitStack(stack: Line[], columns: Columns, usualPitch: number): Line[]
       opening,
       fullness: fullness[i] ?? "none",
       isChat: columns.screen.isChat,
-      isCentered: shareCenter(above, below) && !shareLeftEdge(above, below),
+      isCentered: isCenteredBlock || (shareCenter(above, below) && !shareLeftEdge(above, below)),
       isLoose: pitch > LOOSE_PITCH * ((above !== opening && pitches[i - 1]) || usualPitch),
       isTight: nearPitches.length > 0 && nearPitches.every((other) => other > LIST_PITCH * pitch),
       isDisplay: Math.min(above.size, below.size) > DISPLAY_SIZE * columns.screen.bodySize,
@@ -87,5 +95,6 @@ export function findParagraphs(rows: Row[], screen: Screen): Line[][] {
   const stacks = findStacks(rows, neighboursOf);
   const columns = findColumns(rows.flat(), neighboursOf, screen);
   const usualPitch = findUsualPitch(stacks);
-  return stacks.flatMap((stack) => splitStack(stack, columns, usualPitch));
+  const fullness = measureFullness(stacks, columns);
+  return stacks.flatMap((stack, i) => splitStack(stack, fullness[i] ?? [], columns, usualPitch));
 }

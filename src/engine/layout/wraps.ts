@@ -87,7 +87,7 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
     [below.w < above.w / 2 && !isInList, 0.5],
     [fullness === "margin" && below.tokens.length === 1 && !startsUpper(below), 1],
     [above !== opening, 0.5],
-    [lineBreak.isLoose, -3],
+    [lineBreak.isLoose && !(lineBreak.isCentered && lineBreak.isWholeBlock), -3],
     [lineBreak.bothHaveCells, -4],
     [isInList, -1],
   ];
@@ -124,7 +124,7 @@ function closingClues(lineBreak: LineBreak): Clue[] {
     [opening.text.startsWith("#") || /^\[.*\]$/.test(above.text), -3],
     [startsWithNumber(opening) && startsWithNumber(below) && !isListed(opening.text), -2.5],
     [PRICE.test(below.text), -3],
-    [endsPlainly(above.text), -2],
+    [endsPlainly(above.text) && !(lineBreak.isCentered && lineBreak.sentenceEndsSoon), -2],
     [above === opening && endsWithAmount(above) && isOnlyValue(above.text), -2],
     [ADDRESS_START.test(below.text) && !above.text.endsWith(":"), -2],
     [above === opening && startsUpper(above) && startsUpper(below) && below.tokens.length > 2, -1],

@@ -28,7 +28,13 @@ const PHONE_NUMBER =
   /(?:\b0\d{1,2}[- ]\d{3,4}[- ]|\(\d{3}\) ?\d{3}-|\b\d{3}-\d{3}-|\b1[5-8]\d\d-)\d{4}\b/;
 const NUMBER_WORD = /(?:^| )[A-Z]?\d[\d.,/~–-]*(?:[가-힣]{1,3}|[A-Z])?(?: |$)/;
 
+/** "Hale, J. (2011). Tides. Harbour Press." is one item, for all its full stops. */
+export const isCitation = (text: string): boolean =>
+  /^[^.]{2,40}(?:\.[^.]{0,20}){0,4}\((?:19|20)\d\d\)\. /.test(text) &&
+  /^\S+,|^[가-힣]{2,4}[ ·(]+(?:외|\d)/.test(text);
+
 const pointsElsewhere = (text: string): boolean =>
+  isCitation(text) ||
   SOURCE.test(text) ||
   HANDLE.test(text) ||
   HASHTAGS.test(text) ||

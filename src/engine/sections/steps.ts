@@ -12,7 +12,7 @@ const STEP_GAP_EM = 0.9;
 const LIST_GAP_EM = 6;
 /** A badge stands further from its text than this, where a space is narrower. */
 const BADGE_SPACE_EM = 0.65;
-const SHORTEST_STEP = { words: 3, charactersAlone: 18 };
+const SHORTEST_STEP = { words: 3, widthAloneEm: 9 };
 
 export interface Step {
   number: number;
@@ -29,9 +29,9 @@ export interface Unit {
 }
 
 /** Whether a number stands further from its sentence than a space, or in a column of its own. */
-function isSetApart({ cells, tokens: [number, word], size, text }: Entry): boolean {
+function isSetApart({ cells, tokens: [number, word], size, w }: Entry): boolean {
   const [first, second] = cells.flatMap((cell) => cell.lines);
-  if (!number || !word || text.length < SHORTEST_STEP.charactersAlone) return false;
+  if (number?.text.length !== 1 || !word || w < SHORTEST_STEP.widthAloneEm * size) return false;
   return (
     word.x - right(number) > BADGE_SPACE_EM * size ||
     (first !== undefined && second !== undefined && hangsUnder(first, second))

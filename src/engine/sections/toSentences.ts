@@ -7,7 +7,7 @@ import { splitSentences } from "../sentences/splitSentences";
 import type { Section, Sentence } from "../types";
 import { gapBetween } from "./badges";
 import { headingOf } from "./headings";
-import { sectionOf } from "./sectionOf";
+import { isCitation, sectionOf } from "./sectionOf";
 import type { Unit } from "./steps";
 
 /** A gap this wide ends what stands under a heading. */
@@ -71,7 +71,8 @@ export function toSentences(units: Unit[], screen: Screen): Sentence[] {
           : headingSection,
       hasCells,
     };
-    return (hasCells ? [words] : splitSentences(words, screen.isChat)).map((part) =>
+    const isWhole = hasCells || isCitation(entry.text);
+    return (isWhole ? [words] : splitSentences(words, screen.isChat)).map((part) =>
       sentenceOf(part, [], sectionOf(textOf(part), setting), heading),
     );
   });

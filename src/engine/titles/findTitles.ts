@@ -22,6 +22,10 @@ const RANK = {
   fullLength: 20,
   perPosition: 0.05,
   figures: 0.1,
+  largestSize: 1.7,
+  wording: 0.25,
+  /** A logo or a form's name, more often than a subject. */
+  oneWord: 0.3,
 };
 /** A line under this share of the best one's rank is a subtitle or a heading. */
 const RIVAL_RANK = 0.8;
@@ -63,7 +67,9 @@ function rankOf(entry: Entry, position: number, leads: boolean, screen: Screen):
     const length = Math.min(text.length / RANK.fullLength, 1);
     return (
       RANK.bracketed +
-      size +
+      Math.min(size, RANK.largestSize) +
+      (KOREAN_TITLE.test(text) ? RANK.wording : 0) -
+      (entry.tokens.length === 1 ? RANK.oneWord : 0) +
       RANK.length * length -
       RANK.perPosition * position -
       (hasValue(text) ? RANK.figures : 0)

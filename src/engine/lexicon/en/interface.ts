@@ -34,7 +34,8 @@ export const destinations = wordList(`
   help, faq, privacy, terms, terms of use, privacy policy, accessibility, contact, contact us,
   source, going, interested, invite, compare, open, apply, book, reserve, order, pay, continue,
   confirm, accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today,
-  message, chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item
+  message, chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item,
+  article, talk, friends, favorite, hide, flag
 `);
 
 /** Patterns. How a button's label begins. */
@@ -51,9 +52,9 @@ export const buttonOpenings = wordList(`
 /** Patterns. The grey prompts of search fields. */
 export const searchPrompts = wordList(`search .*, what are you looking for, where to`);
 
-/** Patterns. The grey prompts of fields for a message or a comment. */
+/** Patterns. The grey prompts of fields for a message or a comment. A caret can hide the M. */
 export const messagePrompts = wordList(`
-  (?:text |chat |rcs |sms )?message(?: [#@]?\\S+)?, imessage,
+  (?:text |chat |rcs |sms )?m?essage(?: [#@]?\\S+)?, imessage,
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
   (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask anything, say something, start a message,
   join the (?:conversation|discussion), what do you think, type here, your message, aa,
@@ -69,6 +70,7 @@ export const notices = wordList(`
   (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*,
   \\d+ (?:people )?found this helpful, was this .*helpful, sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
+  suggest an edit, \\+ ?(?:add|new|list) \\D*, an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
   (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
 
@@ -106,7 +108,7 @@ export const ages = wordList(`
 
 /** The words of a time stamp or a day divider. */
 export const stampWords = wordList(`
-  am, pm, a, p, m, at, today, yesterday, now, read, seen, sent, delivered, edited, posted, st, nd,
+  am, pm, a, p, m, at, today, yesterday, now, read, seen, sent, delivered, edited, posted, sms, mms, st, nd,
   rd, th, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun, monday, tuesday, wednesday,
   thursday, friday, saturday, sunday, jan, feb, mar, apr, may, jun, jul, aug, sep, sept, oct, nov,
   dec, january, february, march, april, june, july, august, september, october, november, december
@@ -116,7 +118,7 @@ export const keyboardRows = wordList(`qwertyuiop, asdfghjkl, zxcvbnm`);
 
 export const spaceKeys = wordList(`space, English, English US, English UK`);
 
-export const messageWords = wordList(`message`);
+export const messageWords = wordList(`m?essage`);
 
 export const homeWords = wordList(`home`);
 
@@ -130,3 +132,25 @@ export const thousands = wordList(`k, m`);
 
 /** Patterns. */
 export const viewCounts = wordList(`[\\d\\x2c.]+[km]? views`);
+
+export const weekdayRows = wordList(`
+  S M T W T F S, M T W T F S S, Su Mo Tu We Th Fr Sa, Mo Tu We Th Fr Sa Su,
+  Sun Mon Tue Wed Thu Fri Sat, Mon Tue Wed Thu Fri Sat Sun
+`);
+
+/** Patterns. Links that act on what the app shows. In someone's list they are things to do. */
+export const appActions = wordList(`
+  (?:view|see|show|manage|track|change|modify|edit|cancel|download|share|report|print|save|open)(?: (?:an?|the|this|my|your|all|full|on|in|to))* (?:booking|reservation|order|package|receipt|invoice|tickets?|trip|listing|post|profile|item|event|recipe|map|maps|menu|details|description|preferences|pdf|photos|history|original|issue|problem),
+  (?:message|contact|ask|call) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support)
+`);
+
+/** Patterns. Words of greeting, thanks and laughter. None is a yes or a no. */
+export const smallTalk = wordList(`
+  hi+, hey+, hello, bye, thanks?, thx, ty, tysm, cheers, lo+l, lmao, a?ha(?:ha)+h?, he(?:he)+,
+  wo+w, omg, yay+, congrats
+`);
+
+/** Patterns. Words that add nothing to those. */
+export const chatFillers = wordList(`
+  ok, okay, oh+, ah+, aw+, you, so, much, a, lot, all, everyone, guys, there, again, great, cool, nice, x+
+`);

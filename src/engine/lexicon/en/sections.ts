@@ -13,9 +13,13 @@ export const cautions = wordList(`
   keep (?:\\w+ )?(?:\\w+ )?(?:away|out of),
   will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away), not for, may contain,
   risk of, subject to change, penalt(?:y|ies),
-  (?:we|you|they) can't(?! (?:thank|wait|believe|miss|beat|go wrong)), be fined, scam,
+  be fined, scam,
   (?:not|n't) (?:allow|accept|permit), must be accompanied, (?:will not|won't) be \\w+ed,
-  charged an? (?:\\S+ )?fee
+  charged an? (?:\\S+ )?fee, (?:will|may|could)(?: still)? (?:be (?:charged|billed|denied|lost)|lose),
+  or (?:else|(?:it|they|you|the \\w+)(?: will|'ll| may| might| won't| could)),
+  (?:can|may|could|will) (?:cause|damage|burn|harm|irritate|ruin), unable to, not be able to,
+  (?:you|we|they|also|but) can'?t(?= (?!thank|wait|believe|miss|beat|go wrong)), strictly, illegal, unsafe,
+  (?:does|do) ?n[o']t (?:cover|include|apply|count), (?:stop|discontinue) (?:use|using|immediately|if|and)
 `);
 
 /** Patterns. The same, but only at the start of a sentence or a clause. */
@@ -23,6 +27,7 @@ export const cautionOpenings = wordList(`
   do not, don'?t(?! (?:worry|miss|know|think|mind|have|really)),
   never(?! (?:mind|\\w+ed|\\w+[^s]s|worn|been)\\b), avoid, careful, important,
   (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware,
+  too (?:much|many|little|long|hot),
   no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site))
 `);
 
@@ -30,7 +35,7 @@ export const cautionOpenings = wordList(`
 export const sourceOpenings = wordList(`
   (?:sources?|credits?|references?|photos?|via|citation|ref):, (?:recipe )?adapted from,
   (?:photos?|recipe|written|words) by, via @, source\\b, courtesy of,
-  (?:organi[sz]ed|published) by, organi[sz]er:
+  (?:organi[sz]ed|published|listed) by, organi[sz]er:
 `);
 
 export const cautionHeadings = wordList(`

@@ -38,7 +38,7 @@ export const buttonEndings = wordList(`
 /** The same, though a notice says these too. */
 export const buttonNouns = wordList(`
   선택, 저장, 추가, 등록, 다운로드, 공유, 복사, 조회, 변경, 시작, 설정, 문의, 신청, 예약, 취소,
-  결제, 구매, 확인, 요청, 이동, 작성, 관리, 전달
+  결제, 구매, 확인, 요청, 이동, 작성, 관리, 전달, 구독, 만들기
 `);
 
 /** Patterns. The grey prompts of search fields. */
@@ -56,6 +56,7 @@ export const notices = wordList(`
   .*님이 (?:들어왔|나갔|입장|퇴장|.*초대했|좋아합).*, .*명이 좋아합니다, .*무단 ?전재.*,
   .*님에게 보내는 답글, .*명에게 도움.*,
   (?:[가-힣]+ )?(?:[가-힣]+ )?(?:더 ?보기|바로 ?가기|[가-힣]+러 ?가기),
+  이 누리집은 .*, \\+ ?(?:\\D* )?항목(?: 추가)?,
   (?:마지막 ?)?(?:수정|편집)된? ?(?:시간|날짜).*
 `);
 
@@ -113,3 +114,24 @@ export const thousands = wordList(`만, 천`);
 
 /** Patterns. */
 export const viewCounts = wordList(`조회수? ?[\\d\\x2c. ]+[만천]?회?`);
+
+export const weekdayRows = wordList(`일월화수목금토, 월화수목금토일`);
+
+/** What makes a control's noun a verb, as in 팔로우하기. */
+export const verbEnding = "하기";
+
+/** Patterns. Links that act on what the app shows. In someone's list they are things to do. */
+export const appActions = wordList(`
+  (?:지도|상세|원문|영수증|내역|리뷰|후기|메뉴|사진|정보)(?:에서|로)? ?보기
+`);
+
+/** Patterns. Words of greeting, thanks and laughter. None is a yes or a no. */
+export const smallTalk = wordList(`
+  [ㅋㅎㅠㅜ]+, ㄱㅅ, ㄷㄷ+, 하하+, 안녕(?:하세요|하십니까)?, 반가워요?, 반갑습니다, 고마워요?, 고맙습니다,
+  고맙다, 감사(?:합니다|해요|드려요|드립니다)?, 땡큐, 대박, 헐, 우와, 수고(?:하셨습니다|하세요|했어요?)
+`);
+
+/** Patterns. Words that add nothing to those. */
+export const chatFillers = wordList(
+  `오+, 와+, 아+, 앗, 정말, 진짜, 너무, 다들, 모두, 여러분, 정보`,
+);

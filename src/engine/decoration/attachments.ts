@@ -1,0 +1,55 @@
+import { right } from "../geometry";
+import { lineOf } from "../layout/lines";
+import type { Line, Token } from "../layout/model";
+import { textOf } from "../layout/tokens";
+import { isAdvertMark, isClock } from "./wording";
+
+/** A clock or a mark on a line is at most this share of the size of the line's words. */
+const ASIDE_SIZE = 0.85;
+const CLOCK_TOKEN_COUNTS = [3, 2, 1];
+/** An icon stands further from its label than this, where a space is narrower. */
+const ICON_GAP_EM = 0.45;
+
+const LEADING_ICON = /^[<=©®]$/;
+const TRAILING_ICON = /^[•·|©®@=_\\●■ㄱ-ㅣ]$/;
+
+const isAside = (aside: Token[], words: Token[]): boolean =>
+  lineOf(aside).size < ASIDE_SIZE * lineOf(words).size;
+
+function withoutIcons(line: Line): Line {
+  const { tokens, size } = line;
+  const [first, second] = tokens as [Token, Token?];
+  if (!second) return line;
+  if (TRAILING_ICON.test(tokens.at(-1)?.text ?? "")) return lineOf(tokens.slice(0, -1));
+  const isLed = LEADING_ICON.test(first.text) && second.x - right(first) > ICON_GAP_EM * size;
+  return isLed && /^[\p{L}#]/u.test(second.text) ? lineOf(tokens.slice(1)) : line;
+}
+
+/** Where a smaller clock begins at the end of a line. */
+function clockAt({ text, tokens }: Line): number | undefined {
+  if (!/\d[:.]\d\d/.test(text.slice(-14)) || isClock(text)) return undefined;
+  const index = CLOCK_TOKEN_COUNTS.map((count) => tokens.length - count).find(
+    (i) => i > 0 && isClock(textOf(tokens.slice(i))),
+  );
+  return index && isAside(tokens.slice(index), tokens.slice(0, index)) ? index : undefined;
+}
+
+/** Where an advert's words meet its mark. Beside a number, "AD" is an era. */
+function advertMarkAt({ tokens }: Line): number | undefined {
+  const isMark = (mark: Token | undefined, next: Token | undefined): boolean =>
+    mark !== undefined &&
+    next !== undefined &&
+    /^\p{L}+$/u.test(mark.text) &&
+    isAdvertMark(mark.text) &&
+    !/\d$|^\d+\b(?![가-힣%])/.test(next.text) &&
+    (mark.text === "AD" || isAside([mark], tokens));
+  if (isMark(tokens[0], tokens[1])) return 1;
+  return isMark(tokens.at(-1), tokens.at(-2)) ? tokens.length - 1 : undefined;
+}
+
+/** Parts a line from the icon, clock or advert's mark that the recognizer read as one of its words. */
+export function detach(whole: Line): Line[] {
+  const line = withoutIcons(whole);
+  const index = clockAt(line) ?? advertMarkAt(line);
+  return index ? [lineOf(line.tokens.slice(0, index)), lineOf(line.tokens.slice(index))] : [line];
+}
