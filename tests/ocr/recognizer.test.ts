@@ -81,7 +81,7 @@ test("reads a price that is larger than its label, and a small bubble's words", 
 
 test("reads a white caption on a busy photo", async () => {
   const tiles = Array.from({ length: 2700 }, (_, at) => {
-    const shade = (at * at * 37) % 190;
+    const shade = (at * at * 37) % 191;
     return `<rect x="${(at % 90) * 12}" y="${Math.floor(at / 90) * 12}" width="12" height="12" fill="rgb(${shade},${shade},${shade})"/>`;
   });
   const image = await screen([

@@ -59,9 +59,9 @@ export function bandUnder(glyphs: readonly (Word & { chance: number })[], suppos
       tall.length > 0 && heightOf(tall) > 0.85 * fromShort ? heightOf(tall) : fromShort;
     band = { top: median([...tall, ...short].map(bottom)) - height, height };
   }
-  const shift = Math.max(
-    Math.abs(band.top - supposed.top),
-    Math.abs(band.top + band.height - supposed.top - supposed.height),
-  );
-  return shift > 0.05 * supposed.height + 0.5 ? band : supposed;
+  return distanceBetween(band, supposed) > 0.05 * supposed.height + 0.5 ? band : supposed;
 }
+
+/** In pixels, at the top or at the baseline, whichever differs more. */
+export const distanceBetween = (a: Band, b: Band): number =>
+  Math.max(Math.abs(a.top - b.top), Math.abs(a.top + a.height - b.top - b.height));

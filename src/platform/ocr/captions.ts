@@ -3,13 +3,12 @@ import type { Block, Box } from "../../engine/types";
 import { type Bitmap, createBitmap } from "./bitmap";
 import { type Line, strokesOf } from "./line";
 import { findLines } from "./lines";
-import type { Mark } from "./mark";
 import { findMarks } from "./marks";
 
 /** Darker shades than this are taken for the photo. */
 const OFF_WHITE = 205;
-/** How many marks on an uneven ground betray a photo. */
-const PHOTO_MARKS = 25;
+/** In pixels, between the points at which an image is probed for a photo. */
+const PROBE = 8;
 /** The confidence that a caption needs, and that a line needs to stand against one. */
 const CLEAR = 0.75;
 
@@ -19,11 +18,10 @@ const CLEAR = 0.75;
  */
 export function withCaptions(
   blocks: Block[],
-  marks: readonly Mark[],
   grey: Bitmap,
   read: (lines: Line[], image: Bitmap) => Block[],
 ): Block[] {
-  if (marks.filter(({ calm, h }) => calm < 0.6 && h > 6).length < PHOTO_MARKS) return blocks;
+  if (!holdsPhoto(grey)) return blocks;
   const whites = createBitmap(grey.width, grey.height);
   for (let at = 0; at < grey.data.length; at++) {
     if (grey.data[at]! > OFF_WHITE)
@@ -42,6 +40,19 @@ export function withCaptions(
     ...blocks.filter((block) => !captions.some((caption) => shareIn(caption, block) > 0.5)),
     ...captions,
   ];
+}
+
+/** A photo's shades change a little from point to point, and a screen's change not at all or sharply. */
+function holdsPhoto({ width, height, data }: Bitmap): boolean {
+  const isNear = (a: number, b: number): boolean => Math.abs(a - b) > 4 && Math.abs(a - b) < 80;
+  let textured = 0;
+  for (let y = 0; y + PROBE < height; y += PROBE) {
+    for (let at = y * width; at + PROBE < (y + 1) * width; at += PROBE) {
+      const shade = data[at]!;
+      if (isNear(shade, data[at + PROBE]!) && isNear(shade, data[at + PROBE * width]!)) textured++;
+    }
+  }
+  return textured > 0.012 * (width / PROBE) * (height / PROBE);
 }
 
 /** The share of `box` that lies in `area`. */

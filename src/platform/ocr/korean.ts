@@ -1,6 +1,6 @@
 import { enclose } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
-import { type Band, bandOf } from "./band";
+import { type Band, bandOf, distanceBetween } from "./band";
 import { choose, soundness, trustIn } from "./choice";
 import { type Ink, joinTouching } from "./ink";
 import {
@@ -70,7 +70,7 @@ function atOwnSize(tesseract: Tesseract, ink: Ink, word: Stretch, reading: Trans
   const hasHangul = reading.glyphs.some(({ text }) => isSyllable(text));
   const band = bandOf(joinTouching(slices), hasHangul ? "kor" : "eng");
   const again = look(tesseract, ink, word, { language: "kor", band }, false);
-  const isOtherSize = Math.abs(again.band.height / reading.band.height - 1) > 0.15;
+  const isOtherSize = distanceBetween(again.band, reading.band) > 0.15 * reading.band.height;
   // Without a final consonant to show its height, a small "syllable" is Latin letters: AI, not 시.
   const isPlausible =
     again.glyphs.some(({ text }) => text.normalize("NFD").length === 3) ||

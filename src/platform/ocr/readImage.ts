@@ -29,9 +29,8 @@ export function readImage(picture: Picture, tesseract: Tesseract): Block[] {
 
 function readStrip(grey: Bitmap, tesseract: Tesseract): Block[] {
   const read = (lines: Line[], image: Bitmap): Block[] => readLines(lines, image, tesseract);
-  const marks = findMarks(grey);
-  const blocks = read(joinAcrossEmoji(findLines(marks), grey), grey);
-  return withCaptions(blocks, marks, grey, read);
+  const blocks = read(joinAcrossEmoji(findLines(findMarks(grey)), grey), grey);
+  return withCaptions(blocks, grey, read);
 }
 
 function readLines(lines: Line[], grey: Bitmap, tesseract: Tesseract): Block[] {

@@ -1,7 +1,7 @@
 import { right } from "../../engine/geometry";
 import type { Band } from "./band";
 import type { Glyph } from "./placement";
-import { median } from "./statistics";
+import { median, quantile } from "./statistics";
 
 /** In band heights, like every width here. */
 const USUAL_SPACE = 0.46;
@@ -10,12 +10,10 @@ export function splitAtSpaces(glyphs: readonly Glyph[], band: Band): Glyph[][] {
   const gaps = glyphs.map((glyph, at) =>
     at === 0 ? Infinity : (glyph.x - right(glyphs[at - 1]!)) / band.height,
   );
-  const spaces = gaps.filter((gap, at) => glyphs[at]!.spaced && gap > 0.2 && gap < 1.3);
-  // Spaces are wide only where letters stand apart too, and not because an emoji was left out.
-  const space = Math.min(
-    median([USUAL_SPACE, ...spaces]),
-    Math.max(3 * median(gaps), 1.15 * USUAL_SPACE),
-  );
+  // A wider gap is where an icon was left out, unless the letters stand far apart too.
+  const widest = Math.max(0.8, 4.5 * quantile(gaps, 0.4));
+  const spaces = gaps.filter((gap, at) => glyphs[at]!.spaced && gap > 0.2 && gap < widest);
+  const space = median([USUAL_SPACE, ...spaces]);
   const words: Glyph[][] = [];
   glyphs.forEach((glyph, at) => {
     if (at === 0 || gaps[at]! > narrowestSpace(glyphs[at - 1]!, glyph, space)) words.push([glyph]);

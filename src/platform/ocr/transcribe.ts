@@ -8,6 +8,7 @@ import {
   qualityOf,
   settle,
   soundest,
+  SURE,
   type Transcript,
   within,
   wordStretches,
@@ -71,6 +72,9 @@ function reconcile(
   }
   const { band, glyphs } = finishEnglish(tesseract, ink, english);
   const mixed = settle([...glyphs, ...syllables], ink, band);
-  if (syllables.length >= 2) return soundest([mixed, finishKorean(tesseract, ink, korean)], ink);
+  // Words of mixed sizes fit one band badly, however surely they were read.
+  const likely = korean.glyphs.filter(({ text, chance }) => isSyllable(text) && chance > 0.9);
+  if (syllables.length >= 2 || (likely.length >= 2 && qualityOf(mixed, ink) < SURE))
+    return soundest([mixed, finishKorean(tesseract, ink, korean)], ink);
   return qualityOf(korean, ink) > qualityOf(mixed, ink) + 0.15 ? korean : mixed;
 }
