@@ -1,4 +1,5 @@
 import { bottom, right } from "../geometry";
+import { isWide } from "../layout/columns";
 import { hasValue, namesFact } from "../layout/labels";
 import type { Line } from "../layout/model";
 import { areStacked, shareLeftEdge } from "../layout/neighbours";
@@ -14,6 +15,8 @@ const NAME_SIZE = 0.92;
 const TITLE_SIZE = 1.15;
 /** Text beside a profile picture begins at least this far in, as a share of the width. */
 const AVATAR_WIDTH = 0.11;
+/** When something was posted, and never when it takes place. */
+const MOMENT = /:\d\d:\d\d$| ago$/;
 
 const isNameLike = ({ text, tokens, size }: Line, { screen }: Context): boolean =>
   tokens.length <= LONGEST_NAME_WORDS &&
@@ -34,6 +37,11 @@ function standsFirst(line: Line, { neighboursOf }: Context): boolean {
   return !above || !areStacked(above, line) || !shareLeftEdge(above, line);
 }
 
+function headsText(name: Line, { neighboursOf }: Context): boolean {
+  const { below } = neighboursOf(name);
+  return below !== undefined && isWide(below) && !neighboursOf(below).right;
+}
+
 /** The name that stands just before a stamp or a handle, on its row or over it. */
 export function authorOf(stamp: Line, context: Context): Line | undefined {
   const { left, above } = context.neighboursOf(stamp);
@@ -41,7 +49,8 @@ export function authorOf(stamp: Line, context: Context): Line | undefined {
   if (!name || context.screen.isChat || !isNameLike(name, context)) return undefined;
   const isAuthor = left
     ? stamp.x - right(name) < NAME_GAP_EM.beside * name.size ||
-      (isAge(stamp.text) && isBesideAvatar(name, context))
+      (isAge(stamp.text) && isBesideAvatar(name, context)) ||
+      (MOMENT.test(stamp.text) && headsText(name, context))
     : isBesideAvatar(name, context) && standsJustOver(name, stamp) && standsFirst(name, context);
   return isAuthor ? name : undefined;
 }

@@ -76,7 +76,9 @@ function isSystemLine(line: Line, context: Context): boolean {
   if (!isCentered(line, screen) || neighboursOf(line).left) return false;
   const block = blockAround(line, context);
   return (
-    block.every((other) => isCentered(other, screen) && !statesValue(other.text)) &&
+    block.every(
+      (other) => isCentered(other, screen) && !statesValue(other.text) && !/\d{3}/.test(other.text),
+    ) &&
     (block.length > 1
       ? line.size < LARGEST_SYSTEM_TEXT * screen.bodySize &&
         block.some((other) => !shareLeftEdge(line, other))

@@ -20,6 +20,7 @@ import {
   isNotice,
   isPager,
   isPhotoNumber,
+  isSearchPrompt,
   isStamp,
   partsOf,
   soundsLikeButton,
@@ -29,6 +30,8 @@ import {
 
 /** Breadcrumbs stand no lower than this, as a share of the image's span. */
 const BREADCRUMBS_DEPTH = 0.6;
+/** Tabs and a search field stand within this share of the span from the top. */
+const TOP_DEPTH = 0.3;
 /** The middle of a button that fills a row lies beyond this share of the width. */
 const BUTTON_MIDDLE = 0.45;
 /** Against the body's size. Anything larger is a title. */
@@ -40,14 +43,13 @@ const BUTTON_DEPTH = 0.4;
 /** The number of a photo, or the counts beside a video, stand beyond this share of the width. */
 const CORNER_FROM = 0.84;
 const FEWEST_SIZES = 3;
-/** This many small words after the name of a tab are tabs too. */
-const FEWEST_TABS = 4;
+const FEWEST_TABS = 3;
 const VALUE_GAP_EM = 1.2;
 const PHRASE_GAP_EM = 0.7;
 
 const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
 const COPYRIGHT = /^(?:©|copyright\b).{0,40}\d{4}/i;
-const LINK_ARROW = /^[^<]*\p{L} ?[>›]$/u;
+const LINK_ARROW = /^[^<]*\p{L}(?: ?[>›▾▼]| v)$/u;
 /** A control of several words, or a long Korean one, is no entry of anyone's list. */
 const LONG_PHRASE = /[가-힣]{3}|\S\S \S\S|^\[/;
 
@@ -60,24 +62,45 @@ const phrasesOf = ({ tokens, size }: Line): string[] =>
     (phrase) => partsOf(textOf(phrase)),
   );
 
-/** "Privacy · Terms", or "3h Like Reply" under a comment. */
-function listsControls(row: Row): boolean {
-  const phrases = row.flatMap(phrasesOf);
-  const isWhen = (text: string): boolean => isAge(text) || isDuration(text) || isStamp(text);
-  const isFooter = (parts: string[]): boolean =>
-    parts.some(isControl) && parts.every((part) => isInterfaceWord(part) || isWhen(part));
-  if (phrases.length > 1) return isFooter(phrases) || phrases.every(isInterfaceWord);
-  const words = phrases[0]?.split(" ") ?? [];
-  return words.length > 2 && isAge(words[0] ?? "") && isFooter(words);
+const isWhen = (text: string): boolean => isAge(text) || isDuration(text) || isStamp(text);
+
+/** Parts an age or a count from the controls that follow it after a mere space: "3h Like Reply". */
+function partFooter(phrase: string): string[] {
+  const [, lead = "", rest = ""] = /^(\d+ ?\p{L}+(?: 전| ago)?) (.+)$/u.exec(phrase) ?? [];
+  if (!isWhen(lead) && !isCount(lead)) return [phrase];
+  return [lead, ...(isInterfaceWord(rest) ? [rest] : rest.split(" "))];
+}
+
+/** "Privacy · Terms", or the line under a comment. */
+function listsControls(row: Row, { screen }: Context): boolean {
+  const parts = row.flatMap((line) =>
+    isSmall(line, screen) ? phrasesOf(line).flatMap(partFooter) : phrasesOf(line),
+  );
+  if (parts.length < 2) return false;
+  return (
+    parts.every(isInterfaceWord) ||
+    (parts.some(isControl) && parts.every((part) => isInterfaceWord(part) || isWhen(part)))
+  );
 }
 
 const isPlainLabel = ({ text }: Line): boolean =>
   isLabelLike(text) && (isCount(text) || isBareCount(text) || !hasValue(text));
 
+/** Words in a row after the name of a tab, small or at the top of the screen. */
+const isTabRow = (row: Row, { screen }: Context): boolean =>
+  row.length >= FEWEST_TABS &&
+  isInterfaceWord(row[0]?.text ?? "") &&
+  row.every(
+    (line) =>
+      isLabelLike(line.text) &&
+      !/\d/.test(line.text) &&
+      (isSmall(line, screen) || line.y < TOP_DEPTH * screen.span),
+  );
+
 /** Tabs, a row of buttons, a choice of sizes, or the counts under a post. */
-function isControlRow(row: Row, { screen }: Context): boolean {
+function isControlRow(row: Row, context: Context): boolean {
   if (row.length < 2) return false;
-  if (listsControls(row)) return true;
+  if (listsControls(row, context) || isTabRow(row, context)) return true;
   if (row.length >= FEWEST_SIZES && row.every(({ text }) => isClothingSize(text))) return true;
   if (!row.every(isPlainLabel)) return false;
   const texts = row.map((line) => line.text).filter((text) => !isBareCount(text));
@@ -87,12 +110,6 @@ function isControlRow(row: Row, { screen }: Context): boolean {
     (text) =>
       isInterfaceWord(text) || soundsLikeButton(text) || (row.length > 2 && soundsLikeTab(text)),
   );
-  if (
-    row.length >= FEWEST_TABS &&
-    isDestination(row[0]?.text ?? "") &&
-    row.every((line) => isSmall(line, screen) && !/\d/.test(line.text))
-  )
-    return true;
   return known.length === texts.length || (row.length > 2 && 2 * known.length >= row.length);
 }
 
@@ -122,11 +139,22 @@ function isControlLine(line: Line, context: Context): boolean {
   const { left } = context.neighboursOf(line);
   if (COPYRIGHT.test(text) || (isCount(text) && /\d,\d/.test(text))) return true;
   if (mayEndWrap(line, context)) return false;
-  if (isCount(text) || listsControls([line]) || isNotice(text) || isPager(text)) return true;
+  if (isCount(text) || listsControls([line], context) || isNotice(text) || isPager(text))
+    return true;
+  const isHigh = line.y < TOP_DEPTH * screen.span;
+  const isAlone = siblingsOf(line, context).length === 0;
+  if (isHigh && isAlone && isSearchPrompt(text)) return true;
   if (isAppAction(text)) return siblingsOf(line, context).every((other) => isAppAction(other.text));
-  if ((BREADCRUMBS.test(text) && isSmall(line, screen)) || startsAtHome(text))
+  if (
+    (BREADCRUMBS.test(text) && (isSmall(line, screen) || (isHigh && isAlone))) ||
+    startsAtHome(text)
+  )
     return line.y < BREADCRUMBS_DEPTH * screen.span;
-  if (LINK_ARROW.test(text) && isPlainLabel(line) && isSmall(line, screen)) return !left;
+  if (
+    LINK_ARROW.test(text) &&
+    (isSmall(line, screen) ? isPlainLabel(line) : soundsLikeButton(text))
+  )
+    return !left;
   // A button at the end of a row that has its value already.
   if (left && isDestination(text) && /: \S/.test(left.text)) return true;
   if (!left && isPhotoNumber(text)) return line.x > CORNER_FROM * screen.width;

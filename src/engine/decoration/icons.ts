@@ -1,12 +1,18 @@
+import { right } from "../geometry";
+import { isCentered } from "../layout/columns";
 import { haveSameSize } from "../layout/lines";
 import { isBadge, withoutBullet } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
+import { shareCenter, shareLeftEdge, shareRightEdge } from "../layout/neighbours";
 import { textOf } from "../layout/tokens";
 import { type Context, siblingsOf } from "./context";
-import { isClothingSize, isControl } from "./wording";
+import { isClothingSize, isControl, isLabelLike } from "./wording";
 
 /** Text under both of these, against the body's size and the span, is inside a photo. */
 const TINY = { ofBody: 0.45, ofSpan: 0.018 };
+
+/** Against the body's size. */
+const PICTURE_TEXT = 0.65;
 
 const GARBLED_TOKENS = 5;
 /** Against the body's size. A larger ring holds an icon, and no step's number. */
@@ -23,7 +29,7 @@ const SHORT_WORDS =
 const BARS = /^[.,]?[Il]?l{2,3}$/;
 const CONNECTOR = /^[-–~→=+×÷]$/;
 /** Shapes inside words, as where text shows through a bar. */
-const BLOTTED = /[a-z][■●][a-z]{1,9}[■●]/;
+const BLOTTED = /[a-z][■●][a-z].{0,40}[■●]/;
 
 /** One letter is text where a list, a wrap or a value goes with it: "파", "물" beside "200ml". */
 function belongsToText(letter: Line, context: Context): boolean {
@@ -44,6 +50,26 @@ const isGarbled = ({ text, tokens }: Line): boolean =>
   /[A-Zㄱ-ㅣ]/.test(text) &&
   !/\d\d|[가-힣]{2}|[a-z]{3}/i.test(text);
 
+/** Very small words that are in line with nothing, such as a street's name on a map. */
+function isInPicture(line: Line, { screen, neighboursOf }: Context): boolean {
+  if (
+    line.size > PICTURE_TEXT * screen.bodySize ||
+    !isLabelLike(line.text) ||
+    /[\d@#]/.test(line.text)
+  )
+    return false;
+  const { above, below, left } = neighboursOf(line);
+  return (
+    !isCentered(line, screen) &&
+    !(left && line.x - right(left) < screen.bodySize) &&
+    ![above, below].some(
+      (other) =>
+        other &&
+        (shareLeftEdge(other, line) || shareCenter(other, line) || shareRightEdge(other, line)),
+    )
+  );
+}
+
 function isIcon(line: Line, context: Context): boolean {
   const { bodySize, span } = context.screen;
   const tiny = Math.min(TINY.ofBody * bodySize, TINY.ofSpan * span);
@@ -53,11 +79,14 @@ function isIcon(line: Line, context: Context): boolean {
   const text = textOf(withoutBullet(line.tokens));
   if (BARS.test(text) || BLOTTED.test(text) || isGarbled(line)) return true;
   if (WORD.test(text) || FOREIGN_WORD.test(text) || isControl(text) || isBadge(text)) return false;
-  const { left, right } = context.neighboursOf(line);
-  if (CONNECTOR.test(text)) return !left || !right;
+  const sides = context.neighboursOf(line);
+  if (CONNECTOR.test(text)) return !sides.left || !sides.right;
   return !SHORT_WORDS.test(text) || (text.length === 1 && !belongsToText(line, context));
 }
 
 /** Icons, specks and bits of photos that were read as characters. */
 export const findIcons = (rows: Row[], context: Context): Line[] =>
   rows.flat().filter((line) => isIcon(line, context));
+
+export const findPictureText = (rows: Row[], context: Context): Line[] =>
+  rows.flat().filter((line) => isInPicture(line, context));

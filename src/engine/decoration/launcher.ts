@@ -1,6 +1,6 @@
 import { bottom } from "../geometry";
 import type { Line, Row } from "../layout/model";
-import { type Context, isSmall } from "./context";
+import type { Context } from "./context";
 import { isClock, isDestination, isLabelLike, isStamp, isWeekdays, statesValue } from "./wording";
 
 const APP_GRID = { rows: 2, columns: 4, knownNames: 3 };
@@ -34,7 +34,9 @@ function findLockClock(rows: Row[], { screen }: Context): Line[] {
     (row) => row?.filter(({ text }) => isStamp(text)) ?? [],
   );
   // With other text and no day, it is a timer or a result.
-  const isAlone = rows.every((row, r) => r === i || row.every((line) => isSmall(line, screen)));
+  const isAlone = rows.every(
+    (row, r) => r === i || row.every(({ text }) => isLabelLike(text) && !/\d/.test(text)),
+  );
   return days.length > 0 || isAlone ? [...(rows[i] as Row), ...days] : [];
 }
 

@@ -32,6 +32,7 @@ function isStrayNumber(entry: Entry, before: Entry | undefined, screen: Screen):
   const words = tokens.map((token) => token.text);
   if (!words.some(isNumber) || words.some((word) => worded.test(word) && !isNumber(word)))
     return false;
+  if (words.length === 2 && hasValue(text)) return false;
   if (areTableRows(before?.cells, cells) || cells.some((cell) => FORMULA.test(cell.text)))
     return false;
   return cells.length > 1 || isSmall(entry, screen) || !CODE.test(text);

@@ -9,7 +9,7 @@ import { removeAccountNames } from "./captions";
 import { findSystemLines, looksLikeChat } from "./chats";
 import type { Context } from "./context";
 import { findControls } from "./controls";
-import { findIcons } from "./icons";
+import { findIcons, findPictureText } from "./icons";
 import { findKeyboard } from "./keyboard";
 import { findLaunchers } from "./launcher";
 import { findOverlays } from "./overlays";
@@ -66,7 +66,14 @@ export function removeDecoration(pageRows: Row[], size: Size): Content {
   const { rowCount, title } = findTopBars(textRows, screen);
   const underBars = textRows.slice(rowCount);
   const inFrame = without(underBars, findBottomBars(underBars, edge, screen));
-  const rules = [findLaunchers, findOverlays, findControls, findStamps, findSystemLines];
+  const rules = [
+    findLaunchers,
+    findPictureText,
+    findOverlays,
+    findControls,
+    findStamps,
+    findSystemLines,
+  ];
   const lastBar = textRows[rowCount - 1]?.[0];
   return {
     rows: removeAccountNames(sift(inFrame, screen, ...rules), title),

@@ -3,8 +3,9 @@ import { middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
 import { isStamp } from "./wording";
 
-/** As a share of the image's span. */
+// Shares of the image's span.
 const STATUS_BAR_DEPTH = 0.105;
+const DEEPEST_STATUS_BAR = 0.13;
 /** Where, as shares of the width, the icons begin, and where nothing but icons stands alone. */
 const ICONS_FROM = 0.5;
 const CORNER_FROM = 0.75;
@@ -13,6 +14,9 @@ const LONGEST_SIGN = 8;
 
 const CLOCK = /\b\d\d?:\d\d(?!\d)|^\d\d?[. ]\d\d$/;
 const NETWORK = /^(?:\S+ ){0,2}(?:LTE|[345]G)\b(?: \S+)?$/;
+const CONNECTION = /LTE|\b[345]G\b|\d ?[KM]B?\/s/;
+/** Not a discount, which has a word after it. */
+const CHARGE = /\d ?%(?! ?\p{L}{2})/u;
 const WORD_OR_PRICE = /[가-힣]{3}|[A-Za-z]{5}|[$£€₩]|\d,\d{3}/;
 
 export const isAtTop = (row: Row, screen: Screen): boolean =>
@@ -31,7 +35,15 @@ function showsStatus({ text, x }: Line, screen: Screen): boolean {
   );
 }
 
+/** Two of a clock, a network and a charge, among whatever the icons were read as. */
+function hasTwoSigns(row: Row): boolean {
+  const text = row.map((line) => line.text).join(" ");
+  const signs = [CLOCK, CONNECTION, CHARGE].filter((sign) => sign.test(text));
+  return signs.length > 1 && !WORD_OR_PRICE.test(text.replace(/volte/i, ""));
+}
+
 export function isStatusBar(row: Row, screen: Screen): boolean {
+  if (middleOf(row) < DEEPEST_STATUS_BAR * screen.span && hasTwoSigns(row)) return true;
   if (!isAtTop(row, screen)) return false;
   const mayBeIcons = ({ text, x }: Line, from: number): boolean =>
     !WORD_OR_PRICE.test(text) && (x > from * screen.width || text.length <= 2);

@@ -26,6 +26,8 @@ const BAR_PITCH = 0.165;
 /** Text in a bar is never as large as a page's title. */
 const LARGEST_BAR_TEXT = 0.056;
 const WIDEST_BAR_TITLE = 0.62;
+/** A title that the bar cut short with an ellipsis. */
+const WIDEST_CUT_TITLE = 0.75;
 /** Content begins within this, where a bar has its back arrow or a logo. */
 const MARGIN = 0.1;
 /** Against the body's size. */
@@ -35,6 +37,7 @@ const LONGEST_BAR_TITLE_WORDS = 5;
 const SUBTITLE = { gapEm: 0.7, size: 0.9 };
 /** How far the edges and sizes of two lines of one style differ, and how far apart they stand. */
 const TWIN = { edgeEm: 0.2, size: 0.04, pitchEm: 3.5 };
+const BACK_ARROW = /^(?:[<{(=•←‹]+ ?|[QO] )/;
 
 const hasBarWord = (row: Row): boolean => row.some(({ text }) => isBarWord(text));
 
@@ -44,11 +47,16 @@ const isAddressField = ({ tokens }: Line, screen: Screen): boolean =>
   tokens.every(({ text }) => text.length <= 2 || (isWebAddress(text) && !text.includes("://")));
 
 function mayBeBarTitle({ text, tokens, w, size }: Line, screen: Screen): boolean {
+  if (
+    /\p{L}(?:\.\.\.|…)$/u.test(text) &&
+    w < WIDEST_CUT_TITLE * screen.width &&
+    (tokens[0] as Box).x > MARGIN * screen.span
+  )
+    return true;
   const isLogo = /^(?:\S )?[a-z]+$/i.test(text) && (tokens.at(-1) as Box).x > MARGIN * screen.span;
   if (w > WIDEST_BAR_TITLE * screen.width || (size > LARGEST_BAR_TEXT * screen.span && !isLogo))
     return false;
-  if (tokens.length > LONGEST_BAR_TITLE_WORDS || (endsSentence(text) && !/(?:\.\.|…)$/.test(text)))
-    return false;
+  if (tokens.length > LONGEST_BAR_TITLE_WORDS || endsSentence(text)) return false;
   return (
     !/^\d\d?[.)] /.test(text) && !(startsWithLabel(text) && tokens.length > 1) && !statesValue(text)
   );
@@ -90,6 +98,7 @@ function isNavigationBar(row: Row, under: Row[], screen: Screen): boolean {
   const runsOn =
     below !== undefined &&
     areStacked(title, below) &&
+    below.size > SUBTITLE.size * title.size &&
     (shareLeftEdge(title, below) || shareCenter(title, below));
   return (
     !isAtMargin &&
@@ -150,6 +159,6 @@ export function findTopBars(rows: Row[], screen: Screen): TopBars {
   );
   return {
     rowCount: subtitle && isSubtitle(subtitle, bar) ? rowCount + 1 : rowCount,
-    title: title?.text ?? null,
+    title: title ? title.text.replace(BACK_ARROW, "") : null,
   };
 }

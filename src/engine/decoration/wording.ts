@@ -8,15 +8,17 @@ import { remember } from "../values/remember";
 const LONGEST_PHRASE = 90;
 const LONGEST_LABEL = { words: 4, characters: 28 };
 
-/** What icons before and after the words are read as: signs, or one letter apart. */
+/** What icons before and after the words are read as: signs, or one letter apart that is no unit. */
 const LEADING_ICON = /^(?:[^\p{L}\d#@$£€₩([]+|[\p{L}@#] (?=\d|\S{2}))/u;
-const TRAILING_ICON = /(?:[^\p{L}\d)]+|(?<=\S{2}) [A-Za-zㄱ-ㅣ]|(?<=:\d\d|M) ?v{1,2})$/u;
+const TRAILING_ICON =
+  /(?:[^\p{L}\d)]+|(?<=\S{2}) (?!(?<=\d )[gLlmT])[A-Za-zㄱ-ㅣ]|(?<=:\d\d|M)(?: ?v){1,2})$/u;
 
-const FIGURE = /[$£€₩]|\d ?%|\d[-./~]\d|:\d\d|\d{4}/;
+const FIGURE = /[$£€₩]|\d ?%|\d[-.~]\d|\d ?\/ ?\d|:\d\d|\d{4}/;
 
 type Test = (text: string) => boolean;
 
-const withoutIcons = remember((text) => text.replace(LEADING_ICON, "").replace(TRAILING_ICON, ""));
+const withoutLeadingIcon = (text: string): string => text.replace(LEADING_ICON, "");
+const withoutIcons = remember((text) => withoutLeadingIcon(text).replace(TRAILING_ICON, ""));
 
 /** Applies a test to a short text, as it stands and without the icons around it. */
 const phraseTest =
@@ -47,9 +49,9 @@ export const isDestination = listTest(en.destinations, ko.destinations);
 export const isAdvertMark = listTest(en.advertMarks, ko.advertMarks);
 export const isSpaceKey = listTest(en.spaceKeys, ko.spaceKeys);
 export const isWeekdays = listTest(en.weekdayRows, ko.weekdayRows);
-const isSearchPrompt = patternTest(`^${anyOf(en.searchPrompts, ko.searchPrompts)}[.…?]*$`);
+export const isSearchPrompt = patternTest(`^${anyOf(en.searchPrompts, ko.searchPrompts)}[.…?]*$`);
 export const isMessagePrompt = patternTest(
-  `^${anyOf(en.messagePrompts, ko.messagePrompts)}[.…?]*$`,
+  `^${anyOf(en.messagePrompts, ko.messagePrompts)}(?:[.…?]*| ?[·•] ?(?:SMS|RCS|MMS))$`,
 );
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);
 export const isAppAction = patternTest(`^${anyOf(en.appActions, ko.appActions)}$`);
@@ -95,7 +97,7 @@ export const isWebAddress = patternTest(
 /** A few words that are no sentence. */
 export const isLabelLike = (text: string): boolean =>
   text.length <= LONGEST_LABEL.characters &&
-  text.replace(LEADING_ICON, "").split(" ").length <= LONGEST_LABEL.words &&
+  withoutLeadingIcon(text).split(" ").length <= LONGEST_LABEL.words &&
   !/\p{L}[.!?,]$/u.test(text);
 
 const counted = new Set([...en.counted, ...ko.counted]);

@@ -5,6 +5,8 @@ import type { Paragraph } from "./model";
 import { standsOver } from "./tables";
 
 const LONGEST_LABEL_WORDS = 5;
+/** An icon before a label shifts it by up to this. */
+const ICON_WIDTH_EM = 2.2;
 const COUNTED_THING = /^[\d½⅓⅔¼¾][\d½⅓⅔¼¾./]* [a-z]{3}/;
 
 export const textIn = (cell: Cell): string => cell.map((paragraph) => paragraph.text).join(" ");
@@ -20,4 +22,8 @@ export const isWholeFact = (cell: Cell): boolean =>
 
 export const areAligned = (upper: Band, lower: Band | undefined, gapEm: number): lower is Band =>
   lower?.length === upper.length &&
-  upper.every((cell, i) => standsOver(cell.at(-1) as Paragraph, lower[i]?.[0] as Paragraph, gapEm));
+  upper.every((cell, i) => {
+    const [label, value] = [cell.at(-1) as Paragraph, lower[i]?.[0] as Paragraph];
+    const afterIcon = label.x > value.x && label.x - value.x < ICON_WIDTH_EM * label.size;
+    return standsOver(afterIcon ? { ...label, x: value.x } : label, value, gapEm);
+  });

@@ -13,7 +13,7 @@ const SPACE_EM = 0.6;
 const NARROWEST_COLUMN_EM = 9;
 const CELL_PADDING_EM = 2;
 /** An edge at which this many blocks of text break is the margin of a card or a bubble. */
-const BLOCKS_AT_A_MARGIN = 3;
+const BLOCKS_AT_A_MARGIN = 2;
 // Shares of the image's width.
 const WIDEST_MARGIN = 0.1;
 const NARROWEST_FULL_BUBBLE = 0.55;

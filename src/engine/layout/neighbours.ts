@@ -5,7 +5,7 @@ import type { Line, Row, Run } from "./model";
 /** How far the search for a neighbour goes, which keeps it linear on any input. */
 const REACH = { rows: 4, linesPerRow: 12 };
 /** From the middle of one line to the middle of the next in one block of text, at most. */
-const WIDEST_PITCH_EM = 2.1;
+const WIDEST_PITCH_EM = 2.15;
 const ALIGNED_EM = 0.5;
 
 export interface Neighbours {

@@ -65,7 +65,9 @@ function startsEntry({ above, below, opening, fullness }: LineBreak): boolean {
   if (letterOf(below.text) > 0 && letterOf(below.text) === letterOf(opening.text) + 1) return true;
   // "… on" and "12. Bring …" is a number that ends a sentence.
   const isWrappedNumber =
-    fullness !== "none" && dangles(above.text) && /^\d+[.)]$|^\d+\. [A-Z]/.test(below.text);
+    fullness !== "none" &&
+    (dangles(above.text) ? /^\d+[.)]$|^\d+\. [A-Z]/ : /^\d+\.$/).test(below.text) &&
+    !endsSentence(above.text);
   if (markerOf(below.text)?.kind === "step") return !isWrappedNumber;
   return isBulleted(below.text) || /^[[【]/.test(below.text);
 }
@@ -101,13 +103,13 @@ function openingClues(lineBreak: LineBreak): Clue[] {
   const isProse = above.tokens.length > (mayBeOpen ? 2 : 4) && !/[\d:]/.test(above.text.slice(-8));
   const endsWithNumber = isFull && /^[\d,./]+$/.test(lastWord(above)) && !startsWithNumber(below);
   return [
-    [dangles(above.text), above.tokens.length > FEW_WORDS ? 5 : 2],
+    [dangles(above.text), above.tokens.length > FEW_WORDS || above !== opening ? 5 : 2],
     [isOpen, !isFull && sentenceEndsSoon ? 4 : 2],
     [!isOpen && (mayBeOpen || mayDangle(above.text)), 1],
     [lineBreak.isCentered && sentenceEndsSoon && isProse, 3],
     [lineBreak.sentenceEndsLater, 1.5],
     [isFull && startsMidWord(below.text), 3],
-    [fullness === "margin" && isWordPart(lastWord(above)), 2],
+    [isFull && fullness !== "block" && isWordPart(lastWord(above)), 2],
     [startsLower(below) && /[A-Z]/.test(opening.text.slice(0, 12)), 2],
     [endsWithNumber, below.tokens.length === 1 ? 3.5 : 0.5],
     [isFull && above.text.endsWith(":"), 1],

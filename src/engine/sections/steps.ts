@@ -13,6 +13,7 @@ const LIST_GAP_EM = 6;
 /** A badge stands further from its text than this, where a space is narrower. */
 const BADGE_SPACE_EM = 0.65;
 const SHORTEST_STEP = { words: 3, widthAloneEm: 9 };
+const BROKEN_DECIMAL = /^\d\d\. \d/;
 
 export interface Step {
   number: number;
@@ -66,7 +67,7 @@ function findNumbers(entries: Entry[]): Map<Entry, NumberMarker> {
   };
   const steps = numbered.filter(
     ({ entry, marker }, i) =>
-      marker.kind === "step" ||
+      (marker.kind === "step" && !BROKEN_DECIMAL.test(entry.text)) ||
       /^0[1-9]/.test(entry.text) ||
       follow(i - 1) ||
       follow(i) ||

@@ -16,7 +16,8 @@ const units = new Set(en.units);
 const sentenceOpeners = new Set(en.sentenceOpeners);
 const ALERT = new RegExp(`^${anyOf(en.alerts, ko.alerts)}[.!]+$`, "i");
 const AFTER_QUOTATION = new RegExp(`^(?:[a-z]|${anyOf(ko.quotingWords)})`);
-const FORMAL_ENDING = new RegExp(`${anyOf(ko.formalEndings)}$`);
+/** Laughter or a flourish closes a polite ending as a full stop would. */
+const CLEAR_ENDING = new RegExp(`(?:${anyOf(ko.formalEndings)}|[ㅋㅎㅠㅜ~^])$`);
 const CAN_OPEN = /^[\p{L}\p{N}"“'‘([$£€₩@#※『「<]/u;
 
 /** Whether a full stop ends the sentence, rather than an abbreviation or the part of a date. */
@@ -58,7 +59,7 @@ function startsSentence(token: Token, last: Token, sentence: Token[], isChat: bo
   // Korean often has no full stops. In a chat, what is typed in one breath stays together.
   const isLong = sentence.length >= SHORTEST_UNMARKED_SENTENCE;
   const startsLine = centerY(token) - centerY(last) > last.h / 2;
-  return startsLine ? isLong || !isChat : isLong && !isChat && FORMAL_ENDING.test(word);
+  return startsLine ? isLong || !isChat : isLong && !isChat && CLEAR_ENDING.test(word);
 }
 
 export const splitSentences = (tokens: Token[], isChat: boolean): Token[][] =>

@@ -19,7 +19,7 @@ export const controls = wordList(`
   verified purchase, helpful, report, pinned, op, live, new, new arrival, best seller, bestseller,
   save, saved, join, joined, send, rsvp, upvote, award, swipe up to open, press home to unlock,
   swipe to unlock, new messages, unread messages, enter passcode, emergency, emergency call,
-  quote this post, copy link to post
+  quote this post, copy link to post, retry, try again, reset, pause, lap, clear cart, enter promo code
 `);
 
 /** Names of tabs, screens and apps. They can be content too, so company or position decides. */
@@ -56,7 +56,7 @@ export const searchPrompts = wordList(`search .*, what are you looking for, wher
 export const messagePrompts = wordList(`
   (?:text |chat |rcs |sms )?m?essage(?: [#@]?\\S+)?, imessage,
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
-  (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask anything, say something, start a message,
+  (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask (?:anything|a question), say something, start a message,
   join the (?:conversation|discussion), what do you think, type here, your message, aa,
   new message
 `);
@@ -70,7 +70,7 @@ export const notices = wordList(`
   (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*,
   \\d+ (?:people )?found this helpful, was this .*helpful, sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
-  suggest an edit, \\+ ?(?:add|new|list) \\D*, an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
+  suggest an edit, visit the .* store, \\+ ?(?:add|new|list) \\D*, an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
   (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
 
@@ -85,7 +85,9 @@ export const suggestions = wordList(`
 
 export const cookieNotices = wordList(`uses? cookies, cookie (?:policy|settings|preferences)`);
 
-export const siteWords = wordList(`site, policy, experience, analytics, brows, privacy, personali`);
+export const siteWords = wordList(
+  `site, policy, experience, analytics, brows, privacy, personali, your visit, traffic`,
+);
 
 export const advertMarks = wordList(`ad, ads, advert, advertisement, sponsored, promoted`);
 

@@ -2,9 +2,9 @@ import { wordList } from "../wordList";
 
 /** Patterns. Warnings, prohibitions and exceptions, anywhere in a sentence. */
 export const cautions = wordList(`
-  caution, warning, beware, danger(?:ous)?, hazard(?:ous)?, toxic, prohibited, forbidden, banned,
-  be careful, take care (?:not|when|with), watch out, heads[ -]up, disqualif\\w+, ineligible,
-  non-?refundable, non-?transferable, forfeit\\w*, at your own risk, void, excluded, excludes,
+  caution, warning, beware, danger, (?:is|are|be|very) dangerous, hazard(?:ous)?, toxic, prohibited, forbidden, banned,
+  be careful, take care (?:not|when|with), watch out, disqualif\\w+, ineligible,
+  non-?refundable, non-?transferable, forfeit\\w*, at your own risk, (?:is|are|be|will|may|and) void, voids, void (?:if|where), excluded, excludes,
   except,
   (?:not|n't|never) (?:be )?(?:allowed|permitted|accepted|eligible|valid|suitable|refund\\w+|covered|included|recommended|responsible|liable|reimbursed|returned|considered|admitted|safe|available|guaranteed|transferable|supported|intended),
   cannot(?! (?:thank|wait|believe|recommend|stress)), can't be, must not, mustn't, may not,
@@ -14,7 +14,7 @@ export const cautions = wordList(`
   will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away), not for, may contain,
   risk of, subject to change, penalt(?:y|ies),
   be fined, scam,
-  (?:not|n't) (?:allow|accept|permit), must be accompanied, (?:will not|won't) be \\w+ed,
+  (?:not|n't) (?:allow|accept|permit), must be accompanied, (?:will not|won't) be (?!disappointed|surprised|bored)\\w+ed,
   charged an? (?:\\S+ )?fee, (?:will|may|could)(?: still)? (?:be (?:charged|billed|denied|lost)|lose),
   or (?:else|(?:it|they|you|the \\w+)(?: will|'ll| may| might| won't| could)),
   (?:can|may|could|will) (?:cause|damage|burn|harm|irritate|ruin), unable to, not be able to,
@@ -28,7 +28,7 @@ export const cautionOpenings = wordList(`
   never(?! (?:mind|\\w+ed|\\w+[^s]s|worn|been)\\b), avoid, careful, important,
   (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware,
   too (?:much|many|little|long|hot),
-  no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site))
+  no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site| (?:on|in|at) the ))
 `);
 
 /** Patterns. How a line that names a source begins. */

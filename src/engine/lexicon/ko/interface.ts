@@ -12,7 +12,7 @@ export const controls = wordList(`
   다운로드, 인쇄, 앱 열기, 앱으로 보기, 최신순, 인기순, 등록순, 추천순, 필터, 읽음, 안읽음, 수정됨,
   전송됨, 접수중, 모집중, 판매중, 예약중, 진행중, 작성자, 가가, 받은편지함, 받은메일함, 도움돼요,
   Web발신, 알림톡 도착, 여기까지 읽으셨습니다, 온라인, 고정됨, 더 보기, 암호 입력, 긴급상황,
-  긴급전화
+  긴급전화, 마감순, 재검색, 다시 시도, 초기화, 일시 정지, 재설정, 모두 저장, 스팸 신고, 차단
 `);
 
 /** Names of tabs, screens and apps. They can be content too, so company or position decides. */
@@ -38,11 +38,11 @@ export const buttonEndings = wordList(`
 /** The same, though a notice says these too. */
 export const buttonNouns = wordList(`
   선택, 저장, 추가, 등록, 다운로드, 공유, 복사, 조회, 변경, 시작, 설정, 문의, 신청, 예약, 취소,
-  결제, 구매, 확인, 요청, 이동, 작성, 관리, 전달, 구독, 만들기
+  결제, 구매, 확인, 요청, 이동, 작성, 관리, 전달, 구독, 만들기, 삭제, 수정
 `);
 
 /** Patterns. The grey prompts of search fields. */
-export const searchPrompts = wordList(`.*검색(?:하기|해 ?보세요)?, .*검색어.*`);
+export const searchPrompts = wordList(`.*검색(?:하기|해 ?보세요)?, .*검색어.*, .*검색할 .*`);
 
 /** Patterns. The grey prompts of fields for a message or a comment. */
 export const messagePrompts = wordList(`
@@ -56,7 +56,8 @@ export const notices = wordList(`
   .*님이 (?:들어왔|나갔|입장|퇴장|.*초대했|좋아합).*, .*명이 좋아합니다, .*무단 ?전재.*,
   .*님에게 보내는 답글, .*명에게 도움.*,
   (?:[가-힣]+ )?(?:[가-힣]+ )?(?:더 ?보기|바로 ?가기|[가-힣]+러 ?가기),
-  이 누리집은 .*, \\+ ?(?:\\D* )?항목(?: 추가)?,
+  이 누리집은 .*, 정보 ?수정 ?제안\\S*, 첨부 ?파일 ?\\d+개?(?: 모두 ?저장)?,
+  \\+ ?(?:\\D* )?항목(?: 추가)?,
   (?:마지막 ?)?(?:수정|편집)된? ?(?:시간|날짜).*
 `);
 
