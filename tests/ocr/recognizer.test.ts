@@ -49,7 +49,13 @@ test("parts columns, and gives each word its own box", async () => {
 });
 
 test("lines of one type size are equally tall, whatever their letters", async () => {
-  const lines = ["some more cream", "TOTAL 2400", "Happy (really) jumping", "오늘의 저녁 메뉴"];
+  const lines = [
+    "some more cream",
+    "TOTAL 2400",
+    "Happy (really) jumping",
+    "오늘의 저녁 메뉴",
+    "요.",
+  ];
   const heights = (await recognize(await screen(column(lines)))).map(({ h }) => h);
   assert.equal(heights.length, lines.length);
   assert.ok(Math.max(...heights) < 1.15 * Math.min(...heights), heights.join());

@@ -1,4 +1,4 @@
-import { bottom } from "../../engine/geometry";
+import { bottom, centerY } from "../../engine/geometry";
 import type { Box, Word } from "../../engine/types";
 import { median, quantile } from "./statistics";
 import type { Language } from "./tesseract";
@@ -14,6 +14,8 @@ export const HANGUL_ABOVE = 0.1;
 export const HANGUL_BELOW = 0.11;
 
 const X_HEIGHT = 0.73;
+/** A syllable such as 요 is shorter than the others, so its width gives its size. */
+const OPEN_SYLLABLE_WIDTH = 1.13;
 
 /** The band of a line, supposing that it is written in `language`. */
 export function bandOf(cells: readonly Box[], language: Language): Band {
@@ -41,6 +43,7 @@ export function bandUnder(glyphs: readonly (Word & { chance: number })[], suppos
   const among = (pattern: RegExp): Word[] =>
     glyphs.filter(({ text, chance }) => chance > 0.8 && pattern.test(text.normalize("NFD")));
   const syllables = among(/^[\u1100-\u1112][^\u1169\u116d\u1173]$|[\u11a8-\u11c2]$/);
+  const open = among(/[\u1169\u116d\u1173]$/);
   const tall = among(/^[0-9A-IK-PRTYbdhkl]$/);
   const short = among(/^[aemnr]$/);
   const heightOf = (letters: Word[]): number =>
@@ -58,6 +61,9 @@ export function bandUnder(glyphs: readonly (Word & { chance: number })[], suppos
     const height =
       tall.length > 0 && heightOf(tall) > 0.85 * fromShort ? heightOf(tall) : fromShort;
     band = { top: median([...tall, ...short].map(bottom)) - height, height };
+  } else if (open.length > 0) {
+    const height = median(open.map(({ w }) => w)) / OPEN_SYLLABLE_WIDTH;
+    band = { top: median(open.map(centerY)) - 0.45 * height, height };
   }
   return distanceBetween(band, supposed) > 0.05 * supposed.height + 0.5 ? band : supposed;
 }

@@ -103,6 +103,7 @@ export const settleWord = (word: string): string =>
   word
     .replace(/(?<=[a-z])[I|](?=[aeiouyl]|\W*$)/g, "l")
     .replace(/^(\W*)l(?=$|['’][a-z]|[cdf-hjkmnp-tvwx]|[A-Z]{2})/, "$1I")
+    .replace(/(?<=\d)ㄴ(?![ㄱ-힣])/, "L")
     .replace(/^I(?=bs?\W*$)/, "l")
     .replace(/(?<=[A-Z]{2})l(?![a-z])|(?<=\bA)l(?![a-z])|(?<=[A-Z])l(?=[A-Z])/g, "I")
     .replace(/(?<![A-Za-z])(?:\d|O(?=[.,:]?\d\d))[\dOo.,:]*(?![A-Za-z])/g, (number) =>

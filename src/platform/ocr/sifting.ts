@@ -7,7 +7,7 @@ const SHORTEST_LINE = 7;
 
 /** The lines of text in a row of marks: none, one, or one for each style. */
 export function siftRow(row: Line): Line[] {
-  const marks = withoutEmoji(row);
+  const marks = withoutSignalBars(withoutEmoji(row));
   return marks.length > 0 ? splitAtNewStyle(lineOf(marks)).filter(looksLikeText) : [];
 }
 
@@ -23,6 +23,23 @@ function withoutEmoji(row: Line): Mark[] {
     return shading > (isOtherShade ? 0.08 : 0.25) + 3 * usualShading;
   });
   return marks.filter((mark) => !emoji.some((picture) => overlapX(picture, mark) > 0.8 * mark.w));
+}
+
+/** Three or more solid bars on one base, each taller than the last, which read as "all". */
+function withoutSignalBars(marks: Mark[]): Mark[] {
+  const solid = marks
+    .filter(({ fill, crossings }) => fill > 0.75 && crossings < 1.15)
+    .sort((a, b) => a.x - b.x);
+  const rises = (low: Mark | undefined, high: Mark | undefined): boolean =>
+    low !== undefined &&
+    high !== undefined &&
+    high.h > 1.12 * low.h &&
+    high.x - right(low) < low.w &&
+    Math.abs(high.w - low.w) + Math.abs(bottom(high) - bottom(low)) <= 2;
+  const bars = solid.flatMap((bar, at) =>
+    rises(solid[at - 1], bar) && rises(bar, solid[at + 1]) ? solid.slice(at - 1, at + 2) : [],
+  );
+  return marks.filter((mark) => !bars.includes(mark));
 }
 
 function splitAtNewStyle(line: Line): Line[] {
