@@ -2,7 +2,7 @@ import { right } from "../geometry";
 import { lineOf } from "../layout/lines";
 import type { Line, Token } from "../layout/model";
 import { textOf } from "../layout/tokens";
-import { isAdvertMark, isClock } from "./wording";
+import { isAdvertMark, isClock, isControl } from "./wording";
 
 /** A clock or a mark on a line is at most this share of the size of the line's words. */
 const ASIDE_SIZE = 0.85;
@@ -25,14 +25,24 @@ function withoutIcons(line: Line): Line {
   return isLed && /^[\p{L}#]/u.test(second.text) ? lineOf(tokens.slice(1)) : line;
 }
 
-/** Where a smaller clock begins at the end of a line. */
+/** Where a message meets a smaller clock after it, or before it. */
 function clockAt({ text, tokens }: Line): number | undefined {
-  if (!/\d[:.]\d\d/.test(text.slice(-14)) || isClock(text)) return undefined;
-  const index = CLOCK_TOKEN_COUNTS.map((count) => tokens.length - count).find(
-    (i) => i > 0 && isClock(textOf(tokens.slice(i))),
+  if (!/\d[:.]\d\d/.test(text) || isClock(text)) return undefined;
+  const isClockBeside = (clock: Token[], words: Token[]): boolean =>
+    words.length > 0 && isClock(textOf(clock)) && isAside(clock, words);
+  const after = CLOCK_TOKEN_COUNTS.find((n) =>
+    isClockBeside(tokens.slice(-n), tokens.slice(0, -n)),
   );
-  return index && isAside(tokens.slice(index), tokens.slice(0, index)) ? index : undefined;
+  if (after) return tokens.length - after;
+  // A bare time before words is a timetable's.
+  return CLOCK_TOKEN_COUNTS.find(
+    (n) => n > 1 && isClockBeside(tokens.slice(0, n), tokens.slice(n)),
+  );
 }
+
+/** Where a handle meets the button that follows it. */
+const buttonAt = ({ tokens: [handle, button, rest] }: Line): number | undefined =>
+  !rest && handle?.text.startsWith("@") && button && isControl(button.text) ? 1 : undefined;
 
 /** Where an advert's words meet its mark. Beside a number, "AD" is an era. */
 function advertMarkAt({ tokens }: Line): number | undefined {
@@ -47,9 +57,9 @@ function advertMarkAt({ tokens }: Line): number | undefined {
   return isMark(tokens.at(-1), tokens.at(-2)) ? tokens.length - 1 : undefined;
 }
 
-/** Parts a line from the icon, clock or advert's mark that the recognizer read as one of its words. */
+/** Parts a line from the icon, clock, mark or button that the recognizer read as one of its words. */
 export function detach(whole: Line): Line[] {
   const line = withoutIcons(whole);
-  const index = clockAt(line) ?? advertMarkAt(line);
+  const index = clockAt(line) ?? advertMarkAt(line) ?? buttonAt(line);
   return index ? [lineOf(line.tokens.slice(0, index)), lineOf(line.tokens.slice(index))] : [line];
 }

@@ -1,7 +1,7 @@
 import { isCentered } from "../layout/columns";
-import { middleOf } from "../layout/lines";
+import { haveSameSize, middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
-import { areStacked, shareLeftEdge } from "../layout/neighbours";
+import { areStacked, pitchBetween, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
 import {
   isBareCount,
@@ -18,6 +18,7 @@ import {
 const BARS_DEPTH = 0.42;
 const LAST_BAR_DEPTH = 0.26;
 const FEWEST_TABS = 3;
+const BUTTON_PITCH_EM = 3.5;
 /** Content begins within this share of the width, and the label of a button further in. */
 const WIDEST_MARGIN = 0.13;
 
@@ -48,12 +49,25 @@ function isBar(row: Row, depth: number, screen: Screen): boolean {
   return (isInset || worded.length >= FEWEST_TABS) && !worded.some(({ text }) => /\d/.test(text));
 }
 
+/** A few words in the middle of the last row, well under text that is not centred. */
+function isWideButton([line, other]: Row, [above]: Row, screen: Screen): boolean {
+  if (!line || other || !above || isCentered(above, screen) || !isCentered(line, screen))
+    return false;
+  return (
+    /^[A-Z][a-z]+(?: [A-Za-z]+){0,3}$/.test(line.text) &&
+    haveSameSize(above, line) &&
+    pitchBetween(above, line) > BUTTON_PITCH_EM
+  );
+}
+
 /** The tabs, buttons, text field and address over `edge`, where the image or the keyboard ends. */
 export function findBottomBars(rows: Row[], edge: number, screen: Screen): Line[] {
   const depthOf = (row: Row): number => (edge - middleOf(row)) / screen.span;
   const hasFigures = (row: Row): boolean =>
     row.some(({ text }) => /\d/.test(text) && !isBareCount(text));
   return rows.flatMap((row, i) => {
+    const isLast = i === rows.length - 1 && depthOf(row) < LAST_BAR_DEPTH;
+    if (isLast && isWideButton(row, rows[i - 1] ?? [], screen)) return row;
     if (depthOf(row) > BARS_DEPTH || !isBar(row, depthOf(row), screen)) return [];
     // A row of a table, the labels of tiles, or text that wraps.
     const [above = [], below = []] = [rows[i - 1], rows[i + 1]];

@@ -75,14 +75,12 @@ function isSystemLine(line: Line, context: Context): boolean {
   const { screen, neighboursOf } = context;
   if (!isCentered(line, screen) || neighboursOf(line).left) return false;
   const block = blockAround(line, context);
+  const isRagged = block.some((other) => !shareLeftEdge(line, other));
   return (
+    (isSmall(line, screen) || (isRagged && line.size < LARGEST_SYSTEM_TEXT * screen.bodySize)) &&
     block.every(
       (other) => isCentered(other, screen) && !statesValue(other.text) && !/\d{3}/.test(other.text),
-    ) &&
-    (block.length > 1
-      ? line.size < LARGEST_SYSTEM_TEXT * screen.bodySize &&
-        block.some((other) => !shareLeftEdge(line, other))
-      : isSmall(line, screen))
+    )
   );
 }
 

@@ -1,5 +1,6 @@
 import { isWide } from "../layout/columns";
 import { haveSameSize } from "../layout/lines";
+import { isBulleted } from "../layout/markers";
 import type { Line, Run, Screen } from "../layout/model";
 import { type NeighboursOf, pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areStacked } from "../layout/neighbours";
@@ -7,6 +8,8 @@ import { hangsUnder } from "../layout/stacks";
 
 /** Under this share of the body's size, text is an aside. */
 const SMALL_TEXT = 0.9;
+const FOOTNOTE_SIZE = 0.85;
+const MEASURABLE_LENGTH = 5;
 /** The entries of an airy list, such as a checklist, stand at most this far apart. */
 const LIST_PITCH_EM = 3.2;
 /** How many lines up and down a block is followed. */
@@ -20,6 +23,10 @@ export interface Context {
 
 export const isSmall = (run: Run, screen: Screen): boolean =>
   run.size < SMALL_TEXT * screen.bodySize;
+
+/** Short words give a rough size, so that they pass for the same type though plainly smaller. */
+const isFootnoteTo = (line: Line, other: Line): boolean =>
+  line.text.length >= MEASURABLE_LENGTH && line.size < FOOTNOTE_SIZE * other.size;
 
 const inOneBlock = (above: Line, below: Line): boolean =>
   areStacked(above, below) &&
@@ -36,7 +43,7 @@ export function siblingsOf(line: Line, { neighboursOf }: Context): Line[] {
   return [
     ...(above && (inOneBlock(above, line) || inOneList(above, line)) ? [above] : []),
     ...(below && (inOneBlock(line, below) || inOneList(line, below)) ? [below] : []),
-  ];
+  ].filter((other) => !isFootnoteTo(line, other));
 }
 
 /** Whether a line may be the last words of the line above. */
@@ -46,8 +53,10 @@ export function mayEndWrap(line: Line, { neighboursOf }: Context): boolean {
     above !== undefined &&
     inOneBlock(above, line) &&
     above.w > line.w &&
+    !isFootnoteTo(line, above) &&
     isWide(above) &&
-    !/[.!?]$|^#/.test(above.text)
+    !/[.!?]$|^#/.test(above.text) &&
+    !(isBulleted(above.text) && /^[A-Z]\S* \S+ \S/.test(line.text))
   );
 }
 

@@ -1,11 +1,12 @@
 import { bottom, centerY } from "../geometry";
 import type { Line, Row } from "../layout/model";
 import { blockAround, type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
-import { headsSuggestions, isAdvertMark, mentionsCookies, mentionsSite } from "./wording";
+import { headsSuggestions, isAdvertMark, mentionsCookies, mentionsSite, partsOf } from "./wording";
 
 /** An advert's lines stand closer to each other than this, and to the content further. */
 const ADVERT_GAP_EM = 0.95;
 const ADVERT_ROWS = 4;
+const SHORTEST_ADVERT_WORDS = 5;
 const SUGGESTION_ROWS = 6;
 const PICTURE_HEIGHT_EM = 3;
 
@@ -24,6 +25,13 @@ function advertAround(rows: Row[], marked: number, { screen }: Context): Row[] {
   if (marked - first > ADVERT_ROWS / 2) first = marked;
   return last - first > ADVERT_ROWS ? [] : rows.slice(first, last + 1);
 }
+
+/** "Sponsored · Switch and save today". With fewer words it may be a list of subjects. */
+const isOneLineAdvert = (line: Line, { screen }: Context): boolean =>
+  isSmall(line, screen) &&
+  line.tokens.length >= SHORTEST_ADVERT_WORDS &&
+  partsOf(line.text).length === 2 &&
+  isAdvertMark(partsOf(line.text)[0] ?? "");
 
 /** A heading over suggestions, and the cards side by side under it. */
 function suggestionsFrom(rows: Row[], heading: number, { screen }: Context): Row[] {
@@ -47,6 +55,7 @@ export function findOverlays(rows: Row[], context: Context): Line[] {
         (isSmall(line, context.screen) || siblingsOf(line, context).length === 0),
     );
     if (mark) return [mark, ...advertAround(rows, index, context).flat()];
+    if (row.some((line) => isOneLineAdvert(line, context))) return row;
     if (row[0] && headsSuggestions(row[0].text) && !mayEndWrap(row[0], context))
       return suggestionsFrom(rows, index, context).flat();
     const banner = row.find((line) => centerY(line) > height - span && mentionsCookies(line.text));

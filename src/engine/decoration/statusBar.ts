@@ -14,6 +14,7 @@ const LONGEST_SIGN = 8;
 
 const CLOCK = /\b\d\d?:\d\d(?!\d)|^\d\d?[. ]\d\d$/;
 const NETWORK = /^(?:\S+ ){0,2}(?:LTE|[345]G)\b(?: \S+)?$/;
+const CARRIER = /^[A-Z]{2,3}(?: U\+)?$/;
 const CONNECTION = /LTE|\b[345]G\b|\d ?[KM]B?\/s/;
 /** Not a discount, which has a word after it. */
 const CHARGE = /\d ?%(?! ?\p{L}{2})/u;
@@ -56,6 +57,6 @@ export function isStatusBar(row: Row, screen: Screen): boolean {
     (line) =>
       signs.includes(line) ||
       (mayBeIcons(line, ICONS_FROM) && !/[가-힣]{2}/.test(line.text)) ||
-      (hasCarrier && line.text.length <= LONGEST_SIGN),
+      ((hasCarrier || CARRIER.test(line.text)) && line.text.length <= LONGEST_SIGN),
   );
 }

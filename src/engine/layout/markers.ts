@@ -18,7 +18,7 @@ const BULLET = new RegExp(
   [
     "^[•·∙◦‣▪▫■□●○◎◇◆▶▷►▸☐☑✓✔✅➤➔ㆍ・]+",
     // Signs, and what bullets and icons are read as, only before a space.
-    String.raw`^(?:[-–—](?! \d+[%°])|[*»«→]|[@©®&°\\]{1,2}\)?|[oOㅇㅁㅎ])(?= \S)`,
+    String.raw`^(?:[-–—](?! \d+[%°])|[*»«→←‹☰✕]|[@©®&°\\]{1,2}\)?|[oOㅇㅁㅎ])(?= \S)`,
   ].join("|"),
   "u",
 );

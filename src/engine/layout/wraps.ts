@@ -6,10 +6,11 @@ import {
   mayDangle,
   mayEndOpenly,
   startsMidWord,
+  startsWithConnector,
 } from "../sentences/grammar";
 import { continuesAddress, isWordPart } from "../sentences/spacing";
 import { type Clue, weigh } from "./clues";
-import type { Fullness } from "./columns";
+import { type Fullness, isWide } from "./columns";
 import { isOnlyValue, startsWithLabel } from "./labels";
 import { isBulleted, isListed, letterOf, markerOf } from "./markers";
 import type { Line } from "./model";
@@ -78,7 +79,7 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
   const showsAmounts = endsWithAmount(above) || endsWithAmount(below) || startsWithNumber(below);
   return [
     [true, FULLNESS_WEIGHT[fullness]],
-    [lineBreak.hangs, 4],
+    [lineBreak.hangs, isWide(above) || fullness === "margin" ? 4 : 0],
     [
       isFull && (isListed(opening.text) || letterOf(opening.text) >= 0),
       fullness === "block" ? 1 : 2,
@@ -91,7 +92,7 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
     [above !== opening, 0.5],
     [lineBreak.isLoose && !(lineBreak.isCentered && lineBreak.isWholeBlock), -3],
     [lineBreak.bothHaveCells, -4],
-    [isInList, -1],
+    [isInList && !(fullness === "margin" && lineBreak.sentenceEndsLater), -1],
   ];
 }
 
@@ -108,6 +109,7 @@ function openingClues(lineBreak: LineBreak): Clue[] {
     [!isOpen && (mayBeOpen || mayDangle(above.text)), 1],
     [lineBreak.isCentered && sentenceEndsSoon && isProse, 3],
     [lineBreak.sentenceEndsLater, 1.5],
+    [isFull && startsWithConnector(below.text), 1.5],
     [isFull && startsMidWord(below.text), 3],
     [isFull && fullness !== "block" && isWordPart(lastWord(above)), 2],
     [startsLower(below) && /[A-Z]/.test(opening.text.slice(0, 12)), 2],

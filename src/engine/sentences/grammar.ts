@@ -20,6 +20,9 @@ export const mayEndOpenly = endingTest(anyOf(ko.openEndings, ko.oftenOpenEndings
 export const dangles = endingTest(`[,+(/~–]|[\\p{L} ]-|(?:^| )${anyOf(en.danglers)}`);
 export const mayDangle = endingTest(` ${anyOf(en.weakDanglers)}|[a-z]['’]s`);
 
+const CONNECTOR = new RegExp(`^${anyOf(en.connectors)} `);
+export const startsWithConnector = (text: string): boolean => CONNECTOR.test(text);
+
 export const endsSentence = (text: string): boolean => endsWithStop(text) || endsPolitely(text);
 
 export const hangulAtStart = (text: string): string => /^[가-힣]{0,12}/.exec(text)?.[0] ?? "";

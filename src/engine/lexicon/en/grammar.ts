@@ -14,6 +14,11 @@ export const weakDanglers = wordList(`
   his, some, any, each, no, just, also, you, up, been, where, who, how, what
 `);
 
+/** Words that begin the rest of a sentence, and no entry of a list. */
+export const connectors = wordList(
+  `and, or, but, to, of, with, for, from, into, until, than, plus`,
+);
+
 /** A full stop after these never ends a sentence. */
 export const titles = wordList(`
   mr, mrs, ms, mx, dr, prof, rev, sr, fr, mt, capt, sgt, lt, gen, gov, sen, e.g, i.e, vs, cf,

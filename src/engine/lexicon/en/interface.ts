@@ -35,7 +35,7 @@ export const destinations = wordList(`
   source, going, interested, invite, compare, open, apply, book, reserve, order, pay, continue,
   confirm, accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today,
   message, chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item,
-  article, talk, friends, favorite, hide, flag
+  article, talk, alarm, timer, friends, favorite, hide, flag
 `);
 
 /** Patterns. How a button's label begins. */
@@ -70,7 +70,8 @@ export const notices = wordList(`
   (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*,
   \\d+ (?:people )?found this helpful, was this .*helpful, sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
-  suggest an edit, visit the .* store, \\+ ?(?:add|new|list) \\D*, an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
+  suggest an edit, back to (?:results|search|list), registered in (?:england|scotland).*,
+  visit the .* store, \\+ ?(?:add|new|list) \\D*, an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
   (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
 

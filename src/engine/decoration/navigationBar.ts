@@ -1,0 +1,111 @@
+import { type Clue, weigh } from "../layout/clues";
+import { isCentered } from "../layout/columns";
+import { startsWithLabel } from "../layout/labels";
+import { isListed } from "../layout/markers";
+import type { Line, Row, Screen } from "../layout/model";
+import { areStacked, pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
+import { areTableRows } from "../layout/tables";
+import { endsSentence } from "../sentences/grammar";
+import { isBarWord, isClock, isCount, isPhotoNumber, isStamp, statesValue } from "./wording";
+
+/** The weight of clues at which a row is taken for a bar. */
+const BAR_WEIGHT = 2;
+// Shares of the image's span.
+/** Text in a bar is never as large as a page's title, unless it is a logo. */
+const LARGEST_BAR_TEXT = 0.056;
+/** Content begins within this, where a bar has its back arrow. */
+export const MARGIN = 0.1;
+// Against the body's size.
+const SMALLEST_LOGO = 1.05;
+const HEADLINE_SIZE = 1.4;
+const LONGEST_NAME = { words: 5, shareOfWidth: 0.62 };
+/** A second line under a bar's name is at most this share of its size. */
+export const SUBTITLE_SIZE = 0.9;
+/** How far the edges and sizes of two lines of one style differ, and how far apart they stand. */
+const TWIN = { edgeEm: 0.2, size: 0.04, pitchEm: 3.5 };
+
+const BAR_ICON = /^[‹←☰≡✕<〈]+[{(]? ?| [☰≡⋮]$/g;
+const CUT_SHORT = /\p{L}(?:\.\.\.|…)$/u;
+
+export const hasBarWord = (row: Row): boolean => row.some(({ text }) => isBarWord(text));
+
+/** What a bar calls the screen, without its icons. */
+export function nameIn(bar: Row): string | null {
+  const name = bar.find(({ text }) => !isBarWord(text) && !isStamp(text) && /\p{L}{2}/u.test(text));
+  return name?.text.replace(BAR_ICON, "").replace(/^[QO=•] /, "") ?? null;
+}
+
+/** Whether a line is set as the content under it is: as the next entries are, or a later heading. */
+function isSetLikeContent(name: Line, under: Row[], screen: Screen): boolean {
+  const isInLine = ({ x }: Line): boolean => Math.abs(x - name.x) < TWIN.edgeEm * name.size;
+  const hasSameSize = ({ size }: Line): boolean => Math.abs(size / name.size - 1) < TWIN.size;
+  if (name.size < SMALLEST_LOGO * screen.bodySize) {
+    return under
+      .slice(0, 2)
+      .flat()
+      .filter((line) => hasSameSize(line) && pitchBetween(name, line) < TWIN.pitchEm)
+      .some((line) => isInLine(line) || (isCentered(name, screen) && isCentered(line, screen)));
+  }
+  const twin = under.findIndex((row) => row.some((line) => hasSameSize(line) && isInLine(line)));
+  // A heading has its text straight under it.
+  const text = under[0]?.[0];
+  return twin > 0 && text !== undefined && isInLine(text) && text.size < name.size;
+}
+
+function barClues(name: Line, row: Row, below: Line | undefined, screen: Screen): Clue[] {
+  const { text, x, size } = name;
+  const isIndented = x > MARGIN * screen.span;
+  return [
+    [text.search(BAR_ICON) >= 0, 7],
+    [isIndented && CUT_SHORT.test(text), 7],
+    [hasBarWord(row), 4],
+    [isIndented || size > SMALLEST_LOGO * screen.bodySize, 2],
+    // The page's headline follows, so nothing has scrolled.
+    [below !== undefined && below.size > HEADLINE_SIZE * Math.max(size, screen.bodySize), 2],
+  ];
+}
+
+function contentClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
+  const { text, tokens, w, size } = name;
+  const below = under[0]?.[0];
+  const isLogo = /^(?:\S )?[a-z]+$/i.test(text) && (tokens.at(-1)?.x ?? 0) > MARGIN * screen.span;
+  const runsOn =
+    below !== undefined &&
+    areStacked(name, below) &&
+    below.size > SUBTITLE_SIZE * size &&
+    (shareLeftEdge(name, below) || shareCenter(name, below));
+  const words = tokens.filter((token) => /[\p{L}\d]/u.test(token.text));
+  const isTooLong =
+    words.length > LONGEST_NAME.words || w > LONGEST_NAME.shareOfWidth * screen.width;
+  const saysSomething =
+    endsSentence(text) ||
+    statesValue(text) ||
+    /^\d\d?[.)] /.test(text) ||
+    (startsWithLabel(text) && tokens.length > 1);
+  return [
+    [isTooLong || saysSomething || (size > LARGEST_BAR_TEXT * screen.span && !isLogo), -7],
+    [runsOn || isSetLikeContent(name, under, screen), -3],
+    [isListed(text) && size < SMALLEST_LOGO * screen.bodySize, -3],
+    [row.length > 1 && row.some((line) => isClock(line.text)), -3],
+  ];
+}
+
+/** Whether a row is a bar, rather than content that has scrolled up to the status bar. */
+export function isNavigationBar(row: Row, under: Row[], screen: Screen): boolean {
+  const [next = []] = under;
+  if (areTableRows(row, next) && !hasBarWord(next)) return false;
+  // A handle names the source, and is kept.
+  if (row.some(({ text }) => /(?:^| )@\w{3}/.test(text))) return false;
+  const [name, ...others] = row.filter(
+    ({ text }) => (text.length > 2 || /[가-힣]{2}/.test(text)) && !isBarWord(text),
+  );
+  if (!name || (isCentered(name, screen) && isPhotoNumber(name.text))) return true;
+  return (
+    weigh([
+      ...barClues(name, row, next[0], screen),
+      ...contentClues(name, row, under, screen),
+      [others.some(({ text }) => statesValue(text) && !isCount(text)), -7],
+      [others.some(({ size }) => size > name.size * SUBTITLE_SIZE), -3],
+    ]) >= BAR_WEIGHT
+  );
+}
