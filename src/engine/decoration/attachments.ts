@@ -1,4 +1,4 @@
-import { right } from "../geometry";
+import { overlapX, right } from "../geometry";
 import { lineOf } from "../layout/lines";
 import type { Line, Token } from "../layout/model";
 import { textOf } from "../layout/tokens";
@@ -9,6 +9,7 @@ const ASIDE_SIZE = 0.85;
 const CLOCK_TOKEN_COUNTS = [3, 2, 1];
 /** An icon stands further from its label than this, where a space is narrower. */
 const ICON_GAP_EM = 0.45;
+const MARK_GAP_EM = 0.7;
 
 const LEADING_ICON = /^[<=©®]$/;
 const TRAILING_ICON = /^[•·|©®@=_\\●■ㄱ-ㅣ]$/;
@@ -45,14 +46,14 @@ const buttonAt = ({ tokens: [handle, button, rest] }: Line): number | undefined 
   !rest && handle?.text.startsWith("@") && button && isControl(button.text) ? 1 : undefined;
 
 /** Where an advert's words meet its mark. Beside a number, "AD" is an era. */
-function advertMarkAt({ tokens }: Line): number | undefined {
+function advertMarkAt({ tokens, size }: Line): number | undefined {
   const isMark = (mark: Token | undefined, next: Token | undefined): boolean =>
     mark !== undefined &&
     next !== undefined &&
     /^\p{L}+$/u.test(mark.text) &&
     isAdvertMark(mark.text) &&
     !/\d$|^\d+\b(?![가-힣%])/.test(next.text) &&
-    (mark.text === "AD" || isAside([mark], tokens));
+    (mark.text === "AD" || isAside([mark], tokens) || -overlapX(mark, next) > MARK_GAP_EM * size);
   if (isMark(tokens[0], tokens[1])) return 1;
   return isMark(tokens.at(-1), tokens.at(-2)) ? tokens.length - 1 : undefined;
 }

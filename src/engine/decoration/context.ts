@@ -8,6 +8,8 @@ import { hangsUnder } from "../layout/stacks";
 
 /** Under this share of the body's size, text is an aside. */
 const SMALL_TEXT = 0.9;
+/** Tabs and a search field stand within this share of the span from the top. */
+const TOP_DEPTH = 0.3;
 const FOOTNOTE_SIZE = 0.85;
 const MEASURABLE_LENGTH = 5;
 /** The entries of an airy list, such as a checklist, stand at most this far apart. */
@@ -23,6 +25,8 @@ export interface Context {
 
 export const isSmall = (run: Run, screen: Screen): boolean =>
   run.size < SMALL_TEXT * screen.bodySize;
+
+export const isHigh = (line: Line, screen: Screen): boolean => line.y < TOP_DEPTH * screen.span;
 
 /** Short words give a rough size, so that they pass for the same type though plainly smaller. */
 const isFootnoteTo = (line: Line, other: Line): boolean =>
@@ -55,6 +59,7 @@ export function mayEndWrap(line: Line, { neighboursOf }: Context): boolean {
     above.w > line.w &&
     !isFootnoteTo(line, above) &&
     isWide(above) &&
+    above.tokens.length > 1 &&
     !/[.!?]$|^#/.test(above.text) &&
     !(isBulleted(above.text) && /^[A-Z]\S* \S+ \S/.test(line.text))
   );

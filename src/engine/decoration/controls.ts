@@ -1,37 +1,28 @@
-import { bottom, centerX, right } from "../geometry";
-import { hasValue, namesFact } from "../layout/labels";
-import { splitBefore } from "../layout/lines";
+import { bottom, centerX } from "../geometry";
+import { namesFact } from "../layout/labels";
 import type { Line, Row } from "../layout/model";
 import { shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows, standsOver } from "../layout/tables";
-import { textOf } from "../layout/tokens";
-import { type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
+import { type Context, isHigh, isSmall, mayEndWrap, siblingsOf } from "./context";
+import { framesPost, isControlRow, isPlainLabel, listsControls } from "./controlRows";
 import {
   endsInButtonNoun,
-  isAge,
   isAppAction,
   isBareCount,
-  isClothingSize,
   isControl,
   isCount,
   isDestination,
-  isDuration,
   isLabelLike,
   isNotice,
   isPager,
   isPhotoNumber,
   isSearchPrompt,
-  isStamp,
-  partsOf,
   soundsLikeButton,
-  soundsLikeTab,
   startsAtHome,
 } from "./wording";
 
 /** Breadcrumbs stand no lower than this, as a share of the image's span. */
 const BREADCRUMBS_DEPTH = 0.6;
-/** Tabs and a search field stand within this share of the span from the top. */
-const TOP_DEPTH = 0.3;
 /** The middle of a button that fills a row lies beyond this share of the width. */
 const BUTTON_MIDDLE = 0.45;
 /** Against the body's size. Anything larger is a title. */
@@ -42,76 +33,13 @@ const BUTTON_ROOM_EM = 1.4;
 const BUTTON_DEPTH = 0.4;
 /** The number of a photo, or the counts beside a video, stand beyond this share of the width. */
 const CORNER_FROM = 0.84;
-const FEWEST_SIZES = 3;
-const FEWEST_TABS = 3;
 const VALUE_GAP_EM = 1.2;
-const PHRASE_GAP_EM = 0.7;
 
 const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
 const COPYRIGHT = /^(?:©|copyright\b).{0,40}\d{4}/i;
 const LINK_ARROW = /^[^<]*\p{L}(?: ?[>›▾▼]| v)$/u;
 /** A control of several words, or a long Korean one, is no entry of anyone's list. */
 const LONG_PHRASE = /[가-힣]{3}|\S\S \S\S|^\[/;
-
-const isInterfaceWord = (text: string): boolean =>
-  isControl(text) || isDestination(text) || isCount(text) || isNotice(text);
-
-/** A line's parts, apart by dots, bars or gaps wider than a space. */
-const phrasesOf = ({ tokens, size }: Line): string[] =>
-  splitBefore(tokens, (token, last) => token.x - right(last) > PHRASE_GAP_EM * size).flatMap(
-    (phrase) => partsOf(textOf(phrase)),
-  );
-
-const isWhen = (text: string): boolean => isAge(text) || isDuration(text) || isStamp(text);
-
-/** Parts an age or a count from the controls that follow it after a mere space: "3h Like Reply". */
-function partFooter(phrase: string): string[] {
-  const [, lead = "", rest = ""] = /^(\d+ ?\p{L}+(?: 전| ago)?) (.+)$/u.exec(phrase) ?? [];
-  if (!isWhen(lead) && !isCount(lead)) return [phrase];
-  return [lead, ...(isInterfaceWord(rest) ? [rest] : rest.split(" "))];
-}
-
-/** "Privacy · Terms", or the line under a comment. */
-function listsControls(row: Row, { screen }: Context): boolean {
-  const parts = row.flatMap((line) =>
-    isSmall(line, screen) ? phrasesOf(line).flatMap(partFooter) : phrasesOf(line),
-  );
-  if (parts.length < 2) return false;
-  return (
-    parts.every(isInterfaceWord) ||
-    (parts.some(isControl) && parts.every((part) => isInterfaceWord(part) || isWhen(part)))
-  );
-}
-
-const isPlainLabel = ({ text }: Line): boolean =>
-  isLabelLike(text) && (isCount(text) || isBareCount(text) || !hasValue(text));
-
-/** Words in a row after the name of a tab, small or at the top of the screen. */
-const isTabRow = (row: Row, { screen }: Context): boolean =>
-  row.length >= FEWEST_TABS &&
-  isInterfaceWord(row[0]?.text ?? "") &&
-  row.every(
-    (line) =>
-      isLabelLike(line.text) &&
-      !/\d/.test(line.text) &&
-      (isSmall(line, screen) || line.y < TOP_DEPTH * screen.span),
-  );
-
-/** Tabs, a row of buttons, a choice of sizes, or the counts under a post. */
-function isControlRow(row: Row, context: Context): boolean {
-  if (row.length < 2) return false;
-  if (listsControls(row, context) || isTabRow(row, context)) return true;
-  if (row.length >= FEWEST_SIZES && row.every(({ text }) => isClothingSize(text))) return true;
-  if (!row.every(isPlainLabel)) return false;
-  const texts = row.map((line) => line.text).filter((text) => !isBareCount(text));
-  if (texts.length < row.length && !texts.some((text) => isControl(text) || isCount(text)))
-    return false;
-  const known = texts.filter(
-    (text) =>
-      isInterfaceWord(text) || soundsLikeButton(text) || (row.length > 2 && soundsLikeTab(text)),
-  );
-  return known.length === texts.length || (row.length > 2 && 2 * known.length >= row.length);
-}
 
 /** A button has room around it, and is centred, inset or at the end of a row. */
 function isLoneButton(line: Line, context: Context): boolean {
@@ -141,14 +69,11 @@ function isControlLine(line: Line, context: Context): boolean {
   if (mayEndWrap(line, context)) return false;
   if (isCount(text) || listsControls([line], context) || isNotice(text) || isPager(text))
     return true;
-  const isHigh = line.y < TOP_DEPTH * screen.span;
-  const isAlone = siblingsOf(line, context).length === 0;
-  if (isHigh && isAlone && isSearchPrompt(text)) return true;
+  if (!left && framesPost(line)) return true;
+  const isAloneAtTop = isHigh(line, screen) && siblingsOf(line, context).length === 0;
+  if (isAloneAtTop && isSearchPrompt(text)) return true;
   if (isAppAction(text)) return siblingsOf(line, context).every((other) => isAppAction(other.text));
-  if (
-    (BREADCRUMBS.test(text) && (isSmall(line, screen) || (isHigh && isAlone))) ||
-    startsAtHome(text)
-  )
+  if ((BREADCRUMBS.test(text) && (isSmall(line, screen) || isAloneAtTop)) || startsAtHome(text))
     return line.y < BREADCRUMBS_DEPTH * screen.span;
   if (
     LINK_ARROW.test(text) &&

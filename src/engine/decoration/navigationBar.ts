@@ -25,14 +25,19 @@ export const SUBTITLE_SIZE = 0.9;
 const TWIN = { edgeEm: 0.2, size: 0.04, pitchEm: 3.5 };
 
 const BAR_ICON = /^[‹←☰≡✕<〈]+[{(]? ?| [☰≡⋮]$/g;
+const ICON_LETTER = /^[QO=•] /;
 const CUT_SHORT = /\p{L}(?:\.\.\.|…)$/u;
 
 export const hasBarWord = (row: Row): boolean => row.some(({ text }) => isBarWord(text));
 
+/** Where a line begins after an icon that was read as a letter or a sign. */
+const startOfWords = ({ x, text, tokens }: Line): number =>
+  ICON_LETTER.test(text) ? (tokens[1]?.x ?? x) : x;
+
 /** What a bar calls the screen, without its icons. */
 export function nameIn(bar: Row): string | null {
   const name = bar.find(({ text }) => !isBarWord(text) && !isStamp(text) && /\p{L}{2}/u.test(text));
-  return name?.text.replace(BAR_ICON, "").replace(/^[QO=•] /, "") ?? null;
+  return name?.text.replace(BAR_ICON, "").replace(ICON_LETTER, "") ?? null;
 }
 
 /** Whether a line is set as the content under it is: as the next entries are, or a later heading. */
@@ -53,8 +58,8 @@ function isSetLikeContent(name: Line, under: Row[], screen: Screen): boolean {
 }
 
 function barClues(name: Line, row: Row, below: Line | undefined, screen: Screen): Clue[] {
-  const { text, x, size } = name;
-  const isIndented = x > MARGIN * screen.span;
+  const { text, size } = name;
+  const isIndented = startOfWords(name) > MARGIN * screen.span;
   return [
     [text.search(BAR_ICON) >= 0, 7],
     [isIndented && CUT_SHORT.test(text), 7],
@@ -68,7 +73,7 @@ function barClues(name: Line, row: Row, below: Line | undefined, screen: Screen)
 function contentClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
   const { text, tokens, w, size } = name;
   const below = under[0]?.[0];
-  const isLogo = /^(?:\S )?[a-z]+$/i.test(text) && (tokens.at(-1)?.x ?? 0) > MARGIN * screen.span;
+  const isLogo = /^(?:\S )?[a-z]+$/i.test(text) && startOfWords(name) > MARGIN * screen.span;
   const runsOn =
     below !== undefined &&
     areStacked(name, below) &&

@@ -43,8 +43,15 @@ function patternTest(source: string): Test {
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
-const koreanVerbs = ko.controls.map((noun) => noun + ko.verbEnding);
-export const isControl = listTest(en.controls, ko.controls, koreanVerbs);
+const koreanVerbs = [...ko.controls, ...ko.postActions].map((noun) => noun + ko.verbEnding);
+export const isPostAction = listTest(en.postActions, ko.postActions);
+export const isControl = listTest(
+  en.controls,
+  en.postActions,
+  ko.controls,
+  ko.postActions,
+  koreanVerbs,
+);
 export const isDestination = listTest(en.destinations, ko.destinations);
 export const isAdvertMark = listTest(en.advertMarks, ko.advertMarks);
 export const isSpaceKey = listTest(en.spaceKeys, ko.spaceKeys);

@@ -19,7 +19,7 @@ const LIST_PITCH = 1.15;
 /** The pitch of wrapped lines on a page that has none to measure. */
 const DEFAULT_PITCH_EM = 1.55;
 /** Against the body's size: type as large as a poster's. */
-const DISPLAY_SIZE = 1.35;
+const DISPLAY_SIZE = 1.3;
 /** How many lines a sentence that is broken by hand may still run. */
 const HAND_BROKEN_LINES = 3;
 

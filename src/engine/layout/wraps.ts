@@ -85,14 +85,14 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
       fullness === "block" ? 1 : 2,
     ],
     [lineBreak.isTight, 2],
-    [lineBreak.isDisplay && !showsAmounts, 4],
+    [lineBreak.isDisplay && !showsAmounts, 5],
     [lineBreak.isCentered && !isFull, 2],
     [below.w < above.w / 2 && !isInList, 0.5],
     [fullness === "margin" && below.tokens.length === 1 && !startsUpper(below), 1],
     [above !== opening, 0.5],
     [lineBreak.isLoose && !(lineBreak.isCentered && lineBreak.isWholeBlock), -3],
     [lineBreak.bothHaveCells, -4],
-    [isInList && !(fullness === "margin" && lineBreak.sentenceEndsLater), -1],
+    [isInList && !(fullness === "margin" && (lineBreak.sentenceEndsLater || lineBreak.isChat)), -1],
   ];
 }
 

@@ -31,7 +31,7 @@ export interface Wrap {
 
 export function continuesAddress(before: string, after: string): boolean {
   const isAddress =
-    ADDRESS.test(before) || (/\w\.\w*$/.test(before) && ADDRESS.test(before + after));
+    ADDRESS.test(before) || (/[a-z]\.\w*$/i.test(before) && ADDRESS.test(before + after));
   if (!isAddress || !ADDRESS_PART.test(after)) return false;
   return /[-_=&?#@]$/.test(before) || /[/=&_?#-]|\.\w/.test(after) || /^[a-z\d]+$/.test(after);
 }

@@ -18,6 +18,7 @@ const ALERT = new RegExp(`^${anyOf(en.alerts, ko.alerts)}[.!]+$`, "i");
 const AFTER_QUOTATION = new RegExp(`^(?:[a-z]|${anyOf(ko.quotingWords)})`);
 /** Laughter or a flourish closes a polite ending as a full stop would. */
 const CLEAR_ENDING = new RegExp(`(?:${anyOf(ko.formalEndings)}|[ㅋㅎㅠㅜ~^])$`);
+const ADDRESS = /^(?:https?:|www\.|[\w.+-]+@\w)/;
 const CAN_OPEN = /^[\p{L}\p{N}"“'‘([$£€₩@#※『「<]/u;
 
 /** Whether a full stop ends the sentence, rather than an abbreviation or the part of a date. */
@@ -31,6 +32,7 @@ function fullStopEnds(word: string, next: string, sentence: Token[]): boolean {
   if (word.endsWith("..")) return isCapital;
   if (titles.has(stem) || next.startsWith("(")) return false;
   if (isFirst && stem.length === 1) return false;
+  if (ADDRESS.test(next)) return !abbreviations.has(stem) && !numberPrefixes.has(stem) && !isFirst;
   if (/^[A-Z]\.$/.test(word)) return opens;
   if (abbreviations.has(stem.replace(/^[\d:.]+/, ""))) return opens;
   if (/^[\d.]+$|[~(:][\d.]+$/.test(stem)) return isCapital && !isFirst;

@@ -6,20 +6,25 @@ export const controls = wordList(`
   add to calendar, add to wallet, add to apple wallet, add to google wallet, buy now, buy it now,
   shop now, order now, book now, apply now, pay now, join now, learn more, read more, show more,
   show less, see more, see less, see all, view all, view more, load more, show all, more info,
-  see translation, translate, translate post, sign in, sign up, sign out, log in, log out, login,
-  follow, following, follow back, unfollow, subscribe, subscribed, reply, reply all, forward,
-  share, repost, retweet, quote, like, comment, bookmark, copy, copy link, copy text, copy code,
-  select text, select all, clear all, pin, unpin, edit, edited, delete, dismiss, undo, install,
-  download, print, back to top, jump to recipe, get directions, get started, get tickets,
-  make offer, checkout, proceed to checkout, accept all, reject all, manage settings, mark as read,
-  inbox, to me, online, typing, active now, delivered, seen, read aloud, view in browser,
-  open in app, open app, use app, skip to content, write a review, not now, got a question,
-  see details, view details, aa, cc, alt, imessage, search, cancel, close, back, done, next,
-  previous, skip, filter, filters, sort, sort by, most relevant, top comments, newest first,
-  verified purchase, helpful, report, pinned, op, live, new, new arrival, best seller, bestseller,
-  save, saved, join, joined, send, rsvp, upvote, award, swipe up to open, press home to unlock,
-  swipe to unlock, new messages, unread messages, enter passcode, emergency, emergency call,
-  quote this post, copy link to post, retry, try again, reset, pause, lap, clear cart, enter promo code
+  translate post, sign in, sign up, sign out, log in, log out, login, unfollow, subscribed,
+  reply all, forward, quote, bookmark, copy, copy link, copy text, copy code, select text,
+  select all, clear all, pin, unpin, edit, edited, delete, dismiss, undo, install, download,
+  print, back to top, jump to recipe, get directions, get started, get tickets, make offer,
+  checkout, proceed to checkout, accept all, reject all, manage settings, mark as read, inbox,
+  to me, online, typing, active now, delivered, seen, read aloud, view in browser, open in app,
+  open app, use app, skip to content, write a review, not now, got a question, see details,
+  view details, aa, cc, alt, imessage, search, cancel, close, back, done, next, previous, skip,
+  filter, filters, sort, sort by, most relevant, top comments, newest first, verified purchase,
+  report, pinned, op, live, new, new arrival, best seller, bestseller, save, saved, join, joined,
+  send, rsvp, award, swipe up to open, press home to unlock, swipe to unlock, new messages,
+  unread messages, enter passcode, emergency, emergency call, quote this post, copy link to post,
+  retry, try again, reset, pause, lap, clear cart, enter promo code
+`);
+
+/** Controls that stand by a post, and that never state anything of a thing or an event. */
+export const postActions = wordList(`
+  follow, following, follow back, subscribe, reply, share, repost, retweet, like, comment,
+  helpful, see translation, translate, upvote
 `);
 
 /** Names of tabs, screens and apps. They can be content too, so company or position decides. */
@@ -35,7 +40,8 @@ export const destinations = wordList(`
   source, going, interested, invite, compare, open, apply, book, reserve, order, pay, continue,
   confirm, accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today,
   message, chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item,
-  article, talk, alarm, timer, friends, favorite, hide, flag
+  article, talk, alarm, timer, photo, video, portrait, slo-mo, pano,
+  friends, favorite, hide, flag
 `);
 
 /** Patterns. How a button's label begins. */
@@ -70,7 +76,8 @@ export const notices = wordList(`
   (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*,
   \\d+ (?:people )?found this helpful, was this .*helpful, sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
-  suggest an edit, back to (?:results|search|list), registered in (?:england|scotland).*,
+  suggest an edit, sort(?:ed)?(?: by:?|:) \\S+(?: \\S+)?,
+  back to (?:results|search|list), registered in (?:england|scotland).*,
   visit the .* store, \\+ ?(?:add|new|list) \\D*, an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
   (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
@@ -144,7 +151,8 @@ export const weekdayRows = wordList(`
 /** Patterns. Links that act on what the app shows. In someone's list they are things to do. */
 export const appActions = wordList(`
   (?:view|see|show|manage|track|change|modify|edit|cancel|download|share|report|print|save|open)(?: (?:an?|the|this|my|your|all|full|on|in|to))* (?:booking|reservation|order|package|receipt|invoice|tickets?|trip|listing|post|profile|item|event|recipe|map|maps|menu|details|description|preferences|pdf|photos|history|original|issue|problem),
-  (?:message|contact|ask|call) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support)
+  (?:message|contact|ask|call) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support),
+  (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity)
 `);
 
 /** Patterns. Words of greeting, thanks and laughter. None is a yes or a no. */

@@ -6,7 +6,7 @@ export const cautions = wordList(`
   be careful, take care (?:not|when|with), watch out, disqualif\\w+, ineligible,
   non-?refundable, non-?transferable, forfeit\\w*, at your own risk, (?:is|are|be|will|may|and) void, voids, void (?:if|where), excluded, excludes,
   except,
-  (?:not|n't|never) (?:be |\\w+[ -](?=safe))?(?:allowed|permitted|accepted|eligible|valid|suitable|refund\\w+|covered|included|recommended|responsible|liable|reimbursed|returned|considered|admitted|safe|available|guaranteed|transferable|supported|intended),
+  (?:not|n't|never) (?:be |\\w+[ -](?=safe))?(?:allowed|permitted|accepted|eligible|valid|suitable|refund\\w+|covered|included|recommended|responsible|liable|reimbursed|returned|considered|admitted|safe|available|guaranteed|transferable|\\w+proof|compatible|supported|intended),
   cannot(?! (?:thank|wait|believe|recommend|stress)), can't be, must not, mustn't, may not,
   should not, shouldn't, must never, should never,
   no (?:refunds?|returns|exchanges|entry|parking|smoking|pets|exceptions), final sale, allerg\\w+,

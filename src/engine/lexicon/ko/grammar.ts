@@ -3,7 +3,8 @@ import { wordList } from "../wordList";
 /** Patterns. Polite endings, which close a sentence even without a full stop. */
 export const politeEndings = wordList(`
   니다, 니까\\?, 십시오,
-  [세어아해예에네게까래데군나가돼봐와워져려줘라대지고든구여셔쳐써켜내빼매봬]요, 죠
+  [세어아해예에네게까래데군나가돼봐와워져려줘라대지고든구여셔쳐써켜내빼매봬]요,
+  [혀겨펴껴쪄떠꺼타파퍼러뤄꿔둬놔춰]요, 죠
 `);
 
 /** Patterns. Plain and note-style endings, which close a sentence only at the end of a line. */
@@ -35,7 +36,7 @@ export const wordTails = wordList(`
   [의와과로고서면게지기도만가다른된될됨함음임니나라려러어아여야자든던런럼록랑께데]$,
   이[며고라다면란랑에었나]$, 이에요, 이[었라랑], 입니, 됩니, [어아해네게까래데려워져대고군든]요,
   [어아해워려라져]서$, 부터, 까지, 처럼, 보다$, 마다$, 한테, 하[여며고거세시지게도는면기],
-  되[어며고거지는면었], [었았였겠셨], 셔[야서도요], 적[인으], 들[이은을의과에도]$, 지만, 도록, 거나, 는데,
+  되[어며고거지는면었], [었았였겠셨], 셔[야서도요], 시[기길면고]$, 적[인으], 들[이은을의과에도]$, 지만, 도록, 거나, 는데,
   로[는도서써]$, [르른를름릇럽렇렵력련렬렴렵령례록론료류률릭린립], 이[가를와]$
 `);
 

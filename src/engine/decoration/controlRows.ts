@@ -1,0 +1,101 @@
+import { right } from "../geometry";
+import { hasValue, namesFact } from "../layout/labels";
+import { splitBefore } from "../layout/lines";
+import type { Line, Row } from "../layout/model";
+import { textOf } from "../layout/tokens";
+import { endsSentence } from "../sentences/grammar";
+import { type Context, isHigh, isSmall } from "./context";
+import {
+  isAge,
+  isBareCount,
+  isClothingSize,
+  isControl,
+  isCount,
+  isDestination,
+  isDuration,
+  isLabelLike,
+  isNotice,
+  isPostAction,
+  isStamp,
+  partsOf,
+  soundsLikeButton,
+  soundsLikeTab,
+  statesValue,
+} from "./wording";
+
+const FEWEST_SIZES = 3;
+const FEWEST_TABS = 3;
+const PHRASE_GAP_EM = 0.55;
+
+const isInterfaceWord = (text: string): boolean =>
+  isControl(text) || isDestination(text) || isCount(text) || isNotice(text);
+
+/** A line's parts, apart by dots, bars or gaps wider than a space. */
+const phrasesOf = ({ tokens, size }: Line): string[] =>
+  splitBefore(tokens, (token, last) => token.x - right(last) > PHRASE_GAP_EM * size).flatMap(
+    (phrase) => partsOf(textOf(phrase)),
+  );
+
+const isWhen = (text: string): boolean => isAge(text) || isDuration(text) || isStamp(text);
+
+/** Parts an age or a count from the controls that follow it after a mere space: "3h Like Reply". */
+function partFooter(phrase: string): string[] {
+  const [, lead = "", rest = ""] = /^(\d+ ?\p{L}+(?: 전| ago)?) (.+)$/u.exec(phrase) ?? [];
+  if (!isWhen(lead) && !isCount(lead)) return [phrase];
+  return [lead, ...(isInterfaceWord(rest) ? [rest] : rest.split(" "))];
+}
+
+/** "Privacy · Terms", or the line under a comment. */
+export function listsControls(row: Row, { screen }: Context): boolean {
+  const parts = row.flatMap((line) =>
+    isSmall(line, screen) ? phrasesOf(line).flatMap(partFooter) : phrasesOf(line),
+  );
+  if (parts.length < 2) return false;
+  return (
+    parts.every(isInterfaceWord) ||
+    (parts.some(isControl) && parts.every((part) => isInterfaceWord(part) || isWhen(part)))
+  );
+}
+
+export const isPlainLabel = ({ text }: Line): boolean =>
+  isLabelLike(text) && (isCount(text) || isBareCount(text) || !hasValue(text));
+
+/** Words in a row after the name of a tab, small or at the top of the screen. */
+const isTabRow = (row: Row, { screen }: Context): boolean =>
+  row.length >= FEWEST_TABS &&
+  isInterfaceWord(row[0]?.text ?? "") &&
+  row.every(
+    (line) =>
+      isLabelLike(line.text) &&
+      !/\d/.test(line.text) &&
+      (isSmall(line, screen) || isHigh(line, screen)),
+  );
+
+/** Tabs, a row of buttons, a choice of sizes, or the counts under a post. */
+export function isControlRow(row: Row, context: Context): boolean {
+  if (row.length < 2) return false;
+  if (listsControls(row, context) || isTabRow(row, context)) return true;
+  if (row.length >= FEWEST_SIZES && row.every(({ text }) => isClothingSize(text))) return true;
+  if (!row.every(isPlainLabel)) return false;
+  const texts = row.map((line) => line.text).filter((text) => !isBareCount(text));
+  if (texts.length < row.length && !texts.some((text) => isControl(text) || isCount(text)))
+    return false;
+  const known = texts.filter(
+    (text) =>
+      isInterfaceWord(text) || soundsLikeButton(text) || (row.length > 2 && soundsLikeTab(text)),
+  );
+  return known.length === texts.length || (row.length > 2 && 2 * known.length >= row.length);
+}
+
+/** The line over or under a post, known by one action among its parts: "Ravi Rao · Follow". */
+export function framesPost(line: Line): boolean {
+  const phrases = phrasesOf(line);
+  const isName = (phrase: string): boolean =>
+    isLabelLike(phrase) &&
+    !(endsSentence(phrase) || namesFact(phrase) || statesValue(phrase) || /@\w/.test(phrase));
+  return (
+    phrases.length > 1 &&
+    phrases.some(isPostAction) &&
+    phrases.every((phrase) => isInterfaceWord(phrase) || isWhen(phrase) || isName(phrase))
+  );
+}
