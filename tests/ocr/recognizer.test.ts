@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import fc from "fast-check";
 import sharp from "sharp";
 
 import { createNodeRecognizer } from "../../src/platform/node/recognizer";
@@ -117,6 +118,23 @@ test("a very tall image loses and doubles no line", async () => {
   const lines = Array.from({ length: 40 }, (_, at) => `Row ${at + 20}`);
   const layers = lines.map((line, at) => text(line, 60, 30 + 149 * at));
   assert.deepEqual(await read(await screen(layers, { height: 6000 })), lines);
+});
+
+test("any crop of a screen gives well-formed blocks", async () => {
+  const image = await screen(column([...NOTICE, "① ½ 컵 → ₩900"]));
+  const side = (max) => fc.integer({ min: 1, max });
+  const crops = fc.record({ left: side(500), top: side(240), width: side(300), height: side(120) });
+  await fc.assert(
+    fc.asyncProperty(crops, async (crop) => {
+      for (const block of await recognize(await sharp(image).extract(crop).toBuffer())) {
+        assert.equal(block.text, block.words.map((word) => word.text).join(" "));
+        assert.ok(block.confidence >= 0 && block.confidence <= 1);
+        assert.ok(block.x >= 0 && block.w > 0 && block.x + block.w <= crop.width);
+        assert.ok(block.y >= 0 && block.h > 0 && block.y + block.h <= crop.height);
+      }
+    }),
+    { seed: 8, numRuns: 60 },
+  );
 });
 
 test("a blank image and a single pixel give no blocks", async () => {

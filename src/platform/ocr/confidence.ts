@@ -15,8 +15,8 @@ export function confidenceIn(words: readonly Glyph[][], ink: Ink): number {
   const texts = words.map((word) => word.map(({ text }) => text).join(""));
   const length = texts.join("").normalize("NFD").length;
   const slices = glyphs.at(-1)!.to - glyphs[0]!.from;
-  // What was left out as icons counts against a remainder that is hardly more than they are.
   const own = soundness(glyphs, slices);
+  // What was left out as icons counts against a remainder that is hardly more than they are.
   const score =
     length < SHORT && own < 0.95 && !/\d|[가-힣]{2}/.test(texts.join(" "))
       ? soundness(glyphs, ink.slices.length)
