@@ -37,6 +37,7 @@ const isTableValue = (line: Line, label: Line | undefined): boolean =>
 
 /** How many messages stand alone at the right edge, on a page where no text runs from edge to edge. */
 function countSentMessages(rows: Row[], screen: Screen): number {
+  if (screen.width > screen.height) return 0;
   const isLeft = (line: Line): boolean => line.x < SENT.from * screen.width;
   const isRight = (line: Line): boolean => right(line) > SENT.to * screen.width;
   const worded = rows.map((row) => row.filter((line) => !isSmall(line, screen)));

@@ -15,6 +15,7 @@ import {
   isDuration,
   isLabelLike,
   isNotice,
+  isPlainControl,
   isPostAction,
   isStamp,
   partsOf,
@@ -88,14 +89,15 @@ export function isControlRow(row: Row, context: Context): boolean {
 }
 
 /** The line over or under a post, known by one action among its parts: "Ravi Rao · Follow". */
-export function framesPost(line: Line): boolean {
+export function framesPost(line: Line, { screen }: Context): boolean {
   const phrases = phrasesOf(line);
+  const isAside = isSmall(line, screen) || isHigh(line, screen);
   const isName = (phrase: string): boolean =>
     isLabelLike(phrase) &&
     !(endsSentence(phrase) || namesFact(phrase) || statesValue(phrase) || /@\w/.test(phrase));
   return (
     phrases.length > 1 &&
-    phrases.some(isPostAction) &&
+    phrases.some((phrase) => isPostAction(phrase) || (isAside && isPlainControl(phrase))) &&
     phrases.every((phrase) => isInterfaceWord(phrase) || isWhen(phrase) || isName(phrase))
   );
 }

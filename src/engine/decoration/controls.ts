@@ -16,6 +16,7 @@ import {
   isNotice,
   isPager,
   isPhotoNumber,
+  isPlainControl,
   isSearchPrompt,
   soundsLikeButton,
   startsAtHome,
@@ -38,8 +39,6 @@ const VALUE_GAP_EM = 1.2;
 const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
 const COPYRIGHT = /^(?:©|copyright\b).{0,40}\d{4}/i;
 const LINK_ARROW = /^[^<]*\p{L}(?: ?[>›▾▼]| v)$/u;
-/** A control of several words, or a long Korean one, is no entry of anyone's list. */
-const LONG_PHRASE = /[가-힣]{3}|\S\S \S\S|^\[/;
 
 /** A button has room around it, and is centred, inset or at the end of a row. */
 function isLoneButton(line: Line, context: Context): boolean {
@@ -69,7 +68,7 @@ function isControlLine(line: Line, context: Context): boolean {
   if (mayEndWrap(line, context)) return false;
   if (isCount(text) || listsControls([line], context) || isNotice(text) || isPager(text))
     return true;
-  if (!left && framesPost(line)) return true;
+  if (!left && framesPost(line, context)) return true;
   const isAloneAtTop = isHigh(line, screen) && siblingsOf(line, context).length === 0;
   if (isAloneAtTop && isSearchPrompt(text)) return true;
   if (isAppAction(text)) return siblingsOf(line, context).every((other) => isAppAction(other.text));
@@ -87,7 +86,7 @@ function isControlLine(line: Line, context: Context): boolean {
   // "Done!" is something that a person said.
   if (/\p{L}[.!?]$/u.test(text)) return false;
   return (
-    LONG_PHRASE.test(text) || siblingsOf(line, context).every((sibling) => isControl(sibling.text))
+    isPlainControl(text) || siblingsOf(line, context).every((sibling) => isControl(sibling.text))
   );
 }
 

@@ -6,7 +6,7 @@ import type { Line, Row } from "../layout/model";
 import { shareCenter, shareLeftEdge, shareRightEdge } from "../layout/neighbours";
 import { textOf } from "../layout/tokens";
 import { type Context, siblingsOf } from "./context";
-import { isClothingSize, isControl, isLabelLike } from "./wording";
+import { isClothingSize, isControl, isLabelLike, isYesOrNo } from "./wording";
 
 /** Text under both of these, against the body's size and the span, is inside a photo. */
 const TINY = { ofBody: 0.45, ofSpan: 0.018 };
@@ -78,7 +78,14 @@ function isIcon(line: Line, context: Context): boolean {
   if (/^[①-⑳]$/.test(line.text)) return line.size > LARGEST_BADGE * bodySize;
   const text = textOf(withoutBullet(line.tokens));
   if (BARS.test(text) || BLOTTED.test(text) || isGarbled(line)) return true;
-  if (WORD.test(text) || FOREIGN_WORD.test(text) || isControl(text) || isBadge(text)) return false;
+  if (
+    WORD.test(text) ||
+    FOREIGN_WORD.test(text) ||
+    isControl(text) ||
+    isYesOrNo(text) ||
+    isBadge(text)
+  )
+    return false;
   const sides = context.neighboursOf(line);
   if (CONNECTOR.test(text)) return !sides.left || !sides.right;
   return !SHORT_WORDS.test(text) || (text.length === 1 && !belongsToText(line, context));

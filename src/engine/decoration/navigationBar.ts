@@ -1,3 +1,4 @@
+import { right } from "../geometry";
 import { type Clue, weigh } from "../layout/clues";
 import { isCentered } from "../layout/columns";
 import { startsWithLabel } from "../layout/labels";
@@ -23,6 +24,9 @@ const LONGEST_NAME = { words: 5, shareOfWidth: 0.62 };
 export const SUBTITLE_SIZE = 0.9;
 /** How far the edges and sizes of two lines of one style differ, and how far apart they stand. */
 const TWIN = { edgeEm: 0.2, size: 0.04, pitchEm: 3.5 };
+/** Two names further apart than this are cells of a table. */
+const CELL_GAP_EM = 1.5;
+const NEAR_ROWS = 6;
 
 const BAR_ICON = /^[‹←☰≡✕<〈]+[{(]? ?| [☰≡⋮]$/g;
 const ICON_LETTER = /^[QO=•] /;
@@ -57,14 +61,18 @@ function isSetLikeContent(name: Line, under: Row[], screen: Screen): boolean {
   return twin > 0 && text !== undefined && isInLine(text) && text.size < name.size;
 }
 
-function barClues(name: Line, row: Row, below: Line | undefined, screen: Screen): Clue[] {
-  const { text, size } = name;
+function barClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
+  const { text, x, size } = name;
+  const below = under[0]?.[0];
+  const isOutdented = under
+    .slice(0, NEAR_ROWS)
+    .every(([line]) => line && line.x - x > TWIN.edgeEm * size);
   const isIndented = startOfWords(name) > MARGIN * screen.span;
   return [
     [text.search(BAR_ICON) >= 0, 7],
     [isIndented && CUT_SHORT.test(text), 7],
     [hasBarWord(row), 4],
-    [isIndented || size > SMALLEST_LOGO * screen.bodySize, 2],
+    [isIndented || (isOutdented && row.length > 1) || size > SMALLEST_LOGO * screen.bodySize, 2],
     // The page's headline follows, so nothing has scrolled.
     [below !== undefined && below.size > HEADLINE_SIZE * Math.max(size, screen.bodySize), 2],
   ];
@@ -107,10 +115,10 @@ export function isNavigationBar(row: Row, under: Row[], screen: Screen): boolean
   if (!name || (isCentered(name, screen) && isPhotoNumber(name.text))) return true;
   return (
     weigh([
-      ...barClues(name, row, next[0], screen),
+      ...barClues(name, row, under, screen),
       ...contentClues(name, row, under, screen),
       [others.some(({ text }) => statesValue(text) && !isCount(text)), -7],
-      [others.some(({ size }) => size > name.size * SUBTITLE_SIZE), -3],
+      [others.some(({ x }) => x - right(name) > CELL_GAP_EM * name.size), -3],
     ]) >= BAR_WEIGHT
   );
 }

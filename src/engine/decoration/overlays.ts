@@ -1,7 +1,14 @@
 import { bottom, centerY } from "../geometry";
 import type { Line, Row } from "../layout/model";
 import { blockAround, type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
-import { headsSuggestions, isAdvertMark, mentionsCookies, mentionsSite, partsOf } from "./wording";
+import {
+  headsSuggestions,
+  isAdvertMark,
+  isControl,
+  mentionsCookies,
+  mentionsSite,
+  partsOf,
+} from "./wording";
 
 /** An advert's lines stand closer to each other than this, and to the content further. */
 const ADVERT_GAP_EM = 0.95;
@@ -41,7 +48,7 @@ function suggestionsFrom(rows: Row[], heading: number, { screen }: Context): Row
   ];
   // Without pictures over them, the rows are a table that the writer made, and stay.
   if (cards[0] && gapBetween(title, cards[0]) < PICTURE_HEIGHT_EM * screen.bodySize) return [title];
-  const end = cards.findIndex((row) => row.length < 2);
+  const end = cards.findIndex((row) => row.length < 2 || row.some(({ text }) => isControl(text)));
   return [title, ...(end < 0 ? cards : cards.slice(0, end))];
 }
 

@@ -52,9 +52,13 @@ export const isControl = listTest(
   ko.postActions,
   koreanVerbs,
 );
+/** A control of several words, or a long Korean one, is no entry of anyone's list. */
+export const isPlainControl = (text: string): boolean =>
+  /[가-힣]{3}|\S\S \S\S|^\[/.test(text) && isControl(text);
 export const isDestination = listTest(en.destinations, ko.destinations);
 export const isAdvertMark = listTest(en.advertMarks, ko.advertMarks);
 export const isSpaceKey = listTest(en.spaceKeys, ko.spaceKeys);
+export const isYesOrNo = (text: string): boolean => ko.shortAnswers.includes(text);
 export const isWeekdays = listTest(en.weekdayRows, ko.weekdayRows);
 export const isSearchPrompt = patternTest(`^${anyOf(en.searchPrompts, ko.searchPrompts)}[.…?]*$`);
 export const isMessagePrompt = patternTest(
@@ -90,7 +94,7 @@ export const isNameAndDay = patternTest(
 
 /** The place in a gallery or a video, or its speed: "2 / 5", "18:42 / 51:07", "1.25x". */
 export const isPager = patternTest(
-  String.raw`^(?:\d{1,4} (?:/|of) \d{1,4}|[\d:]{4,8} ?/ ?\d+:[\d:]{2,5}|[012]\.\d\d?x)$`,
+  String.raw`^(?:(?:page )?\d{1,4} (?:/|of) \d{1,4}|[\d:]{4,8} ?/ ?\d+:[\d:]{2,5}|[012]\.\d\d?x)$`,
 );
 /** "2/5", which is also a date. */
 export const isPhotoNumber = (text: string): boolean => /^\d\d?\/\d\d?$/.test(text);

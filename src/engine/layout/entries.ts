@@ -3,7 +3,7 @@ import { type Band, type Cell, findBands } from "./bands";
 import { areAligned, hasNumber, isBrief, isLabel, isWholeFact, sizeIn, textIn } from "./cells";
 import { isOnlyValue, namesFact, startsWithLabel } from "./labels";
 import { splitBefore } from "./lines";
-import { isBadge, isListed } from "./markers";
+import { isBadge, isListed, markerOf } from "./markers";
 import type { Entry, Paragraph, Screen } from "./model";
 import { findTiles } from "./tiles";
 import { textOf } from "./tokens";
@@ -42,6 +42,7 @@ function findGrids(bands: Band[], screen: Screen): Set<Band> {
 
 function isPair(label: Cell, value: Cell, screen: Screen): boolean {
   if (isSecondColumn(value, screen) && isWholeFact(label) && isWholeFact(value)) return false;
+  if (markerOf(textIn(value))?.kind === "step" && !isBrief(value)) return false;
   if (isListed(textIn(label)) && isListed(textIn(value))) return false;
   if (startsWithLabel(textIn(label)) && !textIn(label).endsWith(":") && !hasNumber(value))
     return false;

@@ -15,7 +15,8 @@ const PAIR_SPACING = 1.17;
 const SMALLER = 0.88;
 const SLIGHTLY_LARGER = 1.05;
 const LARGER = 1.12;
-const TITLE_SIZE = 1.35;
+/** How far two sizes of one type differ. */
+const SAME_TYPE = 0.17;
 
 /** Whether one text is a label, or the name of a thing, over its value. */
 function labelsValue(upper: Band, lower: Band, screen: Screen): boolean {
@@ -64,11 +65,9 @@ function isSpacedAsPair(bands: Band[], i: number): boolean {
   if (upper?.length !== 1 || !areAligned(upper, lower, VALUE_GAP_EM.name)) return false;
   const [label, value] = [upper.flat(), textIn(lower.flat())];
   const around = Math.min(pitchOf(bands[i - 1], upper), pitchOf(lower, bands[i + 2]));
-  const growth = sizeIn(lower) / sizeIn(upper);
   return (
     around > PAIR_SPACING * pitchOf(upper, lower) &&
-    growth > SMALLER &&
-    growth < TITLE_SIZE &&
+    sizeIn(lower) > SMALLER * sizeIn(upper) &&
     isLabel(label) &&
     ![textIn(label), value].some((text) => isListed(text) || endsSentence(text)) &&
     !startsWithLabel(value)
@@ -86,9 +85,11 @@ export function findTiles(bands: Band[], screen: Screen): Set<number> {
   );
   const statesFact = (i: number): boolean =>
     byWords.has(i) || (!screen.isChat && hasValue(textIn(bands[i + 1]?.flat() ?? [])));
+  const isSetAlike = (a: number, b: number): boolean =>
+    Math.abs(Math.log(sizeIn(bands[a] as Band) / sizeIn(bands[b] as Band))) < SAME_TYPE;
   const runs = splitBefore(
     places.filter((i) => byWords.has(i) || isSpacedAsPair(bands, i)),
-    (i, last) => i !== last + 2,
+    (i, last) => i !== last + 2 || !isSetAlike(i, last) || !isSetAlike(i + 1, last + 1),
   );
   return new Set([
     ...byWords,

@@ -20,6 +20,8 @@ const WRAP_WEIGHT = 2;
 const FULLNESS_WEIGHT: Record<Fullness, number> = { none: -3, block: 0, column: 1, margin: 2 };
 /** A line of up to this many words may be a label or a list's entry, however it ends. */
 const FEW_WORDS = 3;
+/** The entries of a list are seldom longer. */
+const LONGEST_ENTRY_EM = 19;
 
 const PRICE = /^(?:\d\d?% )?(?:[$£€₩][\d,.]+|[\d,]{3,} ?\p{L}{1,2})$/u;
 const ADDRESS_START = /^(?:https?:|www\.|[#@]\S|[\w.-]+\.[a-z]{2,}(?:\/|$)|[\w.+-]+@\S+$)/i;
@@ -76,6 +78,8 @@ function startsEntry({ above, below, opening, fullness }: LineBreak): boolean {
 function layoutClues(lineBreak: LineBreak): Clue[] {
   const { above, below, opening, fullness, isInList } = lineBreak;
   const isFull = fullness !== "none";
+  const isProse =
+    lineBreak.sentenceEndsLater || lineBreak.isChat || above.w > LONGEST_ENTRY_EM * above.size;
   const showsAmounts = endsWithAmount(above) || endsWithAmount(below) || startsWithNumber(below);
   return [
     [true, FULLNESS_WEIGHT[fullness]],
@@ -92,7 +96,7 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
     [above !== opening, 0.5],
     [lineBreak.isLoose && !(lineBreak.isCentered && lineBreak.isWholeBlock), -3],
     [lineBreak.bothHaveCells, -4],
-    [isInList && !(fullness === "margin" && (lineBreak.sentenceEndsLater || lineBreak.isChat)), -1],
+    [isInList && !(fullness === "margin" && isProse), -1],
   ];
 }
 
@@ -130,7 +134,7 @@ function closingClues(lineBreak: LineBreak): Clue[] {
     [PRICE.test(below.text), -3],
     [endsPlainly(above.text) && !(lineBreak.isCentered && lineBreak.sentenceEndsSoon), -2],
     [above === opening && endsWithAmount(above) && isOnlyValue(above.text), -2],
-    [ADDRESS_START.test(below.text) && !above.text.endsWith(":"), -2],
+    [ADDRESS_START.test(below.text) && !above.text.endsWith(":"), -2.5],
     [above === opening && startsUpper(above) && startsUpper(below) && below.tokens.length > 2, -1],
     [endsWithAmount(above) && endsWithAmount(below), -1],
     [areLowerCaseNotes && lineBreak.isWholeBlock && below.w > 0.6 * above.w, -1],

@@ -18,7 +18,7 @@ export const controls = wordList(`
   report, pinned, op, live, new, new arrival, best seller, bestseller, save, saved, join, joined,
   send, rsvp, award, swipe up to open, press home to unlock, swipe to unlock, new messages,
   unread messages, enter passcode, emergency, emergency call, quote this post, copy link to post,
-  retry, try again, reset, pause, lap, clear cart, enter promo code
+  retry, try again, reset, pause, lap, clear cart, enter promo code, accessibility statement
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -74,7 +74,8 @@ export const notices = wordList(`
   tap here (?:for|to) \\S+(?: \\S+)?, replying to @.*, .* (?:is|are) typing,
   .* (?:joined|left) the (?:group|chat|channel), .*end-to-end encrypted.*, .*all rights reserved.*,
   (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*,
-  \\d+ (?:people )?found this helpful, was this .*helpful, sent from my \\S+,
+  \\d+ (?:people )?found this helpful, (?:was|is) this \\D*(?:helpful|useful)(?:\\? yes no)?,
+  did you (?:make|try|find) this \\D*, \\d+ \\w+ left in (?:chapter|book), sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
   suggest an edit, sort(?:ed)?(?: by:?|:) \\S+(?: \\S+)?,
   back to (?:results|search|list), registered in (?:england|scotland).*,

@@ -17,7 +17,7 @@ export const cautions = wordList(`
   (?:not|n't) (?:allow|accept|permit), must be accompanied, (?:will not|won't) be (?!disappointed|surprised|bored)\\w+ed,
   charged an? (?:\\S+ )?fee, (?:will|may|could)(?: still)? (?:be (?:charged|billed|denied|lost)|lose),
   or (?:else|(?:it|they|you|the \\w+)(?: will|'ll| may| might| won't| could)),
-  (?:can|may|could|will) (?:cause|damage|burn|harm|irritate|ruin), unable to, not be able to,
+  (?:can|may|could|will) (?:cause|damage|burn|harm|irritate|ruin), unable to, (?:we|they) (?:will not|won't), not be able to,
   (?:you|we|they|also|but) can'?t(?= (?!thank|wait|believe|miss|beat|go wrong)), strictly, illegal, unsafe,
   (?:does|do) ?n[o']t (?:cover|include|apply|count), (?:stop|discontinue) (?:use|using|immediately|if|and)
 `);
@@ -28,7 +28,7 @@ export const cautionOpenings = wordList(`
   never(?! (?:mind|\\w+ed|\\w+[^s]s|worn|been)\\b), avoid, careful, important,
   (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware,
   too (?:much|many|little|long|hot),
-  no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site| (?:on|in|at) the ))
+  no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more|longer|matter|doubt|\\S*fees?|added|artificial|extra|hidden|experience|charge|cost|purchase|sign))(?= \\w+.*(?:please|allowed|permitted|after|before|until|without|during|inside|on site| (?:on|in|at) the | or |\\x2c))
 `);
 
 /** Patterns. How a line that names a source begins. */

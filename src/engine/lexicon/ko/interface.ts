@@ -11,7 +11,7 @@ export const controls = wordList(`
   최신순, 인기순, 등록순, 추천순, 필터, 읽음, 안읽음, 수정됨, 전송됨, 접수중, 모집중, 판매중,
   예약중, 진행중, 작성자, 가가, 받은편지함, 받은메일함, Web발신, 알림톡 도착,
   여기까지 읽으셨습니다, 온라인, 고정됨, 더 보기, 암호 입력, 긴급상황, 긴급전화, 마감순, 재검색,
-  다시 시도, 초기화, 일시 정지, 재설정, 모두 저장, 스팸 신고, 차단
+  다시 시도, 초기화, 일시 정지, 재설정, 모두 저장, 스팸 신고, 미리보기, 도움이 돼요, 차단
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -64,14 +64,14 @@ export const notices = wordList(`
   이 누리집은 .*, (?:이전|다음) ?글 ?[|:].*, (?:개인정보 ?처리방침|이용약관) ?[·|].*,
   정보 ?수정 ?제안\\S*, 첨부 ?파일 ?\\d+개?(?: 모두 ?저장)?,
   \\+ ?(?:\\D* )?항목(?: 추가)?,
-  (?:마지막 ?|최근 ?)?(?:수정|편집)된? ?(?:시간|시각|날짜).*, 이 (?:페이지|정보|답변).*(?:만족하|도움이).*\\?
+  (?:마지막 ?|최근 ?)?(?:수정|편집)된? ?(?:시간|시각|날짜).*, 이 (?:페이지|정보|답변|글).*(?:만족하|도움이).*\\?
 `);
 
 /** Patterns. Headings over what the app suggests next. */
 export const suggestions = wordList(`
   (?:추천|관련|비슷한|인기|연관|다른) ?(?:레시피|상품|글|기사|영상|동영상|게시물|공고|매물|콘텐츠),
   .*함께 ?(?:본|보면|구매한|많이|볼).*(?:상품|글|영상|레시피|매물|공고),
-  .*의 ?다른 ?(?:글|물품|상품|레시피|영상), 최근 ?본 .*, 이런 .*어때요, 많이 ?본 .*
+  .*의 ?다른 ?(?:글|물품|상품|레시피|영상), 최근 ?본 .*, 이런 .*어때요, 많이 ?본 .*, 이 \\S+ 인기 ?글
 `);
 
 export const cookieNotices = wordList(`쿠키를 사용, 쿠키 (?:정책|설정)`);
@@ -130,7 +130,7 @@ export const verbEnding = "하기";
 /** Patterns. Links that act on what the app shows. In someone's list they are things to do. */
 export const appActions = wordList(`
   (?:지도|상세|원문|영수증|내역|리뷰|후기|메뉴|사진|정보)(?:에서|로)? ?보기,
-  (?:색상|옵션|사이즈|수량|날짜) ?선택
+  이 \\S+ 신고하기, (?:색상|옵션|사이즈|수량|날짜) ?선택
 `);
 
 /** Patterns. Words of greeting, thanks and laughter. None is a yes or a no. */
@@ -143,3 +143,6 @@ export const smallTalk = wordList(`
 export const chatFillers = wordList(
   `오+, 와+, 아+, 앗, 정말, 진짜, 너무, 다들, 모두, 여러분, 정보`,
 );
+
+/** Yes and no as people type them, which look like misread icons. */
+export const shortAnswers = wordList(`ㅇㅇ, ㄴㄴ, ㅇㅋ, ㄱㄱ`);
