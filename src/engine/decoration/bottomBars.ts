@@ -1,16 +1,14 @@
 import { isCentered } from "../layout/columns";
 import { middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
-import { areStacked, shareCenter, shareLeftEdge } from "../layout/neighbours";
+import { areStacked, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
-import { MARGIN } from "./navigationBar";
 import {
   isBareCount,
   isBarWord,
   isControl,
   isLabelLike,
   isMessagePrompt,
-  isStamp,
   isWebAddress,
   soundsLikeButton,
   statesValue,
@@ -20,9 +18,6 @@ import {
 const BARS_DEPTH = 0.42;
 const LAST_BAR_DEPTH = 0.26;
 const FEWEST_TABS = 3;
-const BAR_GAP_EM = 3.5;
-/** Against the body's size. */
-const LARGEST_LABEL = 1.15;
 /** Content begins within this share of the width, and the label of a button further in. */
 const WIDEST_MARGIN = 0.13;
 
@@ -53,30 +48,12 @@ function isBar(row: Row, depth: number, screen: Screen): boolean {
   return (isInset || worded.length >= FEWEST_TABS) && !worded.some(({ text }) => /\d/.test(text));
 }
 
-/** A few words by themselves in the last row, far under the content and in line with none of it. */
-function isLoneLabel([line, other]: Row, above: Row, screen: Screen): boolean {
-  if (!line || other || above.length === 0 || !isLabelLike(line.text) || /[\d@./]/.test(line.text))
-    return false;
-  return (
-    (screen.isChat ? isCentered(line, screen) : line.x > MARGIN * screen.span) &&
-    line.size < LARGEST_LABEL * screen.bodySize &&
-    middleOf([line]) - middleOf(above) > BAR_GAP_EM * line.size &&
-    !above.some(
-      (text) =>
-        shareLeftEdge(text, line) ||
-        (shareCenter(text, line) && !isStamp(text.text) && !screen.isChat),
-    )
-  );
-}
-
 /** The tabs, buttons, text field and address over `edge`, where the image or the keyboard ends. */
 export function findBottomBars(rows: Row[], edge: number, screen: Screen): Line[] {
   const depthOf = (row: Row): number => (edge - middleOf(row)) / screen.span;
   const hasFigures = (row: Row): boolean =>
     row.some(({ text }) => /\d/.test(text) && !isBareCount(text));
   return rows.flatMap((row, i) => {
-    const isLast = i === rows.length - 1 && depthOf(row) < LAST_BAR_DEPTH;
-    if (isLast && isLoneLabel(row, rows[i - 1] ?? [], screen)) return row;
     if (depthOf(row) > BARS_DEPTH || !isBar(row, depthOf(row), screen)) return [];
     // A row of a table, the labels of tiles, or text that wraps.
     const [above = [], below = []] = [rows[i - 1], rows[i + 1]];

@@ -11,6 +11,7 @@ import {
   isLabelLike,
   isMessagePrompt,
   mentionsMessage,
+  soundsLikeButton,
   statesValue,
 } from "./wording";
 
@@ -91,6 +92,7 @@ const isCardButton = (line: Line, context: Context): boolean =>
   centerX(line) < CARD_BUTTON.middle * context.screen.width &&
   line.size < LARGEST_SYSTEM_TEXT * context.screen.bodySize &&
   isLabelLike(line.text) &&
+  soundsLikeButton(line.text) &&
   !/\d/.test(line.text) &&
   !context.neighboursOf(line).left &&
   !context.neighboursOf(line).right &&

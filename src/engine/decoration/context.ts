@@ -26,7 +26,7 @@ export interface Context {
 export const isSmall = (run: Run, screen: Screen): boolean =>
   run.size < SMALL_TEXT * screen.bodySize;
 
-export const isHigh = (line: Line, screen: Screen): boolean => line.y < TOP_DEPTH * screen.span;
+export const isHigh = (run: Run, screen: Screen): boolean => run.y < TOP_DEPTH * screen.span;
 
 /** Short words give a rough size, so that they pass for the same type though plainly smaller. */
 const isFootnoteTo = (line: Line, other: Line): boolean =>

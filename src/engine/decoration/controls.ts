@@ -96,7 +96,8 @@ function findRail(rows: Row[], { screen }: Context): Line[] {
     x > CORNER_FROM * screen.width && isBareCount(text);
   const [first, second] = rows.flatMap(([line]) => (line && isAtEdge(line) ? [line] : []));
   const counts = rows.flat().filter((line) => first && isAtEdge(line) && shareCenter(first, line));
-  return second || counts.some(({ text }) => /\p{L}$/u.test(text)) ? counts : [];
+  const areAside = second !== undefined && counts.every((line) => isSmall(line, screen));
+  return areAside || counts.some(({ text }) => /\p{L}$/u.test(text)) ? counts : [];
 }
 
 /** Buttons, tabs, counts and what else an app writes around the content. */

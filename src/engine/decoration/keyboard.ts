@@ -12,6 +12,7 @@ const KEYBOARD_DEPTH = 1;
 const LETTERS_HEIGHT = 0.46;
 const SUGGESTIONS_HEIGHT = 0.165;
 
+const DIGITS_KEY = /^(?:\??123|!#1)$/;
 const LETTER_RUNS = [...en.keyboardRows, ...ko.keyboardRows].map((keys) =>
   keys.slice(0, KEYS_IN_A_ROW),
 );
@@ -30,12 +31,13 @@ function isKeyRow(row: Row, fewestKeys: number): boolean {
 /** The index of the row where a keyboard begins with its suggested words, or -1. */
 export function findKeyboard(rows: Row[], { height, span }: Screen): number {
   const isLow = (row: Row): boolean => middleOf(row) > height - KEYBOARD_DEPTH * span;
-  // Over a space bar, a few keys that were read are proof enough.
+  // Over a space bar, a few letters that were read, or the key for digits, are proof enough.
   const spaceBar = rows.findLast((row) => isLow(row) && row.some((line) => isSpaceKey(line.text)));
   const keyRows = rows.filter((row) => isLow(row) && isKeyRow(row, spaceBar ? 3 : KEYS_IN_A_ROW));
-  if (!keyRows[0] || (!spaceBar && keyRows.length < 2)) return -1;
+  const hasDigitsKey = spaceBar?.some(({ text }) => DIGITS_KEY.test(text)) === true;
+  if (!hasDigitsKey && keyRows.length < (spaceBar ? 1 : 2)) return -1;
   const top = Math.min(
-    middleOf(keyRows[0]),
+    keyRows[0] ? middleOf(keyRows[0]) : Infinity,
     spaceBar ? middleOf(spaceBar) - LETTERS_HEIGHT * span : Infinity,
   );
   return rows.findIndex(

@@ -1,11 +1,22 @@
 import { bottom } from "../geometry";
+import { isCentered } from "../layout/columns";
 import type { Line, Row } from "../layout/model";
 import type { Context } from "./context";
-import { isClock, isDestination, isLabelLike, isStamp, isWeekdays, statesValue } from "./wording";
+import {
+  isBarWord,
+  isClock,
+  isDestination,
+  isLabelLike,
+  isStamp,
+  isWeekdays,
+  statesValue,
+} from "./wording";
 
 const APP_GRID = { rows: 2, columns: 4, knownNames: 3 };
 /** A lock screen's clock is this large against the span, and ends above this share of the height. */
 const LOCK_CLOCK = { size: 0.12, depth: 0.45 };
+/** How to unlock is said below this share of the height. */
+const LOCK_HINT_FROM = 0.88;
 const KEYPAD_ROWS = /123|456|789/;
 /** Against the span. The figures of a table are smaller. */
 const SMALLEST_KEY = 0.05;
@@ -33,11 +44,18 @@ function findLockClock(rows: Row[], { screen }: Context): Line[] {
   const days = [rows[i - 1], rows[i + 1]].flatMap(
     (row) => row?.filter(({ text }) => isStamp(text)) ?? [],
   );
-  // With other text and no day, it is a timer or a result.
-  const isAlone = rows.every(
-    (row, r) => r === i || row.every(({ text }) => isLabelLike(text) && !/\d/.test(text)),
-  );
-  return days.length > 0 || isAlone ? [...(rows[i] as Row), ...days] : [];
+  // With other text and no day, it is a result that someone kept.
+  const isAlone = rows.every((row, r) => r === i || row.every(({ text }) => isBarWord(text)));
+  const hints =
+    rows
+      .at(-1)
+      ?.filter(
+        (line) =>
+          isCentered(line, screen) &&
+          isLabelLike(line.text) &&
+          line.y > LOCK_HINT_FROM * screen.height,
+      ) ?? [];
+  return days.length > 0 || isAlone ? [...(rows[i] as Row), ...days, ...hints] : [];
 }
 
 /** The keys of a dial pad or a calculator. What was typed is left. */
@@ -61,13 +79,16 @@ function findKeypad(rows: Row[], { screen }: Context): Line[] {
 
 /** The days of a month's grid, and the weekdays over them. */
 function findCalendar(rows: Row[]): Line[] {
-  const isWeek = (row: Row = []): boolean => {
-    const days = row.flatMap((line) => line.tokens).map(({ text }) => Number(text));
-    const following = days.filter((day, i) => day - 1 === days[i - 1]);
-    return following.length + 1 >= DAYS_IN_A_ROW;
-  };
+  const daysIn = (row: Row = []): number[] =>
+    row.flatMap((line) => line.tokens).map(({ text }) => Number(text));
+  const isWeek = (row?: Row): boolean =>
+    daysIn(row).filter((day, i, days) => day - 1 === days[i - 1]).length + 1 >= DAYS_IN_A_ROW;
   const weeks = rows.map((row) => isWeek(row));
-  if (weeks.filter(Boolean).length < 2) return [];
+  const runsOn = (row: Row, i: number): boolean =>
+    weeks[i] === true &&
+    isWeek(rows[i + 1]) &&
+    (daysIn(rows[i + 1])[0] ?? 0) - 1 === daysIn(row).at(-1);
+  if (!rows.some(runsOn)) return [];
   const isDays = (row: Row): boolean => row.every(({ text }) => /^\d\d?$/.test(text));
   return rows
     .filter(

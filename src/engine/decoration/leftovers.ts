@@ -7,7 +7,8 @@ import type { Entry, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
 import type { Unit } from "../sections/steps";
-import { isSmall } from "./context";
+import { endsSentence } from "../sentences/grammar";
+import { isHigh, isSmall } from "./context";
 import { isBareCount, isBarWord, isLabelLike, isSmallTalk } from "./wording";
 
 /** How many entries before and after count as an entry's surroundings. */
@@ -51,6 +52,7 @@ function isFragment(entry: Entry, nearby: Entry[], screen: Screen): boolean {
 const isAdrift = (entry: Entry, nearby: Entry[], screen: Screen): boolean =>
   entry.cells.every((cell) => isSmall(cell, screen) && isLabelLike(cell.text)) &&
   !/[@./]/.test(entry.text) &&
+  !endsSentence(entry.text) &&
   !isCentered(entry, screen) &&
   !nearby.some((other) => shareLeftEdge(entry, other)) &&
   !hasValue(entry.text);
@@ -60,6 +62,7 @@ const isBareLabel = (entry: Entry, nearby: Entry[]): boolean =>
   entry.cells.length === 1 &&
   entry.tokens.length === 1 &&
   namesFact(entry.text) &&
+  !nearby.some((other) => other.y > entry.y && hasValue(other.text)) &&
   nearby.every(
     (other) => Math.max(other.y - bottom(entry), entry.y - bottom(other)) > APART_EM * entry.size,
   );
@@ -67,8 +70,11 @@ const isBareLabel = (entry: Entry, nearby: Entry[]): boolean =>
 /** Takes out what shows as decoration only once labels and badges have found their text. */
 export function removeLeftovers(units: Unit[], screen: Screen): Unit[] {
   const entries = units.map((unit) => unit.entry);
-  if (entries.every(({ text }) => isBarWord(text) && !/\d/.test(text))) return [];
-  const firstBodyText = entries.findIndex((entry) => !isSmall(entry, screen));
+  if (entries.length === 1 && entries.every(({ text }) => isBarWord(text) && !/\d/.test(text)))
+    return [];
+  const firstBodyText = entries.findIndex(
+    (entry) => !isSmall(entry, screen) && !isHigh(entry, screen),
+  );
   return units.filter(({ entry, step }, i) => {
     if (step) return true;
     const nearby = entries

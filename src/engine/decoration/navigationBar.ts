@@ -6,8 +6,17 @@ import { isListed } from "../layout/markers";
 import type { Line, Row, Screen } from "../layout/model";
 import { areStacked, pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
+import { knownHeadingOf } from "../sections/headings";
 import { endsSentence } from "../sentences/grammar";
-import { isBarWord, isClock, isCount, isPhotoNumber, isStamp, statesValue } from "./wording";
+import {
+  isBarWord,
+  isClock,
+  isCount,
+  isPhotoNumber,
+  isStamp,
+  soundsLikeName,
+  statesValue,
+} from "./wording";
 
 /** The weight of clues at which a row is taken for a bar. */
 const BAR_WEIGHT = 2;
@@ -27,9 +36,11 @@ const TWIN = { edgeEm: 0.2, size: 0.04, pitchEm: 3.5 };
 /** Two names further apart than this are cells of a table. */
 const CELL_GAP_EM = 1.5;
 const NEAR_ROWS = 6;
+/** A heading stands closer over its text than this. */
+const ROOM_EM = 2.2;
 
 const BAR_ICON = /^[‹←☰≡✕<〈]+[{(]? ?| [☰≡⋮]$/g;
-const ICON_LETTER = /^[QO=•] /;
+const ICON_LETTER = /^[QOX=•ㄱ-ㅣ] /;
 const CUT_SHORT = /\p{L}(?:\.\.\.|…)$/u;
 
 export const hasBarWord = (row: Row): boolean => row.some(({ text }) => isBarWord(text));
@@ -61,20 +72,33 @@ function isSetLikeContent(name: Line, under: Row[], screen: Screen): boolean {
   return twin > 0 && text !== undefined && isInLine(text) && text.size < name.size;
 }
 
+/** Type like the body's needs two signs of a bar, as it may be a list's last entry. */
 function barClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
   const { text, x, size } = name;
   const below = under[0]?.[0];
-  const isOutdented = under
-    .slice(0, NEAR_ROWS)
-    .every(([line]) => line && line.x - x > TWIN.edgeEm * size);
   const isIndented = startOfWords(name) > MARGIN * screen.span;
+  const near = under.slice(0, NEAR_ROWS).flat();
+  const isAtMargin = (line: Line): boolean => line.x < MARGIN * screen.span;
+  const isOutdented = near.every((line) => line.x - x > TWIN.edgeEm * size);
+  const hasOwnType = Math.abs(size / screen.bodySize - 1) > TWIN.size;
+  const topsHeadline =
+    below !== undefined &&
+    below.size > HEADLINE_SIZE * Math.max(size, screen.bodySize) &&
+    !knownHeadingOf(below.text);
   return [
     [text.search(BAR_ICON) >= 0, 7],
     [isIndented && CUT_SHORT.test(text), 7],
     [hasBarWord(row), 4],
-    [isIndented || (isOutdented && row.length > 1) || size > SMALLEST_LOGO * screen.bodySize, 2],
-    // The page's headline follows, so nothing has scrolled.
-    [below !== undefined && below.size > HEADLINE_SIZE * Math.max(size, screen.bodySize), 2],
+    [isIndented || (isOutdented && row.length > 1), 1],
+    [hasOwnType, 1],
+    [hasOwnType && (!below || pitchBetween(name, below) > ROOM_EM), 1],
+    [topsHeadline, 1],
+    [screen.isChat || soundsLikeName(text.replace(ICON_LETTER, "")), 1],
+    [
+      isCentered(name, screen) &&
+        !near.some((line) => isCentered(line, screen) && !isAtMargin(line)),
+      1,
+    ],
   ];
 }
 

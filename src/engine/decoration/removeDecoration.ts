@@ -9,9 +9,10 @@ import { removeAccountNames } from "./captions";
 import { findSystemLines, looksLikeChat } from "./chats";
 import type { Context } from "./context";
 import { findControls } from "./controls";
-import { findIcons, findPictureText } from "./icons";
+import { findIcons } from "./icons";
 import { findKeyboard } from "./keyboard";
 import { findLaunchers } from "./launcher";
+import { findGarbled, findPictureText } from "./noise";
 import { findOverlays } from "./overlays";
 import { findStamps } from "./stamps";
 import { findTopBars } from "./topBars";
@@ -62,7 +63,12 @@ export function removeDecoration(pageRows: Row[], size: Size): Content {
   const screen = describeScreen(allRows, size);
   const keyboard = findKeyboard(allRows, screen);
   const edge = keyboard < 0 ? size.height : middleOf(allRows[keyboard] as Row);
-  const textRows = sift(keyboard < 0 ? allRows : allRows.slice(0, keyboard), screen, findIcons);
+  const textRows = sift(
+    keyboard < 0 ? allRows : allRows.slice(0, keyboard),
+    screen,
+    findIcons,
+    findGarbled,
+  );
   const { rowCount, title } = findTopBars(textRows, screen);
   const underBars = textRows.slice(rowCount);
   const inFrame = without(underBars, findBottomBars(underBars, edge, screen));

@@ -53,7 +53,12 @@ function listsPostDetails({ text }: Line): boolean {
   );
 }
 
+/** "bike_mom 5시간": after an account's name, a length of time is an age. */
+const isAccountAndDuration = ({ tokens: [name, time, rest] }: Line): boolean =>
+  !rest && /^[a-z\d]+[_.][\w.]+$/.test(name?.text ?? "") && isDuration(time?.text ?? "");
+
 const isByline = (line: Line, screen: Screen): boolean =>
+  isAccountAndDuration(line) ||
   isNameAndAge(line) ||
   listsPostDetails(line) ||
   (isSmall(line, screen) && endsWithViews(line.text));

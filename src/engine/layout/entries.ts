@@ -36,12 +36,24 @@ function findGrids(bands: Band[], screen: Screen): Set<Band> {
     !namesFact(textIn(first)) &&
     !textIn(first).endsWith(":") &&
     !isOnlyValue(textIn(second));
+  const margin = bands.reduce((least, band) => Math.min(least, band[0]?.[0]?.x ?? least), Infinity);
+  // An icon or a tick leads each entry, where a table's labels begin at the margin.
+  const isInset = ([cell]: Band): boolean => (cell?.[0]?.x ?? 0) - margin > screen.bodySize / 2;
+  const isGrid = (table: Band[]): boolean =>
+    table.length > 1 &&
+    table.every((band) => areEquals(band) && isInset(band)) &&
+    table.some(([cell = []]) => textIn(cell).includes(" "));
   const tables = splitBefore(bands, (band, above) => !areAligned(above, band, GRID_GAP_EM));
-  return new Set(tables.filter((table) => table.length > 1 && table.every(areEquals)).flat());
+  return new Set(tables.filter(isGrid).flat());
 }
 
 function isPair(label: Cell, value: Cell, screen: Screen): boolean {
-  if (isSecondColumn(value, screen) && isWholeFact(label) && isWholeFact(value)) return false;
+  if (
+    isSecondColumn(value, screen) &&
+    isWholeFact(label) &&
+    (isWholeFact(value) || !isOnlyValue(textIn(value)))
+  )
+    return false;
   if (markerOf(textIn(value))?.kind === "step" && !isBrief(value)) return false;
   if (isListed(textIn(label)) && isListed(textIn(value))) return false;
   if (startsWithLabel(textIn(label)) && !textIn(label).endsWith(":") && !hasNumber(value))

@@ -48,6 +48,8 @@ const near = (a: number, b: number, run: Run): boolean => Math.abs(a - b) < ALIG
 export const shareLeftEdge = (a: Run, b: Run): boolean => near(a.x, b.x, a);
 export const shareRightEdge = (a: Run, b: Run): boolean => near(right(a), right(b), a);
 export const shareCenter = (a: Run, b: Run): boolean => near(centerX(a), centerX(b), a);
+export const isInColumnOf = (a: Run, b: Run): boolean =>
+  shareLeftEdge(a, b) || shareCenter(a, b) || shareRightEdge(a, b);
 
 /** The distance between two lines, as a multiple of the longer one's font size. */
 export const pitchBetween = (above: Line, below: Line): number =>

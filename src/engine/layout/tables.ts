@@ -1,11 +1,10 @@
 import { bottom } from "../geometry";
 import type { Run } from "./model";
-import { shareCenter, shareLeftEdge, shareRightEdge } from "./neighbours";
+import { isInColumnOf } from "./neighbours";
 
 /** Whether `lower` stands in the column of `upper`, at most `gapEm` under it. */
 export const standsOver = (upper: Run, lower: Run, gapEm: number): boolean =>
-  lower.y - bottom(upper) < gapEm * Math.max(upper.size, lower.size) &&
-  (shareLeftEdge(upper, lower) || shareCenter(upper, lower) || shareRightEdge(upper, lower));
+  lower.y - bottom(upper) < gapEm * Math.max(upper.size, lower.size) && isInColumnOf(upper, lower);
 
 /** The rows of a table stand at most this far apart. */
 const ROW_GAP_EM = 2.4;

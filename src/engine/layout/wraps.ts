@@ -132,7 +132,7 @@ function closingClues(lineBreak: LineBreak): Clue[] {
     [opening.text.startsWith("#") || /^\[.*\]$/.test(above.text), -3],
     [startsWithNumber(opening) && startsWithNumber(below) && !isListed(opening.text), -2.5],
     [PRICE.test(below.text), -3],
-    [endsPlainly(above.text) && !(lineBreak.isCentered && lineBreak.sentenceEndsSoon), -2],
+    [endsPlainly(above.text) && !(lineBreak.isCentered && lineBreak.sentenceEndsSoon), -3],
     [above === opening && endsWithAmount(above) && isOnlyValue(above.text), -2],
     [ADDRESS_START.test(below.text) && !above.text.endsWith(":"), -2.5],
     [above === opening && startsUpper(above) && startsUpper(below) && below.tokens.length > 2, -1],

@@ -27,6 +27,10 @@ const HASHTAGS = /^#\p{L}\S*(?: #\S+)+$/u;
 const PHONE_NUMBER =
   /(?:\b0\d{1,2}[- ]\d{3,4}[- ]|\(\d{3}\) ?\d{3}-|\b\d{3}-\d{3}-|\b1[5-8]\d\d-)\d{4}\b/;
 const NUMBER_WORD = /(?:^| )[A-Z]?\d[\d.,/~–-]*(?:[가-힣]{1,3}|[A-Z])?(?: |$)/;
+/** A decimal, a range, or a number with a unit that no table lists. */
+const QUANTITY = new RegExp(
+  String.raw`(?:^| )(?:\d+[.~]\d+(?!\d|\.\d)|\d+(?!${anyOf(ko.nameSuffixes)})(?:[가-힣]|[a-zT]\b))`,
+);
 
 /** "Hale, J. (2011). Tides. Harbour Press." is one item, for all its full stops. */
 export const isCitation = (text: string): boolean =>
@@ -60,5 +64,7 @@ export function sectionOf(text: string, { headingSection, hasCells }: Setting): 
   const isRemark = headingSection === "conditions" && endsSentence(text);
   if (headingSection && !isRemark) return headingSection;
   const isLabelled = hasCells || startsWithLabel(text);
-  return hasValue(text) || (isLabelled && isCounted(text)) ? "conditions" : "key";
+  return hasValue(text) || QUANTITY.test(text) || (isLabelled && isCounted(text))
+    ? "conditions"
+    : "key";
 }

@@ -8,8 +8,8 @@ import type { Unit } from "../sections/steps";
 import { endsSentence, endsWithStop } from "../sentences/grammar";
 
 const LONGEST_TITLE = 90;
-/** Against the body's size: what a title has at least, before the prose begins or after. */
-const TITLE_SIZE = { first: 1.08, later: 1.25 };
+/** Against the body's size: what a title has at least, before the prose begins, as a sentence, or after. */
+const TITLE_SIZE = { first: 1.08, sentence: 1.14, later: 1.25 };
 const SMALLEST_CAPTION = 0.9;
 /** A title stands among this many first entries. */
 const FIRST_ENTRIES = 6;
@@ -38,7 +38,8 @@ const ADDRESS_OR_ACCOUNT = /^[#@]|https?:|^[a-z\d]+[_.][\w.]+$/;
 function mayName(entry: Entry, screen: Screen): boolean {
   const { text, cells } = entry;
   if (cells.length > 1 || text.length > LONGEST_TITLE || isListed(text)) return false;
-  if (startsWithLabel(text) && hasValue(text)) return false;
+  if (startsWithLabel(text) && hasValue(text) && entry.size < TITLE_SIZE.later * screen.bodySize)
+    return false;
   return (
     /\p{L}{2}/u.test(text) &&
     withoutValues(text).length >= WORDED_SHARE * text.length &&
@@ -63,7 +64,8 @@ const isCaption = ({ text, tokens, cells, size }: Entry, screen: Screen): boolea
 function rankOf(entry: Entry, position: number, leads: boolean, screen: Screen): number {
   const { text } = entry;
   const size = entry.size / screen.bodySize;
-  if (size > (leads && !endsSentence(text) ? TITLE_SIZE.first : TITLE_SIZE.later)) {
+  const leadingSize = endsSentence(text) ? TITLE_SIZE.sentence : TITLE_SIZE.first;
+  if (size > (leads && !text.endsWith(".") ? leadingSize : TITLE_SIZE.later)) {
     const length = Math.min(text.length / RANK.fullLength, 1);
     return (
       RANK.bracketed +
@@ -85,7 +87,9 @@ function findOwnTitles(units: Unit[], screen: Screen): string[] {
     .filter(({ entry }) => !ADDRESS_OR_ACCOUNT.test(entry.text));
   const firstStep = first.findIndex((unit) => unit.step);
   const entries = first.slice(0, firstStep < 0 ? undefined : firstStep).map((unit) => unit.entry);
-  const firstProse = entries.findIndex(({ cells, text }) => cells.length > 1 || endsWithStop(text));
+  const firstProse = entries.findIndex(
+    ({ cells, text }, i) => (i > 0 && cells.length > 1) || endsWithStop(text),
+  );
   return entries
     .map((entry, i) => ({
       text: entry.text,

@@ -18,7 +18,7 @@ export const controls = wordList(`
   report, pinned, op, live, new, new arrival, best seller, bestseller, save, saved, join, joined,
   send, rsvp, award, swipe up to open, press home to unlock, swipe to unlock, new messages,
   unread messages, enter passcode, emergency, emergency call, quote this post, copy link to post,
-  retry, try again, reset, pause, lap, clear cart, enter promo code, accessibility statement
+  retry, try again, reset, pause, lap, clear cart, enter promo code, accessibility statement, markup
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -52,7 +52,7 @@ export const buttonOpenings = wordList(`
   rate, read, redeem, register, remind, remove, renew, reply, report, request, reschedule, reserve,
   return, save, scan, schedule, search, see, select, send, set, share, shop, show, sign, start,
   submit, subscribe, swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit,
-  watch, write, call, ask
+  watch, write, call, ask, study, learn, donate, enter, listen, log, post, review, unlock, vote
 `);
 
 /** Patterns. The grey prompts of search fields. */
@@ -77,9 +77,10 @@ export const notices = wordList(`
   \\d+ (?:people )?found this helpful, (?:was|is) this \\D*(?:helpful|useful)(?:\\? yes no)?,
   did you (?:make|try|find) this \\D*, \\d+ \\w+ left in (?:chapter|book), sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
-  suggest an edit, sort(?:ed)?(?: by:?|:) \\S+(?: \\S+)?,
+  suggest an edit, report (?:this|an?) (?:listing|post|ad|item|issue|problem),
+  sort(?:ed)?(?: by:?|:) (?:new|old|most|top|best|re[cl]|price)\\D*,
   back to (?:results|search|list), registered in (?:england|scotland).*,
-  visit the .* store, \\+ ?(?:add|new|list) \\D*, an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
+  visit the .* store, \\+ ?(?:add|new|list) (?:an? )?(?:item|task|note|reminder), an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
   (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
 
@@ -151,7 +152,7 @@ export const weekdayRows = wordList(`
 
 /** Patterns. Links that act on what the app shows. In someone's list they are things to do. */
 export const appActions = wordList(`
-  (?:view|see|show|manage|track|change|modify|edit|cancel|download|share|report|print|save|open)(?: (?:an?|the|this|my|your|all|full|on|in|to))* (?:booking|reservation|order|package|receipt|invoice|tickets?|trip|listing|post|profile|item|event|recipe|map|maps|menu|details|description|preferences|pdf|photos|history|original|issue|problem),
+  (?:view|see|show|manage|track|change|modify|edit|cancel|download|share|print|save|open)(?: (?:an?|the|this|my|your|all|full|on|in|to))* (?:booking|reservation|order|package|receipt|invoice|tickets?|trip|listing|post|profile|item|event|recipe|map|maps|menu|details|description|preferences|pdf|photos|history|original),
   (?:message|contact|ask|call) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support),
   (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity)
 `);
@@ -164,5 +165,5 @@ export const smallTalk = wordList(`
 
 /** Patterns. Words that add nothing to those. */
 export const chatFillers = wordList(`
-  ok, okay, oh+, ah+, aw+, you, so, much, a, lot, all, everyone, guys, there, again, great, cool, nice, x+
+  ok, okay, oh+, ah+, aw+, you, so, much, a, lot, all, everyone, guys, there, again, x+
 `);

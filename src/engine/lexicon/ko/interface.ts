@@ -34,6 +34,11 @@ export const destinations = wordList(`
 /** How a longer tab's name ends. */
 export const destinationEndings = wordList(`정보, 후기, 리뷰, 문의, 안내, 소개, 목록, 내역`);
 
+/** How the name of a site, a board or a shop ends. */
+export const siteEndings = wordList(
+  `게시판, 공지, 알림장, 센터, 스토어, 카페, 밴드, 블로그, 모임, 채널`,
+);
+
 /** Patterns. How a button's label ends. */
 export const buttonEndings = wordList(`
   하기, 보기, 받기, 가기, 쓰기, 담기, 열기, 찾기, 걸기, 짓기, 달기, 듣기, 읽기, 풀기, 보내기,
@@ -52,7 +57,7 @@ export const searchPrompts = wordList(`.*검색(?:하기|해 ?보세요)?, .*검
 /** Patterns. The grey prompts of fields for a message or a comment. */
 export const messagePrompts = wordList(`
   (?:\\S+ )?(?:\\S+ )?(?:문자 ?)?(?:메시지|메세지|댓글|답글|질문|내용|의견)[을를]? ?(?:입력|보내|남겨|남기|추가|작성|게시|달아|달기)\\S*(?: \\S*세요)?,
-  (?:문자 ?)?메시지, 무엇이든 물어 ?보세요
+  (?:문자 ?)?메시지, 채팅이 불가능.*, 무엇이든 물어 ?보세요
 `);
 
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
@@ -61,9 +66,9 @@ export const notices = wordList(`
   .*님이 (?:들어왔|나갔|입장|퇴장|.*초대했|좋아합).*, .*명이 좋아합니다, .*무단 ?전재.*,
   .*님에게 보내는 답글, .*명에게 도움.*,
   (?:[가-힣]+ )?(?:[가-힣]+ )?(?:더 ?보기|바로 ?가기|[가-힣]+러 ?가기),
-  이 누리집은 .*, (?:이전|다음) ?글 ?[|:].*, (?:개인정보 ?처리방침|이용약관) ?[·|].*,
+  이 누리집은 .*, 이 \\S+ 신고하기, (?:이전|다음) ?글 ?[|:].*, (?:개인정보 ?처리방침|이용약관) ?[·|].*,
   정보 ?수정 ?제안\\S*, 첨부 ?파일 ?\\d+개?(?: 모두 ?저장)?,
-  \\+ ?(?:\\D* )?항목(?: 추가)?,
+  [+＋] ?(?:\\D* )?(?:항목|작업|알림|할 일)(?: 추가)?,
   (?:마지막 ?|최근 ?)?(?:수정|편집)된? ?(?:시간|시각|날짜).*, 이 (?:페이지|정보|답변|글).*(?:만족하|도움이).*\\?
 `);
 
@@ -130,7 +135,7 @@ export const verbEnding = "하기";
 /** Patterns. Links that act on what the app shows. In someone's list they are things to do. */
 export const appActions = wordList(`
   (?:지도|상세|원문|영수증|내역|리뷰|후기|메뉴|사진|정보)(?:에서|로)? ?보기,
-  이 \\S+ 신고하기, (?:색상|옵션|사이즈|수량|날짜) ?선택
+  (?:색상|옵션|사이즈|수량|날짜) ?선택
 `);
 
 /** Patterns. Words of greeting, thanks and laughter. None is a yes or a no. */

@@ -72,3 +72,6 @@ export const stepWords = wordList(`단계`);
 
 /** The letters that number a list where the order means nothing. */
 export const listLetters = "가나다라마바사";
+
+/** Patterns. What follows a number that names something and counts nothing. */
+export const nameSuffixes = wordList(`[번호층동가로길기회차], [은는을를의와과이](?: |$)`);
