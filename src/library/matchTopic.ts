@@ -28,16 +28,15 @@ export async function matchTopic(
   capturedAt: number,
 ): Promise<TopicMatch> {
   const profile = profileFor(reading);
-  const { postings, total } = await findPostings(sql, termsToLookUp(profile));
+  const ourTerms = new Set(termsToLookUp(profile));
+  const { postings, total } = await findPostings(sql, [...ourTerms]);
   const candidates = await findCandidates(sql, likeliestSerials(profile, postings), capturedAt);
-  const theirTerms = candidates.flatMap(({ profile: { subject }, document }) => [
-    ...subject.terms,
-    ...document.topicTerms,
-  ]);
+  const theirTerms = candidates
+    .flatMap(({ profile: { subject }, document }) => [...subject.terms, ...document.topicTerms])
+    .map(termOf)
+    .filter((term) => !ourTerms.has(term));
   const more =
-    candidates.length > 0
-      ? (await findPostings(sql, [...new Set(theirTerms.map(termOf))])).postings
-      : [];
+    theirTerms.length > 0 ? (await findPostings(sql, [...new Set(theirTerms)])).postings : [];
   const counts = new Map(
     [...postings, ...more].map(({ term, documentCount }) => [term, documentCount]),
   );

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { markConflicts, openConflictCount } from "../../src/engine/conflicts/markConflicts";
+import { CASUALLY_DISAGREEING, CASUALLY_UNRELATED } from "./casualConflictPairs";
 import { AGREEING_OR_UNRELATED, DISAGREEING } from "./conflictPairs";
 import { append, changed, documentOf, newId } from "./readings";
 
@@ -33,7 +34,7 @@ test("two deadlines of one contest are both kept and marked", () => {
 });
 
 test("marks sources that disagree, however they put it", () => {
-  for (const screenshots of DISAGREEING.map(screenshotsOf)) {
+  for (const screenshots of [...DISAGREEING, ...CASUALLY_DISAGREEING].map(screenshotsOf)) {
     assert.deepEqual(
       marked(documentOf(...screenshots)),
       screenshots.map((lines) => lines.at(-1)),
@@ -42,7 +43,7 @@ test("marks sources that disagree, however they put it", () => {
 });
 
 test("raises no alarm for one value in two spellings, or for two different things", () => {
-  for (const screenshots of AGREEING_OR_UNRELATED.map(screenshotsOf))
+  for (const screenshots of [...AGREEING_OR_UNRELATED, ...CASUALLY_UNRELATED].map(screenshotsOf))
     assert.deepEqual(marked(documentOf(...screenshots)), []);
 });
 
@@ -62,6 +63,29 @@ test("a list within one screenshot or one scrolled page is no conflict", () => {
 test("a correction within one chat is a conflict", () => {
   const lines = ["We start at 7pm", "Actually we start at 8pm"];
   assert.deepEqual(marked(documentOf(lines)), lines);
+});
+
+test("a reply under a notice can dispute it without a word of change", () => {
+  const lines = ["회비: 2만 원", "식당이 바뀌지는 않았습니다", "회비는 25,000원씩 걷겠습니다."];
+  assert.deepEqual(marked(documentOf(lines)), [lines[0], lines[2]]);
+});
+
+test("an item with several values takes the disputed one, and keeps its verdict", () => {
+  const items = documentOf(["Deadline 8 May · Entry £12"], ["entry has gone up to 15"]);
+  assert.deepEqual(
+    items.map((item) => item.value),
+    ["12 GBP", "15 GBP"],
+  );
+  const judged = items.map((item, position) => ({
+    ...item,
+    verdict: position ? "kept" : "superseded",
+  }));
+  assert.deepEqual(verdicts(markConflicts(judged, newId)), ["superseded", "kept"]);
+});
+
+test("news disputes one value only, even across screenshots", () => {
+  const items = documentOf(["$1,200/mo"], ["Deposit $1,000"], ["it's down to $1,150"]);
+  assert.deepEqual(marked(items), ["$1,200/mo", "it's down to $1,150"]);
 });
 
 test("a page captured again with another price is a conflict", () => {

@@ -112,6 +112,102 @@ test("siblings stay apart", async () => {
   }
 });
 
+test("pages of one template, each with its own names and numbers, stay apart", async () => {
+  const people = ["Marlowe", "Okafor", "Lindqvist", "Devereux", "Tanaka", "Brandt"];
+  const things = ["red cup", "blue bowl", "desk lamp", "wool scarf", "tin whistle", "door mat"];
+  const names = ["김민준", "박서연", "최도윤", "정하은", "오지호", "한수아"];
+  const goods = ["텀블러", "운동화", "가습기", "선풍기", "책꽂이", "목도리"];
+  const templates = [
+    (i) => [
+      "# Parcelwing delivery update",
+      `Hello ${people[i]}, your ${things[i]} is on its way.`,
+      `Tracking number ${48210 + i * 731}`,
+      "Someone must be home to sign for the parcel.",
+    ],
+    (i) => [
+      `Fenbank: ${people[i]} sent you $${21 + i * 7}.`,
+      "Reply STOP to end these messages from Fenbank.",
+    ],
+    (i) => [
+      `# ${things[i]}`,
+      `$${12 + i}`,
+      "Free returns within 30 days of your purchase",
+      "Sold and shipped by Hearthly Direct",
+    ],
+    (i) => [
+      `${names[i]} 고객님, 주문하신 ${goods[i]} 상품이 오늘 도착합니다.`,
+      "부재 시 문 앞에 두고 갑니다.",
+      "한빛택배를 이용해 주셔서 감사합니다.",
+    ],
+    (i) => [
+      "# 누리은행 입금 알림",
+      `보낸 분 ${names[i]}`,
+      `금액 ${31 + i * 4},000원`,
+      "누리은행 앱에서 거래 내역을 확인하세요.",
+    ],
+  ];
+  for (const wait of [10 * SECOND, DAY]) {
+    for (const template of templates) {
+      const { file } = await openLibrary();
+      for (let i = 0; i < people.length; i++)
+        assert.equal((await file(template(i), { wait })).documentId, null, template(i).join(" / "));
+    }
+  }
+});
+
+test("lines of one length and width are no scroll, but a misread line is", async () => {
+  const upper = ["주말에 등산 갈 사람", "도시락은 각자 챙겨 오기로 했습니다"];
+  const wait = 5 * SECOND;
+  assert.ok(
+    !(await joins(upper, ["세탁기는 내일 고치러 온다고 합니다", "현관 열어 줘"], { wait })),
+  );
+  assert.ok(await joins(upper, ["도시락은 각자 챙겨 오기로 했슴니다", "물도 가져와"], { wait }));
+});
+
+test("one title joins, however little else the screenshots share", async () => {
+  const pairs = [
+    [
+      ["# 김치볶음밥 만들기", "찬밥을 쓰면 고슬고슬합니다."],
+      ["# 김치볶음밥 만들기", "마지막에 참기름을 두르세요."],
+    ],
+    [
+      ["# Shakshuka recipe", "Use very ripe tomatoes."],
+      ["# Shakshuka recipe", "Crumble feta over it."],
+    ],
+    [
+      ["# Photo Contest", "Deadline: 3/10"],
+      ["# Photo Contest", "Entries close 3/15", "Show us the waterfront."],
+    ],
+    [
+      ["# 사진 공모전", "마감 3/10"],
+      ["# 사진 공모전", "접수 마감: 3/15"],
+    ],
+    [
+      ["# Lantern Walk", "Venue: Town Hall", "Bring a torch."],
+      ["# Lantern Walk", "Venue: Corn Exchange", "Bring a torch."],
+    ],
+  ];
+  for (const [first, second] of pairs) assert.ok(await joins(first, second), first[0]);
+});
+
+test("part of a name joins with a shared code or an unusual sum", async () => {
+  const booking = ["# Glen Orrin Lodge", "Check-in Fri 13 Nov", "Total price £276.00"];
+  assert.ok(
+    await joins(booking, [
+      "Fiona here from the lodge.",
+      "See you on 13/11.",
+      "The balance is £276.",
+    ]),
+  );
+  assert.ok(!(await joins(booking, ["The ski lodge was lovely.", "Lunch was £12."])));
+});
+
+test("a sentence that puts another name before a title's words is about a sibling", async () => {
+  const prize = ["# Tamarind Short Story Prize", "Closes 2 May"];
+  assert.ok(!(await joins(prize, ["I entered the Hawthorn Short Story Prize today."])));
+  assert.ok(await joins(prize, ["I entered the Tamarind Short Story Prize today."]));
+});
+
 test("an ingredient is no mention of a dish", async () => {
   assert.ok(
     !(await joins(

@@ -100,7 +100,7 @@ export function groupClaims(claims: Claim[], sources: Sources): Claim[][] {
   for (const { a, b, agrees, points } of links) {
     const [these = [], those = []] = [groups.get(a), groups.get(b)];
     if (these !== those) {
-      if (points !== Infinity && mixLists(these, those)) continue;
+      if (points !== Infinity && !shareSource(a, b) && mixLists(these, those)) continue;
       const [smaller, larger] = these.length < those.length ? [these, those] : [those, these];
       for (const claim of smaller) {
         larger.push(claim);

@@ -15,9 +15,12 @@ export interface Link {
 const POINTS_TO_CONFLICT = 5;
 /** Equal values need less: that they agree is itself a sign. */
 const POINTS_TO_AGREE = 3;
-const NEWS_POINTS = { change: 2, hint: 1, none: 0, oldValue: 5, nearest: 0.4 };
+const NEWS_POINTS = { change: 2, hint: 1, none: 0, steady: 0, oldValue: 5, nearest: 0.4 };
 const ONLY_RIVAL_POINTS = 1;
+const ONE_PAGE_POINTS = -1;
 const PASSING_PLACE_POINTS = -2;
+/** Times and sums are what people give most often without a unit. */
+const OFTEN_BARE = /^(?:moment|[A-Z]{3})$/;
 
 const areStepsOfOneList = ({ item: a }: Claim, { item: b }: Claim): boolean =>
   a.stepList !== null && a.stepList === b.stepList && a.stepNumber !== b.stepNumber;
@@ -34,10 +37,8 @@ function newsPoints(claim: Claim, rival: Claim, areRelated: boolean, sources: So
   const { oldValues, isRow, subject } = claim.statement;
   if (oldValues.some((old) => compareValues(parseValue(old), rival.value) === "same"))
     return NEWS_POINTS.oldValue;
-  const couldMeanIt =
-    claim.novelty === "change" ||
-    (areRelated && !isRow) ||
-    (claim.novelty === "hint" && subject.length === 0);
+  const isRemark = claim.novelty === "hint" || (claim.novelty === "none" && !isRow);
+  const couldMeanIt = claim.isChange || (isRemark && (areRelated || subject.length === 0));
   const isOnlyRival = couldMeanIt && sources.isOnlyRival(rival, claim);
   return NEWS_POINTS[claim.novelty] + (isOnlyRival ? ONLY_RIVAL_POINTS : 0);
 }
@@ -51,32 +52,41 @@ function gapPoints(gap: number, isNews: boolean): number {
 /** A bare figure must be near its rival to share its unit. A place named in passing must be news. */
 function faintPoints(a: Claim, b: Claim, gap: number): number {
   if (!a.statement.isFaint && !b.statement.isFaint) return 0;
-  if (a.family !== "place") return gap <= GAP.near ? 0 : -Infinity;
-  return a.isChange || b.isChange ? PASSING_PLACE_POINTS : -Infinity;
+  if (a.family === "place") return a.isChange || b.isChange ? PASSING_PLACE_POINTS : -Infinity;
+  if (gap > GAP.near) return -Infinity;
+  return OFTEN_BARE.test(a.family) ? 0 : -1;
+}
+
+/** A page lists many things, and seldom disagrees with itself: only in a later remark, such as a reply. */
+function pagePoints(a: Claim, b: Claim, sources: Sources): number {
+  const isOneSource = shareSource(a, b);
+  const mayBeListed = hasPlainLabel(a) || !b.known;
+  if (!isOneSource && !(mayBeListed && sources.areOnOnePage(a, b))) return 0;
+  const remark = isOneSource || !b.statement.isRow ? b : a;
+  if (remark.statement.isRow || (a.isChange && b.isChange)) return -Infinity;
+  return remark.isChange || (a.known !== null && a.known === b.known) ? 0 : ONE_PAGE_POINTS;
+}
+
+function pointsOf(a: Claim, b: Claim, gap: number, sources: Sources): number {
+  const byLabel = labelPoints(a, b) + faintPoints(a, b, gap);
+  if (byLabel === -Infinity || areStepsOfOneList(a, b)) return -Infinity;
+  const bySubject = subjectPoints(a, b, sources);
+  const areRelated = bySubject > 1;
+  const byNews = Math.max(
+    newsPoints(a, b, areRelated, sources),
+    newsPoints(b, a, areRelated, sources),
+  );
+  const points = byLabel + bySubject + byNews + gapPoints(gap, a.isChange || b.isChange);
+  return points < POINTS_TO_AGREE ? points : points + pagePoints(a, b, sources);
 }
 
 /** The link between a claim and a later one, if they speak of one thing. */
 export function linkOf(a: Claim, b: Claim, sources: Sources): Link | null {
-  if (a.item === b.item || areStepsOfOneList(a, b)) return null;
-  const isSettled = areSettled(a, b);
-  // One page does not disagree with itself, unless it says that it has changed its mind.
-  const isCorrection = b.isChange && !a.isChange && !b.statement.isRow;
-  if (!isSettled && !isCorrection && shareSource(a, b)) return null;
-  const gap = gapBetween(a.value, b.value);
+  const gap = a.item === b.item ? null : gapBetween(a.value, b.value);
   if (gap === null) return null;
   const agrees = gap === GAP.same;
-  if (isSettled) return { a, b, agrees, points: Infinity };
-
-  const byLabel = labelPoints(a, b) + faintPoints(a, b, gap);
-  if (byLabel === -Infinity) return null;
-  const bySubject = subjectPoints(a, b, sources);
-  const areRelated = bySubject > 1;
-  const points =
-    byLabel +
-    bySubject +
-    Math.max(newsPoints(a, b, areRelated, sources), newsPoints(b, a, areRelated, sources)) +
-    gapPoints(gap, a.isChange || b.isChange);
-  if (points < (agrees ? POINTS_TO_AGREE : POINTS_TO_CONFLICT)) return null;
-  const mayBeListed = !isCorrection && (hasPlainLabel(a) || !b.known);
-  return mayBeListed && sources.areOnOnePage(a, b) ? null : { a, b, agrees, points };
+  const points = areSettled(a, b) ? Infinity : pointsOf(a, b, gap, sources);
+  return points >= (agrees ? POINTS_TO_AGREE : POINTS_TO_CONFLICT)
+    ? { a, b, agrees, points }
+    : null;
 }

@@ -14,6 +14,8 @@ const sharesContext = ({ statement }: Claim, other: Claim): boolean =>
     (stem) => stem.length > 1 && mentions(searchableOf(other.item.text), stem),
   );
 
+const isNewsy = ({ novelty }: Claim): boolean => novelty === "change" || novelty === "hint";
+
 /** What the claims' words say for their being about one thing, from -2 to 4. */
 export function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
   const [brief, full] = a.statement.subject.length <= b.statement.subject.length ? [a, b] : [b, a];
@@ -23,7 +25,7 @@ export function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
   if (fullFound > 0 && fullFound === fullSubject.length) return 4;
   const areRows = a.statement.isRow && b.statement.isRow;
   // Two rows that differ by a word, such as Latte and Iced latte, are two things.
-  if (briefSubject.length > 0 && areRows && a.novelty === "none" && b.novelty === "none") return -2;
+  if (briefSubject.length > 0 && areRows && !isNewsy(a) && !isNewsy(b)) return -2;
   const briefFound = countFound(briefSubject, full);
   if (briefFound > 0 && briefFound === briefSubject.length) return 3;
   const areRelated = sharesContext(a, b) || sharesContext(b, a);
@@ -34,5 +36,8 @@ export function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
   const isOneOfAKind =
     full.statement.isOutright ||
     (!full.statement.isRow && !hasPlainLabel(full) && a.known === b.known);
-  return Math.max(Number(isOneOfAKind), Math.min(2, sources.countMentions(brief, fullSubject)));
+  return Math.max(
+    Number(isOneOfAKind || isNewsy(brief)),
+    Math.min(2, sources.countMentions(brief, fullSubject)),
+  );
 }

@@ -15,7 +15,8 @@ export const ENGLISH: FactWords = {
       "deadlines?|due(?! to)|^(?:applications|entries|submissions|registration)\\W*$|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|has|got|open|accepted|giv\\w+ \\w+) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
     hours: "(?:opening |business |office |store )?hours|(?<!doors |gates )open(?: daily)?",
     opening: "opens|opening|doors(?: open)?|gates open|on sale",
-    endTime: "close[sd]?|closing(?: time)?|ends?|end time|finish(?:es)?|shuts?|until|till",
+    endTime:
+      "close[sd]?|closing(?: time)?|ends?|end time|finish(?:es)?|shuts?|(?<!(?:not|n['’]t)(?: \\w+){0,3} )(?:until|till)",
     date: "dates?|when|held|takes? place|happening|scheduled|start(?:s|ing)?|begins?|(?:is|are|it['’]?s|be)(?: now)? on|see you|meet(?:ing)?",
     time: "(?:start )?time|when|start(?:s|ing)?|begins?|kicks? ?-?off|(?:is|are|it['’]?s|be)(?: now)? at|see you|meet(?:ing)?",
     listPrice:
@@ -25,7 +26,8 @@ export const ENGLISH: FactWords = {
     discount: "off|discount\\w*|save|savings?|coupon",
     prize: "prizes?|awards?|winners?(?: gets?| receives?)?|wins?|grants?|funding|stipend",
     fee: "fees?|entry|admission|tickets?|dues|tuition|registration|to (?:enter|join)",
-    price: "price[sd]?|costs?|paid|asking|sells?|selling|going for|on sale|charg(?:es?|ing)|listed",
+    price:
+      "price[sd]?|costs?|paid|asking|go for|yours for|sells?|selling|going for|on sale|charg(?:es?|ing)|listed",
     capacity:
       "capacity|limit(?:ed)?|cap(?:ped)?|max(?:imum)?|(?:party|class|team|group) size|room for|spots|places|seats",
     duration: "duration|takes?|lasts?|time|length|runtime|long",
@@ -52,7 +54,7 @@ export const ENGLISH: FactWords = {
     extra: "spare|extra|additional|replacement|used|refurbished|second-?hand",
   },
   fillers:
-    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?|estimated?|expected|forward",
+    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?|one|two|three|four|five|things|tho|estimated?|expected|forward",
   synonyms: [
     "weight weighs weigh heavy",
     "capacity holds hold fits volume",
@@ -74,7 +76,7 @@ export const ENGLISH: FactWords = {
     "distance route",
   ],
   clauseBreaks:
-    "\\b(?:and|but|so|because|since|though|although|which|that|if|said|says|say|think|heard|told \\w+|confirmed|due to|while)\\b",
+    "\\b(?:and|but|so(?! far)|because|since|though|although|which|that|if|said|says|say|think|heard|told \\w+|confirmed|due to|while)\\b",
   asides:
     "^.*\\b(?:it|them|mine|ours|these|this one)\\b|\\b(?:i|we|you|they|he|she|there)(?:['’]\\w+)?(?: (?:can|could|will|have|had|are|just|only|also|all|now|actually|must|need to|have to|should))* \\w+|^(?:just )?(?:\\w+ed|got|bought|saw|found)(?= (?:a|an|the|my|one|for|up|at)\\b)|\\b(?:on|at|from) (?:the )?\\w+ (?=is|are|for|$)",
   prose: "\\b(?:is|are|was|be|it|i|we|you|they|the|at)\\b|['’]s |[a-z]{3}[.!]$",
@@ -87,10 +89,10 @@ export const ENGLISH: FactWords = {
   change:
     "(?<!(?:book|order|apply|shop|buy|register|enter|join|call|for|by|until|available|out|can|right) |^)now|^now(?= (?:it|they|we|the|only|just|\\W?\\d))|running (?:late|behind)|won['’]t (?:\\w+ ){1,3}until|moved|moving|changed|changing|change of \\w+|(?:date|time|price|room|venue|gate|schedule) change|push(?:ed|ing)|bump(?:ed|ing)|shift(?:ed|ing)|slipped|extend(?:ed|ing)|extension|postponed|re(?:scheduled|booked|timed|located|vised)|delayed|(?:brought|pulled|put) (?:\\w+ )?(?:forward|back|up)|switch(?:ed|ing)|swapped|updated?|correct(?:ion|ed)|amended|adjusted|typo|misprint|mistake|wrong|outdated|out of date|(?:scratch|make) that|make it|my bad|i meant|actually|instead|after all|no longer|any ?more|(?:went|gone|going|goes|came|come|marked) (?:up|down)|(?:up|down) from|down to|dropped|fell|fallen|rose|risen|rising|jumped|hiked|raised|lowered|reduced|slashed|knocked|increased|decreased|doubled|halved|upped|shortened|expanded|new (?:\\w+ )?(?:date|time|deadline|price|rate|fee|venue|location|total|limit|hours|code)",
   beforeNewValue:
-    "\\b(?:(?!limited|capped|restricted)\\w{2,}ed|move|push|bump|shift|change|switch|extend|drop|cut|knock|lower|raise|rises?|back|forward|it up)\\b(?:(?! from )[^,\\d]){0,30}(?<!ed up) to(?: only| just| about)?",
+    "\\b(?:(?!limited|capped|restricted)\\w{2,}ed|move|push|bump|shift|change|switch|extend|drop|cut|knock|lower|raise|rises?|brings?|brought|back|forward|it up)\\b(?:(?! from )[^,\\d]){0,30}(?<!ed up) to(?: only| just| about)?",
   hint: "new|apparently|turns? out|turned out|says?|said|told|heard|according|quoted|checked|called|rang|heads up|fyi|btw|really|in fact|ended up|more like|closer to|today|this (?:year|time|morning)",
   noChange:
-    "^\\W*(?:last )?(?:updated|revised)(?: on)?\\W*$|still|^ ?i(?:['’](?:m|ll) (?!afraid|sorry|told)|(?: \\w+)? my )|same as|unchanged|stays?|remains?|as (?:planned|before|usual)|(?:not|n['’]t|never|no) (?:been )?(?:chang|mov|go)\\w+|(?:may|can|could|might) be \\w+ed",
+    "^\\W*(?:last )?(?:updated|revised)(?: on)?\\W*$|still|so far|i['’](?:m|ll)(?! (?:afraid|sorry|told|asking|let|do|take|sell))|i \\w+ my|for (?:the )?(?:two|both)|same as|unchanged|(?:stays?|remains?)(?! open)|as (?:planned|before|usual)|(?:not|n['’]t|never|no) (?:been )?(?:chang|mov|go)\\w+|(?:may|can|could|might) be \\w+ed",
   beforeDifference: "\\b(?:by|another|an extra|save[sd]?)",
   afterDifference: " (?:more|less|later|earlier|late|early|longer|shorter|cheaper|ago)\\b",
   beforeFigure:
@@ -103,9 +105,10 @@ export const ENGLISH: FactWords = {
     `\\b${PLACE_NOUN}\\b[^.,]{0,40}?(?: is(?: now)?| will be| (?:changed|moved|switched) to|:) (?:at |in )?(?<value>[^,;!(]{2,60}?)(?= (?:now|instead|not|because|this|since|and|but|so)\\b|[,;!(]|$)`,
     `\\b(?:[Mm]oved|[Mm]oving|relocated|switched)(?: \\w+){0,5}? to (?:the )?${PLACE_NAME}`,
     `\\b(?:[Mm]oved|[Mm]oving|relocated|switched|changed)(?: \\w+){0,5}? to (?:the )?${PLACE_OF_A_KIND}`,
+    `\\b(?:to|at|in) (?:the )?${PLACE_NAME} instead`,
   ],
   meetingPlaces: [
-    "\\b[Mm]eet(?: up| us| me)? (?:at|in|outside|by) the (?<value>[a-z]+(?: (?!at|on|in|for|and|to|instead|now)[a-z]+)?)",
+    "\\b[Mm]eet(?: up| us| me)? (?:at|in|outside|by) the (?<value>[a-z]+(?: (?!at|on|in|if|for|and|to|instead|now)[a-z]+)?)",
     `\\b(?:[Mm]eet(?:ing)?(?: up| us| me)?|held|takes? place|happening|hosted|(?:[Ii]t|[Ww]e)(?:['’]s|['’]re| is| are| will be|['’]ll be))(?: now| actually)? (?:at|in|outside) (?:the )?${PLACE_NAME}`,
   ],
   passingPlaces: [

@@ -33,8 +33,8 @@ export type Measure =
   | "quantity"
   | "figure";
 
-/** Whether the words say that the value has changed, or only hint that it is news. */
-export type Novelty = "change" | "hint" | "none";
+/** The words say that a value has changed, hint that it is news, say nothing, or show that it is no news. */
+export type Novelty = "change" | "hint" | "none" | "steady";
 
 /** One value that a sentence gives, and what for. */
 export interface Statement {
@@ -93,7 +93,7 @@ export interface FactWords {
   afterNewValue?: string;
   /** Reports what someone heard or found. */
   hint: string;
-  /** Says that a value stands, or only might change. */
+  /** Says that a value stands, only might change, or is the speaker's own affair. */
   noChange: string;
   /** Stands right before, or right after, an amount that is only the size of a change. */
   beforeDifference?: string;

@@ -31,6 +31,8 @@ type Scored = Candidate & { score: number };
 
 const MOST_CANDIDATES = 8;
 const SUBJECT_BOOST = 3;
+/** A profile that shares much less than the best one is not worth reading. */
+const LEAST_SHARE_OF_BEST = 0.2;
 
 /** The profiles worth a close look: those that share the most rare terms, above all of a subject. */
 export function likeliestSerials(profile: Profile, postings: Posting[]): number[] {
@@ -40,10 +42,9 @@ export function likeliestSerials(profile: Profile, postings: Posting[]): number[
     const score = (subject.has(term) || term.includes(" ") ? SUBJECT_BOOST : 1) / documentCount;
     for (const serial of serials) scores.set(serial, (scores.get(serial) ?? 0) + score);
   }
-  return [...scores]
-    .sort(([a, x], [b, y]) => y - x || b - a)
-    .slice(0, MOST_CANDIDATES)
-    .map(([serial]) => serial);
+  const likeliest = [...scores].sort(([a, x], [b, y]) => y - x || b - a).slice(0, MOST_CANDIDATES);
+  const least = LEAST_SHARE_OF_BEST * (likeliest[0]?.[1] ?? 0);
+  return likeliest.filter(([, score]) => score >= least).map(([serial]) => serial);
 }
 
 function ranked(

@@ -18,7 +18,7 @@ export const FUNCTION_WORDS = words(`
 
 /** Words that a headline puts around its subject. */
 export const FRAMING_WORDS = words(`
-  advice announcement announcing basics beginner best booked booking call chat complete confirmation
+  action advice announcement announcing basics beginner best booked booking call chat complete confirmation
   confirmed deal details draft easy ever experience faq favorite favourite final finally first fwd great
   group guide heads homemade honest idea important info information intro introduction invitation latest
   made make making month new news note notice official open opinion overview part perfect post psa question
@@ -46,7 +46,7 @@ export const COMMON_WORDS = words(`
   phone photo pick piece place plan play plus point policy pot power practice prep price prize pro product
   program programme project public put rate read ready red register registration rent report reservation
   restaurant return rice right road room rule run salad sale salt saturday sauce save schedule scholarship
-  school season second see sell send series serve service session set share ship shipping shop shopping short
+  school season second security see sell send series serve service session set share ship shipping shop shopping short
   show side sign site size small smart soup space special spring staff stand standard start station stay stir
   stock stop store street student study sugar summer sunday support system table take talk tea team tell test
   think three thursday ticket time top total tour town train travel trip try tuesday turn two type university

@@ -3,9 +3,19 @@ import { isKorean } from "./stems";
 
 const KOREAN_TERM_LENGTH = 3;
 
-export const stemsIn = (profile: Profile): string[] => [
-  ...new Set([...profile.sentences, ...profile.details].flatMap((stems) => stems.split(" "))),
-];
+/** Every candidate is compared with the same arriving profile. */
+function perProfile(read: (profile: Profile) => string[]): (profile: Profile) => string[] {
+  const results = new WeakMap<Profile, string[]>();
+  return (profile) => {
+    const result = results.get(profile) ?? read(profile);
+    results.set(profile, result);
+    return result;
+  };
+}
+
+export const stemsIn = perProfile(({ sentences, details }) => [
+  ...new Set([...sentences, ...details].join(" ").split(" ")),
+]);
 
 /** A stem as the index holds it. Korean words that begin alike are one term. */
 export const termOf = (stem: string): string =>
@@ -14,9 +24,9 @@ export const termOf = (stem: string): string =>
 export const pairsOf = (stems: string[]): string[] =>
   stems.slice(1).map((stem, position) => `${stems[position]} ${stem}`);
 
-export const pairsIn = (profile: Profile): string[] => [
-  ...new Set(profile.sentences.flatMap((stems) => pairsOf(stems.split(" ")))),
-];
+export const pairsIn = perProfile(({ sentences }) => [
+  ...new Set(sentences.flatMap((stems) => pairsOf(stems.split(" ")))),
+]);
 
 function plainTerms(profile: Profile): string[] {
   const words = stemsIn(profile).filter((stem) => stem.length > 1 && !/^\d/.test(stem));
@@ -24,9 +34,9 @@ function plainTerms(profile: Profile): string[] {
 }
 
 /** The terms to file a screenshot under. Pairs of its subject's words stay rare however large the library grows. */
-export const termsToIndex = (profile: Profile): string[] => [
+export const termsToIndex = perProfile((profile) => [
   ...new Set([...plainTerms(profile), ...pairsOf(profile.subject.terms)]),
-];
+]);
 
 /** The terms under which a screenshot on the same topic could be filed. */
 export const termsToLookUp = (profile: Profile): string[] => [

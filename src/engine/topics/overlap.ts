@@ -1,5 +1,5 @@
-import { joinAtOverlap } from "../merge/wording";
-import type { Line, Profile } from "./profile";
+import { isMisreadOf, joinAtOverlap, keyOf } from "../merge/wording";
+import { type Line, type Profile, STRAY_LINES } from "./profile";
 
 /** How two screenshots lie on one page. */
 export interface Overlap {
@@ -10,10 +10,7 @@ export interface Overlap {
 }
 
 const SAME_OFFSET = 12;
-/** A cut sentence, a bar's title or a misread line may stand between the overlap and the screen's edge. */
-const STRAY_LINES = 2;
 const SHORTEST_CUT = 8;
-const SHORTEST_LOOKALIKE = 12;
 /** Fewer letters than this are no page of their own, and could be any page's button. */
 const SHORTEST_PAGE = 16;
 
@@ -26,9 +23,11 @@ interface SharedLine {
   offset: number;
 }
 
-/** A line with a misread letter has another fingerprint, but the same length and width. */
-const looksAlike = (a: Line, b: Line): boolean =>
-  a.length >= SHORTEST_LOOKALIKE && a.length === b.length && Math.abs(a.w - b.w) <= 2;
+/** A line with a misread letter has another fingerprint. */
+const looksAlike = ({ text: a }: Line, { text: b }: Line): boolean =>
+  a !== undefined &&
+  b !== undefined &&
+  isMisreadOf({ text: a, key: keyOf(a) }, { text: b, key: keyOf(b) });
 
 function sharedLines(upper: Profile, lower: Profile, withLookalikes: boolean): SharedLine[] {
   const positions = new Map(upper.lines.map(({ hash }, position) => [hash, position]));
@@ -50,18 +49,20 @@ function sharedLines(upper: Profile, lower: Profile, withLookalikes: boolean): S
 /** The letters that moved up together from the foot of `upper` to the head of `lower`. */
 function scrolledLetters(upper: Profile, lower: Profile, withLookalikes: boolean): number {
   const shared = sharedLines(upper, lower, withLookalikes);
-  const moved = shared.filter(({ offset }) => offset > SAME_OFFSET);
+  // On two pages of one template, a longer name moves the lines too, but none leaves the screen.
+  const moved = shared.filter((line) => line.offset > SAME_OFFSET && line.upper > line.lower);
   const middle = moved.map(({ offset }) => offset).sort((a, b) => a - b)[moved.length >> 1] ?? 0;
   const run = moved.filter(({ offset }) => Math.abs(offset - middle) <= SAME_OFFSET);
   const [first, last] = [run[0], run.at(-1)];
-  if (!first || !last) return cutLetters(upper.tail, lower.head);
+  if (!first || !last) return cutLetters(upper, lower);
   const slack = STRAY_LINES + shared.length - moved.length;
   const reachesEdges = first.lower <= slack && upper.lines.length - 1 - last.upper <= slack;
   return reachesEdges ? run.reduce((sum, line) => sum + line.length, 0) : 0;
 }
 
 /** The letters shared by a sentence that the screen's edge cut. */
-function cutLetters(tail: string, head: string): number {
+function cutLetters(upper: Profile, lower: Profile): number {
+  const [tail, head] = [keyOf(upper.lines.at(-1)?.text ?? ""), keyOf(lower.lines[0]?.text ?? "")];
   const joined = tail.endsWith(head)
     ? tail
     : head.startsWith(tail)

@@ -1,17 +1,16 @@
-import { find as findLinks } from "linkifyjs";
-
 import { keyOf } from "../merge/wording";
 import type { Reading, Sentence } from "../types";
-import { findValues } from "../values/findValues";
+import { namesIn, particularsOf } from "./particulars";
 import { stemsOf } from "./stems";
-import { type Subject, isIngredient, subjectOf, termsOf } from "./subject";
+import { type Subject, isIngredient, subjectOf, termsOf, wordingOf } from "./subject";
 
-/** A sentence's fingerprint and count of letters, with the top and the width of its last line. */
+/** A sentence's fingerprint and count of letters, with the top of its last line. */
 export interface Line {
   hash: string;
   length: number;
   y: number;
-  w: number;
+  /** Kept only near the screen's edges, where a scroll overlaps. */
+  text?: string;
 }
 
 /** What topic matching keeps of a screenshot. */
@@ -25,15 +24,16 @@ export interface Profile {
   /** Where the title stands, and the terms of the next best title. */
   titleLine: Line | null;
   nextTerms: string[];
-  /** The first and last sentences' letters, which a scroll may have cut. */
-  head: string;
-  tail: string;
   /** The numbers of the first and last steps, or 0. */
   steps: { first: number; last: number };
-  /** Addresses, handles, dates and amounts of money. */
+  /** Addresses, handles, codes, dates and amounts of money. */
   particulars: string[];
+  /** Of people, places and the like. */
+  names: string[];
 }
 
+/** A cut sentence, a bar's title or a misread line may stand between an overlap and the screen's edge. */
+export const STRAY_LINES = 2;
 // Of a long stitched screenshot, only the two ends are kept.
 const SENTENCES_EACH_END = 40;
 const LONGEST_SENTENCE = 400;
@@ -45,25 +45,9 @@ function hashOf(key: string): string {
   return `=${(hash >>> 0).toString(36)}${key.length.toString(36)}`;
 }
 
-function particularsOf({ text, section }: Sentence): string[] {
-  if (section === "references") {
-    const addresses = findLinks(text).map((link) =>
-      link.value.replace(/^https?:\/\/|www\.|\/.*/g, ""),
-    );
-    return [...addresses, ...(text.match(/(?<!\S)@[\w.]+/g) ?? [])].map(
-      (address) => `@${address.toLowerCase()}`,
-    );
-  }
-  if (section !== "conditions") return [];
-  return findValues(text).flatMap(({ kind, normalized }) => {
-    const day = kind === "date" ? /\d\d-\d\d(?=$|[|~])/.exec(normalized)?.[0] : undefined;
-    return day ?? (kind === "money" ? normalized : []);
-  });
-}
-
 function stemmed(texts: string[]): string[] {
   const stems = texts.map((text) =>
-    stemsOf(text.slice(0, LONGEST_SENTENCE).replace(ADDRESS, "")).join(" "),
+    stemsOf(wordingOf(text.slice(0, LONGEST_SENTENCE)).replace(ADDRESS, "")).join(" "),
   );
   return [...new Set(stems)].filter(Boolean);
 }
@@ -79,9 +63,11 @@ export function profileOf(reading: Reading): Profile {
     section === "method" || (section === "conditions" && isIngredient(text));
   const details = new Set(kept.filter(isDetail));
   const prose = kept.filter((sentence) => !details.has(sentence));
-  const lines = keys.map((key, position) => {
-    const { y = 0, w = 0 } = kept[position]?.boxes.at(-1) ?? {};
-    return { hash: hashOf(key), length: key.length, y: Math.round(y), w: Math.round(w) };
+  const lines = kept.map(({ text, boxes }, position): Line => {
+    const key = keys[position] ?? "";
+    const line = { hash: hashOf(key), length: key.length, y: Math.round(boxes.at(-1)?.y ?? 0) };
+    const isNearEdge = position <= STRAY_LINES || position >= kept.length - 1 - STRAY_LINES;
+    return isNearEdge ? { ...line, text: text.slice(0, LONGEST_SENTENCE) } : line;
   });
   const subject = subjectOf(reading);
   return {
@@ -91,9 +77,8 @@ export function profileOf(reading: Reading): Profile {
     lines,
     titleLine: (subject.isTitled ? lines[keys.indexOf(keyOf(subject.title))] : null) ?? null,
     nextTerms: termsOf(reading.titles.find((title) => title !== subject.title) ?? ""),
-    head: keys[0] ?? "",
-    tail: keys.at(-1) ?? "",
     steps: { first: steps[0] ?? 0, last: steps.at(-1) ?? 0 },
     particulars: [...new Set(kept.flatMap(particularsOf))],
+    names: [...new Set(prose.flatMap(namesIn))],
   };
 }

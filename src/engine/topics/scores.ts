@@ -9,6 +9,7 @@ const REPEATED_SHARE = 0.7;
 const TEMPLATE_SHARE = 0.1;
 const SCROLL_SCORE = 4;
 const REPEAT_SCORE = 3;
+const TITLE_POINTS = { no: 0, word: 0, phrase: 0.3, wholePage: 0.7 };
 
 /** The screenshot shows the same page as one captured `apart` milliseconds before it. */
 export function continuationScore(
@@ -37,19 +38,21 @@ export function mentionScore({
   words,
   phrases,
   particulars,
+  sameTitle,
 }: Evidence): number {
   if (jaccard < JACCARD_TO_JOIN) return 0;
-  const support = Math.min(1, 0.1 * words + 0.25 * phrases + 0.4 * particulars);
+  // Pages of one kind share their wording too, so it counts no more than the name.
+  const support = Math.min(1, named, 0.1 * words + 0.25 * phrases + 0.4 * particulars);
   const name = named * (0.3 + 0.7 * jaccard);
   // Any long page has a name's words here and there.
-  const placed = isPhrase ? name + 0.6 : particulars > 0 ? name : name / 2;
-  return (placed + support) / 1.8;
+  const placed = isPhrase || sameTitle !== "no" ? name + 0.6 : particulars > 0 ? name : name / 2;
+  return (placed + support + TITLE_POINTS[sameTitle]) / 1.8;
 }
 
-/** Without two titles to compare, it takes shared turns of phrase and a shared date, sum or address. */
+/** Where the titles settle nothing, it takes shared turns of phrase and shared particulars. */
 export function coincidenceScore(evidence: Evidence, profile: Profile, other: Profile): number {
   const { named, phrases, particulars, words, repeated } = evidence;
   const areTitled = profile.subject.isTitled && other.subject.isTitled;
-  if (areTitled || particulars === 0 || repeated > TEMPLATE_SHARE) return 0;
-  return (named + phrases + particulars + 0.1 * words) / 3.5;
+  if ((areTitled && named < 1) || particulars === 0 || repeated > TEMPLATE_SHARE) return 0;
+  return (named + phrases + particulars + 0.1 * words) / 3;
 }

@@ -1,5 +1,6 @@
 import type { Reading } from "../types";
 import { findValues } from "../values/findValues";
+import { withoutValues } from "../values/value";
 import * as english from "./english";
 import * as korean from "./korean";
 import { stemsOf } from "./stems";
@@ -19,7 +20,7 @@ const TERMS_OF_A_STATEMENT = 2;
 const LONGEST_QUOTED_TITLE = 48;
 const SENTENCES_TO_SEARCH = 6;
 
-const WORDS_OF_AN_INGREDIENT = { afterAmount: 6, beforeAmount: 3 };
+const WORDS_OF_AN_INGREDIENT = { afterAmount: 12, beforeAmount: 3 };
 const KITCHEN_UNIT = / (?:cup|tsp|g|ml|oz)$/;
 
 const FRAMING = new Set(stemsOf([...english.FRAMING_WORDS, ...korean.FRAMING_WORDS].join(" ")));
@@ -27,16 +28,17 @@ const FRAMING = new Set(stemsOf([...english.FRAMING_WORDS, ...korean.FRAMING_WOR
 const LEADING_TAG = /^[[(【][^\])】]{1,10}[\])】]\s*(?=\S.{5})/;
 const PROPER_NAME = /\b[A-Z][\w'’-]+(?: (?:(?:of|de|&|No\.) )?[A-Z\d][\w'’-]*){1,5}/g;
 
-function withoutValues(text: string): string {
-  return findValues(text)
-    .filter((value) => value.kind !== "quantity" || value.normalized.endsWith(" month"))
-    .reduceRight((rest, { start, end }) => `${rest.slice(0, start)} ${rest.slice(end)}`, text);
-}
+/** The text without its dates and sums. A quantity may be part of a name, as in "Model 3 kettle". */
+export const wordingOf = (text: string): string =>
+  withoutValues(
+    text,
+    findValues(text).filter(
+      ({ kind, normalized }) => kind !== "quantity" || normalized.endsWith(" month"),
+    ),
+  );
 
 export function termsOf(name: string): string[] {
-  const stems = stemsOf(
-    withoutValues(name.replace(LEADING_TAG, "").replace(korean.HELPED_VERB, "")),
-  );
+  const stems = stemsOf(wordingOf(name.replace(LEADING_TAG, "").replace(korean.HELPED_VERB, "")));
   return [...new Set(stems)]
     .filter((stem) => !FRAMING.has(stem) && !/^\D$/.test(stem))
     .slice(0, MOST_TERMS);
@@ -44,12 +46,13 @@ export function termsOf(name: string): string[] {
 
 /** A few words and a measure, as in "2 cups flour" or "양파 1개". */
 export function isIngredient(text: string): boolean {
-  const [value] = findValues(text);
   const words = text.split(" ").length;
-  if (value?.kind !== "quantity" || words > WORDS_OF_AN_INGREDIENT.afterAmount) return false;
-  return value.start === 0
-    ? KITCHEN_UNIT.test(value.normalized)
-    : value.end === text.length && words <= WORDS_OF_AN_INGREDIENT.beforeAmount;
+  if (words > WORDS_OF_AN_INGREDIENT.afterAmount) return false;
+  const [value] = findValues(text);
+  if (value?.kind !== "quantity") return false;
+  return /\p{L}/u.test(text.slice(0, value.start))
+    ? value.end === text.length && words <= WORDS_OF_AN_INGREDIENT.beforeAmount
+    : KITCHEN_UNIT.test(value.normalized);
 }
 
 function shortened(sentence: string): string {

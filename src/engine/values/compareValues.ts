@@ -13,6 +13,8 @@ export type ParsedValue = Facet[];
 /** A gap up to `near` could lie between two reports of one thing. One past `far` hardly could. */
 export const GAP = { same: 0, near: 1, far: 2 };
 
+/** Every month counts as 31 days, so that no two dates coincide. */
+const DAYS_IN_PART = [372, 31, 1] as const;
 const NEAR_DAYS = 45;
 const NEAR_MINUTES = 180;
 const NEAR_RATIO = 1.73;
@@ -41,17 +43,20 @@ export function familyOf([facet]: ParsedValue): string {
   return !facet || isMoment(facet.dimension) ? "moment" : facet.dimension;
 }
 
+/** Year, month and day, with 0 for what is not stated. */
+const partsOf = remember((date) => date.replace(/^-/, "").split("-").map(Number));
+
 function daysBetween(a: string, b: string): number {
-  const [first = [], second = []] = [a, b].map((date) => date.replace(/^-/, "").split("-"));
-  const days = [372, 31, 1].reduce(
-    (sum, length, part) =>
-      first[part] && second[part]
-        ? sum + (Number(first[part]) - Number(second[part])) * length
-        : sum,
-    0,
-  );
+  const [first, second] = [partsOf(a), partsOf(b)];
+  let days = 0;
+  DAYS_IN_PART.forEach((length, part) => {
+    const [ours, theirs] = [first[part], second[part]];
+    if (ours && theirs) days += (ours - theirs) * length;
+  });
   // Without years, 28 December is close to 4 January.
-  return first[0] && second[0] ? Math.abs(days) : Math.min(Math.abs(days), 372 - Math.abs(days));
+  return first[0] && second[0]
+    ? Math.abs(days)
+    : Math.min(Math.abs(days), DAYS_IN_PART[0] - Math.abs(days));
 }
 
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
