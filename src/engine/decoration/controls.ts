@@ -1,5 +1,6 @@
 import { bottom, centerX } from "../geometry";
 import { namesFact } from "../layout/labels";
+import { isBadge } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
 import { shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows, standsOver } from "../layout/tables";
@@ -60,33 +61,52 @@ function isLoneButton(line: Line, context: Context): boolean {
   );
 }
 
-function isControlLine(line: Line, context: Context): boolean {
+/** A way to another screen: breadcrumbs, a search field, a link with an arrow. */
+function leadsAway(line: Line, context: Context): boolean {
+  const { text } = line;
+  const { screen } = context;
+  const isAloneAtTop = isHigh(line, screen) && siblingsOf(line, context).length === 0;
+  if (isAloneAtTop && isSearchPrompt(text)) return true;
+  if ((BREADCRUMBS.test(text) && (isSmall(line, screen) || isAloneAtTop)) || startsAtHome(text))
+    return line.y < BREADCRUMBS_DEPTH * screen.span;
+  return (
+    LINK_ARROW.test(text) &&
+    !context.neighboursOf(line).left &&
+    (isSmall(line, screen) ? isPlainLabel(line) : soundsLikeButton(text))
+  );
+}
+
+/** The words of a control are content in a sentence, a step, a message or someone's list. */
+function isWordedAsControl(line: Line, context: Context): boolean {
   const { text } = line;
   const { screen } = context;
   const { left } = context.neighboursOf(line);
+  const isBodyText = !isSmall(line, screen);
+  if (/\p{L}[.!?]$/u.test(text) || (isBodyText && left && isBadge(left.text))) return false;
+  if (isPlainControl(text)) return true;
+  const namesAction = (words: string): boolean => isControl(words) || isAppAction(words);
+  return (
+    namesAction(text) &&
+    !(screen.isChat && isBodyText) &&
+    siblingsOf(line, context).every((sibling) => namesAction(sibling.text))
+  );
+}
+
+function isControlLine(line: Line, context: Context): boolean {
+  const { text } = line;
+  const { left } = context.neighboursOf(line);
   if (COPYRIGHT.test(text) || (isCount(text) && /\d,\d/.test(text))) return true;
   if (mayEndWrap(line, context)) return false;
-  if (isCount(text) || listsControls([line], context) || isNotice(text) || isPager(text))
-    return true;
-  if (!left && framesPost(line, context)) return true;
-  const isAloneAtTop = isHigh(line, screen) && siblingsOf(line, context).length === 0;
-  if (isAloneAtTop && isSearchPrompt(text)) return true;
-  if (isAppAction(text)) return siblingsOf(line, context).every((other) => isAppAction(other.text));
-  if ((BREADCRUMBS.test(text) && (isSmall(line, screen) || isAloneAtTop)) || startsAtHome(text))
-    return line.y < BREADCRUMBS_DEPTH * screen.span;
-  if (
-    LINK_ARROW.test(text) &&
-    (isSmall(line, screen) ? isPlainLabel(line) : soundsLikeButton(text))
-  )
-    return !left;
+  if (isCount(text) || isNotice(text) || isPager(text)) return true;
   // A button at the end of a row that has its value already.
   if (left && isDestination(text) && /: \S/.test(left.text)) return true;
-  if (!left && isPhotoNumber(text)) return line.x > CORNER_FROM * screen.width;
-  if (!isControl(text)) return isLoneButton(line, context);
-  // "Done!" is something that a person said.
-  if (/\p{L}[.!?]$/u.test(text)) return false;
+  if (!left && isPhotoNumber(text)) return line.x > CORNER_FROM * context.screen.width;
   return (
-    isPlainControl(text) || siblingsOf(line, context).every((sibling) => isControl(sibling.text))
+    listsControls([line], context) ||
+    (!left && framesPost(line, context)) ||
+    leadsAway(line, context) ||
+    isWordedAsControl(line, context) ||
+    (!isControl(text) && isLoneButton(line, context))
   );
 }
 

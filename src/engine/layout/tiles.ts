@@ -75,8 +75,8 @@ function isSpacedAsPair(bands: Band[], i: number): boolean {
 }
 
 /**
- * The places of the bands that label the band under them: by their words, or as one of several
- * pairs that are spaced alike, of which one has a known label or a figure.
+ * The places of the bands that label the band under them: by their words, by smaller type, or as
+ * one of several pairs that are spaced alike, of which one has a known label or a figure.
  */
 export function findTiles(bands: Band[], screen: Screen): Set<number> {
   const places = bands.slice(1).map((_, i) => i);
@@ -85,6 +85,16 @@ export function findTiles(bands: Band[], screen: Screen): Set<number> {
   );
   const statesFact = (i: number): boolean =>
     byWords.has(i) || (!screen.isChat && hasValue(textIn(bands[i + 1]?.flat() ?? [])));
+  const isCaptioned = (i: number): boolean => {
+    const [label, value] = [bands[i] as Band, bands[i + 1] as Band];
+    return (
+      !screen.isChat &&
+      !textIn(label.flat()).includes("_") &&
+      sizeIn(label) < SMALLER * sizeIn(value) &&
+      sizeIn(value) < LARGER * screen.bodySize &&
+      isBrief(value.flat())
+    );
+  };
   const isSetAlike = (a: number, b: number): boolean =>
     Math.abs(Math.log(sizeIn(bands[a] as Band) / sizeIn(bands[b] as Band))) < SAME_TYPE;
   const runs = splitBefore(
@@ -93,6 +103,8 @@ export function findTiles(bands: Band[], screen: Screen): Set<number> {
   );
   return new Set([
     ...byWords,
-    ...runs.filter((run) => run.length > 1 && run.some(statesFact)).flat(),
+    ...runs
+      .filter((run) => run.some(isCaptioned) || (run.length > 1 && run.some(statesFact)))
+      .flat(),
   ]);
 }

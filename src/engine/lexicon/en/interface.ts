@@ -18,7 +18,9 @@ export const controls = wordList(`
   report, pinned, op, live, new, new arrival, best seller, bestseller, save, saved, join, joined,
   send, rsvp, award, swipe up to open, press home to unlock, swipe to unlock, new messages,
   unread messages, enter passcode, emergency, emergency call, quote this post, copy link to post,
-  retry, try again, reset, pause, lap, clear cart, enter promo code, accessibility statement, markup
+  retry, try again, reset, pause, lap, clear cart, enter promo code, accessibility statement,
+  markup, notify me, continue reading, cook mode, table of contents, follow us, subscribe now,
+  most recent, all comments, top fan, forwarded, pinned message
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -77,7 +79,8 @@ export const notices = wordList(`
   \\d+ (?:people )?found this helpful, (?:was|is) this \\D*(?:helpful|useful)(?:\\? yes no)?,
   did you (?:make|try|find) this \\D*, \\d+ \\w+ left in (?:chapter|book), sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
-  suggest an edit, report (?:this|an?) (?:listing|post|ad|item|issue|problem),
+  be the first to \\w+, (?:powered|promoted) by \\S+, get outlook for \\S+, seen by \\d+,
+  (?:this message was|you) deleted(?: this message)?, suggest an edit, report (?:this|an?) (?:listing|post|ad|item|issue|problem),
   sort(?:ed)?(?: by:?|:) (?:new|old|most|top|best|re[cl]|price)\\D*,
   back to (?:results|search|list), registered in (?:england|scotland).*,
   visit the .* store, \\+ ?(?:add|new|list) (?:an? )?(?:item|task|note|reminder), an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
@@ -152,9 +155,11 @@ export const weekdayRows = wordList(`
 
 /** Patterns. Links that act on what the app shows. In someone's list they are things to do. */
 export const appActions = wordList(`
-  (?:view|see|show|manage|track|change|modify|edit|cancel|download|share|print|save|open)(?: (?:an?|the|this|my|your|all|full|on|in|to))* (?:booking|reservation|order|package|receipt|invoice|tickets?|trip|listing|post|profile|item|event|recipe|map|maps|menu|details|description|preferences|pdf|photos|history|original),
-  (?:message|contact|ask|call) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support),
-  (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity)
+  (?:view|see|show|read|manage|track|change|modify|edit|cancel|download|share|print|pin|rate|save|open|get|use|like|add|jump|skip|translate)(?: (?:an?|the|this|my|your|all|full|main|on|in|to|for))* (?:booking|reservation|order|receipt|invoice|listing|post|profile|item|event|recipe|article|story|video|thread|tweet|translation|maps?|menu|details|description|preferences|pdf|history|original|app|content|online|later|favou?rites|playlist),
+  (?:message|contact) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support),
+  (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity),
+  (?:tap|click) to \\w+(?: \\w+)?, (?:sign|log) (?:in|up) (?:to \\w+|for free|now),
+  (?:next|previous) (?:article|post|page|story), size (?:guide|chart)
 `);
 
 /** Patterns. Words of greeting, thanks and laughter. None is a yes or a no. */

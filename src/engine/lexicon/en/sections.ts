@@ -2,24 +2,29 @@ import { wordList } from "../wordList";
 
 /** Patterns. Warnings, prohibitions and exceptions, anywhere in a sentence. */
 export const cautions = wordList(`
-  caution, warning, beware, danger, (?:is|are|be|very) dangerous, hazard(?:ous)?, toxic, prohibited, forbidden, banned,
-  be careful, take care (?:not|when|with), watch out, disqualif\\w+, ineligible,
-  non-?refundable, non-?transferable, forfeit\\w*, at your own risk, (?:is|are|be|will|may|and) void, voids, void (?:if|where), excluded, excludes,
-  except,
-  (?:not|n't|never) (?:be |\\w+[ -](?=safe))?(?:allowed|permitted|accepted|eligible|valid|suitable|refund\\w+|covered|included|recommended|responsible|liable|reimbursed|returned|considered|admitted|safe|available|guaranteed|transferable|\\w+proof|compatible|supported|intended),
-  cannot(?! (?:thank|wait|believe|recommend|stress)), can't be, must not, mustn't, may not,
-  should not, shouldn't, must never, should never,
-  no (?:refunds?|returns|exchanges|entry|parking|smoking|pets|exceptions), final sale, allerg\\w+,
-  keep (?:\\w+ )?(?:\\w+ )?(?:away|out of),
-  will be (?:towed|rejected|cancell?ed|removed|fined|refused|turned away), not for, may contain,
-  risk of, subject to change, penalt(?:y|ies),
-  be fined, scam,
-  (?:not|n't) (?:allow|accept|permit), must be accompanied, (?:will not|won't) be (?!disappointed|surprised|bored)\\w+ed,
-  charged an? (?:\\S+ )?fee, (?:will|may|could)(?: still)? (?:be (?:charged|billed|denied|lost)|lose),
-  or (?:else|(?:it|they|you|the \\w+)(?: will|'ll| may| might| won't| could)),
-  (?:can|may|could|will) (?:cause|damage|burn|harm|irritate|ruin), unable to, (?:we|they) (?:will not|won't), not be able to,
-  (?:you|we|they|also|but) can'?t(?= (?!thank|wait|believe|miss|beat|go wrong)), strictly, illegal, unsafe,
-  (?:does|do) ?n[o']t (?:cover|include|apply|count), (?:stop|discontinue) (?:use|using|immediately|if|and)
+  caution, warn(?:ing|ed), beware, danger, (?:is|are|be|very) dangerous, hazard(?:ous)?, toxic,
+  unsafe, slippery, allerg\\w+, side effects, risk of, at your own risk, scam, may contain,
+  contains (?:nuts|peanuts|gluten|milk|eggs?|soy|sesame|shellfish|small parts),
+  (?:can|may|could|will) (?:cause|damage|burn|harm|irritate|ruin),
+  be careful, take care (?:not|when|with), handle with care, watch (?:out|for), consult (?:an?|your),
+  (?:keep|stay) (?:\\w+ )?(?:\\w+ )?(?:away|out of), refrain from, (?:try|sure|careful) not to,
+  (?:stop|discontinue) (?:use|using|immediately|if|and), (?:wash|clean|use) only,
+  prohibited, forbidden, banned, illegal, strictly, under no circumstances, not for,
+  (?:must|should) ?(?:n'?t|not|never), may not, (?:sure|whatever) you (?:do )?(?:do not|don'?t),
+  (?:not|n'?t|never) (?:be |\\w+[ -](?=safe))?(?:allow|accept|permit|eligible|valid|suitable|refund|covered|included|recommended|responsible|liable|reimbursed|returned|considered|admitted|safe|available|guaranteed|transferable|\\w+proof|compatible|supported|intended)(?:ed|ted|able)?,
+  (?:do|does|wo|will) ?n[o']?t (?:cover|include|apply|count|fit|work with),
+  we (?:do ?n[o']t) (?:take|offer|ship|deliver|provide), (?:we|they) (?:will not|won't),
+  cannot(?! (?:thank|wait|believe|recommend|stress)), can't be, unable to, not be able to,
+  (?:you|we|they|also|but) can'?t(?= (?!thank|wait|believe|miss|beat|go wrong)),
+  (?:will not|won't) be (?!disappointed|surprised|bored)\\w+ed, must be (?:accompanied|with an adult),
+  no (?:refunds?|returns|exchanges|(?:re-?)?entry|parking|smoking|pets|dogs|children|exceptions),
+  non-?refundable, non-?transferable, final sale, (?:is|are) final, subject to change,
+  except, excluded, excludes, ineligible, (?:restrictions|exclusions) apply,
+  disqualif\\w+, forfeit\\w*, penalt(?:y|ies), late fee, failure to, charged an? (?:\\S+ )?fee,
+  (?:is|are|be|will|may|and) void, voids, void (?:if|where),
+  (?:be|are|gets?) (?:towed|rejected|fined|refused|turned away),
+  (?:will|may|could|you'll)(?: still)? (?:be (?:cancell?ed|removed|charged|billed|denied|lost)|lose),
+  or (?:else|(?:it|they|you|the \\w+)(?: will|'ll| may| might| won't| could))
 `);
 
 /** Patterns. The same, but only at the start of a sentence or a clause. */
