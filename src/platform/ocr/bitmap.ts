@@ -20,15 +20,23 @@ export function toGrey(image: Rgba): Bitmap {
   const { data } = image;
   const grey = createBitmap(image.width, image.height);
   const shades = grey.data;
-  const pixels = new DataView(data.buffer, data.byteOffset, data.byteLength);
-  let opacity = 255;
-  for (let i = 0; i < shades.length; i++) {
-    const pixel = pixels.getInt32(4 * i, true);
-    shades[i] = (77 * (pixel & 255) + 150 * ((pixel >> 8) & 255) + 29 * ((pixel >> 16) & 255)) >> 8;
-    opacity &= pixel >> 24;
-  }
+  const opacity = shadePixels(new Int32Array(data.buffer, data.byteOffset, shades.length), shades);
   if (opacity < 255) flatten(shades, data);
   return grey;
+}
+
+/** Returns 255 if every pixel is opaque. */
+function shadePixels(pixels: Int32Array, shades: Uint8Array): number {
+  let opacity = 255;
+  for (let i = 0; i < pixels.length;) {
+    const pixel = pixels[i]!;
+    const shade =
+      (77 * (pixel & 255) + 150 * ((pixel >> 8) & 255) + 29 * ((pixel >> 16) & 255)) >> 8;
+    opacity &= pixel >> 24;
+    do shades[i++] = shade;
+    while (i < pixels.length && pixels[i] === pixel);
+  }
+  return opacity;
 }
 
 /** Lays a transparent image on white or black, whichever shows what borders on its clear parts. */

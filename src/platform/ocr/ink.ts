@@ -62,14 +62,18 @@ export function piecesOf(ink: Ink, within: Box): Ink[] {
   const solid: Box[] = [];
   for (let y = within.y; y < bottom(within); y++) {
     for (let x = within.x; x < right(within); x++) {
-      if (isInkedAt(ink, x, y)) solid.push({ x, y, w: 1, h: 1 });
+      const start = x;
+      while (x < right(within) && isInkedAt(ink, x, y)) x++;
+      if (x > start) solid.push({ x: start, y, w: x - start, h: 1 });
     }
   }
-  return cluster(solid, (pixel, search) => search(pixel)).map((pixels) => {
-    const box = enclose(pixels);
+  return cluster(solid, (run, search) => search(run)).map((runs) => {
+    const box = enclose(runs);
     const coverage = createBitmap(box.w, box.h);
-    for (const { x, y } of pixels)
-      coverage.data[(y - box.y) * box.w + x - box.x] = coverageAt(ink, x, y);
+    for (const { x, y, w } of runs) {
+      for (let at = x; at < x + w; at++)
+        coverage.data[(y - box.y) * box.w + at - box.x] = coverageAt(ink, at, y);
+    }
     return inkOf(coverage, box, []);
   });
 }

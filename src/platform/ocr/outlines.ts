@@ -28,8 +28,7 @@ export function traceOutlines(grey: Bitmap): Outlines {
   const runs = [0, 0, 0];
   unions.add();
 
-  for (let y = 0; y < height; y++) {
-    if (y % TILE === 0) setThresholds(thresholds, peaks, y / TILE);
+  function traceRow(y: number): void {
     const row = y * width;
     for (let x = 0; x < width; x++) {
       if (thresholds[x >> 2] === 255) x |= TILE - 1;
@@ -45,6 +44,10 @@ export function traceOutlines(grey: Bitmap): Outlines {
         }
       }
     }
+  }
+  for (let y = 0; y < height; y++) {
+    if (y % TILE === 0) setThresholds(thresholds, peaks, y / TILE);
+    traceRow(y);
   }
 
   const outlines = new Map<number, Outline>();

@@ -44,17 +44,16 @@ export function place(
 ): Glyph[] {
   // The best way to have placed the guesses so far, by the slice at which it ends.
   let paths = new Map<number, Path>([[from, { cost: 0, glyph: null, previous: null }]]);
-  const offer = (into: Map<number, Path>, end: number, path: Path): void => {
-    if (path.cost < (into.get(end)?.cost ?? Infinity)) into.set(end, path);
+  const offer = (into: Map<number, Path>, end: number, path: Path, extra: number): void => {
+    const cost = path.cost + extra;
+    if (cost < (into.get(end)?.cost ?? Infinity))
+      into.set(end, { cost, glyph: path.glyph, previous: path.previous });
   };
   const skipUntil = (x: number): void => {
     for (let at = Math.min(...paths.keys()); at < to && slices[at]!.x < x; at++) {
       const path = paths.get(at);
-      if (path)
-        offer(paths, at + 1, {
-          ...path,
-          cost: path.cost + (slices[at]!.h < 0.4 * band.height ? UNREAD_SPECK : UNREAD_SLICE),
-        });
+      const isSpeck = slices[at]!.h < 0.4 * band.height;
+      if (path) offer(paths, at + 1, path, isSpeck ? UNREAD_SPECK : UNREAD_SLICE);
     }
   };
   const cutCost = (at: number): number =>
@@ -71,7 +70,7 @@ export function place(
     const latest = Math.max(...paths.keys());
     for (const [start, path] of paths) {
       if (start < latest && slices[start]!.x < guess.x - reach - WIDEST * band.height) continue;
-      offer(next, start, { ...path, cost: path.cost + omission });
+      offer(next, start, path, omission);
       if (start === to || slices[start]!.x > guess.x + reach) continue;
 
       const { x } = slices[start]!;
@@ -86,22 +85,21 @@ export function place(
         }
         top = Math.min(top, slice.y);
         base = Math.max(base, bottom(slice));
-        const box = { x, y: top, w: right(slice) - x, h: base - top };
+        const w = right(slice) - x;
+        const distance = (x + w / 2 - guess.x) / band.height;
+        const beforeShape =
+          path.cost + gaps + cutCost(start) + cutCost(end) + 2 * distance * distance;
+        const toBeat = next.get(end)?.cost ?? Infinity;
+        if (beforeShape >= toBeat) continue;
+        const box = { x, y: top, w, h: base - top };
         const unfit = misfit(shape, box, band) + gaps;
-        const distance = (x + box.w / 2 - guess.x) / band.height;
-        const cost =
-          path.cost +
-          Math.min(unfit, 1 + unfit / 4) +
-          gaps +
-          cutCost(start) +
-          cutCost(end) +
-          2 * distance ** 2;
-        if (cost >= (next.get(end)?.cost ?? Infinity)) continue;
+        const cost = beforeShape + Math.min(unfit, 1 + unfit / 4);
+        if (cost >= toBeat) continue;
         const { text, chance, spaced } = guess;
         const glyph = {
           x,
           y: top,
-          w: box.w,
+          w,
           h: box.h,
           text,
           chance,

@@ -21,26 +21,29 @@ export function drawScaled(
   const columns = tapsFor(view.x, view.w, size.width, left, right);
   const rows = tapsFor(view.y, view.h, size.height, 0, coverage.height);
 
-  const narrowed = new Float32Array(size.width * coverage.height);
-  columns.forEach(({ first, weights }, x) => {
-    for (let y = 0; y < coverage.height; y++) {
-      const start = y * coverage.width + first;
+  const { width, height, data } = coverage;
+  const narrowed = new Float32Array(size.width * height);
+  for (let x = 0; x < size.width; x++) {
+    const { first, weights } = columns[x]!;
+    for (let y = 0, start = first; y < height; y++, start += width) {
       let value = 0;
-      for (let i = 0; i < weights.length; i++) value += weights[i]! * coverage.data[start + i]!;
+      for (let i = 0; i < weights.length; i++) value += weights[i]! * data[start + i]!;
       narrowed[y * size.width + x] = value;
     }
-  });
+  }
 
   const drawn = createBitmap(size.width, size.height);
-  rows.forEach(({ first, weights }, y) => {
-    for (let x = 0; x < size.width; x++) {
+  drawn.data.fill(255);
+  for (let y = 0; y < size.height; y++) {
+    const { first, weights } = rows[y]!;
+    for (let x = 0; x < size.width && weights.length > 0; x++) {
       const start = first * size.width + x;
       let value = 0;
       for (let i = 0; i < weights.length; i++)
         value += weights[i]! * narrowed[start + i * size.width]!;
-      drawn.data[y * size.width + x] = 255 - Math.min(Math.max(value, 0), 255);
+      if (value > 0) drawn.data[y * size.width + x] = value < 255 ? 255 - value : 0;
     }
-  });
+  }
   return drawn;
 }
 

@@ -84,16 +84,17 @@ const TOLERANCE = 0.12;
 
 /** How unlike a shape the ink in `box` is: 0 when it fits, and over 1 when it plainly does not. */
 export function misfit(shape: Shape, box: Box, band: Band): number {
-  const off = (pixels: number, [min, max]: Range): number => {
-    const value = pixels / band.height;
-    // Half a pixel is lost to rounding, which matters in small text.
-    const excess = Math.max(min - value, value - max) - 0.5 / band.height;
-    return excess > 0 ? (excess / TOLERANCE) ** 2 : 0;
-  };
   const squared =
-    (shape.height ? 3 * off(box.h, shape.height) : 0) +
-    off(box.w, shape.width) +
-    off(box.y - band.top, shape.top) +
-    off(bottom(box) - band.top, shape.bottom);
+    (shape.height ? 3 * strayOf(box.h, shape.height, band) : 0) +
+    strayOf(box.w, shape.width, band) +
+    strayOf(box.y - band.top, shape.top, band) +
+    strayOf(bottom(box) - band.top, shape.bottom, band);
   return squared < 1 ? squared : 2 * Math.sqrt(squared) - 1;
+}
+
+function strayOf(pixels: number, range: Range, band: Band): number {
+  const value = pixels / band.height;
+  // Half a pixel is lost to rounding, which matters in small text.
+  const excess = (Math.max(range[0] - value, value - range[1]) - 0.5 / band.height) / TOLERANCE;
+  return excess > 0 ? excess * excess : 0;
 }

@@ -13,7 +13,7 @@ export interface Spelled {
 interface Prefix {
   parent: Prefix | null;
   letter: string;
-  children: Map<string, Prefix>;
+  children: Prefix[];
   /** How readily its last letter is believed. */
   prior: number;
   /** Where the last letter was seen best, how likely it was there, and that path's weight. */
@@ -23,7 +23,11 @@ interface Prefix {
 }
 
 /** The chances of a prefix with its last letter ended by a blank, and still going on. */
-type Beam = Map<Prefix, { ended: number; open: number }>;
+interface Candidate {
+  prefix: Prefix;
+  ended: number;
+  open: number;
+}
 
 const BEAM_WIDTH = 6;
 /** Tesseract omits chances under a hundredth. */
@@ -57,11 +61,11 @@ function mayFollow(previous: string, letter: string): boolean {
  * a tenth of Hangul's syllables, and swaps or drops the rest (씻, 썰, 돗); this one spells them all.
  */
 export function spell(steps: readonly Step[]): Spelled[] {
-  let beam: Beam = new Map([[newPrefix(null, ""), { ended: 1, open: 0 }]]);
+  let beam: Candidate[] = [{ prefix: newPrefix(null, ""), ended: 1, open: 0 }];
   steps.forEach((step, at) => (beam = advance(beam, step, at)));
 
   const letters: Prefix[] = [];
-  for (let [prefix] = beam.keys(); prefix?.parent; prefix = prefix.parent) letters.push(prefix);
+  for (let { prefix } = beam[0]!; prefix.parent; prefix = prefix.parent) letters.push(prefix);
   return compose(letters.reverse());
 }
 
@@ -77,46 +81,55 @@ const toSyllable = (jamo: string): string => jamo.replace(NO_FINAL, "").normaliz
 const newPrefix = (parent: Prefix | null, letter: string): Prefix => ({
   parent,
   letter,
-  children: new Map(),
+  children: [],
   prior: parent ? priorOf(parent, letter) : 1,
   step: 0,
   chance: 0,
   weight: 0,
 });
 
-function advance(beam: Beam, step: Step, at: number): Beam {
-  const next: Beam = new Map();
-  const add = (prefix: Prefix, state: "ended" | "open", weight: number): void => {
-    const chances = next.get(prefix) ?? { ended: 0, open: 0 };
-    chances[state] += weight;
-    next.set(prefix, chances);
+function extend(prefix: Prefix, letter: string): Prefix {
+  const known = prefix.children.find((child) => child.letter === letter);
+  if (known) return known;
+  const child = newPrefix(prefix, letter);
+  prefix.children.push(child);
+  return child;
+}
+
+function advance(beam: readonly Candidate[], step: Step, at: number): Candidate[] {
+  const next: Candidate[] = [];
+  const candidateFor = (prefix: Prefix): Candidate => {
+    for (const candidate of next) if (candidate.prefix === prefix) return candidate;
+    return next[next.push({ prefix, ended: 0, open: 0 }) - 1]!;
   };
   const see = (prefix: Prefix, before: number, chance: number): void => {
     const weight = before * chance;
-    add(prefix, "open", weight);
-    if (weight > prefix.weight) Object.assign(prefix, { step: at, chance, weight });
+    candidateFor(prefix).open += weight;
+    if (weight <= prefix.weight) return;
+    prefix.step = at;
+    prefix.chance = chance;
+    prefix.weight = weight;
   };
 
   const blank = step.find(({ letter }) => letter === "")?.chance ?? UNLISTED_BLANK;
-  for (const [prefix, { ended, open }] of beam) {
-    add(prefix, "ended", (ended + open) * blank);
+  for (const { prefix, ended, open } of beam) {
+    candidateFor(prefix).ended += (ended + open) * blank;
     for (const { letter, chance } of step) {
       if (letter === "") continue;
       const repeats = letter === prefix.letter;
       if (repeats) see(prefix, open, chance);
-      const longer = prefix.children.get(letter) ?? newPrefix(prefix, letter);
-      prefix.children.set(letter, longer);
+      const longer = extend(prefix, letter);
       see(longer, (repeats ? ended : ended + open) * longer.prior, chance);
     }
   }
 
-  const kept = [...next]
-    .sort(([, a], [, b]) => b.ended + b.open - a.ended - a.open)
-    .slice(0, BEAM_WIDTH);
-  const top = kept[0]![1].ended + kept[0]![1].open;
-  return new Map(
-    kept.map(([prefix, { ended, open }]) => [prefix, { ended: ended / top, open: open / top }]),
-  );
+  const kept = next.sort((a, b) => b.ended + b.open - a.ended - a.open).slice(0, BEAM_WIDTH);
+  const top = kept[0]!.ended + kept[0]!.open;
+  for (const candidate of kept) {
+    candidate.ended /= top;
+    candidate.open /= top;
+  }
+  return kept;
 }
 
 /** Joins jamo into syllables. What is left of a broken syllable is given no chance. */
