@@ -76,18 +76,16 @@ function leadsAway(line: Line, context: Context): boolean {
   );
 }
 
-/** The words of a control are content in a sentence, a step, a message or someone's list. */
+/** The words of a control are content in a sentence, a message or someone's list. */
 function isWordedAsControl(line: Line, context: Context): boolean {
   const { text } = line;
   const { screen } = context;
-  const { left } = context.neighboursOf(line);
-  const isBodyText = !isSmall(line, screen);
-  if (/\p{L}[.!?]$/u.test(text) || (isBodyText && left && isBadge(left.text))) return false;
+  if (/\p{L}[.!?]$/u.test(text)) return false;
   if (isPlainControl(text)) return true;
   const namesAction = (words: string): boolean => isControl(words) || isAppAction(words);
   return (
     namesAction(text) &&
-    !(screen.isChat && isBodyText) &&
+    (!screen.isChat || isSmall(line, screen)) &&
     siblingsOf(line, context).every((sibling) => namesAction(sibling.text))
   );
 }
@@ -120,6 +118,15 @@ function findRail(rows: Row[], { screen }: Context): Line[] {
   return areAside || counts.some(({ text }) => /\p{L}$/u.test(text)) ? counts : [];
 }
 
+/** A step may say what a control does, as in "2  Sign in". Counts are smaller, or have more digits. */
+const isStep = ([badge, words, other]: Row, { screen }: Context): boolean =>
+  badge !== undefined &&
+  words !== undefined &&
+  !other &&
+  isBadge(badge.text) &&
+  !/^\d\d$/.test(badge.text) &&
+  !isSmall(words, screen);
+
 /** Buttons, tabs, counts and what else an app writes around the content. */
 export function findControls(rows: Row[], context: Context): Line[] {
   const areControls = rows.map((row) => isControlRow(row, context));
@@ -138,7 +145,7 @@ export function findControls(rows: Row[], context: Context): Line[] {
       (!areControls[i - 1] || areTableRows(rows[i - 2], rows[i - 1]))) ||
     (areTableRows(rows[i], rows[i + 1]) && !areControls[i + 1]);
   const controls = rows.flatMap((row, i) => {
-    if (row.some(labelsValue)) return [];
+    if (row.some(labelsValue) || isStep(row, context)) return [];
     if (isInTable(i) && !row.some(({ text }) => isCount(text))) return [];
     return areControls[i] ? row : row.filter((line) => isControlLine(line, context));
   });

@@ -1,4 +1,3 @@
-import { bottom } from "../geometry";
 import { isCentered } from "../layout/columns";
 import type { Line, Row } from "../layout/model";
 import type { Context } from "./context";
@@ -12,9 +11,10 @@ import {
   statesValue,
 } from "./wording";
 
-const APP_GRID = { rows: 2, columns: 4, knownNames: 3 };
-/** A lock screen's clock is this large against the span, and ends above this share of the height. */
-const LOCK_CLOCK = { size: 0.12, depth: 0.45 };
+/** The size of its names is a share of the span, at most. */
+const APP_GRID = { rows: 2, columns: 4, knownNames: 3, size: 0.036 };
+/** A lock screen's clock is at least this large, against the span. */
+const LOCK_CLOCK_SIZE = 0.12;
 /** How to unlock is said below this share of the height. */
 const LOCK_HINT_FROM = 0.88;
 const KEYPAD_ROWS = /123|456|789/;
@@ -27,35 +27,33 @@ const DAYS_IN_A_ROW = 5;
 function findAppNames(rows: Row[], { screen }: Context): Line[] {
   const grid = rows.filter((row) => row.length >= APP_GRID.columns);
   const isName = ({ text }: Line): boolean => isLabelLike(text) && !statesValue(text);
-  const known = grid.flat().filter(({ text }) => isDestination(text));
+  const known = grid
+    .flat()
+    .filter(({ text, size }) => size < APP_GRID.size * screen.span && isDestination(text));
   if (grid.length < APP_GRID.rows || known.length < APP_GRID.knownNames) return [];
   const hasProse = rows.flat().some((line) => !isName(line) && line.w > screen.width / 2);
   return (hasProse ? grid.filter((row) => row.every(isName)) : rows).flat().filter(isName);
 }
 
-/** A lock screen's clock with the day next to it. Its notifications are left. */
-function findLockClock(rows: Row[], { screen }: Context): Line[] {
-  const isHugeClock = (line: Line): boolean =>
-    line.size > LOCK_CLOCK.size * screen.span &&
-    bottom(line) < LOCK_CLOCK.depth * screen.height &&
-    isClock(line.text);
-  const i = rows.findIndex((row) => row.some(isHugeClock));
-  if (i < 0) return [];
-  const days = [rows[i - 1], rows[i + 1]].flatMap(
-    (row) => row?.filter(({ text }) => isStamp(text)) ?? [],
-  );
-  // With other text and no day, it is a result that someone kept.
-  const isAlone = rows.every((row, r) => r === i || row.every(({ text }) => isBarWord(text)));
-  const hints =
-    rows
-      .at(-1)
-      ?.filter(
-        (line) =>
-          isCentered(line, screen) &&
-          isLabelLike(line.text) &&
-          line.y > LOCK_HINT_FROM * screen.height,
-      ) ?? [];
-  return days.length > 0 || isAlone ? [...(rows[i] as Row), ...days, ...hints] : [];
+/** A lock screen's clock, its day and how to unlock it. Its notifications are left. */
+function findLockScreen(rows: Row[], { screen }: Context): Line[] {
+  const isHugeClock = ({ text, size }: Line): boolean =>
+    size > LOCK_CLOCK_SIZE * screen.span && text.includes(":") && isClock(text);
+  const isHint = (line: Line): boolean =>
+    line.y > LOCK_HINT_FROM * screen.height && isCentered(line, screen) && isLabelLike(line.text);
+  const at = rows.slice(0, 2).findIndex((row) => row.some(isHugeClock));
+  if (at < 0) return [];
+  const top = rows.slice(0, at + 2).flat();
+  const days = top.filter((line) => !isHugeClock(line) && isStamp(line.text));
+  // Under a heading, or with words and no day, it is a time that someone kept.
+  const isLocked =
+    days.length > 0
+      ? rows
+          .slice(0, at)
+          .flat()
+          .every((line) => days.includes(line))
+      : rows.flat().every((line) => isHugeClock(line) || isBarWord(line.text));
+  return isLocked ? [...top.filter(isHugeClock), ...days, ...rows.flat().filter(isHint)] : [];
 }
 
 /** The keys of a dial pad or a calculator. What was typed is left. */
@@ -102,4 +100,4 @@ function findCalendar(rows: Row[]): Line[] {
 
 /** What the phone's own screens show: apps' names, a clock, keys or the days of a month. */
 export const findLaunchers = (rows: Row[], context: Context): Line[] =>
-  [findAppNames, findLockClock, findKeypad, findCalendar].flatMap((find) => find(rows, context));
+  [findAppNames, findLockScreen, findKeypad, findCalendar].flatMap((find) => find(rows, context));

@@ -78,7 +78,8 @@ function barClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
   const below = under[0]?.[0];
   const isIndented = startOfWords(name) > MARGIN * screen.span;
   const near = under.slice(0, NEAR_ROWS).flat();
-  const isAtMargin = (line: Line): boolean => line.x < MARGIN * screen.span;
+  const isSetInMiddle = (line: Line): boolean =>
+    isCentered(line, screen) && line.x > MARGIN * screen.span;
   const isOutdented = near.every((line) => line.x - x > TWIN.edgeEm * size);
   const hasOwnType = Math.abs(size / screen.bodySize - 1) > TWIN.size;
   const topsHeadline =
@@ -94,11 +95,7 @@ function barClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
     [hasOwnType && (!below || pitchBetween(name, below) > ROOM_EM), 1],
     [topsHeadline, 1],
     [screen.isChat || soundsLikeName(text.replace(ICON_LETTER, "")), 1],
-    [
-      isCentered(name, screen) &&
-        !near.some((line) => isCentered(line, screen) && !isAtMargin(line)),
-      1,
-    ],
+    [isSetInMiddle(name) && !near.some(isSetInMiddle), 1],
   ];
 }
 

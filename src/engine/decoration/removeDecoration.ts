@@ -6,7 +6,7 @@ import type { Size } from "../types";
 import { detach } from "./attachments";
 import { findBottomBars } from "./bottomBars";
 import { removeAccountNames } from "./captions";
-import { findSystemLines, looksLikeChat } from "./chats";
+import { looksLikeChat } from "./chats";
 import type { Context } from "./context";
 import { findControls } from "./controls";
 import { findIcons } from "./icons";
@@ -15,6 +15,7 @@ import { findLaunchers } from "./launcher";
 import { findGarbled, findPictureText } from "./noise";
 import { findOverlays } from "./overlays";
 import { findStamps } from "./stamps";
+import { findSystemLines } from "./systemLines";
 import { findTopBars } from "./topBars";
 
 /** With this many lines of three words or more, they alone set the body's size. */

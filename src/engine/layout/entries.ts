@@ -48,17 +48,12 @@ function findGrids(bands: Band[], screen: Screen): Set<Band> {
 }
 
 function isPair(label: Cell, value: Cell, screen: Screen): boolean {
-  if (
-    isSecondColumn(value, screen) &&
-    isWholeFact(label) &&
-    (isWholeFact(value) || !isOnlyValue(textIn(value)))
-  )
-    return false;
+  const needsLabel = isOnlyValue(textIn(value)) && !isWholeFact(value);
+  if (isSecondColumn(value, screen) && isWholeFact(label) && !needsLabel) return false;
   if (markerOf(textIn(value))?.kind === "step" && !isBrief(value)) return false;
   if (isListed(textIn(label)) && isListed(textIn(value))) return false;
   if (startsWithLabel(textIn(label)) && !textIn(label).endsWith(":") && !hasNumber(value))
     return false;
-
   return isBrief(label) || isOnlyValue(textIn(value));
 }
 

@@ -74,6 +74,14 @@ function isSpacedAsPair(bands: Band[], i: number): boolean {
   );
 }
 
+/** Small type over a few words is their label, unless it is an account's name or they are a title. */
+const captions = (label: Band, value: Band, screen: Screen): boolean =>
+  !screen.isChat &&
+  !textIn(label.flat()).includes("_") &&
+  sizeIn(label) < SMALLER * sizeIn(value) &&
+  sizeIn(value) < LARGER * screen.bodySize &&
+  isBrief(value.flat());
+
 /**
  * The places of the bands that label the band under them: by their words, by smaller type, or as
  * one of several pairs that are spaced alike, of which one has a known label or a figure.
@@ -85,26 +93,16 @@ export function findTiles(bands: Band[], screen: Screen): Set<number> {
   );
   const statesFact = (i: number): boolean =>
     byWords.has(i) || (!screen.isChat && hasValue(textIn(bands[i + 1]?.flat() ?? [])));
-  const isCaptioned = (i: number): boolean => {
-    const [label, value] = [bands[i] as Band, bands[i + 1] as Band];
-    return (
-      !screen.isChat &&
-      !textIn(label.flat()).includes("_") &&
-      sizeIn(label) < SMALLER * sizeIn(value) &&
-      sizeIn(value) < LARGER * screen.bodySize &&
-      isBrief(value.flat())
-    );
-  };
+  const hasCaption = (i: number): boolean =>
+    captions(bands[i] as Band, bands[i + 1] as Band, screen);
   const isSetAlike = (a: number, b: number): boolean =>
     Math.abs(Math.log(sizeIn(bands[a] as Band) / sizeIn(bands[b] as Band))) < SAME_TYPE;
   const runs = splitBefore(
     places.filter((i) => byWords.has(i) || isSpacedAsPair(bands, i)),
     (i, last) => i !== last + 2 || !isSetAlike(i, last) || !isSetAlike(i + 1, last + 1),
   );
-  return new Set([
-    ...byWords,
-    ...runs
-      .filter((run) => run.some(isCaptioned) || (run.length > 1 && run.some(statesFact)))
-      .flat(),
-  ]);
+  const paired = runs.filter(
+    (run) => run.some(hasCaption) || (run.length > 1 && run.some(statesFact)),
+  );
+  return new Set([...byWords, ...paired.flat()]);
 }

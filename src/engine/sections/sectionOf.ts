@@ -9,6 +9,8 @@ import type { Section } from "../types";
 
 /** A label with a value of up to this many characters in all states one plain fact. */
 const LONGEST_FACT = 40;
+/** Warnings are looked for only so far, as some of their patterns look ahead to the end. */
+const LONGEST_SENTENCE = 1000;
 
 const CLAUSE_START = String.raw`(?:^|[,:;–—-] |\b${anyOf(en.clauseOpeners)} )`;
 const CAUTION = new RegExp(
@@ -27,15 +29,14 @@ const HASHTAGS = /^#\p{L}\S*(?: #\S+)+$/u;
 const PHONE_NUMBER =
   /(?:\b0\d{1,2}[- ]\d{3,4}[- ]|\(\d{3}\) ?\d{3}-|\b\d{3}-\d{3}-|\b1[5-8]\d\d-)\d{4}\b/;
 const NUMBER_WORD = /(?:^| )[A-Z]?\d[\d.,/~–-]*(?:[가-힣]{1,3}|[A-Z])?(?: |$)/;
+const CITATION = /^(?:\S{2,30}, [A-Z]\..{0,60}|[가-힣·]{2,14}(?: 외)?)\.? ?\((?:19|20)\d\d\)\. /;
 /** A decimal, a range, or a number with a unit that no table lists. */
 const QUANTITY = new RegExp(
   String.raw`(?:^| )(?:\d+[.~]\d+(?!\d|\.\d)|\d+(?!${anyOf(ko.nameSuffixes)})(?:[가-힣]|[a-zT]\b))`,
 );
 
 /** "Hale, J. (2011). Tides. Harbour Press." is one item, for all its full stops. */
-export const isCitation = (text: string): boolean =>
-  /^[^.]{2,40}(?:\.[^.]{0,20}){0,4}\((?:19|20)\d\d\)\. /.test(text) &&
-  /^\S+,|^[가-힣]{2,4}[ ·(]+(?:외|\d)/.test(text);
+export const isCitation = (text: string): boolean => CITATION.test(text);
 
 const pointsElsewhere = (text: string): boolean =>
   isCitation(text) ||
@@ -58,7 +59,7 @@ export interface Setting {
 
 /** The section of a sentence that is no numbered step. */
 export function sectionOf(text: string, { headingSection, hasCells }: Setting): Section {
-  if (CAUTION.test(text.replaceAll("’", "'"))) return "cautions";
+  if (CAUTION.test(text.slice(0, LONGEST_SENTENCE).replaceAll("’", "'"))) return "cautions";
   if (pointsElsewhere(text)) return "references";
   // A sentence under the ingredients is a remark, and no ingredient.
   const isRemark = headingSection === "conditions" && endsSentence(text);

@@ -26,6 +26,24 @@ describe("left out", () => {
     ],
     "a byline": at(60, 200, "Ravi Brews @ravibrews · 1d"),
     "a comment's footer": spread(500, ["2 hr", "Like", "Reply"], 12),
+    "a footer whose words run together": at(16, 500, "4h Like Reply", 11),
+    "a post's frame with words that are not known": [
+      at(16, 200, "Ravi Rao · Follow", 13),
+      at(16, 500, "Applaud 14 · Comment", 13),
+    ],
+    "tabs after a known one": spread(100, ["전체", "공예", "원예", "요리"]),
+    "a link that acts on the page": at(16, 500, "Manage your booking"),
+    "the counts beside a video": [at(350, 322, "31.7K", 12), at(355, 420, "604", 12)],
+    "an advert in one line": [
+      at(16, 200, "AD 햇사과 산지 직송", 12),
+      at(16, 500, "Sponsored · Switch and save today", 12),
+    ],
+    "the names on a map": [at(70, 150, "솔빛유치원", 9), at(260, 200, "새봄약국", 9)],
+    "lines that a bar or the edge has garbled": [
+      at(16, 700, "mou■tai■s edae had mavke"),
+      at(16, 838, "ak이 J보 1느스", 12),
+    ],
+    "a label whose value is a picture": at(16, 200, "난이도"),
     "an advert": [
       at(70, 500, "Meal kits for $1"),
       at(70, 518, "Delivered daily", 12),
@@ -96,6 +114,11 @@ describe("kept, though it looks like decoration", () => {
     "a code": ["4821"],
     "an offer that begins like a button": ["Save 20%"],
     "a word that stands alone and before an amount": ["eggs", "milk", "eggs 12"],
+    "an amount whose unit is one letter": ["30 g"],
+    "short words with a hyphen": ["Wi-Fi"],
+    "a link's words in a list": ["Print the recipe", "Pack lunch"],
+    "a state among other parts": ["Online · Free"],
+    "an era": ["The town was founded in 79 AD"],
     "one-syllable words": ["토, 일"],
   };
   for (const [name, texts] of Object.entries(lines)) {
@@ -127,6 +150,20 @@ describe("kept, though it looks like decoration", () => {
   test("the wrapped last word of a sentence", () => {
     const lines = ["Pick the photos that you like best and then press", "Save"];
     assert.deepEqual(textsOf(stack(300, lines)), [lines.join(" ")]);
+  });
+
+  test("a control's words as the text of a step", () => {
+    const steps = ["Open the app", "Sign in"];
+    const blocks = steps.flatMap((text, i) => [
+      at(16, 200 + 70 * i, `${i + 1}.`),
+      at(60, 200 + 70 * i, text),
+    ]);
+    assert.deepEqual(textsOf(blocks), steps);
+  });
+
+  test("a list of nothing but the names of apps", () => {
+    const list = ["Tickets", "Camera", "Wallet"];
+    assert.deepEqual(textsOf(stack(300, list)), list);
   });
 
   test("cookies in a recipe", () => {

@@ -41,6 +41,10 @@ describe("paragraphs", () => {
     "before a capital": ["Winning pictures will hang all summer in the Old", "Customs House."],
     "before a digit": ["Cover the pot and let it simmer gently for about", "20 minutes."],
     "after an abbreviation": ["The designs are reviewed by a panel led by Dr.", "Imogen Vale."],
+    "before a number that ends the sentence": [
+      "Please send me your dietary needs by November",
+      "12.",
+    ],
     "in Korean": ["신청서는 학과 사무실에 직접 방문하여 담당 조교에게", "제출해 주세요."],
   };
   for (const [name, lines] of Object.entries(joined)) {
@@ -62,6 +66,17 @@ describe("paragraphs", () => {
   test("centred Korean that its writer broke by hand is one sentence", () => {
     const lines = ["찻잎을 반죽에 그대로 넣어서", "식은 뒤에도", "향이 진하게 남아요"];
     assert.deepEqual(textsOf(stack(300, lines, "center")), [lines.join(" ")]);
+  });
+
+  test("an edge at which several blocks break is a margin, however narrow", () => {
+    const cards = [
+      ["주말마다 열리는 동네 장터 제철", "나물 싸게 사는 방법"],
+      ["겨울철 베란다 화분 관리 필수품", "다섯 가지 모음 정리"],
+    ];
+    assert.deepEqual(
+      textsOf(stack(200, cards[0]), stack(300, cards[1])),
+      cards.map((lines) => lines.join(" ")),
+    );
   });
 
   test("the last syllable of a wrapped sentence is kept", () => {
@@ -115,6 +130,54 @@ describe("labels and values", () => {
       at(210, 320, "Nov 8"),
     ];
     assert.deepEqual(textsOf(blocks), ["Check-in Nov 6", "Checkout Nov 8"]);
+  });
+
+  const pairsOf = (pairs, labelSize) =>
+    pairs.flatMap(([label, value], i) => [
+      at(16, 200 + 56 * i, label, labelSize),
+      at(16, 221 + 56 * i, value),
+    ]);
+
+  test("small type is the label of the words under it", () => {
+    assert.deepEqual(textsOf(pairsOf([["Meeting point", "North gate"]], 12), prose(400)), [
+      "Meeting point North gate",
+      ...PROSE,
+    ]);
+  });
+
+  test("unknown labels pair by their spacing where one of the pairs states a figure", () => {
+    const pairs = [
+      ["접수처", "군청 민원실"],
+      ["보조율", "공사비의 70%"],
+    ];
+    assert.deepEqual(
+      textsOf(pairsOf(pairs)),
+      pairs.map((pair) => pair.join(" ")),
+    );
+  });
+
+  test("a label may stand after an icon", () => {
+    assert.deepEqual(textsOf(at(52, 300, "Protein", 14), at(30, 326, "30 g", 18), prose(400)), [
+      "Protein 30 g",
+      ...PROSE,
+    ]);
+  });
+
+  test("two equal columns are a list after icons, and a table at the margin", () => {
+    const rows = [
+      ["Free parking", "Sea view"],
+      ["Fast wifi", "Washing machine"],
+    ];
+    assert.deepEqual(textsOf(table(200, [44, 220], rows), prose(400)), [...rows.flat(), ...PROSE]);
+    assert.deepEqual(textsOf(table(200, [16, 200], rows), prose(400)), [
+      ...rows.map((row) => row.join(" ")),
+      ...PROSE,
+    ]);
+  });
+
+  test("a step in a second column does not pair with the list beside it", () => {
+    const blocks = [at(16, 300, "Sea salt"), at(150, 300, "1. Boil the potatoes until soft.")];
+    assert.deepEqual(textsOf(blocks), ["Sea salt", "Boil the potatoes until soft."]);
   });
 
   test("two rows of a bill are not taken for tiles", () => {

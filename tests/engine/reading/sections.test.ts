@@ -95,6 +95,31 @@ describe("headings", () => {
   });
 });
 
+describe("sections by general wording", () => {
+  const cases = {
+    cautions: [
+      "Failure to attend will cost you your place.",
+      "you shouldnt take it before bed",
+      "No boots, sticks or balls.",
+      "Cover it or it will dry out.",
+      "재고 상황에 따라 품절될 수 있어요.",
+      "늦으면 입장 못 해요",
+    ],
+    conditions: ["참기름 1.5T", "세율은 쌀 12두였다."],
+    key: [
+      "You will not be disappointed.",
+      "Made with care.",
+      "No problem, see you there",
+      "Swan 50은 요트입니다.",
+    ],
+  };
+  for (const [section, texts] of Object.entries(cases)) {
+    for (const text of texts) {
+      test(`${text} is ${section}`, () => assert.equal(sentencesOf([text])[0].section, section));
+    }
+  }
+});
+
 describe("steps", () => {
   const recipes = {
     English: [

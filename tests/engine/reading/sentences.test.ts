@@ -14,6 +14,9 @@ describe("splitting", () => {
     ["“We must go,” said Mrs. Alder.", "Nobody moved."],
     ["신청 기한은 2027. 2. 19.(금) 17:00입니다.", "단, 휴학생은 제외합니다."],
     ["보폭을 줄이고 나서 많이 좋아졌습니다", "착지할 때 신경 쓰는 것이 핵심입니다"],
+    ["급하게 골라 봤어요ㅋㅋ", "어느 쪽이 더 낫나요?"],
+    ["Kindly reply by March 1.", "ada@example.org"],
+    ["Hale, J. (2011). Tides of the Estuary. Harbour Press."],
     ["주의! 꿀은 아기에게 먹이면 안 돼요"],
   ];
   for (const sentences of paragraphs) {

@@ -20,6 +20,22 @@ test("a poster's title is whole, however it is broken", () => {
   assert.deepEqual(read(lines, prose(400)).titles, ["2027 가람시 자전거 안전 슬로건 공모전"]);
 });
 
+test("a logo or a form's name gives way to the subject", () => {
+  const { titles } = read(
+    at("center", 130, "알림장", 34),
+    at("center", 190, "가을 소풍 준비물 안내", 20),
+    prose(300),
+  );
+  assert.equal(titles[0], "가을 소풍 준비물 안내");
+});
+
+test("a title may be a sentence, and follow the seller's row", () => {
+  const seller = [at(48, 150, "솔방울"), at("right", 150, "우수 판매자")];
+  assert.deepEqual(read(seller, at(16, 210, "원목 책상 팝니다", 18), prose(300)).titles, [
+    "원목 책상 팝니다",
+  ]);
+});
+
 test("a caption names its post, without the account's name", () => {
   const { titles } = read(
     at(56, 120, "jachwi_table"),

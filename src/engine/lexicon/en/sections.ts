@@ -33,7 +33,7 @@ export const cautionOpenings = wordList(`
   never(?! (?:mind|\\w+ed|\\w+[^s]s|worn|been)\\b), avoid, careful, important,
   (?:please )?note(?::| that), please note, nb, n\\.b, attention, be aware,
   too (?:much|many|little|long|hot),
-  no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more|longer|matter|doubt|\\S*fees?|added|artificial|extra|hidden|experience|charge|cost|purchase|sign))(?= \\w+.*(?:please|allowed|permitted|after|before|until|without|during|inside|on site| (?:on|in|at) the | or |\\x2c))
+  no(?! (?:problem|worries|need|idea|one|thanks|rush|way|more|longer|matter|doubt|\\S*fees?|added|artificial|extra|hidden|experience|charge|cost|purchase|sign))(?= .*(?:please|allowed|permitted|after|before|until|without|during|inside|on site| (?:on|in|at) the | or |\\x2c))
 `);
 
 /** Patterns. How a line that names a source begins. */

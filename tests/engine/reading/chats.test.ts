@@ -1,0 +1,62 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import { at, LEADING, PROSE, prose, stack, textsOf } from "./screen";
+
+const field = at(50, 800, "Message");
+const chatOf = (messages) => [...messages.map((text, i) => at(60, 150 + 45 * i, text)), field];
+
+test("a chat without clocks is known by its sent messages, and wraps in its narrow bubbles", () => {
+  const lines = ["the landlord said the rent goes", "down if we sign"];
+  const sent = [at("right", 300, "by how much"), at("right", 350, "and from when")];
+  assert.deepEqual(textsOf(stack(200, lines, 60), sent), [
+    lines.join(" "),
+    "by how much",
+    "and from when",
+  ]);
+});
+
+test("greetings, thanks and laughter are left out", () => {
+  const messages = ["ㅋㅋㅋ", "오 대박 고마워", "ok thanks!", "hahaha", "안녕하세요~"];
+  assert.deepEqual(textsOf(chatOf(messages)), []);
+});
+
+test("an answer, and anything more than small talk, is kept", () => {
+  const messages = [
+    "네 감사합니다",
+    "ㅇㅇ",
+    "ok",
+    "no thanks",
+    "thanks, 7pm works",
+    "감사 결과",
+    "done",
+  ];
+  assert.deepEqual(textsOf(chatOf(messages)), messages);
+});
+
+test("thanks outside a chat are kept", () => {
+  assert.deepEqual(textsOf(prose(200), at(16, 400, "Thanks!")), [...PROSE, "Thanks!"]);
+});
+
+test("what the app says between messages is left out, unless it has a date or an amount", () => {
+  const system = ["Member Ada (ada@example.org) was", "added by you."].map((text, i) =>
+    at("center", 400 + i * LEADING, text, 14),
+  );
+  const paid = at("center", 500, "You paid $12.50", 12);
+  assert.deepEqual(textsOf(chatOf(PROSE), system, paid), [...PROSE, paid.text]);
+});
+
+test("the button of a card is left out", () => {
+  assert.deepEqual(textsOf(chatOf(PROSE), at(140, 400, "예약 확인하기")), PROSE);
+});
+
+test("a small clock that was read as the first words of a message is left out", () => {
+  const words = [
+    at(198, 402, "오후", 10),
+    at(219, 402, "6:15", 10),
+    at(250, 400, "내일", 15),
+    at(282, 400, "출발해", 15),
+  ];
+  const block = { ...at(198, 400, "오후 6:15 내일 출발해"), w: 125, words };
+  assert.deepEqual(textsOf(chatOf(PROSE), block), [...PROSE, "내일 출발해"]);
+});
