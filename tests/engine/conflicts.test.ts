@@ -60,6 +60,14 @@ test("a list within one screenshot or one scrolled page is no conflict", () => {
   );
 });
 
+test("sentences that draw a contrast, or use part of an ingredient, are no conflict", () => {
+  for (const lines of [
+    ["It takes 20 minutes by bus.", "It takes 30 minutes on foot."],
+    ["Sugar 60 g", "Butter, softened", "1. Beat in 40 g of the sugar."],
+  ])
+    assert.deepEqual(marked(documentOf(lines)), []);
+});
+
 test("a correction within one chat is a conflict", () => {
   const lines = ["We start at 7pm", "Actually we start at 8pm"];
   assert.deepEqual(marked(documentOf(lines)), lines);

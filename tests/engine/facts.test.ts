@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { describeFact } from "../../src/engine/facts/describeFact";
+import { describeFact, valueWordsOf } from "../../src/engine/facts/describeFact";
 import { keyFact } from "../../src/engine/facts/keyFact";
 import { changed, documentOf } from "./readings";
 
@@ -43,6 +43,13 @@ test("a bare value takes its label from the heading", () => {
 test("a sentence without a value states no fact", () => {
   for (const text of ["", "The deadline is near.", "Where I live, rules differ.", "장소 안내"])
     assert.equal(describeFact(text), null, text);
+});
+
+test("a conflict shows the words of the disputed value", () => {
+  const wordsOf = (...screenshots) => documentOf(...screenshots).map(valueWordsOf);
+  const row = ["Deadline 8 May · Entry £12"];
+  assert.deepEqual(wordsOf(row, ["Extended to 15 May"]), ["8 May", "15 May"]);
+  assert.deepEqual(wordsOf(row, ["entry has gone up to 15"]), ["£12", "15"]);
 });
 
 test("the key fact is the deadline, then a price, then the opening sentence", () => {

@@ -190,6 +190,12 @@ test("one title joins, however little else the screenshots share", async () => {
   for (const [first, second] of pairs) assert.ok(await joins(first, second), first[0]);
 });
 
+test("a brief notice joins its copy with another date, but a receipt not one with another sum", async () => {
+  assert.ok(await joins(["Contest", "Deadline 3/10"], ["Contest", "Deadline 3/15"]));
+  assert.ok(await joins(["공모전 안내", "마감 3/10"], ["공모전 안내", "마감 3/15"]));
+  assert.ok(!(await joins(["Receipt", "Paid $5 on 3/10"], ["Receipt", "Paid $9 on 3/15"])));
+});
+
 test("part of a name joins with a shared code or an unusual sum", async () => {
   const booking = ["# Glen Orrin Lodge", "Check-in Fri 13 Nov", "Total price £276.00"];
   assert.ok(

@@ -52,7 +52,9 @@ function bestMatches(links: Link[]): Link[] {
     for (const [rival, link] of linksOf.get(claim) ?? []) {
       if (link.agrees || link.points < points || rival === match || matchLinks?.has(rival))
         continue;
-      if (link.points > points || (shareSource(rival, match) && differ(rival, match))) return true;
+      if (shareSource(rival, match) && differ(rival, match)) return true;
+      // Several sources may dispute one row, but a remark is about one thing.
+      if (link.points > points && !claim.statement.isRow) return true;
     }
     return false;
   }
@@ -69,10 +71,8 @@ function withEachItemOnce(groups: Claim[][]): Claim[][] {
     const free = [...new Map(group.map((claim) => [claim.item, claim])).values()].filter(
       ({ item }) => !taken.has(item),
     );
-    if (
-      !free.some((claim) => free.slice(0, RIVALS_OF_FAMILY).some((other) => differ(claim, other)))
-    )
-      return [];
+    const sample = free.slice(0, RIVALS_OF_FAMILY);
+    if (!free.some((claim) => sample.some((other) => differ(claim, other)))) return [];
     for (const { item } of free) taken.add(item);
     return [free];
   });

@@ -22,15 +22,22 @@ const PLAIN_LABELS = new Set<KnownLabel | null>([
 const EVERYDAY_FAMILY =
   /^(?:moment|code|%|[A-Z]{3}|g|oz|ml|fl\.oz|cup|tsp|mm|inch|min|day|month|piece|large|small|medium)$/;
 
+export const hasRareUnit = ({ known, family }: Claim): boolean =>
+  known === null && !EVERYDAY_FAMILY.test(family);
+
 /** Whether many things on one page can have the claim's label, unlike a deadline or a prize. */
 export const hasPlainLabel = ({ known }: Claim): boolean => PLAIN_LABELS.has(known);
 
 /** News of a change is often brief, and leaves out what the first source spelled out. */
 const isBriefNews = (claim: Claim): boolean => claim.isChange && hasPlainLabel(claim);
 
+/** A period has an end, which may be given on its own. */
+const isEndOf = (end: Claim, period: Claim): boolean =>
+  end.known === "endTime" && period.normalized.includes("~");
+
 function knownPoints(a: Claim, b: Claim): number {
   const [ours, theirs] = [a.known, b.known];
-  if (!ours && !theirs) return EVERYDAY_FAMILY.test(a.family) ? 1 : 3;
+  if (!ours && !theirs) return hasRareUnit(a) ? 3 : 1;
   if (!ours || !theirs) {
     const [labelled, other] = ours ? [a, b] : [b, a];
     return hasPlainLabel(labelled) || other.isChange ? 2 : 1;
@@ -40,6 +47,7 @@ function knownPoints(a: Claim, b: Claim): number {
     RELATED_LABELS.some((pair) => pair.includes(ours) && pair.includes(theirs))
   )
     return 3;
+  if (isEndOf(a, b) || isEndOf(b, a)) return 2;
   return isBriefNews(a) || isBriefNews(b) ? 0 : -Infinity;
 }
 

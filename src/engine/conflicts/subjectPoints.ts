@@ -1,11 +1,20 @@
 import { mentions } from "../topics/stems";
 import { type Claim, searchableOf } from "./claims";
-import { hasPlainLabel } from "./labelPoints";
+import { hasPlainLabel, hasRareUnit } from "./labelPoints";
 import type { Sources } from "./sources";
 
-function countFound(stems: string[], { item }: Claim): number {
-  const searchable = searchableOf(item.text);
-  return stems.filter((stem) => mentions(searchable, stem)).length;
+export const SUBJECT_POINTS = {
+  same: 4,
+  included: 3,
+  related: 2,
+  likely: 1,
+  unknown: 0,
+  other: -2,
+};
+
+function countFound({ statement }: Claim, other: Claim): number {
+  const searchable = searchableOf(other.item.text);
+  return statement.subject.filter((stem) => mentions(searchable, stem)).length;
 }
 
 /** A lone Korean syllable is found in too many words. */
@@ -14,30 +23,42 @@ const sharesContext = ({ statement }: Claim, other: Claim): boolean =>
     (stem) => stem.length > 1 && mentions(searchableOf(other.item.text), stem),
   );
 
-const isNewsy = ({ novelty }: Claim): boolean => novelty === "change" || novelty === "hint";
+const areRelated = (a: Claim, b: Claim): boolean => sharesContext(a, b) || sharesContext(b, a);
 
-/** What the claims' words say for their being about one thing, from -2 to 4. */
+const isNews = ({ novelty }: Claim): boolean => novelty === "change" || novelty === "hint";
+
+function withTwoSubjects(brief: Claim, full: Claim): number {
+  // Two rows that differ by a word, such as Latte and Iced latte, are two things.
+  if ([brief, full].every((claim) => claim.statement.isRow && !isNews(claim)))
+    return SUBJECT_POINTS.other;
+  const found = countFound(brief, full);
+  if (found === brief.statement.subject.length) return SUBJECT_POINTS.included;
+  if (brief.isChange || full.isChange)
+    return areRelated(brief, full) ? SUBJECT_POINTS.related : SUBJECT_POINTS.unknown;
+  return found + countFound(full, brief) > 0 || (hasRareUnit(brief) && hasRareUnit(full))
+    ? SUBJECT_POINTS.likely
+    : SUBJECT_POINTS.other;
+}
+
+/** A claim without a subject means its page's, and the other claim may be naming that page. */
+function withOneSubject(bare: Claim, full: Claim, sources: Sources): number {
+  if (areRelated(bare, full)) return SUBJECT_POINTS.related;
+  const { subject, isOutright, isRow } = full.statement;
+  if (subject.length === 0)
+    return bare.known || full.known ? SUBJECT_POINTS.likely : SUBJECT_POINTS.related;
+  const isOneOfAKind = isOutright || (!isRow && !hasPlainLabel(full) && bare.known === full.known);
+  return Math.max(
+    isOneOfAKind || isNews(bare) ? SUBJECT_POINTS.likely : SUBJECT_POINTS.unknown,
+    Math.min(SUBJECT_POINTS.related, sources.countMentions(bare, subject)),
+  );
+}
+
+/** What the claims' own words say for their being about one thing. */
 export function subjectPoints(a: Claim, b: Claim, sources: Sources): number {
   const [brief, full] = a.statement.subject.length <= b.statement.subject.length ? [a, b] : [b, a];
-  const [briefSubject, fullSubject] = [brief.statement.subject, full.statement.subject];
-  const isNews = a.isChange || b.isChange;
-  const fullFound = countFound(fullSubject, brief);
-  if (fullFound > 0 && fullFound === fullSubject.length) return 4;
-  const areRows = a.statement.isRow && b.statement.isRow;
-  // Two rows that differ by a word, such as Latte and Iced latte, are two things.
-  if (briefSubject.length > 0 && areRows && !isNewsy(a) && !isNewsy(b)) return -2;
-  const briefFound = countFound(briefSubject, full);
-  if (briefFound > 0 && briefFound === briefSubject.length) return 3;
-  const areRelated = sharesContext(a, b) || sharesContext(b, a);
-  if (areRelated && (isNews || briefSubject.length === 0)) return 2;
-  if (briefSubject.length > 0) return briefFound + fullFound > 0 ? 1 : isNews ? 0 : -2;
-  if (fullSubject.length === 0) return a.known || b.known ? 1 : 2;
-  // One side names no subject, and so means its page's. The other may be naming that page.
-  const isOneOfAKind =
-    full.statement.isOutright ||
-    (!full.statement.isRow && !hasPlainLabel(full) && a.known === b.known);
-  return Math.max(
-    Number(isOneOfAKind || isNewsy(brief)),
-    Math.min(2, sources.countMentions(brief, fullSubject)),
-  );
+  const { length } = full.statement.subject;
+  if (length > 0 && countFound(full, brief) === length) return SUBJECT_POINTS.same;
+  return brief.statement.subject.length > 0
+    ? withTwoSubjects(brief, full)
+    : withOneSubject(brief, full, sources);
 }

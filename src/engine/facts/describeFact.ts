@@ -1,3 +1,4 @@
+import type { Item } from "../types";
 import { labelFor } from "./labels";
 import { readStatements } from "./readStatements";
 
@@ -21,4 +22,14 @@ export function describeFact(text: string, heading?: string | null): Fact | null
   if (!statement) return null;
   const { value, start, end } = statement;
   return { label: labelFor(statement), value, start, end };
+}
+
+/** The words of the item's value. In a sentence with several, a conflict may be about any of them. */
+export function valueWordsOf({ text, value }: Pick<Item, "text" | "value">): string | null {
+  const statements = readStatements(text);
+  // A bare figure is stored with its rival's unit.
+  const statement =
+    statements.find((candidate) => candidate.value === value) ??
+    statements.find(({ isFaint }) => isFaint);
+  return statement ? text.slice(statement.start, statement.end) : null;
 }

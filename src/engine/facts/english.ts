@@ -27,10 +27,10 @@ export const ENGLISH: FactWords = {
     prize: "prizes?|awards?|winners?(?: gets?| receives?)?|wins?|grants?|funding|stipend",
     fee: "fees?|entry|admission|tickets?|dues|tuition|registration|to (?:enter|join)",
     price:
-      "price[sd]?|costs?|paid|asking|go for|yours for|sells?|selling|going for|on sale|charg(?:es?|ing)|listed",
+      "price[sd]?|costs?|paid|asking|go for|yours for|sells?|selling|going for|on sale|charg(?:e[sd]?|ing)|billed|listed",
     capacity:
       "capacity|limit(?:ed)?|cap(?:ped)?|max(?:imum)?|(?:party|class|team|group) size|room for|spots|places|seats",
-    duration: "duration|takes?|lasts?|time|length|runtime|long",
+    duration: "duration|takes?|took|lasts?|time|length|runtime|long",
   },
   suffixes: { discount: "off" },
   tiers: {
@@ -48,13 +48,14 @@ export const ENGLISH: FactWords = {
     weekend: "weekends?",
     weekday: "weekdays?",
     yearly: "annual(?:ly)?|yearly|(?:per|a) year",
-    total: "(?:sub)?total|altogether",
+    total: "(?:sub)?total(?! time)|altogether",
     refund: "refunds?|cancel(?:lations?)?",
+    past: "last (?:year|time|season)|used to|old",
     threshold: "(?:orders?|spend) (?:over|above)|minimum (?:order|spend)",
     extra: "spare|extra|additional|replacement|used|refurbished|second-?hand",
   },
   fillers:
-    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?|one|two|three|four|five|things|tho|estimated?|expected|forward",
+    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?|one|two|three|four|five|things|tho|kindly|pls|plz|estimated?|expected|forward",
   synonyms: [
     "weight weighs weigh heavy",
     "capacity holds hold fits volume",
@@ -78,8 +79,8 @@ export const ENGLISH: FactWords = {
   clauseBreaks:
     "\\b(?:and|but|so(?! far)|because|since|though|although|which|that|if|said|says|say|think|heard|told \\w+|confirmed|due to|while)\\b",
   asides:
-    "^.*\\b(?:it|them|mine|ours|these|this one)\\b|\\b(?:i|we|you|they|he|she|there)(?:['’]\\w+)?(?: (?:can|could|will|have|had|are|just|only|also|all|now|actually|must|need to|have to|should))* \\w+|^(?:just )?(?:\\w+ed|got|bought|saw|found)(?= (?:a|an|the|my|one|for|up|at)\\b)|\\b(?:on|at|from) (?:the )?\\w+ (?=is|are|for|$)",
-  prose: "\\b(?:is|are|was|be|it|i|we|you|they|the|at)\\b|['’]s |[a-z]{3}[.!]$",
+    "^.*\\b(?:it|them|mine|ours|these|this one)\\b|\\b(?:i|we|you|they|he|she|there)(?:['’]\\w+)?(?: (?:can|could|will|have|had|are|was|were|got|just|only|also|all|now|actually|must|need to|have to|should))* \\w+|^(?:just )?(?:\\w+ed|got|bought|saw|found)(?= (?:a|an|the|my|one|for|up|at)\\b)|\\b(?:on|at|from) (?:the )?\\w+ (?=is|are|for|$)",
+  prose: "\\b(?:is|are|was|be|it|i|we|you|they|the|at|me|my|mine)\\b|['’]s |[a-z]{3}[.!]$",
   outright: "\\b(?:price|date|time) (?:is|will be)(?: now)?",
   subjectFollows: "(?: each)? (?:for|of) ",
   beforeChangedRange:
@@ -87,12 +88,12 @@ export const ENGLISH: FactWords = {
   momentJoints: "at|on|from|by",
   nameFillers: "'s\\b|\\bthe\\b",
   change:
-    "(?<!(?:book|order|apply|shop|buy|register|enter|join|call|for|by|until|available|out|can|right) |^)now|^now(?= (?:it|they|we|the|only|just|\\W?\\d))|running (?:late|behind)|won['’]t (?:\\w+ ){1,3}until|moved|moving|changed|changing|change of \\w+|(?:date|time|price|room|venue|gate|schedule) change|push(?:ed|ing)|bump(?:ed|ing)|shift(?:ed|ing)|slipped|extend(?:ed|ing)|extension|postponed|re(?:scheduled|booked|timed|located|vised)|delayed|(?:brought|pulled|put) (?:\\w+ )?(?:forward|back|up)|switch(?:ed|ing)|swapped|updated?|correct(?:ion|ed)|amended|adjusted|typo|misprint|mistake|wrong|outdated|out of date|(?:scratch|make) that|make it|my bad|i meant|actually|instead|after all|no longer|any ?more|(?:went|gone|going|goes|came|come|marked) (?:up|down)|(?:up|down) from|down to|dropped|fell|fallen|rose|risen|rising|jumped|hiked|raised|lowered|reduced|slashed|knocked|increased|decreased|doubled|halved|upped|shortened|expanded|new (?:\\w+ )?(?:date|time|deadline|price|rate|fee|venue|location|total|limit|hours|code)",
+    "(?<!(?:book|order|apply|shop|buy|register|enter|join|call|for|by|until|available|out|can|right) |^)now|^now(?= (?:it|they|we|the|only|just|\\W?\\d))|running (?:late|behind)|won['’]t (?:\\w+ ){1,3}until|moved|moving|changed|changing|change of \\w+|(?:date|time|price|room|venue|gate|schedule) change|push(?:ed|ing)|bump(?:ed|ing)|shift(?:ed|ing)|slipped|extend(?:ed|ing)|extension|postponed|re(?:scheduled|booked|timed|located|vised)|delayed|(?:brought|pulled|put) (?:\\w+ )?(?:forward|back|up)|switch(?:ed|ing)|swapped|updated?|correct(?:ion|ed)|amended|adjusted|typo|misprint|mistake|wrong|outdated|out of date|(?:scratch|make) that|make it|my bad|i meant|actually|instead|after all|no longer|any ?more|(?:went|gone|going|goes|came|come|marked) (?:up|down)|(?:up|down) from|down to|dropped|fell|fallen|won['’]t be \\w+ before|rose|risen|rising|jumped|hiked|raised|lowered|reduced|slashed|knocked|increased|decreased|doubled|halved|upped|shortened|expanded|new (?:\\w+ )?(?:date|time|deadline|price|rate|fee|venue|location|total|limit|hours|code)",
   beforeNewValue:
     "\\b(?:(?!limited|capped|restricted)\\w{2,}ed|move|push|bump|shift|change|switch|extend|drop|cut|knock|lower|raise|rises?|brings?|brought|back|forward|it up)\\b(?:(?! from )[^,\\d]){0,30}(?<!ed up) to(?: only| just| about)?",
   hint: "new|apparently|turns? out|turned out|says?|said|told|heard|according|quoted|checked|called|rang|heads up|fyi|btw|really|in fact|ended up|more like|closer to|today|this (?:year|time|morning)",
   noChange:
-    "^\\W*(?:last )?(?:updated|revised)(?: on)?\\W*$|still|so far|i['’](?:m|ll)(?! (?:afraid|sorry|told|asking|let|do|take|sell))|i \\w+ my|for (?:the )?(?:two|both)|same as|unchanged|(?:stays?|remains?)(?! open)|as (?:planned|before|usual)|(?:not|n['’]t|never|no) (?:been )?(?:chang|mov|go)\\w+|(?:may|can|could|might) be \\w+ed",
+    "^\\W*(?:last )?(?:updated|revised)(?: on)?\\W*$|still|so far|(?:be|get) there by|(?:booked|bought|ordered|sent|posted) (?:it|them|mine) on|i['’](?:m|ll)(?! (?:afraid|sorry|told|asking|let|do|take|sell))|i \\w+ my|for (?:the )?(?:two|both)|same as|unchanged|(?:stays?|remains?)(?! open)|as (?:planned|before|usual)|(?:not|n['’]t|never|no) (?:been )?(?:chang|mov|go)\\w+|(?:may|can|could|might) be \\w+ed",
   beforeDifference: "\\b(?:by|another|an extra|save[sd]?)",
   afterDifference: " (?:more|less|later|earlier|late|early|longer|shorter|cheaper|ago)\\b",
   beforeFigure:
@@ -109,7 +110,7 @@ export const ENGLISH: FactWords = {
   ],
   meetingPlaces: [
     "\\b[Mm]eet(?: up| us| me)? (?:at|in|outside|by) the (?<value>[a-z]+(?: (?!at|on|in|if|for|and|to|instead|now)[a-z]+)?)",
-    `\\b(?:[Mm]eet(?:ing)?(?: up| us| me)?|held|takes? place|happening|hosted|(?:[Ii]t|[Ww]e)(?:['’]s|['’]re| is| are| will be|['’]ll be))(?: now| actually)? (?:at|in|outside) (?:the )?${PLACE_NAME}`,
+    `\\b(?:[Mm]eet(?:ing)?(?: up| us| me)?|held|takes? place|happening|[Hh]osted|(?:[Ii]t|[Ww]e)(?:['’]s|['’]re| is| are| will be|['’]ll be))(?: now| actually)? (?:at|in|outside) (?:the )?${PLACE_NAME}`,
   ],
   passingPlaces: [
     `(?:^\\W{0,3}(?=(?:[A-Z]\\S* )*${PLACE_KIND})(?!The )|\\b(?:at|in|to|use|using) (?:the )?)${PLACE_OF_A_KIND}`,

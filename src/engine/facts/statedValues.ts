@@ -125,6 +125,7 @@ const isDifference = ({ measure, start, end }: StatedValue, text: string): boole
 export function statedValues(text: string): StatedValues {
   const found = findValues(text);
   const values: StatedValue[] = [];
+  // What was read as a day of the month may still be a span of days.
   const spans: StatedValue[] = [];
   const replaced: StatedValue[] = [];
   for (const written of found) {

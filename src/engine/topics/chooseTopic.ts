@@ -63,21 +63,24 @@ function ranked(
       frequencies,
     ),
   }));
-  // A sibling's untitled scrolls and chats are a sibling's too.
-  const siblings = new Set(
-    weighed
-      .filter(({ evidence }) => evidence.areRivals)
-      .map(({ candidate }) => candidate.document.id),
-  );
+  const rivals = weighed
+    .filter(({ evidence }) => evidence.areRivals)
+    .map(({ candidate }) => candidate);
+  // A sibling's untitled scrolls and chats are a sibling's too, and so is all of a document that it names.
+  const isOfSibling = (candidate: Candidate): boolean =>
+    rivals.some(
+      (rival) =>
+        rival === candidate ||
+        (rival.document.id === candidate.document.id &&
+          (!candidate.profile.subject.isTitled ||
+            rival.profile.subject.terms.join() === rival.document.topicTerms.join())),
+    );
   return weighed
     .map(({ candidate, evidence }) => {
       const other = candidate.profile;
-      const isSibling = other.subject.isTitled
-        ? evidence.areRivals
-        : siblings.has(candidate.document.id);
       const score = Math.max(
         continuationScore(evidence, profile, other, capturedAt - candidate.capturedAt),
-        isSibling
+        isOfSibling(candidate)
           ? 0
           : Math.max(mentionScore(evidence), coincidenceScore(evidence, profile, other)),
       );

@@ -1,4 +1,5 @@
 import { isMisreadOf, joinAtOverlap, keyOf } from "../merge/wording";
+import { isDay } from "./particulars";
 import { type Line, type Profile, STRAY_LINES } from "./profile";
 
 /** How two screenshots lie on one page. */
@@ -72,11 +73,21 @@ function cutLetters(upper: Profile, lower: Profile): number {
   return letters >= SHORTEST_CUT ? letters : 0;
 }
 
+/** One heading and the same words, with nothing but the dates changed. */
+const isRedated = (a: Profile, b: Profile): boolean =>
+  a.lines[0]?.hash === b.lines[0]?.hash &&
+  a.sentences.length > 1 &&
+  [...a.sentences, ...a.details].join() === [...b.sentences, ...b.details].join() &&
+  a.particulars.some(isDay) &&
+  a.particulars.every((particular) => isDay(particular) || b.particulars.includes(particular));
+
 /** Lines that only look alike count just for screenshots of one sitting. */
 export function overlapOf(a: Profile, b: Profile, isOneSitting: boolean): Overlap {
   const shared = sharedLines(a, b, false).reduce((sum, line) => sum + line.length, 0);
   return {
     scrolled: Math.max(scrolledLetters(a, b, isOneSitting), scrolledLetters(b, a, isOneSitting)),
-    repeated: shared / Math.max(SHORTEST_PAGE, Math.min(lettersIn(a.lines), lettersIn(b.lines))),
+    repeated: isRedated(a, b)
+      ? 1
+      : shared / Math.max(SHORTEST_PAGE, Math.min(lettersIn(a.lines), lettersIn(b.lines))),
   };
 }

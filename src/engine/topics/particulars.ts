@@ -49,6 +49,8 @@ export function particularsOf({ text, section }: Sentence): string[] {
   ];
 }
 
+export const isDay = (particular: string): boolean => /^\d\d-\d\d$/.test(particular);
+
 export const isCode = (particular: string): boolean => particular.startsWith("#");
 
 /** How much it says that two screenshots give this particular, its rarity in the library aside. */

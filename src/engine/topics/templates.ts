@@ -21,7 +21,7 @@ function couldBeMisread(word: string, other: string): boolean {
   return Math.max(a.length, b.length) - start - end <= MISREAD_LETTERS;
 }
 
-const namesIn = (stems: string[], other: Side): string[] =>
+const ownWords = (stems: string[], other: Side): string[] =>
   stems.filter((stem) => !/^\d/.test(stem) && !mentions(other.searchable, stem));
 
 const sharesFrame = (a: string[], b: string[]): boolean =>
@@ -54,8 +54,8 @@ function twinsOf(ours: string[], theirs: string[]): Twins[] {
 }
 
 function countOtherNames({ ours, theirs, areFramed }: Twins, a: Side, b: Side): number {
-  const theirNames = namesIn(theirs, a);
-  const ourNames = namesIn(ours, b).filter(
+  const theirNames = ownWords(theirs, a);
+  const ourNames = ownWords(ours, b).filter(
     (stem) => !theirNames.some((name) => couldBeMisread(stem, name)),
   );
   // Under a title, a name of several words is still one change.

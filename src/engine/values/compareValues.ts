@@ -110,14 +110,17 @@ function facetGap(a: Facet, b: Facet): number {
   return isWithin ? GAP.same : Math.min(fromGap, toGap);
 }
 
-/** How far apart two values are in what both state: a date without a year fits any year. Null if that is nothing. */
+/**
+ * How far apart two values are in the first thing that differs: the day, or else the hour. Only what
+ * both state counts, so a date without a year fits any year. Null if that is nothing.
+ */
 export function gapBetween(a: ParsedValue, b: ParsedValue): number | null {
-  let widest: number | null = null;
+  let gap: number | null = null;
   for (const facet of a) {
     const other = b.find(({ dimension }) => dimension === facet.dimension);
-    if (other) widest = Math.max(widest ?? GAP.same, facetGap(facet, other));
+    if (other) gap ||= facetGap(facet, other);
   }
-  return widest;
+  return gap;
 }
 
 export function compareValues(a: ParsedValue, b: ParsedValue): "same" | "different" | null {
