@@ -1,6 +1,6 @@
 import { centerY, right } from "../geometry";
 import type { Line, Row, Screen } from "../layout/model";
-import { areStacked } from "../layout/neighbours";
+import { areStacked, shareLeftEdge } from "../layout/neighbours";
 import { isSmall } from "./context";
 import { isAtTop } from "./statusBar";
 import {
@@ -37,12 +37,14 @@ function countSentMessages(rows: Row[], screen: Screen): number {
   const worded = rows.map((row) => row.filter((line) => !isSmall(line, screen)));
   if (worded.flat().some((line) => isLeft(line) && right(line) > FULL_WIDTH * screen.width))
     return 0;
-  return worded.filter(([line, other], i) => {
+  const sent = worded.flatMap(([line, other], i) => {
     const above = worded[i - 1]?.at(-1);
-    if (!line || other || isLeft(line) || !isRight(line)) return false;
+    if (!line || other || isLeft(line) || !isRight(line)) return [];
     const isWrapped = above !== undefined && isRight(above) && areStacked(above, line);
-    return !isWrapped && /\p{L}{2}/u.test(line.text) && !isBarWord(line.text);
-  }).length;
+    return !isWrapped && /\p{L}{2}/u.test(line.text) && !isBarWord(line.text) ? [line] : [];
+  });
+  // Bubbles begin where their length puts them, and an indented column at one edge.
+  return sent.filter((line, i) => i === 0 || !shareLeftEdge(line, sent[i - 1] as Line)).length;
 }
 
 /** A chat has small clocks by its messages, or else no headline and a field or sent messages. */

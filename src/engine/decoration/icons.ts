@@ -41,7 +41,7 @@ function isIcon(line: Line, context: Context): boolean {
   if (line.size < tiny) {
     // The width of "1" says little of its size, but a dashed border is read as one over another.
     const isRepeated = [above, below].some((other) => other?.text === line.text);
-    return !isBadge(line.text) || line.h < tiny || isRepeated;
+    return !/^1[.)]?$/.test(line.text) || line.h < tiny || isRepeated;
   }
   if (/^[①-⑳]$/.test(line.text)) return line.size > LARGEST_BADGE * bodySize;
   const text = textOf(withoutBullet(line.tokens));

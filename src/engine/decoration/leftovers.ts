@@ -62,7 +62,7 @@ const isBareLabel = (entry: Entry, nearby: Entry[]): boolean =>
   entry.cells.length === 1 &&
   entry.tokens.length === 1 &&
   namesFact(entry.text) &&
-  !nearby.some((other) => other.y > entry.y && hasValue(other.text)) &&
+  !hasValue(nearby.find((other) => other.y > entry.y)?.text ?? "") &&
   nearby.every(
     (other) => Math.max(other.y - bottom(entry), entry.y - bottom(other)) > APART_EM * entry.size,
   );

@@ -1,22 +1,14 @@
 import { right } from "../geometry";
 import { type Clue, weigh } from "../layout/clues";
 import { isCentered } from "../layout/columns";
-import { startsWithLabel } from "../layout/labels";
+import { hasValue, startsWithLabel } from "../layout/labels";
 import { isListed } from "../layout/markers";
 import type { Line, Row, Screen } from "../layout/model";
-import { areStacked, pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
+import { pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
 import { knownHeadingOf } from "../sections/headings";
 import { endsSentence } from "../sentences/grammar";
-import {
-  isBarWord,
-  isClock,
-  isCount,
-  isPhotoNumber,
-  isStamp,
-  soundsLikeName,
-  statesValue,
-} from "./wording";
+import { isBarWord, isClock, isCount, isPhotoNumber, isStamp, soundsLikeName } from "./wording";
 
 /** The weight of clues at which a row is taken for a bar. */
 const BAR_WEIGHT = 2;
@@ -38,6 +30,8 @@ const CELL_GAP_EM = 1.5;
 const NEAR_ROWS = 6;
 /** A heading stands closer over its text than this. */
 const ROOM_EM = 2.2;
+/** The next line of a text, or the value under a label, stands closer than this. */
+const RUN_ON_EM = 1.9;
 
 const BAR_ICON = /^[‹←☰≡✕<〈]+[{(]? ?| [☰≡⋮]$/g;
 const ICON_LETTER = /^[QOX=•ㄱ-ㅣ] /;
@@ -105,20 +99,22 @@ function contentClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[
   const isLogo = /^(?:\S )?[a-z]+$/i.test(text) && startOfWords(name) > MARGIN * screen.span;
   const runsOn =
     below !== undefined &&
-    areStacked(name, below) &&
     below.size > SUBTITLE_SIZE * size &&
+    below.size < HEADLINE_SIZE * size &&
+    pitchBetween(name, below) < RUN_ON_EM &&
     (shareLeftEdge(name, below) || shareCenter(name, below));
   const words = tokens.filter((token) => /[\p{L}\d]/u.test(token.text));
   const isTooLong =
     words.length > LONGEST_NAME.words || w > LONGEST_NAME.shareOfWidth * screen.width;
   const saysSomething =
     endsSentence(text) ||
-    statesValue(text) ||
-    /^\d\d?[.)] /.test(text) ||
+    row.some((line) => hasValue(line.text) && !isCount(line.text) && !isBarWord(line.text)) ||
+    /^\d\d?[.)] |\w@\w/.test(text) ||
     (startsWithLabel(text) && tokens.length > 1);
   return [
     [isTooLong || saysSomething || (size > LARGEST_BAR_TEXT * screen.span && !isLogo), -7],
     [runsOn || isSetLikeContent(name, under, screen), -3],
+    [/\p{L}, /u.test(text), -1],
     [isListed(text) && size < SMALLEST_LOGO * screen.bodySize, -3],
     [row.length > 1 && row.some((line) => isClock(line.text)), -3],
   ];
@@ -138,7 +134,6 @@ export function isNavigationBar(row: Row, under: Row[], screen: Screen): boolean
     weigh([
       ...barClues(name, row, under, screen),
       ...contentClues(name, row, under, screen),
-      [others.some(({ text }) => statesValue(text) && !isCount(text)), -7],
       [others.some(({ x }) => x - right(name) > CELL_GAP_EM * name.size), -3],
     ]) >= BAR_WEIGHT
   );

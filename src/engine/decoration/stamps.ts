@@ -1,6 +1,7 @@
 import { isCentered } from "../layout/columns";
 import { hasValue, namesFact } from "../layout/labels";
 import type { Line, Row, Screen } from "../layout/model";
+import { shareLeftEdge } from "../layout/neighbours";
 import { authorOf, isSender } from "./authors";
 import { type Context, isSmall, mayEndWrap } from "./context";
 import {
@@ -96,12 +97,16 @@ export function findStamps(rows: Row[], context: Context): Line[] {
   const { screen } = context;
   const isStampLine = screen.isChat ? isChatStamp : isPostStamp;
   const authorsOf = (line: Line): Line[] => [authorOf(line, context) ?? []].flat();
+  const senders = new Map(
+    rows.flat().flatMap((line) => (isSender(line, context) ? [[line.text, line] as const] : [])),
+  );
   return rows.flat().flatMap((line) => {
     if (mayEndWrap(line, context) && !isSmall(line, screen)) return [];
     if (isByline(line, screen) || isStampLine(line, context)) return [line, ...authorsOf(line)];
     // A handle names the source and stays, without the name that repeats it.
     if (line.tokens.length === 1 && HANDLE.test(line.text) && isSmall(line, screen))
       return authorsOf(line);
-    return isSender(line, context) ? [line] : [];
+    const sender = senders.get(line.text);
+    return sender && shareLeftEdge(sender, line) ? [line] : [];
   });
 }

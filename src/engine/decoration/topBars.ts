@@ -4,17 +4,25 @@ import type { Line, Row, Screen } from "../layout/model";
 import { endsSentence } from "../sentences/grammar";
 import { hasBarWord, isNavigationBar, MARGIN, nameIn, SUBTITLE_SIZE } from "./navigationBar";
 import { isAtTop, isStatusBar } from "./statusBar";
-import { isBareCount, isBarWord, isLabelLike, isWebAddress } from "./wording";
+import { isBareCount, isBarWord, isControl, isLabelLike, isWebAddress } from "./wording";
 
 /** From the middle of one bar to the middle of the next, at most, as a share of the span. */
 const BAR_PITCH = 0.165;
 /** A second line under a bar's name stands closer than this. */
 const SUBTITLE_GAP_EM = 0.7;
+const ICON = /^(?:[^가-힣]{2}|.)$/;
 
-const isAddressField = ({ tokens }: Line, screen: Screen): boolean =>
-  tokens.some(({ text, x }) => text.length > 2 && x > MARGIN * screen.span) &&
+function isAddressField({ tokens }: Line, screen: Screen): boolean {
+  const [address, other] = tokens.filter(({ text }) => !ICON.test(text) && !isControl(text));
   // A field hides the scheme, which a link in a message shows.
-  tokens.every(({ text }) => text.length <= 2 || (isWebAddress(text) && !text.includes("://")));
+  return (
+    address !== undefined &&
+    !other &&
+    address.x > MARGIN * screen.span &&
+    isWebAddress(address.text) &&
+    !address.text.includes("://")
+  );
+}
 
 /** Under an address bar the page begins, whose own bar has a control or a short name. */
 const isSiteBar = (row: Row): boolean =>
@@ -25,6 +33,7 @@ const isSubtitle = (row: Row, bar: Row): boolean =>
     bar.some(
       (title) =>
         !endsSentence(line.text) &&
+        !/\d{4}/.test(line.text) &&
         line.y - bottom(title) < SUBTITLE_GAP_EM * title.size &&
         (line.size < SUBTITLE_SIZE * title.size || isBarWord(line.text)),
     ),

@@ -29,6 +29,9 @@ describe("content that has scrolled up to the status bar is kept", () => {
     "the last entry of a list": [at(44, 70, "대파 약간")],
     "the last entry before a heading": [at(52, 70, "Sun hat"), at(16, 120, "Day trips", 19)],
     "a heading": [at(16, 70, "Parking at the venue", 19), at(16, 98, "Use the north gate.")],
+    "a label with its value": [at(52, 70, "Shoe rental $5", 17)],
+    "a day": [at("center", 70, "Friday, December 4", 18)],
+    "an e-mail address": [at(52, 70, "ada@example.org", 17)],
     "centred lines": [at("center", 70, "설탕 약간"), at("center", 140, "이제 끓여 볼게요")],
   };
   for (const [name, blocks] of Object.entries(cases)) {

@@ -16,6 +16,15 @@ test("a chat without clocks is known by its sent messages, and wraps in its narr
   ]);
 });
 
+test("an indented column is no chat", () => {
+  const lines = [
+    "Fold the whites in until no streaks show",
+    "Bake until the top springs back softly",
+  ];
+  const column = lines.map((text, i) => at(90, 200 + 60 * i, text));
+  assert.deepEqual(textsOf(column, at(90, 400, "Thanks!")), [...lines, "Thanks!"]);
+});
+
 test("greetings, thanks and laughter are left out", () => {
   const messages = ["ㅋㅋㅋ", "오 대박 고마워", "ok thanks!", "hahaha", "안녕하세요~"];
   assert.deepEqual(textsOf(chatOf(messages)), []);
