@@ -48,13 +48,14 @@ function countSentMessages(rows: Row[], screen: Screen): number {
 }
 
 /** A chat has small clocks by its messages, or else no headline and a field or sent messages. */
-export function looksLikeChat(rows: Row[], screen: Screen): boolean {
+export function looksLikeChat(allRows: Row[], screen: Screen): boolean {
+  const rows = allRows.filter((row) => !isAtTop(row, screen));
   const isChatClock = (line: Line, i: number, row: Row): boolean =>
     isSmall(line, screen) &&
     line.x > TIME_COLUMN * screen.width &&
     (isClock(line.text) || isDuration(line.text)) &&
     !isTableValue(line, row[i - 1]);
-  const clocks = rows.filter((row) => !isAtTop(row, screen) && row.some(isChatClock)).length;
+  const clocks = rows.filter((row) => row.some(isChatClock)).length;
   if (clocks >= SIGNS_OF_A_CHAT) return true;
   const lines = rows.flat();
   const hasField = lines.some(

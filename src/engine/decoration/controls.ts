@@ -27,8 +27,9 @@ import {
 const BREADCRUMBS_DEPTH = 0.6;
 /** The middle of a button that fills a row lies beyond this share of the width. */
 const BUTTON_MIDDLE = 0.45;
-/** Against the body's size. Anything larger is a title. */
+// Against the body's size. Anything larger is a title.
 const LARGEST_BUTTON_TEXT = 1.35;
+const LARGEST_PROMPT = 1.1;
 /** A button has at least this much room over and under its label. */
 const BUTTON_ROOM_EM = 1.4;
 /** A button stands most often within this share of the span from the bottom. */
@@ -66,7 +67,7 @@ function leadsAway(line: Line, context: Context): boolean {
   const { text } = line;
   const { screen } = context;
   const isAloneAtTop = isHigh(line, screen) && siblingsOf(line, context).length === 0;
-  if (isAloneAtTop && isSearchPrompt(text)) return true;
+  if (isAloneAtTop && isSearchPrompt(text)) return line.size < LARGEST_PROMPT * screen.bodySize;
   if ((BREADCRUMBS.test(text) && (isSmall(line, screen) || isAloneAtTop)) || startsAtHome(text))
     return line.y < BREADCRUMBS_DEPTH * screen.span;
   return (
@@ -108,7 +109,7 @@ function isControlLine(line: Line, context: Context): boolean {
   );
 }
 
-/** The counts under icons down the right edge of a video, some of which have a row to themselves. */
+/** The counts under icons down a video's right edge, some of which have a row to themselves. */
 function findRail(rows: Row[], { screen }: Context): Line[] {
   const isAtEdge = ({ x, text }: Line): boolean =>
     x > CORNER_FROM * screen.width && isBareCount(text);
@@ -118,7 +119,7 @@ function findRail(rows: Row[], { screen }: Context): Line[] {
   return areAside || counts.some(({ text }) => /\p{L}$/u.test(text)) ? counts : [];
 }
 
-/** A step may say what a control does, as in "2  Sign in". Counts are smaller, or have more digits. */
+/** A step may name a control, as in "2  Sign in". Counts are smaller, or have more digits. */
 const isStep = ([badge, words, other]: Row, { screen }: Context): boolean =>
   badge !== undefined &&
   words !== undefined &&

@@ -88,7 +88,7 @@ function barClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
     [hasOwnType, 1],
     [hasOwnType && (!below || pitchBetween(name, below) > ROOM_EM), 1],
     [topsHeadline, 1],
-    [screen.isChat || soundsLikeName(text.replace(ICON_LETTER, "")), 1],
+    [screen.isChat || soundsLikeName(text), 1],
     [isSetInMiddle(name) && !near.some(isSetInMiddle), 1],
   ];
 }

@@ -76,10 +76,11 @@ export const soundsLikeTab = patternTest(`^\\S{0,4}${anyOf(ko.destinationEndings
 export const soundsLikeButton = patternTest(
   `^${anyOf(en.buttonOpenings)}\\b|${anyOf(ko.buttonEndings, ko.buttonNouns)}$`,
 );
-const PLACE_NAME = new RegExp(`${anyOf(ko.siteEndings)}$`);
+const NAME = new RegExp(
+  `^[A-Z]\\S*(?:[A-Z]\\S*|(?: (?:[A-Z&]\\S*|of|the))+)$|${anyOf(ko.siteEndings)}$`,
+);
 /** Written as the name of a site or a group: "Harbour Swim Club", "ShopRight", "알뜰 게시판". */
-export const soundsLikeName = (text: string): boolean =>
-  /^[A-Z]\S*(?: (?:[A-Z&]\S*|of|the))+$|^[A-Z]\S*[A-Z]\S*$/.test(text) || PLACE_NAME.test(text);
+export const soundsLikeName = phraseTest((phrase) => NAME.test(phrase));
 export const endsInButtonNoun = patternTest(`${anyOf(ko.buttonNouns)}$`);
 
 /** How long ago something was posted: "2 days ago", "3h". */

@@ -8,7 +8,7 @@ import type { Unit } from "../sections/steps";
 import { endsSentence, endsWithStop } from "../sentences/grammar";
 
 const LONGEST_TITLE = 90;
-/** Against the body's size: what a title has at least, before the prose begins, as a sentence, or after. */
+/** A title's least size against the body's: before the prose, there as a sentence, and after it. */
 const TITLE_SIZE = { first: 1.08, sentence: 1.14, later: 1.25 };
 const SMALLEST_CAPTION = 0.9;
 /** A title stands among this many first entries. */

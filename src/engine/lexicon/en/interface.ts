@@ -8,25 +8,25 @@ export const controls = wordList(`
   show less, see more, see less, see all, view all, view more, load more, show all, more info,
   translate post, sign in, sign up, sign out, log in, log out, login, unfollow, subscribed,
   reply all, forward, quote, bookmark, copy, copy link, copy text, copy code, select text,
-  select all, clear all, pin, unpin, edit, edited, delete, dismiss, undo, install, download,
-  print, back to top, jump to recipe, get directions, get started, get tickets, make offer,
-  checkout, proceed to checkout, accept all, reject all, manage settings, mark as read, inbox,
-  to me, online, typing, active now, delivered, seen, read aloud, view in browser, open in app,
-  open app, use app, skip to content, write a review, not now, got a question, see details,
-  view details, aa, cc, alt, imessage, search, cancel, close, back, done, next, previous, skip,
-  filter, filters, sort, sort by, most relevant, top comments, newest first, verified purchase,
-  report, pinned, op, live, new, new arrival, best seller, bestseller, save, saved, join, joined,
-  send, rsvp, award, swipe up to open, press home to unlock, swipe to unlock, new messages,
-  unread messages, enter passcode, emergency, emergency call, quote this post, copy link to post,
-  retry, try again, reset, pause, lap, clear cart, enter promo code, accessibility statement,
-  markup, notify me, continue reading, cook mode, table of contents, follow us, subscribe now,
-  most recent, all comments, top fan, forwarded, pinned message
+  select all, clear all, pin, unpin, edit, edited, delete, dismiss, undo, install, download, print,
+  back to top, jump to recipe, get directions, get started, get tickets, make offer, checkout,
+  proceed to checkout, accept all, reject all, manage settings, mark as read, inbox, to me, online,
+  typing, active now, delivered, seen, read aloud, view in browser, open in app, open app, use app,
+  skip to content, write a review, not now, got a question, see details, view details, aa, cc, alt,
+  imessage, search, cancel, close, back, done, next, previous, skip, filter, filters, sort, sort by,
+  most relevant, top comments, newest first, verified purchase, report, pinned, op, live, new,
+  new arrival, best seller, bestseller, save, saved, join, joined, send, rsvp, award,
+  swipe up to open, press home to unlock, swipe to unlock, new messages, unread messages,
+  enter passcode, emergency, emergency call, quote this post, copy link to post, retry, try again,
+  reset, pause, lap, clear cart, enter promo code, accessibility statement, markup, notify me,
+  continue reading, cook mode, table of contents, follow us, subscribe now, most recent,
+  all comments, top fan, forwarded, pinned message
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
 export const postActions = wordList(`
-  follow, following, follow back, subscribe, reply, share, repost, retweet, like, comment,
-  helpful, see translation, translate, upvote
+  follow, following, follow back, subscribe, reply, share, repost, retweet, like, comment, helpful,
+  see translation, translate, upvote
 `);
 
 /** Names of tabs, screens and apps. They can be content too, so company or position decides. */
@@ -34,16 +34,15 @@ export const destinations = wordList(`
   home, explore, discover, browse, feed, for you, trending, timeline, popular, latest, top, all,
   notifications, alerts, activity, updates, messages, chats, calls, contacts, profile, account, me,
   you, settings, more, menu, library, favorites, favourites, wishlist, cart, bag, basket, orders,
-  shop, store, categories, deals, overview, details, about, reviews, photos, videos, posts,
-  replies, comments, media, info, description, specs, map, maps, directions, call, website, start,
-  news, events, groups, community, trips, tickets, wallet, calendar, camera, clock, weather, notes,
-  mail, music, files, reminders, folders, lists, recipes, ingredients, steps, method, nutrition,
-  help, faq, privacy, terms, terms of use, privacy policy, accessibility, contact, contact us,
-  source, going, interested, invite, compare, open, apply, book, reserve, order, pay, continue,
-  confirm, accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today,
-  message, chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item,
-  article, talk, alarm, timer, photo, video, portrait, slo-mo, pano,
-  friends, favorite, hide, flag
+  shop, store, categories, deals, overview, details, about, reviews, photos, videos, posts, replies,
+  comments, media, info, description, specs, map, maps, directions, call, website, start, news,
+  events, groups, community, trips, tickets, wallet, calendar, camera, clock, weather, notes, mail,
+  music, files, reminders, folders, lists, recipes, ingredients, steps, method, nutrition, help,
+  faq, privacy, terms, terms of use, privacy policy, accessibility, contact, contact us, source,
+  going, interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm,
+  accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message,
+  chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item, article, talk, alarm,
+  timer, photo, video, portrait, slo-mo, pano, friends, favorite, hide, flag
 `);
 
 /** Patterns. How a button's label begins. */
@@ -53,8 +52,8 @@ export const buttonOpenings = wordList(`
   join, jump, leave, load, manage, mark, message, open, order, pay, play, print, proceed, quote,
   rate, read, redeem, register, remind, remove, renew, reply, report, request, reschedule, reserve,
   return, save, scan, schedule, search, see, select, send, set, share, shop, show, sign, start,
-  submit, subscribe, swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit,
-  watch, write, call, ask, study, learn, donate, enter, listen, log, post, review, unlock, vote
+  submit, subscribe, swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit, watch,
+  write, call, ask, study, learn, donate, enter, listen, log, post, review, unlock, vote
 `);
 
 /** Patterns. The grey prompts of search fields. */
@@ -64,9 +63,9 @@ export const searchPrompts = wordList(`search .*, what are you looking for, wher
 export const messagePrompts = wordList(`
   (?:text |chat |rcs |sms )?m?essage(?: [#@]?\\S+)?, imessage,
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
-  (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask (?:anything|a question), say something, start a message,
-  join the (?:conversation|discussion), what do you think, type here, your message, aa,
-  new message
+  (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask (?:anything|a question), say something,
+  start a message, join the (?:conversation|discussion), what do you think, type here, your message,
+  aa, new message
 `);
 
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
@@ -80,11 +79,12 @@ export const notices = wordList(`
   did you (?:make|try|find) this \\D*, \\d+ \\w+ left in (?:chapter|book), sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
   be the first to \\w+, (?:powered|promoted) by \\S+, get outlook for \\S+, seen by \\d+,
-  (?:this message was|you) deleted(?: this message)?, suggest an edit, report (?:this|an?) (?:listing|post|ad|item|issue|problem),
+  (?:this message was|you) deleted(?: this message)?, suggest an edit,
+  report (?:this|an?) (?:listing|post|ad|item|issue|problem),
   sort(?:ed)?(?: by:?|:) (?:new|old|most|top|best|re[cl]|price)\\D*,
-  back to (?:results|search|list), registered in (?:england|scotland).*,
-  visit the .* store, \\+ ?(?:add|new|list) (?:an? )?(?:item|task|note|reminder), an official website of .*, (?:♫ )?original (?:sound|audio)\\b.*,
-  (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
+  back to (?:results|search|list), registered in (?:england|scotland).*, visit the .* store,
+  \\+ ?(?:add|new|list) (?:an? )?(?:item|task|note|reminder), an official website of .*,
+  (?:♫ )?original (?:sound|audio)\\b.*, (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
 
 /** Patterns. Headings over what the app suggests next. */
@@ -123,8 +123,8 @@ export const ages = wordList(`
 
 /** The words of a time stamp or a day divider. */
 export const stampWords = wordList(`
-  am, pm, a, p, m, at, today, yesterday, now, read, seen, sent, delivered, edited, posted, sms, mms, st, nd,
-  rd, th, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun, monday, tuesday, wednesday,
+  am, pm, a, p, m, at, today, yesterday, now, read, seen, sent, delivered, edited, posted, sms, mms,
+  st, nd, rd, th, mon, tue, tues, wed, thu, thur, thurs, fri, sat, sun, monday, tuesday, wednesday,
   thursday, friday, saturday, sunday, jan, feb, mar, apr, may, jun, jul, aug, sep, sept, oct, nov,
   dec, january, february, march, april, june, july, august, september, october, november, december
 `);
@@ -157,15 +157,15 @@ export const weekdayRows = wordList(`
 export const appActions = wordList(`
   (?:view|see|show|read|manage|track|change|modify|edit|cancel|download|share|print|pin|rate|save|open|get|use|like|add|jump|skip|translate)(?: (?:an?|the|this|my|your|all|full|main|on|in|to|for))* (?:booking|reservation|order|receipt|invoice|listing|post|profile|item|event|recipe|article|story|video|thread|tweet|translation|maps?|menu|details|description|preferences|pdf|history|original|app|content|online|later|favou?rites|playlist),
   (?:message|contact) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support),
-  (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity),
-  (?:tap|click) to \\w+(?: \\w+)?, (?:sign|log) (?:in|up) (?:to \\w+|for free|now),
-  (?:next|previous) (?:article|post|page|story), size (?:guide|chart)
+  (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity), (?:tap|click) to \\w+(?: \\w+)?,
+  (?:sign|log) (?:in|up) (?:to \\w+|for free|now), (?:next|previous) (?:article|post|page|story),
+  size (?:guide|chart)
 `);
 
 /** Patterns. Words of greeting, thanks and laughter. None is a yes or a no. */
 export const smallTalk = wordList(`
-  hi+, hey+, hello, bye, thanks?, thx, ty, tysm, cheers, lo+l, lmao, a?ha(?:ha)+h?, he(?:he)+,
-  wo+w, omg, yay+, congrats
+  hi+, hey+, hello, bye, thanks?, thx, ty, tysm, cheers, lo+l, lmao, a?ha(?:ha)+h?, he(?:he)+, wo+w,
+  omg, yay+, congrats
 `);
 
 /** Patterns. Words that add nothing to those. */
