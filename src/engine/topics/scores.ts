@@ -42,7 +42,8 @@ export function mentionScore({
 }: Evidence): number {
   if (jaccard < JACCARD_TO_JOIN) return 0;
   // Pages of one kind share their wording too, so it counts no more than the name.
-  const support = Math.min(1, named, 0.1 * words + 0.25 * phrases + 0.4 * particulars);
+  const wording = Math.min(named, 0.1 * words + 0.25 * phrases);
+  const support = Math.min(1, wording + 0.55 * particulars);
   const name = named * (0.3 + 0.7 * jaccard);
   // Any long page has a name's words here and there.
   const placed = isPhrase || sameTitle !== "no" ? name + 0.6 : particulars > 0 ? name : name / 2;
