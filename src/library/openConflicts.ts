@@ -1,4 +1,4 @@
-import { describeFact } from "../engine/facts/describeFact";
+import { valueWordsOf } from "../engine/facts/describeFact";
 import type { Item } from "../engine/types";
 
 export const isInOpenConflict = (item: Item): boolean =>
@@ -13,10 +13,7 @@ export function sidesOf(items: Item[], item: Item): Item[] {
 }
 
 /** The words that give the item's value, or all of its words if none stand out. */
-export function valueWords({ text }: Item): string {
-  const fact = describeFact(text);
-  return fact ? text.slice(fact.start, fact.end) : text;
-}
+export const valueWords = (item: Item): string => valueWordsOf(item) ?? item.text;
 
 /** The item's text with each value that disputes it, so that one side never passes for the fact. */
 export function withRivalValues(items: Item[], item: Item): string {
