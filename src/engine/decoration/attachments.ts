@@ -2,7 +2,7 @@ import { overlapX, right } from "../geometry";
 import { lineOf } from "../layout/lines";
 import type { Line, Token } from "../layout/model";
 import { textOf } from "../layout/tokens";
-import { isAdvertMark, isClock, isControl } from "./wording";
+import { isAdvertWord, isClock, isControl } from "./wording";
 
 /** A clock or a mark on a line is at most this share of the size of the line's words. */
 const ASIDE_SIZE = 0.85;
@@ -50,8 +50,7 @@ function advertMarkAt({ tokens, size }: Line): number | undefined {
   const isMark = (mark: Token | undefined, next: Token | undefined): boolean =>
     mark !== undefined &&
     next !== undefined &&
-    /^\p{L}+$/u.test(mark.text) &&
-    isAdvertMark(mark.text) &&
+    isAdvertWord(mark.text) &&
     !/\d$|^\d+\b(?![가-힣%])/.test(next.text) &&
     (mark.text === "AD" || isAside([mark], tokens) || -overlapX(mark, next) > MARK_GAP_EM * size);
   if (isMark(tokens[0], tokens[1])) return 1;

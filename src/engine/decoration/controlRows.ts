@@ -91,12 +91,12 @@ export function isControlRow(row: Row, context: Context): boolean {
 /** The line over or under a post, known by one action among its parts: "Ravi Rao · Follow". */
 export function framesPost(line: Line, { screen }: Context): boolean {
   const phrases = phrasesOf(line);
+  if (phrases.length < 2) return false;
   const isAside = isSmall(line, screen) || isHigh(line, screen);
   const isName = (phrase: string): boolean =>
     isLabelLike(phrase) &&
     !(endsSentence(phrase) || namesFact(phrase) || statesValue(phrase) || /@\w/.test(phrase));
   return (
-    phrases.length > 1 &&
     phrases.some((phrase) => isPostAction(phrase) || (isAside && isPlainControl(phrase))) &&
     phrases.every((phrase) => isInterfaceWord(phrase) || isWhen(phrase) || isName(phrase))
   );

@@ -78,7 +78,9 @@ function findKeypad(rows: Row[], { screen }: Context): Line[] {
 /** The days of a month's grid, and the weekdays over them. */
 function findCalendar(rows: Row[]): Line[] {
   const daysIn = (row: Row = []): number[] =>
-    row.flatMap((line) => line.tokens).map(({ text }) => Number(text));
+    /^\d/.test(row[0]?.text ?? "")
+      ? row.flatMap((line) => line.tokens).map(({ text }) => Number(text))
+      : [];
   const isWeek = (row?: Row): boolean =>
     daysIn(row).filter((day, i, days) => day - 1 === days[i - 1]).length + 1 >= DAYS_IN_A_ROW;
   const weeks = rows.map((row) => isWeek(row));

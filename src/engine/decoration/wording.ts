@@ -57,6 +57,8 @@ export const isPlainControl = (text: string): boolean =>
   /[가-힣]{3}|\S\S \S\S|^\[/.test(text) && isControl(text);
 export const isDestination = listTest(en.destinations, ko.destinations);
 export const isAdvertMark = listTest(en.advertMarks, ko.advertMarks);
+const advertWords = new Set([...en.advertMarks, ...ko.advertMarks]);
+export const isAdvertWord = (word: string): boolean => advertWords.has(word.toLowerCase());
 export const isSpaceKey = listTest(en.spaceKeys, ko.spaceKeys);
 export const isYesOrNo = (text: string): boolean => ko.shortAnswers.includes(text);
 export const isWeekdays = listTest(en.weekdayRows, ko.weekdayRows);
