@@ -23,10 +23,7 @@ export function withCaptions(
 ): Block[] {
   if (!holdsPhoto(grey)) return blocks;
   const whites = createBitmap(grey.width, grey.height);
-  for (let at = 0; at < grey.data.length; at++) {
-    if (grey.data[at]! > OFF_WHITE)
-      whites.data[at] = Math.min(6 * (grey.data[at]! - OFF_WHITE), 255);
-  }
+  keepWhites(grey.data, whites.data);
 
   const clear = blocks.filter(({ confidence }) => confidence >= CLEAR);
   const lines = findLines(findMarks(whites).filter(({ ink, ground }) => ink - ground > 200)).filter(
@@ -40,6 +37,11 @@ export function withCaptions(
     ...blocks.filter((block) => !captions.some((caption) => shareIn(caption, block) > 0.5)),
     ...captions,
   ];
+}
+
+function keepWhites(shades: Uint8Array, whites: Uint8Array): void {
+  for (let at = 0; at < shades.length; at++)
+    whites[at] = Math.min(Math.max(6 * (shades[at]! - OFF_WHITE), 0), 255);
 }
 
 /** A photo's shades change a little from point to point, and a screen's change not at all or sharply. */

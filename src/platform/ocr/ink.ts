@@ -30,21 +30,7 @@ export function liftInk(marks: readonly Mark[], grey: Bitmap): Ink {
     h: Math.min(tight.h + 1, grey.height - tight.y),
   };
   const coverage = createBitmap(box.w, box.h);
-  for (const mark of marks) {
-    const gain = 255 / ((mark.ink - mark.ground) * (1 - 2 * NOISE));
-    const zero = mark.ground + (mark.ink - mark.ground) * NOISE;
-    const [last, lowest] = [
-      Math.min(right(mark), right(box) - 1),
-      Math.min(bottom(mark), bottom(box) - 1),
-    ];
-    for (let y = mark.y; y <= lowest; y++) {
-      for (let x = mark.x; x <= last; x++) {
-        const at = (y - box.y) * box.w + x - box.x;
-        const value = Math.min((grey.data[y * grey.width + x]! - zero) * gain, 255);
-        if (value > coverage.data[at]!) coverage.data[at] = value;
-      }
-    }
-  }
+  for (const mark of marks) liftMark(mark, grey, coverage, box);
   if (marks.some((mark) => mark.w > LONGEST_STROKE * box.h)) eraseRules(coverage);
   const dots = marks
     .filter(({ w, h }) => w < 0.3 * box.h && h < 0.45 * box.h)
@@ -52,9 +38,24 @@ export function liftInk(marks: readonly Mark[], grey: Bitmap): Ink {
   return inkOf(coverage, box, dots);
 }
 
+function liftMark(mark: Mark, { width, data }: Bitmap, coverage: Bitmap, box: Box): void {
+  const gain = 255 / ((mark.ink - mark.ground) * (1 - 2 * NOISE));
+  const zero = mark.ground + (mark.ink - mark.ground) * NOISE;
+  const last = Math.min(right(mark), right(box) - 1);
+  const lowest = Math.min(bottom(mark), bottom(box) - 1);
+  const lifted = coverage.data;
+  for (let y = mark.y; y <= lowest; y++) {
+    for (let x = mark.x, at = (y - box.y) * box.w + x - box.x; x <= last; x++, at++) {
+      const value = Math.min((data[y * width + x]! - zero) * gain, 255);
+      if (value > lifted[at]!) lifted[at] = value;
+    }
+  }
+}
+
 function inkOf(coverage: Bitmap, box: Box, dots: Box[]): Ink {
   const slices = joinTouching(inkedColumns(coverage, box), Math.max(box.h / SLICES_PER_HEIGHT, 2));
-  return { ...box, coverage, slices, dots, cells: joinTouching(slices) };
+  const { x, y, w, h } = box;
+  return { x, y, w, h, coverage, slices, dots, cells: joinTouching(slices) };
 }
 
 /** The unconnected pieces of the ink in a small box, each by itself. */
@@ -99,7 +100,8 @@ function eraseRules({ width, height, data }: Bitmap): void {
 function inkedColumns({ width, height, data }: Bitmap, origin: Box): Box[] {
   const columns: Box[] = [];
   for (let x = 0; x < width; x++) {
-    let [top, lowest] = [0, height - 1];
+    let top = 0;
+    let lowest = height - 1;
     while (top < height && data[top * width + x]! < INKED) top++;
     if (top === height) continue;
     while (data[lowest * width + x]! < INKED) lowest--;
@@ -138,7 +140,8 @@ export function fillOf(ink: Ink, box: Box): number {
 
 /** The mean width of the strokes in a box: twice their area over the length of their edges. */
 export function strokeWidth(ink: Ink, box: Box): number {
-  let [inked, starts] = [0, 0];
+  let inked = 0;
+  let starts = 0;
   for (let y = box.y; y < bottom(box); y++) {
     for (let x = box.x; x < right(box); x++) {
       if (!isInkedAt(ink, x, y)) continue;

@@ -1,5 +1,6 @@
-import { bottom, enclose } from "../../engine/geometry";
+import { bottom, enclose, overlapX } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
+import { indexBoxes } from "./clusters";
 import type { Mark } from "./mark";
 import { mean, median, sum } from "./statistics";
 
@@ -32,4 +33,15 @@ export const contrastOf = ({ marks }: Line): number =>
 export function inkedAlike(a: Line, b: Line): boolean {
   const contrasts = [contrastOf(a), contrastOf(b)];
   return Math.min(...contrasts) > 0.78 * Math.max(...contrasts);
+}
+
+/** Whether wide marks often stand over one another, as the parts of Hangul syllables do. */
+export function isStacked({ marks, w, h }: Line): boolean {
+  const search = indexBoxes(marks);
+  const upper = marks.filter((mark) =>
+    search(mark, 0, h).some(
+      (other) => other.y >= bottom(mark) - 2 && other !== mark && overlapX(mark, other) > h / 4,
+    ),
+  );
+  return upper.length >= Math.max(2, (0.1 * w) / h);
 }

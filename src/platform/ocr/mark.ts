@@ -32,7 +32,8 @@ export function measure(outline: Outline, grey: Bitmap, labels: Int32Array): Mar
   const around = surroundings(outline, grey).sort();
   const ground = around[around.length >> 1]!;
 
-  let [darkest, lightest] = [255, 0];
+  let darkest = 255;
+  let lightest = 0;
   for (let row = y; row < y + h; row++) {
     for (let at = row * width + x, end = at + w; at < end; at++) {
       const shade = data[at]!;
@@ -44,7 +45,10 @@ export function measure(outline: Outline, grey: Bitmap, labels: Int32Array): Mar
   const contrast = Math.abs(ink - ground);
 
   // An outline starts one pixel before its ink.
-  let [inked, shaded, rowStarts, columnStarts] = [0, 0, 0, 0];
+  let inked = 0;
+  let shaded = 0;
+  let rowStarts = 0;
+  let columnStarts = 0;
   const isInk = (at: number): boolean => 2 * Math.abs(data[at]! - ink) < contrast;
   for (let row = y + 1; row < y + h; row++) {
     for (let at = row * width + x + 1, end = at + w - 1; at < end; at++) {
@@ -84,11 +88,10 @@ export function measure(outline: Outline, grey: Bitmap, labels: Int32Array): Mar
 
 /** The shades on a frame just outside the box. */
 function surroundings(box: Box, { width, height, data }: Bitmap): Uint8Array {
-  const [left, top] = [Math.max(box.x - 1, 0), Math.max(box.y - 1, 0)];
-  const [last, lowest] = [
-    Math.min(right(box) + 1, width - 1),
-    Math.min(bottom(box) + 1, height - 1),
-  ];
+  const left = Math.max(box.x - 1, 0);
+  const top = Math.max(box.y - 1, 0);
+  const last = Math.min(right(box) + 1, width - 1);
+  const lowest = Math.min(bottom(box) + 1, height - 1);
   const shades = new Uint8Array(2 * (last - left + lowest - top));
   let count = 0;
   for (let x = left; x < last; x++) {

@@ -24,7 +24,8 @@ export function findMarks(grey: Bitmap): Mark[] {
 
   const encloses = (outer: Mark, inner: Mark): boolean =>
     RAYS.every(({ dx, dy }) => {
-      let [x, y] = [Math.floor(centerX(inner)), Math.floor(centerY(inner))];
+      let x = Math.floor(centerX(inner));
+      let y = Math.floor(centerY(inner));
       while (x >= outer.x && x < right(outer) && y >= outer.y && y < bottom(outer)) {
         const at = y * grey.width + x;
         // A diagonal ray could slip between two pixels of a thin outline.

@@ -74,7 +74,9 @@ export function place(
       if (start === to || slices[start]!.x > guess.x + reach) continue;
 
       const { x } = slices[start]!;
-      let [top, base, gaps] = [Infinity, -Infinity, 0];
+      let top = slices[start]!.y;
+      let base = top;
+      let gaps = 0;
       for (let end = start + 1; end <= to; end++) {
         const slice = slices[end - 1]!;
         if (end > start + 1) {

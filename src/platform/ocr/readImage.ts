@@ -7,7 +7,7 @@ import { toBlock } from "./block";
 import { joinAcrossEmoji } from "./bridges";
 import { withCaptions } from "./captions";
 import { liftInk } from "./ink";
-import type { Line } from "./line";
+import { isStacked, type Line } from "./line";
 import { findLines } from "./lines";
 import { findMarks } from "./marks";
 import { isSyllable } from "./shapes";
@@ -50,7 +50,8 @@ function readLines(lines: Line[], grey: Bitmap, tesseract: Tesseract): Block[] {
   const rings: Block[] = [];
   let expected: Language = "eng";
   // The longest lines come first, as they show the language most surely.
-  for (const { marks, badge } of lines.sort((a, b) => b.marks.length - a.marks.length)) {
+  for (const line of lines.sort((a, b) => b.marks.length - a.marks.length)) {
+    const { marks, badge } = line;
     const ink = liftInk(marks, grey);
     if (ink.cells.length === 0) continue;
 
@@ -61,7 +62,9 @@ function readLines(lines: Line[], grey: Bitmap, tesseract: Tesseract): Block[] {
       else blocks.push(number);
       continue;
     }
-    const transcript = transcribe(tesseract, ink, expected);
+    const isLong = line.w > 6 * line.h;
+    const language = expected === "eng" && isLong && isStacked(line) ? "kor" : expected;
+    const transcript = transcribe(tesseract, ink, language);
     const block = toBlock(withSmallDigits(tesseract, transcript, ink), ink);
     if (!block) continue;
     if (block.confidence > 0.8 && [...block.text].filter(isSyllable).length >= 2) expected = "kor";

@@ -1,7 +1,7 @@
-import { gunzipSync } from "fflate";
 import { relaxedSimd, simd } from "wasm-feature-detect";
 
 import type { Bitmap } from "./bitmap";
+import { withMemory } from "./memory";
 import { openModel, outputNamed } from "./model";
 
 export const LANGUAGES = ["kor", "eng"] as const;
@@ -60,7 +60,7 @@ export async function startTesseract(assets: TesseractAssets): Promise<Tesseract
   core.FS.writeFile("/config", CONFIG);
 
   async function load(language: Language): Promise<{ api: BaseApi; letters: string[] }> {
-    const { file, letters } = openModel(gunzipSync(await assets.model(language)));
+    const { file, letters } = openModel(await gunzip(await assets.model(language)));
     const path = `${language}.traineddata`;
     core.FS.writeFile(path, file);
     const api = new core.TessBaseAPI();
@@ -72,14 +72,20 @@ export async function startTesseract(assets: TesseractAssets): Promise<Tesseract
   }
   const [kor, eng] = await Promise.all([load("kor"), load("eng")]);
 
-  return (language, line) => {
+  return withMemory((language, line) => {
     const { api, letters } = { kor, eng }[language];
     core.FS.writeFile("/input", toPgm(line));
     if (api.SetImageFile() !== 0 || api.Recognize(null) !== 0) {
       throw new Error("Tesseract could not read a line");
     }
     return parseSteps(api.GetHOCRText(0), letters);
-  };
+  });
+}
+
+async function gunzip(bytes: Uint8Array): Promise<Uint8Array> {
+  const packed = new Blob([bytes as Uint8Array<ArrayBuffer>]).stream();
+  const unpacked = new Response(packed.pipeThrough(new DecompressionStream("gzip")));
+  return new Uint8Array(await unpacked.arrayBuffer());
 }
 
 function toPgm({ width, height, data }: Bitmap): Uint8Array {
