@@ -33,7 +33,13 @@ test("reads Korean with its spaces, and the Latin letters and numbers inside it"
 });
 
 test("reads signs that neither model knows", async () => {
-  const lines = ["① 신청서를 내려받습니다", "서울역 → 부산역", "Add ½ cup of milk", "가격 ₩9,900"];
+  const lines = [
+    "① 신청서를 내려받습니다",
+    "서울역 → 부산역",
+    "Add ½ cup of milk",
+    "가격 ₩9,900",
+    "Total ₹283.90 for 37",
+  ];
   assert.deepEqual(await read(await screen(column(lines))), lines);
 });
 

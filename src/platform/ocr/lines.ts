@@ -45,11 +45,16 @@ function stackedOn(piece: Line, search: Search<Line>): Line[] {
       inkedAlike(part, piece) &&
       overlapX(part, piece) > 0.6 * Math.min(part.w, w) &&
       Math.max(part.w, part.h) > reach &&
-      part.h < 1.1 * w,
+      part.h < 1.1 * w &&
+      (isVowel || !isTallBelow(part, piece)),
   );
   const tallest = Math.min(1.75 * w, isVowel ? 16 * thickness : 3.6 * h);
   return enclose([piece, ...parts]).h < tallest ? parts : [];
 }
+
+/** No final consonant is tall and narrow, but a letter on the next line may be. */
+const isTallBelow = (part: Box, piece: Box): boolean =>
+  part.y > bottom(piece) && part.h > 1.4 * part.w && part.h > 0.7 * piece.h;
 
 /** The stem of an i or a j, given its dot. */
 function stemUnder(dot: Line, search: Search<Line>): Line[] {

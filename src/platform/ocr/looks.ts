@@ -6,7 +6,7 @@ import type { Ink } from "./ink";
 import { refit } from "./lookalikes";
 import { type Glyph, place, type Stretch } from "./placement";
 import { best } from "./statistics";
-import { findSymbols } from "./symbols";
+import { clearOf, findSymbols } from "./symbols";
 import type { Language, Tesseract } from "./tesseract";
 
 /** The characters read in a line, or in a stretch of it. */
@@ -33,10 +33,11 @@ export const soundest = (transcripts: Transcript[], ink: Ink): Transcript =>
   best(transcripts, (transcript) => qualityOf(transcript, ink));
 
 /** The best transcript that can be made of some proposed glyphs and the line's own symbols. */
-export const settle = (proposed: Glyph[], ink: Ink, band: Band): Transcript => ({
-  band,
-  glyphs: choose([...findSymbols(ink, band), ...proposed], ink.slices.length),
-});
+export function settle(proposed: Glyph[], ink: Ink, band: Band): Transcript {
+  const symbols = findSymbols(ink, band);
+  const glyphs = [...symbols, ...clearOf(symbols, proposed, ink)];
+  return { band, glyphs: choose(glyphs, ink.slices.length) };
+}
 
 export function wordStretches({ slices }: Ink, band: Band): Stretch[] {
   const starts = slices.flatMap((slice, at) =>
@@ -80,7 +81,9 @@ export function firstLook(tesseract: Tesseract, ink: Ink, language: Language): T
     looks.push(look(tesseract, ink, whole, { language, band }));
   }
   const chosen = soundest(looks, ink);
-  return settle(chosen.glyphs, ink, chosen.band);
+  // Syllables keep all their ink for now, as their share of it decides the language.
+  const proposed = [...findSymbols(ink, chosen.band), ...chosen.glyphs];
+  return { band: chosen.band, glyphs: choose(proposed, ink.slices.length) };
 }
 
 /** The glyphs of a stretch, or where they are in doubt, the vote of up to three readings. */

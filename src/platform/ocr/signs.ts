@@ -48,6 +48,7 @@ export function signAt(at: number, ink: Ink, band: Band): string | null {
   };
   if (isArrow(cell, isInked) && fillOf(ink, cell) < 0.5) return "→";
   if (next && misfit(ANY_DIGIT, next, band) === 0 && isWonSign(cell, isInked, band)) return "₩";
+  if (next && misfit(ANY_DIGIT, cell, band) < 1 && isRupeeSign(cell, isInked)) return "₹";
   if (cell.w > 1.25 * cell.h || cell.h > 1.25 * cell.w) return null;
 
   // An empty circle or square is a bullet or a check box only where it leads a line.
@@ -77,11 +78,27 @@ function hollowSign({ w, h }: Box, isInked: Figure): string | null {
   return hasCorners(0.8, 1) ? "□" : hasCorners(0.55, 0.75) ? "○" : null;
 }
 
+/** A row of a sign that is `w` pixels wide, with # for ink. */
+const rowOf = (w: number, y: number, isInked: Figure): string =>
+  Array.from({ length: w }, (_, x) => (isInked((2 * x + 1) / w - 1, y) ? "#" : " ")).join("");
+
+/** Two bars across the top half, and a leg down to the right. The models read it as a sure 3. */
+function isRupeeSign({ w, h }: Box, isInked: Figure): boolean {
+  const rows = Array.from({ length: h }, (_, y) => rowOf(w, (2 * y + 1) / h - 1, isInked));
+  const bars = rows.map((row) => (/^ {0,2}#+ {0,2}$/.test(row) ? "=" : " ")).join("");
+  const isOpenAtLeft = (row: string): boolean => /^ +#+ *$/.test(row) && row.indexOf("#") > 0.3 * w;
+  return (
+    /^ ?=+ +=+ /.test(bars.slice(0, 0.5 * h)) &&
+    rows.slice(0, 0.3 * h).some(isOpenAtLeft) &&
+    rows.slice(0.9 * h).every(isOpenAtLeft) &&
+    rows[Math.floor(0.7 * h)]!.lastIndexOf("#") < rows[h - 1]!.lastIndexOf("#") - 0.1 * w
+  );
+}
+
 /** A W, with three arms above and two feet below, and a bar right across it. */
 function isWonSign({ w, h }: Box, isInked: Figure, band: Band): boolean {
   if (w < 0.85 * h || w > 1.6 * h || h > 1.1 * band.height || h < 0.85 * band.height) return false;
-  const rowAt = (y: number): string =>
-    Array.from({ length: w }, (_, x) => (isInked((2 * x + 1) / w - 1, y) ? "#" : " ")).join("");
+  const rowAt = (y: number): string => rowOf(w, y, isInked);
   if (!/^ *#+ +#+ +#+ *$/.test(rowAt(-0.85)) || !/^ +#+ +#+ +$/.test(rowAt(0.85))) return false;
   return Array.from({ length: 13 }, (_, i) => rowAt(i / 16 - 0.45)).some((row) =>
     /^ ?#+ ?$/.test(row),
