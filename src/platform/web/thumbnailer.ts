@@ -8,10 +8,10 @@ export function createWebThumbnailer(files: Files): Thumbnailer {
       const bytes = await files.read(imagePath);
       if (!bytes) throw new Error("The image copy is missing");
       const image = await createImageBitmap(blobOf(bytes));
+      const { cropHeight, width, height } = thumbnailGeometry(image);
+      const canvas = new OffscreenCanvas(width, height);
       try {
-        const { cropHeight, width, height } = thumbnailGeometry(image);
-        const canvas = new OffscreenCanvas(width, height);
-        const context = canvas.getContext("2d");
+        const context = canvas.getContext("2d", { willReadFrequently: true });
         if (!context) throw new Error("The browser gave no canvas");
         context.fillStyle = "white";
         context.fillRect(0, 0, width, height);
@@ -21,6 +21,8 @@ export function createWebThumbnailer(files: Files): Thumbnailer {
         return await bytesOf(jpeg);
       } finally {
         image.close();
+        // The canvas holds on to the full-size image until it is emptied.
+        canvas.width = 0;
       }
     },
   };
