@@ -4,7 +4,7 @@ import { hasValue, namesFact } from "../layout/labels";
 import type { Line } from "../layout/model";
 import { areStacked, shareLeftEdge } from "../layout/neighbours";
 import type { Context } from "./context";
-import { isAge, isLabelLike, isStamp } from "./wording";
+import { isAge, isLabelLike, isStamp, mentionsAudience } from "./wording";
 
 const LONGEST_NAME_WORDS = 3;
 /** A name stands at most this far over its bubble, over its text or stamp, or beside its stamp. */
@@ -51,7 +51,9 @@ export function authorOf(stamp: Line, context: Context): Line | undefined {
     ? stamp.x - right(name) < NAME_GAP_EM.beside * name.size ||
       (isAge(stamp.text) && isBesideAvatar(name, context)) ||
       (MOMENT.test(stamp.text) && headsText(name, context))
-    : isBesideAvatar(name, context) && standsJustOver(name, stamp) && standsFirst(name, context);
+    : (isBesideAvatar(name, context) || mentionsAudience(stamp.text)) &&
+      standsJustOver(name, stamp) &&
+      standsFirst(name, context);
   return isAuthor ? name : undefined;
 }
 

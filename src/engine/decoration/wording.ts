@@ -72,6 +72,7 @@ export const headsSuggestions = patternTest(`^${anyOf(en.suggestions, ko.suggest
 export const mentionsCookies = patternTest(anyOf(en.cookieNotices, ko.cookieNotices));
 export const mentionsSite = patternTest(anyOf(en.siteWords, ko.siteWords));
 export const mentionsMessage = patternTest(anyOf(en.messageWords, ko.messageWords));
+export const mentionsAudience = patternTest(anyOf(en.audiences, ko.audiences));
 export const endsWithViews = patternTest(` ${anyOf(en.viewCounts, ko.viewCounts)}$`);
 export const startsAtHome = patternTest(`^${anyOf(en.homeWords, ko.homeWords)} ?[>›»/]`);
 export const soundsLikeTab = patternTest(`^\\S{0,4}${anyOf(ko.destinationEndings)}$`);
@@ -120,11 +121,14 @@ export const isLabelLike = (text: string): boolean =>
 
 const counted = new Set([...en.counted, ...ko.counted]);
 const countFillers = new Set([...en.countFillers, ...ko.countFillers]);
+/** A word that clings to its number is a unit: 3인용 is for three people, and 3 인용 counts quotes. */
+const UNIT_LIKE_A_COUNT = new RegExp(`^\\d+${anyOf(ko.counted)}$`);
 
 /** "1,204 likes", "조회 416 · 댓글 4", "★ 4.8 (641)". */
 export const isCount = phraseTest((phrase) => {
   // Prices, dates and phone numbers count nothing.
   if (!/\d/.test(phrase) || /[$£€₩]|\d[-/~]\d|:\d\d|\d{7}/.test(phrase)) return false;
+  if (UNIT_LIKE_A_COUNT.test(phrase)) return false;
   const words = wordsOf(phrase).filter((word) => !countFillers.has(word));
   return words.length > 0 ? words.every((word) => counted.has(word)) : /[★☆]/.test(phrase);
 });

@@ -17,13 +17,27 @@ const SLIGHTLY_LARGER = 1.05;
 const LARGER = 1.12;
 /** How far two sizes of one type differ. */
 const SAME_TYPE = 0.17;
+const LONGEST_LARGE_VALUE_WORDS = 3;
+/** "1박 요금" is a label for all its figure. */
+const LEADING_COUNT = /^\d\d?\p{L}{1,2} /u;
+
+/** Several words in large type are a title, and "Sale price" over them is a tag. */
+const isHeadline = (band: Band, screen: Screen): boolean =>
+  sizeIn(band) > LARGER * screen.bodySize &&
+  textIn(band.flat()).split(" ").length > LONGEST_LARGE_VALUE_WORDS &&
+  !hasValue(textIn(band.flat()));
+
+const areLabels = (band: Band): boolean =>
+  band.some(isLabel) &&
+  band.every((cell) => isLabel(cell) || namesFact(textIn(cell).replace(LEADING_COUNT, "")));
 
 /** Whether one text is a label, or the name of a thing, over its value. */
 function labelsValue(upper: Band, lower: Band, screen: Screen): boolean {
   const [label, value] = [upper.flat(), lower.flat()];
   const growth = sizeIn(lower) / sizeIn(upper);
   if (!isLabel(label) || isListed(textIn(value)) || startsWithLabel(textIn(value))) return false;
-  if (namesFact(textIn(label))) return growth > SMALLER && !namesFact(textIn(value));
+  if (namesFact(textIn(label)))
+    return growth > SMALLER && !namesFact(textIn(value)) && !isHeadline(lower, screen);
   return (
     !screen.isChat &&
     isOnlyValue(textIn(value)) &&
@@ -38,11 +52,11 @@ function areTiles(upper: Band, lower: Band, next: Band | undefined, screen: Scre
   if (!areAligned(upper, lower, VALUE_GAP_EM.label)) return false;
   if (upper.length === 1) return labelsValue(upper, lower, screen);
   const growth = sizeIn(lower) / sizeIn(upper);
-  if (!upper.every(isLabel)) {
+  if (!areLabels(upper)) {
     const areFigures = upper.every((cell) => isBrief(cell) && hasNumber(cell));
     return areFigures && lower.every(isLabel) && growth < SMALLER;
   }
-  const headsTable = areAligned(lower, next, VALUE_GAP_EM.label) && !next.every(isLabel);
+  const headsTable = areAligned(lower, next, VALUE_GAP_EM.label) && !areLabels(next);
   // "Shipping  Free" over "Total  $75" is two rows of a table.
   if (headsTable || namesFact(textIn(lower[0] ?? []))) return false;
   return (

@@ -33,13 +33,14 @@ const RIVAL_RANK = 0.8;
 const WORDED_SHARE = 0.6;
 
 const KOREAN_TITLE = new RegExp(`${anyOf(titleEndings)}$`);
-const ADDRESS_OR_ACCOUNT = /^[#@]|https?:|^[a-z\d]+[_.][\w.]+$/;
+const BRIEF_PRICE = /^(?:\S+ ){1,2}[$£€₩][\d,.]+$/;
+const ADDRESS_OR_ACCOUNT = /^[#@]|^(?:\S+ ){1,3}@[\w.]+$|https?:|^[a-z\d]+[_.][\w.]+$/;
 
 function mayName(entry: Entry, screen: Screen): boolean {
   const { text, cells } = entry;
   if (cells.length > 1 || text.length > LONGEST_TITLE || isListed(text)) return false;
-  if (startsWithLabel(text) && hasValue(text) && entry.size < TITLE_SIZE.later * screen.bodySize)
-    return false;
+  const isFact = (startsWithLabel(text) && hasValue(text)) || BRIEF_PRICE.test(text);
+  if (isFact && entry.size < TITLE_SIZE.later * screen.bodySize) return false;
   return (
     /\p{L}{2}/u.test(text) &&
     withoutValues(text).length >= WORDED_SHARE * text.length &&

@@ -60,3 +60,19 @@ test("the bar's title is one only when the text speaks of it", () => {
   assert.deepEqual(titlesUnder("Miso Glazed Salmon"), ["Miso Glazed Salmon"]);
   assert.deepEqual(titlesUnder("Weeknight Kitchen"), []);
 });
+
+test("an account's name is no title, over its followers or beside its handle", () => {
+  const caption = at(16, 200, "Name our new ferry contest");
+  const byline = [at(16, 140, "Tern Bay Ferries", 17), at(16, 162, "940 followers · 2d", 12)];
+  assert.deepEqual(read(byline, caption, prose(240)).titles, [caption.text]);
+  assert.deepEqual(read(at(16, 200, "Tern Bay Ferries @ternbay"), prose(240)).titles, []);
+});
+
+test("a tag over a product's name is not its label", () => {
+  const name = at(16, 224, "Pellam folding desk, white ash", 21);
+  assert.deepEqual(read(at(16, 200, "Member price"), name, prose(300)).titles, [name.text]);
+});
+
+test("a price with a word or two is no title", () => {
+  assert.deepEqual(read(at(16, 200, "Assembly from $45"), prose(260)).titles, []);
+});

@@ -172,3 +172,6 @@ export const smallTalk = wordList(`
 export const chatFillers = wordList(`
   ok, okay, oh+, ah+, aw+, you, so, much, a, lot, all, everyone, guys, there, again, x+
 `);
+
+/** Who follows an account. */
+export const audiences = wordList(`followers`);

@@ -71,6 +71,7 @@ export const notices = wordList(`
   (?:이전|다음) ?글 ?[|:].*, (?:개인정보 ?처리방침|이용약관) ?[·|].*, 정보 ?수정 ?제안\\S*,
   첨부 ?파일 ?\\d+개?(?: 모두 ?저장)?, [+＋] ?(?:\\D* )?(?:항목|작업|알림|할 일)(?: 추가)?,
   (?:마지막 ?|최근 ?)?(?:수정|편집)된? ?(?:시간|시각|날짜).*,
+  보통 (?:\\S+ )?\\S+ 이?내에? (?:응답|답변|답장)(?:합니다|해요)?(?: · \\S+)?,
   이 (?:페이지|정보|답변|글).*(?:만족하|도움이).*\\?
 `);
 
@@ -156,3 +157,6 @@ export const chatFillers = wordList(
 
 /** Yes and no as people type them, which look like misread icons. */
 export const shortAnswers = wordList(`ㅇㅇ, ㄴㄴ, ㅇㅋ, ㄱㄱ`);
+
+/** Who follows an account. */
+export const audiences = wordList(`팔로워`);
