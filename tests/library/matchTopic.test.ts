@@ -265,3 +265,17 @@ test("an old topic is found after many others have used its words", async () => 
   assert.equal(match.documentId, "s1");
   assert.ok(match.likeliest.length <= 8);
 });
+
+test("a chat joins the subject that its channel is named after, and no other chat of that name", async () => {
+  const { sql, file } = await openLibrary();
+  await file(CONTEST);
+  const inChannel = (barTitle, line) => ({ ...readingOf([line]), barTitle });
+  const news = inChannel("Harbor Lights Photo Contest", "the deadline is now 3/15");
+  assert.equal((await matchTopic(sql, news, 2 * DAY)).documentId, "s1");
+
+  await file(["the boiler engineer comes on 4/2"]);
+  const boiler = inChannel("Quince Road Housemates", "the boiler engineer comes on 4/2");
+  await indexScreenshot(sql, "s2", boiler, 2 * DAY);
+  const quiz = inChannel("Quince Road Housemates", "pub quiz starts again on 4/2");
+  assert.equal((await matchTopic(sql, quiz, 3 * DAY)).documentId, null);
+});

@@ -20,6 +20,8 @@ export interface Profile {
   sentences: string[];
   /** The same for steps and ingredients. Flour among them does not make a page about flour. */
   details: string[];
+  /** The stems of an untitled screen's bar. A channel may be named after the subject of its messages. */
+  barName: string;
   lines: Line[];
   /** Where the title stands, and the terms of the next best title. */
   titleLine: Line | null;
@@ -74,6 +76,7 @@ export function profileOf(reading: Reading): Profile {
     subject,
     sentences: stemmed([...reading.titles, ...prose.map(({ text }) => text)]),
     details: stemmed([...details].map(({ text }) => text)),
+    barName: subject.isTitled ? "" : stemsOf(reading.barTitle ?? "").join(" "),
     lines,
     titleLine: (subject.isTitled ? lines[keys.indexOf(keyOf(subject.title))] : null) ?? null,
     nextTerms: termsOf(reading.titles.find((title) => title !== subject.title) ?? ""),

@@ -21,7 +21,7 @@ export function sideOf(profile: Profile, documentTerms?: string[]): Side {
   const { terms, isTitled } = profile.subject;
   return {
     profile,
-    searchable: searchableOf(profile.sentences),
+    searchable: searchableOf([profile.barName, ...profile.sentences]),
     details: searchableOf(profile.details),
     terms: isTitled ? terms : (documentTerms ?? terms),
     isTitled,
