@@ -2,10 +2,11 @@ import { overlapX, right } from "../geometry";
 import { lineOf } from "../layout/lines";
 import type { Line, Token } from "../layout/model";
 import { textOf } from "../layout/tokens";
-import { isAdvertWord, isClock, isControl } from "./wording";
+import { isAdvertWord, isAge, isClock, isControl } from "./wording";
 
 /** A clock or a mark on a line is at most this share of the size of the line's words. */
 const ASIDE_SIZE = 0.85;
+const AGE_SIZE = 0.8;
 const CLOCK_TOKEN_COUNTS = [3, 2, 1];
 /** An icon stands further from its label than this, where a space is narrower. */
 const ICON_GAP_EM = 0.45;
@@ -41,6 +42,13 @@ function clockAt({ text, tokens }: Line): number | undefined {
   );
 }
 
+/** Where a message meets its age. In the message's own type, "25m" is a length. */
+function ageAt({ tokens }: Line): number | undefined {
+  const [words, age] = [tokens.slice(0, -1), tokens.slice(-1)];
+  const isAged = words.length > 0 && isAge(textOf(age));
+  return isAged && lineOf(age).size < AGE_SIZE * lineOf(words).size ? words.length : undefined;
+}
+
 /** Where a handle meets the button that follows it. */
 const buttonAt = ({ tokens: [handle, button, rest] }: Line): number | undefined =>
   !rest && handle?.text.startsWith("@") && button && isControl(button.text) ? 1 : undefined;
@@ -57,9 +65,9 @@ function advertMarkAt({ tokens, size }: Line): number | undefined {
   return isMark(tokens.at(-1), tokens.at(-2)) ? tokens.length - 1 : undefined;
 }
 
-/** Parts a line from the icon, clock, mark or button that the recognizer read as one of its words. */
+/** Parts a line from the icon, stamp, mark or button that the recognizer read as one of its words. */
 export function detach(whole: Line): Line[] {
   const line = withoutIcons(whole);
-  const index = clockAt(line) ?? advertMarkAt(line) ?? buttonAt(line);
+  const index = clockAt(line) ?? ageAt(line) ?? advertMarkAt(line) ?? buttonAt(line);
   return index ? [lineOf(line.tokens.slice(0, index)), lineOf(line.tokens.slice(index))] : [line];
 }

@@ -3,9 +3,9 @@ import { isCentered } from "../layout/columns";
 import { hasValue, namesFact } from "../layout/labels";
 import { haveSameSize } from "../layout/lines";
 import { isBadge, withoutBullet } from "../layout/markers";
-import type { Entry, Screen } from "../layout/model";
+import type { Entry, Paragraph, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
-import { areTableRows } from "../layout/tables";
+import { areTableRows, standsOver } from "../layout/tables";
 import type { Unit } from "../sections/steps";
 import { endsSentence } from "../sentences/grammar";
 import { isHigh, isSmall } from "./context";
@@ -48,6 +48,9 @@ function isFragment(entry: Entry, nearby: Entry[], screen: Screen): boolean {
   return !nearby.some((other) => shareLeftEdge(entry, other) && haveSameSize(entry, other));
 }
 
+const continuesCell = ({ cells }: Entry, above: Paragraph): boolean =>
+  cells.some((cell) => cell.y > above.y && standsOver(above, cell, 1));
+
 /** A few small words above the text and in line with nothing, such as a street's name on a map. */
 const isAdrift = (entry: Entry, nearby: Entry[], screen: Screen): boolean =>
   entry.cells.every((cell) => isSmall(cell, screen) && isLabelLike(cell.text)) &&
@@ -55,6 +58,7 @@ const isAdrift = (entry: Entry, nearby: Entry[], screen: Screen): boolean =>
   !endsSentence(entry.text) &&
   !isCentered(entry, screen) &&
   !nearby.some((other) => shareLeftEdge(entry, other)) &&
+  !nearby.some(({ cells }) => cells.some((cell) => continuesCell(entry, cell))) &&
   !hasValue(entry.text);
 
 /** The name of a fact whose value is a picture, such as stars, or lies past the screen's edge. */

@@ -24,6 +24,7 @@ const FEW_WORDS = 3;
 const LONGEST_ENTRY_EM = 19;
 
 const PRICE = /^(?:\d\d?% )?(?:[$£€₩][\d,.]+|[\d,]{3,} ?\p{L}{1,2})$/u;
+const SIGNATURE = /^(?:[^a-z\s]\S* )?@[\w.]+$/;
 const ADDRESS_START = /^(?:https?:|www\.|[#@]\S|[\w.-]+\.[a-z]{2,}(?:\/|$)|[\w.+-]+@\S+$)/i;
 
 /** The place where one line of a block of text ends and the next begins. */
@@ -63,6 +64,14 @@ const endsWithAmount = ({ text }: Line): boolean =>
 const lastWord = ({ tokens }: Line): string => tokens.at(-1)?.text ?? "";
 const firstWord = ({ tokens }: Line): string => tokens[0]?.text ?? "";
 
+/** "11AM" over "- 3PM" on a poster, where the dash is no bullet. */
+const endsRange = ({ above, below, opening, isCentered }: LineBreak): boolean =>
+  isCentered &&
+  !isListed(opening.text) &&
+  /\d ?\p{L}{0,2}$/u.test(above.text) &&
+  /^[-–—] \d/.test(below.text) &&
+  isOnlyValue(below.text);
+
 function startsEntry({ above, below, opening, fullness }: LineBreak): boolean {
   // "다." also ends sentences, so a letter must follow the one before it.
   if (letterOf(below.text) > 0 && letterOf(below.text) === letterOf(opening.text) + 1) return true;
@@ -80,6 +89,9 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
   const isFull = fullness !== "none";
   const isProse =
     lineBreak.sentenceEndsLater || lineBreak.isChat || above.w > LONGEST_ENTRY_EM * above.size;
+  // Captions under a row of pictures wrap side by side.
+  const isCaption =
+    lineBreak.isCentered && lineBreak.isWholeBlock && startsLower(below) && !startsUpper(above);
   const showsAmounts = endsWithAmount(above) || endsWithAmount(below) || startsWithNumber(below);
   return [
     [true, FULLNESS_WEIGHT[fullness]],
@@ -95,7 +107,7 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
     [fullness === "margin" && below.tokens.length === 1 && !startsUpper(below), 1],
     [above !== opening, 0.5],
     [lineBreak.isLoose && !(lineBreak.isCentered && lineBreak.isWholeBlock), -3],
-    [lineBreak.bothHaveCells, -4],
+    [lineBreak.bothHaveCells, isCaption ? 2 : -4],
     [isInList && !(fullness === "margin" && isProse), -1],
   ];
 }
@@ -132,6 +144,10 @@ function closingClues(lineBreak: LineBreak): Clue[] {
     [opening.text.startsWith("#") || /^\[.*\]$/.test(above.text), -3],
     [startsWithNumber(opening) && startsWithNumber(below) && !isListed(opening.text), -2.5],
     [PRICE.test(below.text), -3],
+    [SIGNATURE.test(below.text), -2],
+    [isListed(opening.text) && lineBreak.isLoose && startsUpper(below), -2],
+    [isListed(opening.text) && endsPlainly(above.text) && !startsMidWord(below.text), -2],
+    [[above, below].every((line) => ADDRESS_START.test(lastWord(line))), -3],
     [endsPlainly(above.text) && !(lineBreak.isCentered && lineBreak.sentenceEndsSoon), -3],
     [above === opening && endsWithAmount(above) && isOnlyValue(above.text), -2],
     [ADDRESS_START.test(below.text) && !above.text.endsWith(":"), -2.5],
@@ -152,6 +168,7 @@ function leadsIntoAddress({ above, below, fullness, isLoose, isWholeBlock }: Lin
 /** Whether the lower line goes on with the paragraph of the upper one. */
 export function continuesParagraph(lineBreak: LineBreak): boolean {
   const { above, below, fullness, isLoose, hangs, bothHaveCells } = lineBreak;
+  if (endsRange(lineBreak)) return true;
   if (startsEntry(lineBreak)) return false;
   if (!bothHaveCells && leadsIntoAddress(lineBreak)) return true;
   if (endsSentence(above.text)) {

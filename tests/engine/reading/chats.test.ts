@@ -69,3 +69,20 @@ test("a small clock that was read as the first words of a message is left out", 
   const block = { ...at(198, 400, "오후 6:15 내일 출발해"), w: 125, words };
   assert.deepEqual(textsOf(chatOf(PROSE), block), [...PROSE, "내일 출발해"]);
 });
+
+test("a small age at the end of a message is dropped, and a length stays", () => {
+  const aged = (y, text) => {
+    const message = at(60, y, text);
+    return [message, at(message.x + message.w + 4, y, "12m", 11)];
+  };
+  const length = at(60, 300, "the indoor pool is only 25m");
+  assert.deepEqual(textsOf(aged(200, "lanes open again on friday"), length, field), [
+    "lanes open again on friday",
+    length.text,
+  ]);
+});
+
+test("a shop's promise to reply is dropped", () => {
+  const question = "주말에도 수선 맡길 수 있나요?";
+  assert.deepEqual(textsOf(chatOf(["보통 1시간 내에 응답합니다", question])), [question]);
+});

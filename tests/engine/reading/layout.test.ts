@@ -209,3 +209,62 @@ describe("labels and values", () => {
     ]);
   });
 });
+
+describe("lines that stay whole and apart", () => {
+  test("a remark set off under a full last step is no part of it", () => {
+    const steps = ["1. Warm the oil in a wide pan over a low flame and", "add the seeds"];
+    const last = "2. Pour it over the lentils and stir it all through well";
+    const remark = ["Never cover the pan while the seeds are popping or", "they go soft."];
+    assert.deepEqual(textsOf(stack(200, [...steps, last]), stack(273, remark)).slice(1), [
+      last.slice(3),
+      remark.join(" "),
+    ]);
+  });
+
+  test("a dash that carries on a poster's range is no bullet", () => {
+    const lines = [at("center", 200, "FRIDAY 6 MARCH, 10AM"), at("center", 222, "- 4PM")];
+    assert.deepEqual(textsOf(lines), ["FRIDAY 6 MARCH, 10AM - 4PM"]);
+  });
+
+  test("captions that wrap side by side keep their last words", () => {
+    const centred = (middle, y, text) => at(middle - at(0, y, text, 12).w / 2, y, text, 12);
+    const captions = [
+      [centred(65, 200, "1 tsp smoked"), centred(65, 217, "paprika")],
+      [centred(195, 200, "2 tsp sesame"), centred(195, 217, "oil")],
+      [centred(325, 200, "3 large spring"), centred(325, 217, "onions")],
+    ];
+    assert.deepEqual(textsOf(...captions, prose(300)).slice(0, 3), [
+      "1 tsp smoked paprika",
+      "2 tsp sesame oil",
+      "3 large spring onions",
+    ]);
+  });
+
+  test("a grid of labels over values is read by tiles, though a label has a figure", () => {
+    const rows = [
+      ["출발", "도착"],
+      ["오전 9:00", "오후 1:00"],
+      ["인원", "1인 요금"],
+      ["2명", "₩48,000"],
+    ];
+    const blocks = rows.flatMap((row, i) =>
+      row.map((text, column) => at(30 + 180 * column, [200, 220, 254, 274][i], text)),
+    );
+    assert.deepEqual(textsOf(blocks), [
+      "출발 오전 9:00",
+      "도착 오후 1:00",
+      "인원 2명",
+      "1인 요금 ₩48,000",
+    ]);
+  });
+
+  test("a size for some people is no count of quotes", () => {
+    assert.ok(
+      textsOf(prose(200), at(16, 300, "텐트"), at(200, 300, "4인용")).includes("텐트 4인용"),
+    );
+  });
+
+  test("an abbreviated cup keeps its ingredient", () => {
+    assert.deepEqual(textsOf(at(16, 300, "1/2 c. oats")), ["1/2 c. oats"]);
+  });
+});

@@ -40,7 +40,7 @@ export const numberPrefixes = wordList(`
 /** Abbreviated units, after which a word in lower case goes on with the sentence. */
 export const units = wordList(`
   in, ft, oz, lb, lbs, tsp, tbsp, pt, qt, gal, fl, sq, hr, hrs, min, mins, sec, mo, yr, yrs, pkg,
-  pcs, etc, ea, cm, mi, deg
+  pcs, etc, ea, cm, mi, deg, c, t, tbs, doz
 `);
 
 export const sentenceOpeners = wordList(`
