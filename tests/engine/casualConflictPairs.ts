@@ -2,6 +2,13 @@
 // comment: without the label, without the unit, or of several values at once.
 
 export const CASUALLY_DISAGREEING = [
+  ["Weight 7 lb 4 oz", "On the kitchen scale it weighs 7 lb 11 oz."],
+  ["Duration: 2 hours", "Mine needed a full three hours."],
+  ["Entries close May 3", "Have an extra week: get your poem in by 10 May."],
+  ["정원 6명", "이번엔 여덟 명까지 받아요."],
+  ["도시락은 20개로 주문했어", "그럼 25개로 올릴게"],
+  ["토요일 오후 2시 리허설", "ㄴㄴ 3시 리허설"],
+  ["공연장은 솔빛아트홀", "공연장을 가람문화센터로 옮겼어요"],
   [
     "Date: Sat 14 Nov / Start 9:00 AM",
     "they've brought the start forward to 8.30 because of the heat",

@@ -12,7 +12,7 @@ export const ENGLISH: FactWords = {
   cues: {
     announcement: "announce\\w*|results?|winners?|notified|notifications?|decisions?|shortlist\\w*",
     deadline:
-      "deadlines?|due(?! to)|^(?:applications|entries|submissions|registration)\\W*$|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|has|got|open|accepted|giv\\w+ \\w+) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
+      "deadlines?|due(?! to)|^(?:applications|entries|submissions|registration)\\W*$|closing date|close[sd]?|closing|cut-?off|last (?:day|date|chance)|expir\\w+|valid (?:until|through|thru|till|to)|no later than|extended|(?:have|has|got|open|accepted|giv\\w+ \\w+) (?:until|till|through)|(?:apply|enter|submit|register|rsvp|reply|respond|book|pay|order|sign up|send|renew|return|submitted|received|be in|get(?: \\w+){1,3} in)(?: \\w+){0,4} (?:by|before)|(?:application|entry|submission|registration) (?:period|window)|(?:entries|applications|submissions|offer|sale|registration) ends?",
     hours: "(?:opening |business |office |store )?hours|(?<!doors |gates )open(?: daily)?",
     opening: "opens|opening|doors(?: open)?|gates open|on sale",
     endTime:
@@ -30,7 +30,7 @@ export const ENGLISH: FactWords = {
       "price[sd]?|costs?|paid|asking|go for|yours for|sells?|selling|going for|on sale|charg(?:e[sd]?|ing)|billed|listed",
     capacity:
       "capacity|limit(?:ed)?|cap(?:ped)?|max(?:imum)?|(?:party|class|team|group) size|room for|spots|places|seats",
-    duration: "duration|takes?|took|lasts?|time|length|runtime|long",
+    duration: "duration|takes?|took|needed|lasts?|time|length|runtime|long",
   },
   suffixes: { discount: "off" },
   tiers: {
@@ -55,7 +55,7 @@ export const ENGLISH: FactWords = {
     extra: "spare|extra|additional|replacement|used|refurbished|second-?hand",
   },
   fillers:
-    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?|one|two|three|four|five|things|tho|kindly|pls|plz|estimated?|expected|forward",
+    "applications?|entry|entries|submissions?|registration|sign-?ups?|event|meeting|first|1st|top|second|2nd|third|3rd|year|month|week|day|night|monthly|membership|needed|final|official|current(?:ly)?|new|next|sale|max(?:imum)?|amount|person|head|each|looks?|seems?|website|site|page|email|thing|whole|full|way|guys|folks|sorry|note|reminder|heads|called|checked|found|saw|use[sd]?|add(?:ed)?|put|set|takes?|comes?|came|runs?|ran|closer|nearer|real(?:ly)?|one|two|three|four|five|things|tho|kindly|pls|plz|estimated?|expected|forward",
   synonyms: [
     "weight weighs weigh heavy",
     "capacity holds hold fits volume",
@@ -88,7 +88,7 @@ export const ENGLISH: FactWords = {
   momentJoints: "at|on|from|by",
   nameFillers: "'s\\b|\\bthe\\b",
   change:
-    "(?<!(?:book|order|apply|shop|buy|register|enter|join|call|for|by|until|available|out|can|right) |^)now|^now(?= (?:it|they|we|the|only|just|\\W?\\d))|running (?:late|behind)|won['’]t (?:\\w+ ){1,3}until|moved|moving|changed|changing|change of \\w+|(?:date|time|price|room|venue|gate|schedule) change|push(?:ed|ing)|bump(?:ed|ing)|shift(?:ed|ing)|slipped|extend(?:ed|ing)|extension|postponed|re(?:scheduled|booked|timed|located|vised)|delayed|(?:brought|pulled|put) (?:\\w+ )?(?:forward|back|up)|switch(?:ed|ing)|swapped|updated?|correct(?:ion|ed)|amended|adjusted|typo|misprint|mistake|wrong|outdated|out of date|(?:scratch|make) that|make it|my bad|i meant|actually|instead|after all|no longer|any ?more|(?:went|gone|going|goes|came|come|marked) (?:up|down)|(?:up|down) from|down to|dropped|fell|fallen|won['’]t be \\w+ before|rose|risen|rising|jumped|hiked|raised|lowered|reduced|slashed|knocked|increased|decreased|doubled|halved|upped|shortened|expanded|new (?:\\w+ )?(?:date|time|deadline|price|rate|fee|venue|location|total|limit|hours|code)",
+    "(?<!(?:book|order|apply|shop|buy|register|enter|join|call|for|by|until|available|out|can|right) |^)now|^now(?= (?:it|they|we|the|only|just|\\W?\\d))|running (?:late|behind)|won['’]t (?:\\w+ ){1,3}until|moved|moving|changed|changing|change of \\w+|(?:date|time|price|room|venue|gate|schedule) change|push(?:ed|ing)|bump(?:ed|ing)|shift(?:ed|ing)|slipped|extend(?:ed|ing)|extension|postponed|re(?:scheduled|booked|timed|located|vised)|delayed|(?:brought|pulled|put) (?:\\w+ )?(?:forward|back|up)|switch(?:ed|ing)|swapped|updated?|correct(?:ion|ed)|amended|adjusted|typo|misprint|mistake|wrong|outdated|out of date|(?:scratch|make) that|make it|an extra (?:day|week|month)(?=:)|my bad|i meant|actually|instead|after all|no longer|any ?more|(?:went|gone|going|goes|came|come|marked) (?:up|down)|(?:up|down) from|down to|dropped|fell|fallen|won['’]t be \\w+ before|rose|risen|rising|jumped|hiked|raised|lowered|reduced|slashed|knocked|increased|decreased|doubled|halved|upped|shortened|expanded|new (?:\\w+ )?(?:date|time|deadline|price|rate|fee|venue|location|total|limit|hours|code)",
   beforeNewValue:
     "\\b(?:(?!limited|capped|restricted)\\w{2,}ed|move|push|bump|shift|change|switch|extend|drop|cut|knock|lower|raise|rises?|brings?|brought|back|forward|it up)\\b(?:(?! from )[^,\\d]){0,30}(?<!ed up) to(?: only| just| about)?",
   hint: "new|apparently|turns? out|turned out|says?|said|told|heard|according|quoted|checked|called|rang|heads up|fyi|btw|really|in fact|ended up|more like|closer to|today|this (?:year|time|morning)",

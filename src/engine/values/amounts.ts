@@ -92,6 +92,11 @@ export const AMOUNTS: Spelling[] = [
     `${START}(?<hours>\\d{1,2}) ?(?:시간|h|hrs?|hours?) ?(?:(?<minutes>\\d{1,2}) ?(?:분|(?:m|mins?|minutes?)\\b)|반(?![납드품입]))`,
     ({ hours, minutes = "30" }) => `${Number(hours) * 60 + Number(minutes)} min`,
   ),
+  spelling(
+    "quantity",
+    `${START}(?<pounds>\\d{1,3}) ?lbs?\\.? ?(?<ounces>\\d\\d?(?:\\.\\d)?) ?oz\\b`,
+    ({ pounds, ounces }) => `${formatNumber(Number(pounds) * 16 + Number(ounces))} oz`,
+  ),
   withUnit(
     "quantity",
     FIGURES,
