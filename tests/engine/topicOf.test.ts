@@ -42,3 +42,8 @@ test("without a title, a name or the first full statement stands in", () => {
 test("a long title is shortened to 80 characters", () => {
   assert.equal(topic([`# ${"long title ".repeat(20)}`]).title.length, 80);
 });
+
+test("a page of steps and hashtags is named by its first step", () => {
+  const hashtags = { text: "#baking #weekend", section: "references" };
+  assert.equal(topic([hashtags, "1. Toast the oats."]).title, "Toast the oats");
+});

@@ -79,8 +79,9 @@ function quotedSubject({ sentences }: Reading): Subject {
       termsOf(text).length >= TERMS_OF_A_STATEMENT && text.split(" ").length > TERMS_OF_A_STATEMENT,
   );
   const source = name?.replace(/^The /, "") ?? statement;
+  const first = sentences.find(({ section }) => section !== "references") ?? sentences[0];
   return {
-    title: shortened(source ?? opening[0] ?? sentences[0]?.text ?? ""),
+    title: shortened(source ?? opening[0] ?? first?.text ?? ""),
     terms: termsOf(source ?? ""),
     isTitled: false,
   };
