@@ -18,7 +18,7 @@ const CARRIER = /^[A-Z]{2,3}(?: U\+)?$/;
 const CONNECTION = /LTE|\b[345]G\b|\d ?[KM]B?\/s/;
 /** Not a discount, which has a word after it. */
 const CHARGE = /\d ?%(?! ?\p{L}{2})/u;
-const WORD_OR_PRICE = /[가-힣]{3}|[A-Za-z]{5}|[$£€₩]|\d,\d{3}/;
+const WORD_OR_PRICE = /[가-힣]{3}|[A-Za-z]{5}|\p{Sc}|\d,\d{3}/u;
 
 export const isAtTop = (row: Row, screen: Screen): boolean =>
   middleOf(row) < STATUS_BAR_DEPTH * screen.span;

@@ -9,11 +9,11 @@ const LONGEST_PHRASE = 90;
 const LONGEST_LABEL = { words: 4, characters: 28 };
 
 /** What icons before and after the words are read as: signs, or one letter apart that is no unit. */
-const LEADING_ICON = /^(?:[^\p{L}\d#@$£€₩([]+|[\p{L}@#] (?=\d|\S{2}))/u;
+const LEADING_ICON = /^(?:[^\p{L}\d#@\p{Sc}([]+|[\p{L}@#] (?=\d|\S{2}))/u;
 const TRAILING_ICON =
   /(?:[^\p{L}\d)]+|(?<=\S{2}) (?!(?<=\d )[gLlmT])[A-Za-zㄱ-ㅣ]|(?<=:\d\d|M)(?: ?v){1,2})$/u;
 
-const FIGURE = /[$£€₩]|\d ?%|\d[-.~]\d|\d ?\/ ?\d|:\d\d|\d{4}/;
+const FIGURE = /\p{Sc}|\d ?%|\d[-.~]\d|\d ?\/ ?\d|:\d\d|\d{4}/u;
 
 type Test = (text: string) => boolean;
 
@@ -127,7 +127,7 @@ const UNIT_LIKE_A_COUNT = new RegExp(`^\\d+${anyOf(ko.counted)}$`);
 /** "1,204 likes", "조회 416 · 댓글 4", "★ 4.8 (641)". */
 export const isCount = phraseTest((phrase) => {
   // Prices, dates and phone numbers count nothing.
-  if (!/\d/.test(phrase) || /[$£€₩]|\d[-/~]\d|:\d\d|\d{7}/.test(phrase)) return false;
+  if (!/\d/.test(phrase) || /\p{Sc}|\d[-/~]\d|:\d\d|\d{7}/u.test(phrase)) return false;
   if (UNIT_LIKE_A_COUNT.test(phrase)) return false;
   const words = wordsOf(phrase).filter((word) => !countFillers.has(word));
   return words.length > 0 ? words.every((word) => counted.has(word)) : /[★☆]/.test(phrase);

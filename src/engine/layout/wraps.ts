@@ -23,7 +23,7 @@ const FEW_WORDS = 3;
 /** The entries of a list are seldom longer. */
 const LONGEST_ENTRY_EM = 19;
 
-const PRICE = /^(?:\d\d?% )?(?:[$£€₩][\d,.]+|[\d,]{3,} ?\p{L}{1,2})$/u;
+const PRICE = /^(?:\d\d?% )?(?:\p{Sc}[\d,.]+|[\d,]{3,} ?\p{L}{1,2})$/u;
 const SIGNATURE = /^(?:[^a-z\s]\S* )?@[\w.]+$/;
 const ADDRESS_START = /^(?:https?:|www\.|[#@]\S|[\w.-]+\.[a-z]{2,}(?:\/|$)|[\w.+-]+@\S+$)/i;
 

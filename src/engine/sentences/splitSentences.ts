@@ -19,7 +19,7 @@ const AFTER_QUOTATION = new RegExp(`^(?:[a-z]|${anyOf(ko.quotingWords)})`);
 /** Laughter or a flourish closes a polite ending as a full stop would. */
 const CLEAR_ENDING = new RegExp(`(?:${anyOf(ko.formalEndings)}|[ㅋㅎㅠㅜ~^])$`);
 const ADDRESS = /^(?:https?:|www\.|[\w.+-]+@\w)/;
-const CAN_OPEN = /^[\p{L}\p{N}"“'‘([$£€₩@#※『「<]/u;
+const CAN_OPEN = /^[\p{L}\p{N}"“'‘([\p{Sc}@#※『「<]/u;
 
 /** Whether a full stop ends the sentence, rather than an abbreviation or the part of a date. */
 function fullStopEnds(word: string, next: string, sentence: Token[]): boolean {

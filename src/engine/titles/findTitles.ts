@@ -33,7 +33,7 @@ const RIVAL_RANK = 0.8;
 const WORDED_SHARE = 0.6;
 
 const KOREAN_TITLE = new RegExp(`${anyOf(titleEndings)}$`);
-const BRIEF_PRICE = /^(?:\S+ ){1,2}[$£€₩][\d,.]+$/;
+const BRIEF_PRICE = /^(?:\S+ ){1,2}\p{Sc}[\d,.]+$/u;
 const ADDRESS_OR_ACCOUNT = /^[#@]|^(?:\S+ ){1,3}@[\w.]+$|https?:|^[a-z\d]+[_.][\w.]+$/;
 
 function mayName(entry: Entry, screen: Screen): boolean {

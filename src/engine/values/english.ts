@@ -68,6 +68,7 @@ export const CURRENCY_SIGNS: Record<string, string> = {
   "€": "EUR",
   eur: "EUR",
   "₩": "KRW",
+  "₹": "INR",
   krw: "KRW",
   "¥": "JPY",
   jpy: "JPY",
