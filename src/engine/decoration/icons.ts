@@ -13,7 +13,7 @@ const LARGEST_BADGE = 2.8;
 
 const WORD = /\d|[가-힣]{2}|[a-z]{3}/i;
 /** Accented words and other scripts, which are passed on as they are. */
-const FOREIGN_WORD = /[À-ɏ]\p{L}|\p{L}[À-ɏ]|[^\P{L}a-zㄱ-ㅣ가-힣A-Z]{2}/u;
+const FOREIGN_WORD = /[À-ɏ]\p{L}|\p{L}[À-ɏ]|(?:(?![a-zㄱ-ㅣ가-힣A-Z])\p{L}){2}/u;
 
 /** Words too short to tell by their letters: "ok", "할 일", "N/A". */
 const SHORT_WORDS =

@@ -153,7 +153,7 @@ const CHAT_FILLER = new RegExp(`^${anyOf(en.chatFillers, ko.chatFillers)}$`);
 /** A greeting, thanks or laughter, and nothing more. */
 export function isSmallTalk(text: string): boolean {
   if (text.length > LONGEST_PHRASE || /[\d?]/.test(text)) return false;
-  const words = text.toLowerCase().match(/[ㄱ-ㅣ]+|[^\P{L}ㄱ-ㅣ]+/gu) ?? [];
+  const words = text.toLowerCase().match(/[ㄱ-ㅣ]+|(?:(?![ㄱ-ㅣ])\p{L})+/gu) ?? [];
   const others = words.filter((word) => !SMALL_TALK.test(word));
   return others.length < words.length && others.every((word) => CHAT_FILLER.test(word));
 }
