@@ -1,4 +1,5 @@
 import { isCode } from "./particulars";
+import { sameTitleOf } from "./sharedSubject";
 import type { Side } from "./sides";
 import { mentions } from "./stems";
 
@@ -9,6 +10,8 @@ const TEMPLATE_SHARE = 0.7;
 const FRAME_SHARE = 0.4;
 const STEMS_OF_A_ROW = 4;
 const MOST_SHIFT = 2;
+/** A title and one label, which any update of a notice repeats, are not yet a form. */
+const FIXED_ROWS_UNDER_ONE_TITLE = 3;
 /** A misreading changes no more of a word's letters than this. */
 const MISREAD_LETTERS = 2;
 
@@ -36,8 +39,11 @@ interface Twins {
 }
 
 /** The pairs of differing sentences that are worded alike, or stand in one spot above shared ones. */
-function twinsOf(ours: string[], theirs: string[]): Twins[] {
-  const lastAligned = ours.findLastIndex((sentence, position) => theirs[position] === sentence);
+function twinsOf(ours: string[], theirs: string[], leastFixedRows: number): Twins[] {
+  const aligned = ours.flatMap((sentence, position) =>
+    theirs[position] === sentence ? position : [],
+  );
+  const lastAligned = aligned.length >= leastFixedRows ? Math.max(...aligned) : -1;
   const isOwn = (other: string | undefined): other is string =>
     other !== undefined && !ours.includes(other);
   return ours.flatMap((sentence, position) => {
@@ -72,7 +78,7 @@ const ownParticulars = ({ profile }: Side, other: Side): string[] =>
 export function areOfOneTemplate(a: Side, b: Side): boolean {
   const ours = a.profile.sentences.slice(0, MOST_SENTENCES);
   const theirs = b.profile.sentences.slice(0, MOST_SENTENCES);
-  const twins = twinsOf(ours, theirs);
+  const twins = twinsOf(ours, theirs, sameTitleOf(a, b) === "no" ? 1 : FIXED_ROWS_UNDER_ONE_TITLE);
   const alike = twins.length + ours.filter((sentence) => theirs.includes(sentence)).length;
   if (alike < TEMPLATE_SHARE * Math.max(ours.length, theirs.length)) return false;
   const [ourFigures, theirFigures] = [ownParticulars(a, b), ownParticulars(b, a)];
