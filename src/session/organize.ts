@@ -9,6 +9,8 @@ import { promptWith } from "./prompts";
 /** The last run's result, until the user dismisses it or starts another. */
 export const useRunResult = create<{ result: RunResult | null }>(() => ({ result: null }));
 
+let clearing: Promise<unknown> | undefined;
+
 export function dismissRunResult(): void {
   useRunResult.setState({ result: null });
 }
@@ -31,6 +33,8 @@ export async function organize(session: Session, scope: RunScope): Promise<void>
   }
 
   const result = await runJob("working", run, { quiet: !asked });
+  // Someone who reads "Stopped" may close the app at once, so it must be true by then.
+  await clearing;
   if (!asked && !foundWork) return;
   useRunResult.setState({ result });
   if (result.outcome === "allowanceSpent") promptWith("/paywall");
@@ -41,5 +45,8 @@ export async function organize(session: Session, scope: RunScope): Promise<void>
 export async function stopForGood(session: Session): Promise<void> {
   const organizing = useJob.getState().job?.kind === "working";
   stopJob();
-  if (organizing) await clearQueue(session);
+  if (!organizing) return;
+  const cleared = clearQueue(session);
+  clearing = Promise.allSettled([cleared]);
+  await cleared;
 }

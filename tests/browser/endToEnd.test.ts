@@ -104,6 +104,8 @@ test("a stopped run keeps what it has done, and does not resume at the next laun
   await shown(page, "document").first().waitFor({ timeout: RUN_TIMEOUT });
   await button(page, "Stop").click();
   await page.getByText("Stopped.").waitFor({ timeout: RUN_TIMEOUT });
+  // The counter is read anew after each write, so it can trail the message.
+  await page.waitForTimeout(500);
   const left = await page.getByText(/free left/).textContent();
   assert.match(left, /^[1-9] of 10/);
 
