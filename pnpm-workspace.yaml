@@ -4,6 +4,7 @@ ignoredBuiltDependencies:
   - "@ast-grep/lang-kotlin"
   - "@ast-grep/lang-swift"
   - esbuild
+  - protobufjs
   - tesseract.js
 patchedDependencies:
   # By default, SQLite's browser storage erases the database whenever it fails to open it.
