@@ -1,7 +1,7 @@
 import { hasValue } from "../layout/labels";
 import * as en from "../lexicon/en/interface";
 import * as ko from "../lexicon/ko/interface";
-import { anyOf, isOneOf } from "../lexicon/wordList";
+import { anyOf, isOneOf, lowerCaseTest } from "../lexicon/wordList";
 import { remember } from "../values/remember";
 
 /** No control, count or stamp is longer, which also keeps the patterns below cheap. */
@@ -36,10 +36,7 @@ function listTest(...tables: string[][]): Test {
   return (text) => isListed(text) && !FIGURE.test(text);
 }
 
-function patternTest(source: string): Test {
-  const pattern = new RegExp(source, "iu");
-  return phraseTest((phrase) => pattern.test(phrase));
-}
+const patternTest = (source: string): Test => phraseTest(lowerCaseTest(source));
 
 const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
@@ -64,7 +61,7 @@ export const isYesOrNo = (text: string): boolean => ko.shortAnswers.includes(tex
 export const isWeekdays = listTest(en.weekdayRows, ko.weekdayRows);
 export const isSearchPrompt = patternTest(`^${anyOf(en.searchPrompts, ko.searchPrompts)}[.…?]*$`);
 export const isMessagePrompt = patternTest(
-  `^${anyOf(en.messagePrompts, ko.messagePrompts)}(?:[.…?]*| ?[·•] ?(?:SMS|RCS|MMS))$`,
+  `^${anyOf(en.messagePrompts, ko.messagePrompts)}(?:[.…?]*| ?[·•] ?(?:sms|rcs|mms))$`,
 );
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);
 export const isAppAction = patternTest(`^${anyOf(en.appActions, ko.appActions)}$`);
@@ -107,7 +104,7 @@ export const isPager = patternTest(
 /** "2/5", which is also a date. */
 export const isPhotoNumber = (text: string): boolean => /^\d\d?\/\d\d?$/.test(text);
 export const isClothingSize = patternTest(
-  String.raw`^(?:\d?X{0,2}[SL]|M|(?:UK|US|EU) ?\d\d?(?:\.5)?)$`,
+  String.raw`^(?:\d?x{0,2}[sl]|m|(?:uk|us|eu) ?\d\d?(?:\.5)?)$`,
 );
 export const isWebAddress = patternTest(
   String.raw`^(?:https?://)?[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}(?:/\S*)?$`,

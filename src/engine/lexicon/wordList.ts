@@ -18,3 +18,9 @@ export function isOneOf(...tables: string[][]): (text: string) => boolean {
 
 /** The tables' entries, which may be patterns, as alternatives for a regular expression. */
 export const anyOf = (...tables: string[][]): string => `(?:${tables.flat().join("|")})`;
+
+/** Tests a text in lower case, since the `i` flag makes a pattern several times slower to compile. */
+export function lowerCaseTest(source: string): (text: string) => boolean {
+  const pattern = new RegExp(source);
+  return (text) => pattern.test(text.toLowerCase());
+}

@@ -3,7 +3,7 @@ import { find as findLinks } from "linkifyjs";
 import { hasValue, startsWithLabel } from "../layout/labels";
 import * as en from "../lexicon/en/sections";
 import * as ko from "../lexicon/ko/sections";
-import { anyOf } from "../lexicon/wordList";
+import { anyOf, lowerCaseTest } from "../lexicon/wordList";
 import { endsSentence } from "../sentences/grammar";
 import type { Section } from "../types";
 
@@ -13,17 +13,11 @@ const LONGEST_FACT = 40;
 const LONGEST_SENTENCE = 1000;
 
 const CLAUSE_START = String.raw`(?:^|[,:;–—-] |\b${anyOf(en.clauseOpeners)} )`;
-const CAUTION = new RegExp(
-  [
-    String.raw`(?:\b|(?=n't))${anyOf(en.cautions)}\b`,
-    `${CLAUSE_START}${anyOf(en.cautionOpenings)}(?![a-z])`,
-    anyOf(ko.cautions),
-    `^${anyOf(ko.cautionOpenings)}`,
-  ].join("|"),
-  "i",
-);
-const SOURCE = new RegExp(`^[([]?${anyOf(en.sourceOpenings, ko.sourceOpenings)}`, "i");
-const PLACE = new RegExp(`^${anyOf(en.placeLabels, ko.placeLabels)}`, "i");
+const warnsInEnglish = lowerCaseTest(String.raw`(?:\b|(?=n't))${anyOf(en.cautions)}\b`);
+const opensWithWarning = lowerCaseTest(`${CLAUSE_START}${anyOf(en.cautionOpenings)}(?![a-z])`);
+const warnsInKorean = lowerCaseTest(`${anyOf(ko.cautions)}|^${anyOf(ko.cautionOpenings)}`);
+const namesSource = lowerCaseTest(`^[([]?${anyOf(en.sourceOpenings, ko.sourceOpenings)}`);
+const namesPlace = lowerCaseTest(`^${anyOf(en.placeLabels, ko.placeLabels)}`);
 const HANDLE = /(?:^|[\s(:])@[a-z_][\w.]+/i;
 const HASHTAGS = /^#\p{L}\S*(?: #\S+)+$/u;
 const PHONE_NUMBER =
@@ -38,9 +32,14 @@ const QUANTITY = new RegExp(
 /** "Hale, J. (2011). Tides. Harbour Press." is one item, for all its full stops. */
 export const isCitation = (text: string): boolean => CITATION.test(text);
 
+/** Each language's patterns are large, so only a text in its script meets them. */
+const warns = (text: string): boolean =>
+  (/[가-힣※⚠]/.test(text) && warnsInKorean(text)) ||
+  (/[a-z]{2}|n\.b/i.test(text) && (warnsInEnglish(text) || opensWithWarning(text)));
+
 const pointsElsewhere = (text: string): boolean =>
   isCitation(text) ||
-  SOURCE.test(text) ||
+  namesSource(text) ||
   HANDLE.test(text) ||
   HASHTAGS.test(text) ||
   PHONE_NUMBER.test(text) ||
@@ -48,7 +47,7 @@ const pointsElsewhere = (text: string): boolean =>
 
 /** A number beside a label, as in "Seats 24", is a quantity even without a unit. */
 const isCounted = (text: string): boolean =>
-  text.length <= LONGEST_FACT && NUMBER_WORD.test(text) && !PLACE.test(text);
+  text.length <= LONGEST_FACT && NUMBER_WORD.test(text) && !namesPlace(text);
 
 export interface Setting {
   /** The section that the heading above names. */
@@ -59,7 +58,7 @@ export interface Setting {
 
 /** The section of a sentence that is no numbered step. */
 export function sectionOf(text: string, { headingSection, hasCells }: Setting): Section {
-  if (CAUTION.test(text.slice(0, LONGEST_SENTENCE).replaceAll("’", "'"))) return "cautions";
+  if (warns(text.slice(0, LONGEST_SENTENCE).replaceAll("’", "'"))) return "cautions";
   if (pointsElsewhere(text)) return "references";
   // A sentence under the ingredients is a remark, and no ingredient.
   const isRemark = headingSection === "conditions" && endsSentence(text);

@@ -9,7 +9,7 @@ import {
   SCALED,
   SPELLED_SCALED,
 } from "./numbers";
-import { anyOf, type Spelling, type ValueKind } from "./value";
+import { anyOf, type Spelling, spellingOf } from "./value";
 
 interface Unit {
   base: string;
@@ -43,31 +43,29 @@ function formatAmount(from: string | undefined, to: number, { base, factor }: Un
   return `${formatNumber(parseNumber(from) * scale * factor)}~${end} ${base}`;
 }
 
-const spelling = (kind: ValueKind, source: string, normalize: Spelling["normalize"]): Spelling => ({
-  kind,
-  pattern: new RegExp(source, "gi"),
-  normalize,
-});
+const amount = spellingOf("amount");
 
 /** A number, written as `number` says, and then one of the tables' units, `unless` the words are another's. */
 function withUnit(
-  kind: ValueKind,
+  needs: RegExp,
   number: string,
   tables: english.Units[],
-  unless: string,
+  unless: string[],
 ): Spelling {
   const units = unitsBySpelling(tables);
-  return spelling(
-    kind,
-    `${number}[ -]?(?!${unless})(?<unit>${anyOf([...units.keys()])})${UNIT_END}`,
-    ({ from, to = "", minus, unit = "" }) => {
+  return amount(
+    needs,
+    `${number}[ -]?(?!${unless.join("|")})(?<unit>${anyOf([...units.keys()])})${UNIT_END}`,
+    ({ from, to = "", minus, unit = "" }, written) => {
       // 5G is a network.
-      const known = unit === "G" ? undefined : units.get(unit.toLowerCase());
+      const known = unit === "g" && written.endsWith("G") ? undefined : units.get(unit);
       return known ? formatAmount(from, parseNumber(to) * (minus ? -1 : 1), known) : null;
     },
   );
 }
 
+const NUMBER_WORD = anyOf(Object.keys({ ...english.NUMBER_WORDS, ...korean.NUMBER_WORDS }));
+const COUNTING_WORD = anyOf(Object.keys(english.COUNTING_WORDS));
 const FIGURES = `(?=[-\\d¼-¾⅓-⅛])${SIGNED}${START}${RANGE_START}(?<to>${FIGURE})\\+?`;
 const SIGN = anyOf(Object.keys(english.CURRENCY_SIGNS));
 const NAMING_WORDS = english.NAMING_WORDS.flatMap((word) => [
@@ -76,39 +74,44 @@ const NAMING_WORDS = english.NAMING_WORDS.flatMap((word) => [
 ]);
 
 export const AMOUNTS: Spelling[] = [
-  spelling(
-    "money",
+  amount(
+    new RegExp(SIGN),
     `(?<![a-z])(?<sign>${SIGN}) ?(?:(?<from>${DECIMAL})[-~])?(?<to>${DECIMAL})(?:(?: (?=\\w{2}))?(?<scale>${anyOf(Object.keys(english.SCALES))})\\b)?`,
     ({ sign = "", from, to = "", scale = "" }) =>
       formatAmount(from, parseNumber(to), {
-        base: english.CURRENCY_SIGNS[sign.toLowerCase()] ?? sign,
-        factor: english.SCALES[scale.toLowerCase()] ?? 1,
+        base: english.CURRENCY_SIGNS[sign] ?? sign,
+        factor: english.SCALES[scale] ?? 1,
       }),
   ),
-  withUnit("money", FIGURES, [english.CURRENCIES, korean.CURRENCIES], english.FALSE_UNITS.money),
-  withUnit("percent", FIGURES, [english.PERCENT, korean.PERCENT], korean.FALSE_UNITS.percent),
-  spelling(
-    "quantity",
+  amount(
+    /\d ?(?:시간|h)/,
     `${START}(?<hours>\\d{1,2}) ?(?:시간|h|hrs?|hours?) ?(?:(?<minutes>\\d{1,2}) ?(?:분|(?:m|mins?|minutes?)\\b)|반(?![납드품입]))`,
     ({ hours, minutes = "30" }) => `${Number(hours) * 60 + Number(minutes)} min`,
   ),
-  spelling(
-    "quantity",
+  amount(
+    /\d ?lb/,
     `${START}(?<pounds>\\d{1,3}) ?lbs?\\.? ?(?<ounces>\\d\\d?(?:\\.\\d)?) ?oz\\b`,
     ({ pounds, ounces }) => `${formatNumber(Number(pounds) * 16 + Number(ounces))} oz`,
   ),
   withUnit(
-    "quantity",
+    /[\d¼-¾⅓-⅛]/,
     FIGURES,
-    [english.MEASURES, korean.MEASURES, korean.COUNTERS],
-    korean.FALSE_UNITS.quantity,
+    [english, korean].flatMap((words) => [
+      words.CURRENCIES,
+      words.PERCENT,
+      words.MEASURES,
+      words.COUNTERS,
+    ]),
+    [english.FALSE_UNITS.afterFigure, korean.FALSE_UNITS.afterFigure],
   ),
 ];
 
 /** A figure before any English noun. Case matters: a capital starts a name, as in a street address. */
-function counting(figure: string): Spelling {
+function counting(needs: RegExp, figure: string): Spelling {
   return {
-    kind: "quantity",
+    kind: "amount",
+    needs,
+    keepsCase: true,
     pattern: new RegExp(
       `(?=[\\d¼-¾⅓-⅛])${START}(?<![A-Z\\d]-|[a-z][A-Z][a-z]{0,9} |\\b${anyOf(NAMING_WORDS)} )${RANGE_START}(?<to>${figure})\\+?[ -](?!${anyOf(english.UNCOUNTED_WORDS)}\\b)(?<noun>[a-z]{2,20})\\b`,
       "g",
@@ -122,38 +125,37 @@ function counting(figure: string): Spelling {
 
 /** Amounts without a known unit after them. */
 export const LOOSE_AMOUNTS: Spelling[] = [
-  withUnit("quantity", FIGURES, [english.BARE_INCHES], english.FALSE_UNITS.bareInches),
-  spelling(
-    "money",
+  amount(
+    /[\d십백][만억천]/,
     `${START}(?<to>${SCALED})(?<=[만억천])`,
     ({ to = "" }) => `${parseNumber(to)} KRW`,
   ),
-  spelling(
-    "quantity",
-    `(?=\\d)(?<=(?<![a-z])(?<word>${anyOf(Object.keys(english.COUNTING_WORDS))}):? ?)${RANGE_START}(?<to>${DECIMAL})(?![\\w/]|[.:]\\d)`,
+  amount(
+    new RegExp(`${COUNTING_WORD}:? ?\\d`),
+    `(?=\\d)(?<=(?<![a-z])(?<word>${COUNTING_WORD}):? ?)${RANGE_START}(?<to>${DECIMAL})(?![\\w/]|[.:]\\d)`,
     ({ word = "", from, to = "" }) =>
       formatAmount(from, parseNumber(to), {
-        base: english.COUNTING_WORDS[word.toLowerCase()] ?? "piece",
+        base: english.COUNTING_WORDS[word] ?? "piece",
         factor: 1,
       }),
   ),
-  counting(FRACTION),
+  counting(/(?:\/\d|[¼-¾⅓-⅛])\+?[ -][a-z]/, FRACTION),
 ];
 
-export const COUNTS: Spelling[] = [counting(DECIMAL)];
+export const COUNTS: Spelling[] = [counting(/\d\+?[ -][a-z]/, DECIMAL)];
 
 export const SPELLED_AMOUNTS: Spelling[] = [
   withUnit(
-    "money",
+    /[십백천만억]/,
     `(?<![\\d가-힣])(?<to>${SPELLED_SCALED})`,
     [korean.CURRENCIES],
-    korean.FALSE_UNITS.spelledMoney,
+    [korean.FALSE_UNITS.afterSpelledSum],
   ),
   withUnit(
-    "quantity",
-    `(?<![a-z가-힣-])(?<to>${anyOf(Object.keys({ ...english.NUMBER_WORDS, ...korean.NUMBER_WORDS }))})(?=[ -]|[가-힣])`,
+    new RegExp(`(?<![a-z가-힣-])${NUMBER_WORD}`),
+    `(?<![a-z가-힣-])(?<to>${NUMBER_WORD})(?=[ -]|[가-힣])`,
     [english.MEASURES, korean.MEASURES],
-    `${english.FALSE_UNITS.spelledQuantity}|${korean.FALSE_UNITS.spelledQuantity}`,
+    [english.FALSE_UNITS.afterWord, korean.FALSE_UNITS.afterWord],
   ),
 ];
 

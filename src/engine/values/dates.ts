@@ -1,18 +1,15 @@
-import { strict } from "chrono-node/en";
-
 import * as english from "./english";
 import * as korean from "./korean";
-import { anyOf, type Spelling, twoDigits } from "./value";
+import { anyOf, type Spelling, spellingOf, twoDigits } from "./value";
 
-// A leap year, so that 29 February needs no year. Only the parts that the text states are read.
-const REFERENCE = new Date(2000, 5, 15, 12);
 const DAYS_IN_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
 const ENGLISH_WEEKDAY = `\\b${anyOf(english.WEEKDAYS.flat())}\\b`;
 const KOREAN_WEEKDAY = `[${korean.WEEKDAYS}]`;
 const WEEKDAY_BEFORE = `(?:${ENGLISH_WEEKDAY}\\.?,? (?:the )?)?`;
 const WEEKDAY_AFTER = `(?:\\.? ?\\( ?(?:${KOREAN_WEEKDAY}(?:요일)?|${ENGLISH_WEEKDAY}) ?\\)|\\.? ?${KOREAN_WEEKDAY}요일)?`;
-const MONTH = `\\b${anyOf(english.MONTHS)}(?![a-z])`;
+const MONTH = `\\b${anyOf(english.MONTHS.flat())}(?![a-z])`;
+const MONTH_NAME = new RegExp(MONTH);
 const DAY = "\\d{1,2}(?:st|nd|rd|th)?";
 const DAYS = `${DAY}(?:(?: ?[-~] ?| to )${DAY}(?! ?(?:[ap]\\.?m\\b|${MONTH} \\d\\d?\\b)))?`;
 const YEAR = "(?:19|20)\\d\\d";
@@ -51,7 +48,7 @@ const readMonthFirst: Spelling["normalize"] = ({ year, month, day, lastDay }) =>
 };
 
 /** 3/10 is 10 March in Korea and the US, and 3 October in Britain. */
-const readEitherOrder: Spelling["normalize"] = ({ year, first, second }, text) => {
+const readEitherOrder: Spelling["normalize"] = ({ year, first, second }, _, text) => {
   if (first === "24" && second === "7" && !year) return null;
   const monthFirst = formatDate(optionalNumber(year), Number(first), Number(second));
   const dayFirst = formatDate(optionalNumber(year), Number(second), Number(first));
@@ -59,57 +56,55 @@ const readEitherOrder: Spelling["normalize"] = ({ year, first, second }, text) =
   return /[가-힣]/.test(text) ? monthFirst : `${monthFirst}|${dayFirst}`;
 };
 
-const readMonthName: Spelling["normalize"] = ({ words = "" }) => {
-  if (/\d may$/.test(words)) return null;
-  const [result] = strict.parse(words.replace("~", "-"), REFERENCE);
-  if (!result) return null;
-  const dates = [result.start, result.end].flatMap((date) =>
-    date
-      ? [
-          formatDate(
-            date.isCertain("year") ? date.get("year") : null,
-            date.get("month") ?? 0,
-            date.get("day") ?? 0,
-          ),
-        ]
-      : [],
-  );
-  return dates.includes(null) ? null : dates.join("~");
+const monthNumber = (name = ""): number =>
+  english.MONTHS.findIndex((names) => names.includes(name)) + 1;
+
+/** Reads `words`: a month's name, a day or two, and perhaps a year, in any order. */
+const readMonthName: Spelling["normalize"] = ({ words = "" }, written, text) => {
+  // In lower case, "may" is a verb.
+  if (/\d may$/.test(words) && written.includes("may")) return null;
+  const month = String(monthNumber(MONTH_NAME.exec(words)?.[0]));
+  const [day, lastDay] = words.match(/(?<!\d)\d\d?(?!\d)/g) ?? [];
+  const year = /\d{4}/.exec(words)?.[0];
+  return readMonthFirst({ year, month, day, lastDay }, written, text);
 };
 
-const date = (source: string, normalize: Spelling["normalize"]): Spelling => ({
-  kind: "date",
-  pattern: new RegExp(source, "gi"),
-  normalize,
-});
+const date = spellingOf("date");
 
 /** Spellings that can be nothing but a date. */
 export const DATES: Spelling[] = [
   date(
+    /\d월/,
     `${START}(?:(?<year>${YEAR}|\\d\\d)년 ?)?(?<month>\\d{1,2})월 ?(?<day>\\d{1,2})(?:일?${WEEKDAY_AFTER} ?[-~] ?(?<lastDay>\\d{1,2}))?일${WEEKDAY_AFTER}`,
     readMonthFirst,
   ),
   date(
+    /\d{4}[./-]/,
     `${WEEKDAY_BEFORE}${START}(?<year>${YEAR})(?:\\. ?|[/-])(?<month>\\d{1,2})(?:\\. ?|[/-])(?<day>\\d{1,2})(?!\\d)${WEEKDAY_AFTER}`,
     readMonthFirst,
   ),
   date(
+    /\d\d\. ?\d\d?\./,
     `${START}(?<year>[23]\\d)\\. ?(?<month>\\d{1,2})\\. ?(?<day>\\d{1,2})${END}${WEEKDAY_AFTER}`,
     readMonthFirst,
   ),
   date(
+    /\d[./-]\d\d?[./-]\d/,
     `${WEEKDAY_BEFORE}${START}(?<first>\\d{1,2})[./-](?<second>\\d{1,2})[./-](?<year>${YEAR}|(?<=/)\\d\\d)${END}`,
     readEitherOrder,
   ),
   date(
+    MONTH_NAME,
     `${WEEKDAY_BEFORE}(?<words>${START}${DAYS} ?(?:of )?${MONTH}(?!\\.? \\d\\d?\\b(?![:.]\\d| ?[ap]\\.?m\\b))(?:\\.?,? ${YEAR}\\b)?|${MONTH}\\.? ?${DAYS}(?![\\w%]|[:.]\\d)(?:,? ${YEAR}\\b)?)${WEEKDAY_AFTER}`,
     readMonthName,
   ),
   date(
+    /\d(?:\. ?|\/)\d\d?\.? ?[(까부]/,
     `${START}(?<month>\\d{1,2})(?:\\. ?|/)(?<day>\\d{1,2})(?=\\.? ?\\(${KOREAN_WEEKDAY}\\)|\\.? ?까지|\\.? ?부터)${WEEKDAY_AFTER}`,
     readMonthFirst,
   ),
   date(
+    /\d일/,
     `${START}(?<day>\\d{1,2})일(?= ?\\(${KOREAN_WEEKDAY}\\)| ?${KOREAN_WEEKDAY}요일)${WEEKDAY_AFTER}|(?<=(?:매월|매달|다음 ?달|이번 ?달) ?)(?<monthly>\\d{1,2})일`,
     ({ day, monthly }) => formatDayOfMonth(Number(day ?? monthly)),
   ),
@@ -118,24 +113,29 @@ export const DATES: Spelling[] = [
 /** Spellings that are a date only where no amount or time has claimed the words. */
 export const LOOSE_DATES: Spelling[] = [
   date(
+    /\d\/\d/,
     `${WEEKDAY_BEFORE}${START}(?<first>\\d{1,2})/(?<second>\\d{1,2})${END}${WEEKDAY_AFTER}`,
     readEitherOrder,
   ),
   date(
+    /\d(?:st|nd|rd|th)/,
     `(?:${ENGLISH_WEEKDAY},? (?:the )?|\\bthe )(?<day>\\d{1,2})(?:st|nd|rd|th)\\b(?! (?!${anyOf(english.UNCOUNTED_WORDS)}\\b)[a-z])`,
     ({ day }) => formatDayOfMonth(Number(day)),
   ),
-  date(`(?<words>${MONTH}\\.? ${YEAR}\\b)`, ({ words = "" }) => {
-    const start = strict.parse(`1 ${words}`, REFERENCE)[0]?.start;
-    return start ? `${start.get("year")}-${twoDigits(start.get("month") ?? 0)}` : null;
-  }),
   date(
+    MONTH_NAME,
+    `(?<name>${MONTH})\\.? (?<year>${YEAR})\\b`,
+    ({ name, year }) => `${year}-${twoDigits(monthNumber(name))}`,
+  ),
+  date(
+    /\d월/,
     `${START}(?:(?<year>${YEAR})년 ?)?(?<month>1[0-2]|0?[1-9])월(?= ?(?:까지|부터|[초중말](?![가-힣])|[초중말][에까부순]|에))`,
     ({ year, month }) => `${year ?? "-"}-${twoDigits(Number(month))}`,
   ),
 ];
 
 export const WEEKDAYS: Spelling = date(
+  /day|요일/,
   `(?<name>\\b${anyOf(english.WEEKDAYS.flatMap((names) => names.slice(-1)))}s?\\b|${KOREAN_WEEKDAY}요일)`,
   ({ name = "" }) => weekdayIn(name),
 );

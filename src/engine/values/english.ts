@@ -2,9 +2,9 @@
 export type Units = Record<string, [factor: number, spellings: string][]>;
 
 export const MONTHS =
-  "jan january feb february mar march apr april may jun june jul july aug august sep sept september oct october nov november dec december".split(
-    " ",
-  );
+  "jan january, feb february, mar march, apr april, may, jun june, jul july, aug august, sep sept september, oct october, nov november, dec december"
+    .split(", ")
+    .map((names) => names.split(" "));
 
 /** From Monday. The first spelling is the normalized one, and the last the full name. */
 export const WEEKDAYS = [
@@ -221,11 +221,11 @@ export const UNCOUNTED_WORDS =
     " ",
   );
 
-export const BARE_INCHES: Units = { inch: [[1, "in"]] };
+/** Units that are common words unless a figure comes before them. */
+export const COUNTERS: Units = { inch: [[1, "in"]] };
 
 /** Patterns for words that begin like a unit and are none. */
 export const FALSE_UNITS = {
-  money: "won['’]t",
-  bareInches: "in(?!$|[,;)]| (?:[x×] |wide|deep|tall|high|long))",
-  spelledQuantity: "in\\.|(?:person|day|second)\\b",
+  afterFigure: "won['’]t|in(?![.c,;)]|$| (?:[x×] |wide|deep|tall|high|long))",
+  afterWord: "in\\.|(?:person|day|second)\\b",
 };

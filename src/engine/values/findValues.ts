@@ -6,12 +6,12 @@ import * as english from "./english";
 import * as korean from "./korean";
 import { remember } from "./remember";
 import { LOOSE_TIMES, TIME_NAMES, TIMES } from "./times";
-import { anyOf, type Spelling, type Value } from "./value";
+import { anyOf, type Value, type ValueKind } from "./value";
 
 export type { Value, ValueKind } from "./value";
 
 // Where two spellings fit the same words, the earlier one wins.
-const IN_FIGURES = [
+const SPELLINGS = [
   ...DATES,
   ...TIMES,
   ...AMOUNTS,
@@ -19,9 +19,10 @@ const IN_FIGURES = [
   ...LOOSE_DATES,
   ...LOOSE_TIMES,
   ...COUNTS,
+  WEEKDAYS,
+  TIME_NAMES,
+  ...SPELLED_AMOUNTS,
 ];
-const IN_WORDS = [WEEKDAYS, TIME_NAMES, ...SPELLED_AMOUNTS];
-const ALL_SPELLINGS = [...IN_FIGURES, ...IN_WORDS];
 
 const RANGE_SIGN = new RegExp(
   `^\\.? ?(?:[-~]|${anyOf([...english.RANGE_WORDS, ...korean.RANGE_WORDS])}) ?$`,
@@ -42,24 +43,36 @@ function plainCharacters(text: string): string {
   );
 }
 
-function claimValues(text: string, spellings: Spelling[]): Value[] {
+const kindOfAmount = (normalized: string): ValueKind =>
+  / [A-Z]{3}$/.test(normalized) ? "money" : normalized.endsWith("%") ? "percent" : "quantity";
+
+function claimValues(text: string): Value[] {
   const values: Value[] = [];
   const claimed = new Uint8Array(text.length);
-  if (/[a-z]\.[a-z]{2,}\/|\w@\w/i.test(text)) {
+  // `toLowerCase` alone can change a text's length.
+  const lowerCase = text.replace(/[A-Z]+/g, (capitals) => capitals.toLowerCase());
+  if (/[a-z]\.[a-z]{2,}\/|\w@\w/.test(lowerCase)) {
     for (const link of findLinks(text)) claimed.fill(1, link.start, link.end);
   }
-  for (const { kind, pattern, normalize } of spellings) {
+  for (const { kind, needs, pattern, keepsCase, normalize } of SPELLINGS) {
+    const searched = keepsCase ? text : lowerCase;
+    if (!needs.test(searched)) continue;
     pattern.lastIndex = 0;
-    for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    for (let match = pattern.exec(searched); match; match = pattern.exec(searched)) {
       const [start, end] = [match.index, pattern.lastIndex];
       if (claimed.subarray(start, end).includes(1)) {
         pattern.lastIndex = start + 1;
         continue;
       }
-      const normalized = normalize(match.groups ?? {}, text);
+      const normalized = normalize(match.groups ?? {}, text.slice(start, end), text);
       if (normalized === null) continue;
       claimed.fill(1, start, end);
-      values.push({ kind, start, end, normalized });
+      values.push({
+        kind: kind === "amount" ? kindOfAmount(normalized) : kind,
+        start,
+        end,
+        normalized,
+      });
     }
   }
   return values.sort((a, b) => a.start - b.start);
@@ -79,10 +92,7 @@ function joinAsRange(from: Value, to: Value, text: string): Value | null {
 const valuesIn = remember((text): Value[] => {
   const plain = plainCharacters(text);
   const values: Value[] = [];
-  for (const value of claimValues(
-    plain,
-    /[\d¼-¾⅓-⅛]|시(?:[에까부쯤로 ]|$)/.test(plain) ? ALL_SPELLINGS : IN_WORDS,
-  )) {
+  for (const value of claimValues(plain)) {
     const previous = values.at(-1);
     const range = previous && joinAsRange(previous, value, plain);
     if (range) values.pop();

@@ -104,9 +104,8 @@ export const COUNTERS: Units = {
 
 /** Patterns for words that begin like a unit and are none. */
 export const FALSE_UNITS = {
-  percent: "(?<= )프로|프로[그젝필]",
-  quantity:
-    "단[계지]|[회일주]차|주년|분기|세[대기]|년[도생대]|대학|구역|정거장|(?<=\\b(?:19|20)\\d\\d)년",
-  spelledMoney: "원[하해인래칙]|엔",
-  spelledQuantity: "[개달명](?![가-힣]?(?:$|[^가-힣])|까지|부터|으로|이[서에래야])",
+  afterFigure:
+    "(?<= )프로|프로[그젝필]|단[계지]|[회일주]차|주년|분기|세[대기]|년[도생대]|대학|구역|정거장|(?<=\\b(?:19|20)\\d\\d)년",
+  afterSpelledSum: "원[하해인래칙]|엔",
+  afterWord: "[개달명](?![가-힣]?(?:$|[^가-힣])|까지|부터|으로|이[서에래야])",
 };

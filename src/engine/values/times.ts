@@ -1,10 +1,11 @@
 import * as english from "./english";
 import * as korean from "./korean";
-import { anyOf, type Spelling, twoDigits } from "./value";
+import { anyOf, type Spelling, spellingOf, twoDigits } from "./value";
 
 type Half = "am" | "pm" | null;
 
 const NAMED_TIMES = { ...english.NAMED_TIMES, ...korean.NAMED_TIMES };
+const TIME_NAME = anyOf(Object.keys(NAMED_TIMES));
 const START = "(?<![\\w$£€]|\\d[.,:])";
 const MERIDIEM = "[ap](?:\\. ?m\\b\\.?|m\\b)";
 const PERIOD = anyOf([
@@ -35,17 +36,14 @@ function koreanHalf(period: string | undefined, hour: string): Half {
 const range = (from: string | null, to: string | null): string | null =>
   from && to ? `${from}~${to}` : to;
 
-const time = (source: string, normalize: Spelling["normalize"]): Spelling => ({
-  kind: "time",
-  pattern: new RegExp(source, "gi"),
-  normalize,
-});
+const time = spellingOf("time");
 
 export const TIMES: Spelling[] = [
   time(
+    /\d ?[ap]\.? ?m/,
     `${START}(?:(?<firstHour>1[0-2]|[1-9])(?:[:.](?<firstMinute>\\d\\d))?(?: ?[-~] ?| to ))?(?<hour>\\d{1,2})(?:[:.](?<minute>\\d\\d))? ?(?<meridiem>${MERIDIEM})`,
     ({ firstHour, firstMinute, hour = "", minute, meridiem = "" }) => {
-      const half = /^p/i.test(meridiem) ? "pm" : "am";
+      const half = meridiem.startsWith("p") ? "pm" : "am";
       const crossesNoon = Number(firstHour) % 12 > Number(hour) % 12;
       const otherHalf = half === "pm" ? "am" : "pm";
       const from = firstHour
@@ -55,6 +53,7 @@ export const TIMES: Spelling[] = [
     },
   ),
   time(
+    new RegExp(`(?:\\d|${HOUR_WORD}) ?시`),
     `(?:(?<period>${PERIOD}) ?)?${START}(?:(?<firstHour>\\d{1,2}) ?[-~] ?)?(?<hour>\\d{1,2}|(?<![가-힣])${HOUR_WORD}(?= ?시(?:[에까부쯤로 ]|$))) ?시(?![간즌리])(?: ?(?<minute>\\d{1,2})분| ?(?<halfPast>반)(?![납드품입]))?`,
     ({ period, firstHour, hour = "", minute, halfPast }) =>
       range(
@@ -67,6 +66,7 @@ export const TIMES: Spelling[] = [
       ),
   ),
   time(
+    /\d:\d/,
     `(?:(?<period>${PERIOD}) ?)?${START}(?<hour>\\d{1,2}):(?<minute>\\d\\d)(?::\\d\\d)?(?!\\d)`,
     ({ period, hour = "", minute }) => formatTime(hour, Number(minute), koreanHalf(period, hour)),
   ),
@@ -75,12 +75,14 @@ export const TIMES: Spelling[] = [
 /** Spellings that are a time only where no amount has claimed the words. */
 export const LOOSE_TIMES: Spelling[] = [
   time(
+    /clock|(?:at|til|till) \d/,
     `${START}(?<hour>1[0-2]|[1-9])(?: o['’]clock|(?<=\\b(?:at|until|till) \\d\\d?)(?:\\.(?<minute>[0-5][05]))?(?![\\w/%-]|[.,]\\d))`,
     ({ hour = "", minute }) => formatTime(hour, Number(minute ?? 0), null),
   ),
 ];
 
 export const TIME_NAMES: Spelling = time(
-  `(?:${START}12 )?(?<![a-z가-힣])(?<name>${anyOf(Object.keys(NAMED_TIMES))})(?![a-z]| (?!${anyOf(english.UNCOUNTED_WORDS)}\\b)[a-z])`,
-  ({ name = "" }) => NAMED_TIMES[name.toLowerCase()] ?? null,
+  new RegExp(TIME_NAME),
+  `(?:${START}12 )?(?<![a-z가-힣])(?<name>${TIME_NAME})(?![a-z]| (?!${anyOf(english.UNCOUNTED_WORDS)}\\b)[a-z])`,
+  ({ name = "" }) => NAMED_TIMES[name] ?? null,
 );

@@ -14,10 +14,24 @@ export interface Value {
 
 /** One way to write a value. `normalize` answers null for a match that only looks like one. */
 export interface Spelling {
-  kind: ValueKind;
+  /** An amount's kind follows from its unit. */
+  kind: "date" | "time" | "amount";
+  /** A small pattern that every match fits. It spares most texts from compiling the large one. */
+  needs: RegExp;
+  /** Both patterns see the text in lower case, unless `keepsCase`. */
   pattern: RegExp;
-  normalize(parts: Partial<Record<string, string>>, text: string): string | null;
+  keepsCase?: boolean;
+  normalize(parts: Partial<Record<string, string>>, written: string, text: string): string | null;
 }
+
+export const spellingOf =
+  (kind: Spelling["kind"]) =>
+  (needs: RegExp, source: string, normalize: Spelling["normalize"]): Spelling => ({
+    kind,
+    needs,
+    pattern: new RegExp(source, "g"),
+    normalize,
+  });
 
 /** A pattern for any of the words, longest first so that none hides another. */
 export function anyOf(words: readonly string[]): string {
