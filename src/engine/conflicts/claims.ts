@@ -1,6 +1,7 @@
-import { KNOWN_LABELS, labelFor, type Statement } from "../facts/labels";
+import { KNOWN_LABELS } from "../facts/labels";
 import { readStatements } from "../facts/readStatements";
-import { meaningsOf } from "../facts/vocabulary";
+import { labelFor, type Statement } from "../facts/statement";
+import { meaningsOf } from "../facts/subjects";
 import { asSearchable } from "../topics/stems";
 import type { Item } from "../types";
 import { familyOf, type ParsedValue, parseValue } from "../values/compareValues";

@@ -1,4 +1,4 @@
-import type { Novelty } from "../facts/labels";
+import type { Novelty } from "../facts/statement";
 import { compareValues, parseValue } from "../values/compareValues";
 import type { Claim } from "./claims";
 import type { Sources } from "./sources";

@@ -1,4 +1,4 @@
-import { addTo } from "../merge/entries";
+import { addTo } from "../lists";
 import { mentions } from "../topics/stems";
 import type { Item } from "../types";
 import { GAP, gapBetween } from "../values/compareValues";

@@ -2,7 +2,9 @@ import { overlapX, right } from "../geometry";
 import { lineOf } from "../layout/lines";
 import type { Line, Token } from "../layout/model";
 import { textOf } from "../layout/tokens";
-import { isAdvertWord, isAge, isClock, isControl } from "./wording";
+import { isControl } from "./wording/controls";
+import { isAdvertWord } from "./wording/promotions";
+import { isAge, isClock } from "./wording/times";
 
 /** A clock or a mark on a line is at most this share of the size of the line's words. */
 const ASIDE_SIZE = 0.85;

@@ -4,7 +4,9 @@ import { hasValue, namesFact } from "../layout/labels";
 import type { Line } from "../layout/model";
 import { areStacked, shareLeftEdge } from "../layout/neighbours";
 import type { Context } from "./context";
-import { isAge, isLabelLike, isStamp, mentionsAudience } from "./wording";
+import { mentionsAudience } from "./wording/counts";
+import { isLabelLike } from "./wording/phrases";
+import { isAge, isStamp } from "./wording/times";
 
 const LONGEST_NAME_WORDS = 3;
 /** A name stands at most this far over its bubble, over its text or stamp, or beside its stamp. */

@@ -1,18 +1,18 @@
 import { isCentered } from "../layout/columns";
-import { middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
 import { areStacked, shareLeftEdge } from "../layout/neighbours";
+import { middleOf } from "../layout/rows";
 import { areTableRows } from "../layout/tables";
 import {
-  isBareCount,
   isBarWord,
   isControl,
-  isLabelLike,
   isMessagePrompt,
   isWebAddress,
   soundsLikeButton,
-  statesValue,
-} from "./wording";
+} from "./wording/controls";
+import { isBareCount } from "./wording/counts";
+import { isLabelLike } from "./wording/phrases";
+import { statesValue } from "./wording/times";
 
 // Distances from the bottom edge, as shares of the image's span.
 const BARS_DEPTH = 0.42;

@@ -3,14 +3,9 @@ import type { Line, Row, Screen } from "../layout/model";
 import { areStacked, shareLeftEdge } from "../layout/neighbours";
 import { isSmall } from "./context";
 import { isAtTop } from "./statusBar";
-import {
-  isBarWord,
-  isClock,
-  isDuration,
-  isLabelLike,
-  isMessagePrompt,
-  mentionsMessage,
-} from "./wording";
+import { isBarWord, isMessagePrompt, mentionsMessage } from "./wording/controls";
+import { isLabelLike } from "./wording/phrases";
+import { isClock, isDuration } from "./wording/times";
 
 const SIGNS_OF_A_CHAT = 3;
 /** The times of a timetable begin before this share of the width, where a chat's never do. */

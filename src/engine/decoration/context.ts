@@ -2,8 +2,13 @@ import { isWide } from "../layout/columns";
 import { haveSameSize } from "../layout/lines";
 import { isBulleted } from "../layout/markers";
 import type { Line, Run, Screen } from "../layout/model";
-import { type NeighboursOf, pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
-import { areStacked } from "../layout/neighbours";
+import {
+  areStacked,
+  type NeighboursOf,
+  pitchBetween,
+  shareCenter,
+  shareLeftEdge,
+} from "../layout/neighbours";
 import { hangsUnder } from "../layout/stacks";
 
 /** Under this share of the body's size, text is an aside. */

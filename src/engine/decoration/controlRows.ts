@@ -1,28 +1,23 @@
 import { right } from "../geometry";
 import { hasValue, namesFact } from "../layout/labels";
-import { splitBefore } from "../layout/lines";
 import type { Line, Row } from "../layout/model";
 import { textOf } from "../layout/tokens";
+import { splitBefore } from "../lists";
 import { endsSentence } from "../sentences/grammar";
 import { type Context, isHigh, isSmall } from "./context";
 import {
-  isAge,
-  isBareCount,
   isClothingSize,
   isControl,
-  isCount,
   isDestination,
-  isDuration,
-  isLabelLike,
   isNotice,
   isPlainControl,
   isPostAction,
-  isStamp,
-  partsOf,
   soundsLikeButton,
   soundsLikeTab,
-  statesValue,
-} from "./wording";
+} from "./wording/controls";
+import { isBareCount, isCount } from "./wording/counts";
+import { isLabelLike, partsOf } from "./wording/phrases";
+import { isAge, isDuration, isStamp, statesValue } from "./wording/times";
 
 const FEWEST_SIZES = 3;
 const FEWEST_TABS = 3;

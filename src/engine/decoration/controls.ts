@@ -9,19 +9,16 @@ import { framesPost, isControlRow, isPlainLabel, listsControls } from "./control
 import {
   endsInButtonNoun,
   isAppAction,
-  isBareCount,
   isControl,
-  isCount,
   isDestination,
-  isLabelLike,
   isNotice,
-  isPager,
-  isPhotoNumber,
   isPlainControl,
   isSearchPrompt,
   soundsLikeButton,
   startsAtHome,
-} from "./wording";
+} from "./wording/controls";
+import { isBareCount, isCount, isPager, isPhotoNumber } from "./wording/counts";
+import { isLabelLike } from "./wording/phrases";
 
 /** Breadcrumbs stand no lower than this, as a share of the image's span. */
 const BREADCRUMBS_DEPTH = 0.6;

@@ -3,7 +3,8 @@ import { isBadge, withoutBullet } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
 import { textOf } from "../layout/tokens";
 import { type Context, siblingsOf } from "./context";
-import { isClothingSize, isControl, isYesOrNo } from "./wording";
+import { isClothingSize, isControl } from "./wording/controls";
+import { isYesOrNo } from "./wording/smallTalk";
 
 /** Text under both of these, against the body's size and the span, is inside a photo. */
 const TINY = { ofBody: 0.45, ofSpan: 0.018 };

@@ -1,9 +1,10 @@
-import { middleOf } from "../layout/lines";
 import type { Row, Screen } from "../layout/model";
+import { middleOf } from "../layout/rows";
 import * as en from "../lexicon/en/interface";
 import * as ko from "../lexicon/ko/interface";
 import { lettersOf } from "../lexicon/wordList";
-import { isLabelLike, isMessagePrompt, isSpaceKey } from "./wording";
+import { isMessagePrompt, isSpaceKey } from "./wording/controls";
+import { isLabelLike } from "./wording/phrases";
 
 const KEYS_IN_A_ROW = 6;
 // Shares of the image's span.

@@ -9,7 +9,10 @@ import { areTableRows, standsOver } from "../layout/tables";
 import type { Unit } from "../sections/steps";
 import { endsSentence } from "../sentences/grammar";
 import { isHigh, isSmall } from "./context";
-import { isBareCount, isBarWord, isLabelLike, isSmallTalk } from "./wording";
+import { isBarWord } from "./wording/controls";
+import { isBareCount } from "./wording/counts";
+import { isLabelLike } from "./wording/phrases";
+import { isSmallTalk } from "./wording/smallTalk";
 
 /** How many entries before and after count as an entry's surroundings. */
 const NEARBY = 4;

@@ -1,5 +1,5 @@
+import { type Clue, weigh } from "../clues";
 import { right } from "../geometry";
-import { type Clue, weigh } from "../layout/clues";
 import { isCentered } from "../layout/columns";
 import { hasValue, startsWithLabel } from "../layout/labels";
 import { isListed } from "../layout/markers";
@@ -8,7 +8,9 @@ import { pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
 import { knownHeadingOf } from "../sections/headings";
 import { endsSentence } from "../sentences/grammar";
-import { isBarWord, isClock, isCount, isPhotoNumber, isStamp, soundsLikeName } from "./wording";
+import { isBarWord, soundsLikeName } from "./wording/controls";
+import { isCount, isPhotoNumber } from "./wording/counts";
+import { isClock, isStamp } from "./wording/times";
 
 /** The weight of clues at which a row is taken for a bar. */
 const BAR_WEIGHT = 2;

@@ -5,7 +5,7 @@ import type { Line, Row, Screen } from "../layout/model";
 import { isInColumnOf } from "../layout/neighbours";
 import { endsSentence } from "../sentences/grammar";
 import type { Context } from "./context";
-import { isLabelLike } from "./wording";
+import { isLabelLike } from "./wording/phrases";
 
 /** Against the body's size. */
 const PICTURE_TEXT = 0.65;

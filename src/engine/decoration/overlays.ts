@@ -1,14 +1,14 @@
 import { bottom, centerY } from "../geometry";
 import type { Line, Row } from "../layout/model";
 import { blockAround, type Context, isSmall, mayEndWrap, siblingsOf } from "./context";
+import { isControl } from "./wording/controls";
+import { partsOf } from "./wording/phrases";
 import {
   headsSuggestions,
   isAdvertMark,
-  isControl,
   mentionsCookies,
   mentionsSite,
-  partsOf,
-} from "./wording";
+} from "./wording/promotions";
 
 /** An advert's lines stand closer to each other than this, and to the content further. */
 const ADVERT_GAP_EM = 0.95;

@@ -1,21 +1,22 @@
 import { bottom } from "../geometry";
-import { bodySizeOf, middleOf } from "../layout/lines";
+import { bodySizeOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
 import { findNeighbours } from "../layout/neighbours";
+import { middleOf } from "../layout/rows";
 import type { Size } from "../types";
+import { removeAccountNames } from "./accountNames";
 import { detach } from "./attachments";
 import { findBottomBars } from "./bottomBars";
-import { removeAccountNames } from "./captions";
 import { looksLikeChat } from "./chats";
 import type { Context } from "./context";
 import { findControls } from "./controls";
 import { findIcons } from "./icons";
 import { findKeyboard } from "./keyboard";
-import { findLaunchers } from "./launcher";
 import { findGarbled, findPictureText } from "./noise";
 import { findOverlays } from "./overlays";
 import { findStamps } from "./stamps";
 import { findSystemLines } from "./systemLines";
+import { findSystemScreens } from "./systemScreens";
 import { findTopBars } from "./topBars";
 
 /** With this many lines of three words or more, they alone set the body's size. */
@@ -74,7 +75,7 @@ export function removeDecoration(pageRows: Row[], size: Size): Content {
   const underBars = textRows.slice(rowCount);
   const inFrame = without(underBars, findBottomBars(underBars, edge, screen));
   const rules = [
-    findLaunchers,
+    findSystemScreens,
     findPictureText,
     findOverlays,
     findControls,

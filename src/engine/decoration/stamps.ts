@@ -4,22 +4,18 @@ import type { Line, Row, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
 import { authorOf, isSender } from "./authors";
 import { type Context, isSmall, mayEndWrap } from "./context";
+import { isControl, isNotice } from "./wording/controls";
+import { endsWithViews, isBareCount, isCount } from "./wording/counts";
+import { isLabelLike, partsOf } from "./wording/phrases";
 import {
   endsWithAge,
-  endsWithViews,
   isAge,
-  isBareCount,
-  isControl,
-  isCount,
   isDuration,
-  isLabelLike,
   isNameAndClock,
   isNameAndDay,
-  isNotice,
   isRecentDay,
   isStamp,
-  partsOf,
-} from "./wording";
+} from "./wording/times";
 
 const LONGEST_BYLINE_WORDS = 8;
 /** A chat's stamp is at most this share of the size of the message over it. */

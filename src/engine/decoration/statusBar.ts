@@ -1,7 +1,7 @@
 import { isCentered } from "../layout/columns";
-import { middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
-import { isStamp } from "./wording";
+import { middleOf } from "../layout/rows";
+import { isStamp } from "./wording/times";
 
 // Shares of the image's span.
 const STATUS_BAR_DEPTH = 0.105;

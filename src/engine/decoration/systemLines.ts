@@ -3,7 +3,9 @@ import { isCentered } from "../layout/columns";
 import type { Line, Row } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
 import { blockAround, type Context, isSmall } from "./context";
-import { isLabelLike, soundsLikeButton, statesValue } from "./wording";
+import { soundsLikeButton } from "./wording/controls";
+import { isLabelLike } from "./wording/phrases";
+import { statesValue } from "./wording/times";
 
 /** Against the body's size. */
 const LARGEST_SYSTEM_TEXT = 1.05;

@@ -1,10 +1,12 @@
 import { bottom } from "../geometry";
-import { middleOf } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
+import { middleOf } from "../layout/rows";
 import { endsSentence } from "../sentences/grammar";
 import { hasBarWord, isNavigationBar, MARGIN, nameIn, SUBTITLE_SIZE } from "./navigationBar";
 import { isAtTop, isStatusBar } from "./statusBar";
-import { isBareCount, isBarWord, isControl, isLabelLike, isWebAddress } from "./wording";
+import { isBarWord, isControl, isWebAddress } from "./wording/controls";
+import { isBareCount } from "./wording/counts";
+import { isLabelLike } from "./wording/phrases";
 
 /** From the middle of one bar to the middle of the next, at most, as a share of the span. */
 const BAR_PITCH = 0.165;

@@ -1,8 +1,8 @@
 import type { Item } from "../types";
-import { labelFor } from "./labels";
 import { readStatements } from "./readStatements";
+import { labelFor } from "./statement";
 
-export { KNOWN_LABELS, type KnownLabel } from "./labels";
+export { KNOWN_LABELS } from "./labels";
 
 export interface Fact {
   /** One of `KNOWN_LABELS`, or the sentence's own words. */

@@ -1,4 +1,4 @@
-import type { FactWords } from "./labels";
+import type { FactWords } from "./factWords";
 
 const PLACE_NOUN =
   "(?:[Vv]enue|VENUE|[Ll]ocation|LOCATION|[Mm]eeting (?:point|place|spot)|[Aa]ddress)";

@@ -1,4 +1,4 @@
-import type { FactWords } from "./labels";
+import type { FactWords } from "./factWords";
 
 const PLACE_NAME =
   "(?<![^\\s,])(?<value>(?:[^\\s,]*[^\\s,은는이가을를에도서고데요다여면] ){0,3}[^\\s,]{2,}?)";

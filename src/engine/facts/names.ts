@@ -1,16 +1,10 @@
 import { fold } from "../topics/stems";
-import type { Statement } from "./labels";
 import { noveltyOf } from "./novelty";
+import { isRowLabel, wordsOf } from "./rowLabels";
 import type { StatedValue } from "./statedValues";
-import {
-  CLAUSE_BREAK,
-  CODE,
-  isRowLabel,
-  NAME_FILLER,
-  contextIn,
-  subjectIn,
-  wordsOf,
-} from "./vocabulary";
+import type { Statement } from "./statement";
+import { contextIn, subjectIn } from "./subjects";
+import { CLAUSE_BREAK, CODE, NAME_FILLER } from "./vocabulary";
 
 /** A statement whose value is the words that a pattern's group `value` caught. */
 function namedBy(match: RegExpExecArray | null, text: string, sign: "@" | "#"): Statement | null {

@@ -1,18 +1,18 @@
-import type { Novelty } from "./labels";
-import {
-  AFTER_NEW_VALUE,
-  BEFORE_NEW_VALUE,
-  CHANGE,
-  CLAUSE_BREAK,
-  HINT,
-  NO_CHANGE,
-} from "./vocabulary";
+import { anywhere, rightAfter, rightBefore } from "./patterns";
+import type { Novelty } from "./statement";
+import { CLAUSE_BREAK } from "./vocabulary";
 
 /** How the sentence presents the value that stands from `start` to `end`. */
 export function noveltyOf(text: string, start: number, end: number): Novelty {
   const [before, after] = [text.slice(0, start), text.slice(end)];
   const clause = `${before.split(CLAUSE_BREAK).at(-1)} ${after.split(CLAUSE_BREAK)[0]}`;
-  if (NO_CHANGE.test(clause)) return "steady";
-  if (CHANGE.test(text) || BEFORE_NEW_VALUE.test(before)) return "change";
-  return HINT.test(text) || AFTER_NEW_VALUE.test(after) ? "hint" : "none";
+  if (deniesChange(clause)) return "steady";
+  if (tellsOfChange(text) || BEFORE_NEW_VALUE.test(before)) return "change";
+  return hintsAtNews(text) || AFTER_NEW_VALUE.test(after) ? "hint" : "none";
 }
+
+const tellsOfChange = anywhere((words) => words.change);
+const hintsAtNews = anywhere((words) => words.hint);
+const deniesChange = anywhere((words) => words.noChange);
+const BEFORE_NEW_VALUE = rightBefore((words) => words.beforeNewValue);
+const AFTER_NEW_VALUE = rightAfter((words) => words.afterNewValue);

@@ -1,26 +1,22 @@
 import { stemsOf } from "../topics/stems";
 import { remember } from "../values/remember";
-import { withoutValues } from "../values/value";
-import type { KnownLabel, Measure, Statement } from "./labels";
+import { blankOut } from "../values/value";
+import { cuedLabel, suffixLabel, tierIn } from "./cues";
+import type { KnownLabel } from "./labels";
 import { codeIn, placeIn } from "./names";
 import { noveltyOf } from "./novelty";
+import { isRowLabel, LABEL_WORDS, wordsOf } from "./rowLabels";
 import { type StatedValue, type StatedValues, statedValues } from "./statedValues";
+import type { Measure, Statement } from "./statement";
+import { contextIn, subjectIn } from "./subjects";
 import {
-  contextIn,
+  CLAUSE_BREAK,
+  LABEL_ENDING,
   MEETING_PLACES,
   NAMED_PLACES,
-  PASSING_PLACES,
-  CLAUSE_BREAK,
-  cuedLabel,
-  isRowLabel,
-  LABEL_ENDING,
-  LABEL_WORDS,
   OUTRIGHT,
+  PASSING_PLACES,
   SUBJECT_FOLLOWS,
-  subjectIn,
-  suffixLabel,
-  tierIn,
-  wordsOf,
 } from "./vocabulary";
 
 interface Clause {
@@ -113,7 +109,7 @@ function statementAbout(
       countedNoun ||
       lastWords.join(" "),
     subject,
-    context: contextIn(withoutValues(text, [...values, ...old]), measure),
+    context: contextIn(blankOut(text, [...values, ...old]), measure),
     tier: tierIn(
       [...wordsBefore.slice(-LABEL_WORDS - 1), ...wordsAfter.slice(0, LABEL_WORDS - 1)].join(" "),
     ),

@@ -1,16 +1,17 @@
 import { isUnit } from "../values/amounts";
 import { formatDayOfMonth, weekdayIn } from "../values/dates";
-import { findValues, isRangeSign, type Value } from "../values/findValues";
+import { findValues, isRangeSign } from "../values/findValues";
 import { DECIMAL, parseNumber } from "../values/numbers";
-import type { Measure } from "./labels";
+import type { Value } from "../values/value";
+import type { Measure } from "./statement";
 import {
   AFTER_DAY_OF_MONTH,
   AFTER_DIFFERENCE,
   AFTER_FIGURE,
   AFTER_OLD_VALUE,
+  BEFORE_CHANGED_RANGE,
   BEFORE_DIFFERENCE,
   BEFORE_FIGURE,
-  BEFORE_CHANGED_RANGE,
   BEFORE_OLD_VALUE,
   MOMENT_JOINT,
   VAGUE_UNITS,
@@ -66,7 +67,7 @@ function asDayOfMonth({ start, end }: StatedValue, text: string): StatedValue | 
 }
 
 /** A day and its hour are one value. Of a period from one such moment to another, the end counts. */
-function joined(first: StatedValue, second: StatedValue, text: string): StatedValue | null {
+function asOneMoment(first: StatedValue, second: StatedValue, text: string): StatedValue | null {
   if ([first, second].some(({ measure }) => measure !== "date" && measure !== "time")) return null;
   const between = text.slice(first.end, second.start);
   const [day, hour] = first.measure === "date" ? [first, second] : [second, first];
@@ -135,7 +136,7 @@ export function statedValues(text: string): StatedValues {
     const [oldEnd, value] = endsOfChange(whole, text) ?? [null, day ?? whole];
     if (oldEnd) replaced.push(oldEnd);
     const last = values.at(-1);
-    const moment = last && joined(last, value, text);
+    const moment = last && asOneMoment(last, value, text);
     if (moment) values.pop();
     values.push(moment ?? value);
   }

@@ -1,5 +1,5 @@
 import { bottom, overlapX, overlapY } from "../geometry";
-import { splitBefore } from "./lines";
+import { splitBefore } from "../lists";
 import { isBadge, isListed } from "./markers";
 import type { Paragraph } from "./model";
 import { shareLeftEdge, shareRightEdge } from "./neighbours";

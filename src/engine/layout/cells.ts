@@ -20,7 +20,11 @@ export const isLabel = (cell: Cell): boolean =>
 export const isWholeFact = (cell: Cell): boolean =>
   COUNTED_THING.test(textIn(cell)) || (hasNumber(cell) && !isOnlyValue(textIn(cell)));
 
-export const areAligned = (upper: Band, lower: Band | undefined, gapEm: number): lower is Band =>
+export const standsOverBand = (
+  upper: Band,
+  lower: Band | undefined,
+  gapEm: number,
+): lower is Band =>
   lower?.length === upper.length &&
   upper.every((cell, i) => {
     const [label, value] = [cell.at(-1) as Paragraph, lower[i]?.[0] as Paragraph];

@@ -1,8 +1,9 @@
 import { right } from "../geometry";
 import { endsOpenly, endsSentence } from "../sentences/grammar";
-import { haveSameSize, joinPieces } from "./lines";
+import { haveSameSize } from "./lines";
 import type { Line, Row } from "./model";
 import { shareLeftEdge } from "./neighbours";
+import { joinPieces } from "./rows";
 
 /** An emoji and the spaces around it are no wider than this. */
 const EMOJI_GAP_EM = 2.2;

@@ -1,8 +1,8 @@
 import { enclose } from "../geometry";
+import { splitBefore } from "../lists";
 import { type Band, type Cell, findBands } from "./bands";
-import { areAligned, hasNumber, isBrief, isLabel, isWholeFact, sizeIn, textIn } from "./cells";
+import { hasNumber, isBrief, isLabel, isWholeFact, sizeIn, standsOverBand, textIn } from "./cells";
 import { isOnlyValue, namesFact, startsWithLabel } from "./labels";
-import { splitBefore } from "./lines";
 import { isBadge, isListed, markerOf } from "./markers";
 import type { Entry, Paragraph, Screen } from "./model";
 import { findTiles } from "./tiles";
@@ -43,7 +43,7 @@ function findGrids(bands: Band[], screen: Screen): Set<Band> {
     table.length > 1 &&
     table.every((band) => areEquals(band) && isInset(band)) &&
     table.some(([cell = []]) => textIn(cell).includes(" "));
-  const tables = splitBefore(bands, (band, above) => !areAligned(above, band, GRID_GAP_EM));
+  const tables = splitBefore(bands, (band, above) => !standsOverBand(above, band, GRID_GAP_EM));
   return new Set(tables.filter(isGrid).flat());
 }
 

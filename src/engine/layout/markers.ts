@@ -2,7 +2,7 @@ import * as en from "../lexicon/en/sections";
 import * as ko from "../lexicon/ko/sections";
 import { anyOf } from "../lexicon/wordList";
 import type { Token } from "./model";
-import { textOf } from "./tokens";
+import { partAt, textOf } from "./tokens";
 
 /** What leads a list's entry, and how many characters of the text it takes. */
 export type Marker = { kind: "bullet"; length: number } | NumberMarker;
@@ -33,7 +33,7 @@ const STEP = new RegExp(
     String.raw`^(\d)\uFE0F?\u20E3`,
     String.raw`^(\d\d?)(?:/|:| [-–])(?= \D)`,
   ].join("|"),
-  "iu",
+  "i",
 );
 const BARE = /^\d\d?(?= |$)/;
 /** The runs of circled numbers, each by its character for 1. */
@@ -72,20 +72,6 @@ export const letterOf = (text: string): number =>
 
 /** Whether a text is a marker and nothing more. */
 export const isBadge = (text: string): boolean => markerOf(text)?.length === text.length;
-
-/** Parts the tokens after the first `length` characters of their text, inside a token if need be. */
-export function partAt(tokens: Token[], length: number): [Token[], Token[]] {
-  const index = tokens.findIndex((_, i) => textOf(tokens.slice(0, i + 1)).length >= length);
-  const [head, token, rest] = [tokens.slice(0, index), tokens[index], tokens.slice(index + 1)];
-  if (!token) return [tokens, []];
-  const cut = token.text.length - (textOf([...head, token]).length - length);
-  if (cut === token.text.length) return [[...head, token], rest];
-  const [start, w] = [token.start + cut, (token.w * cut) / token.text.length];
-  return [
-    [...head, { ...token, text: token.text.slice(0, cut), end: start, w }],
-    [{ ...token, text: token.text.slice(cut), start, x: token.x + w, w: token.w - w }, ...rest],
-  ];
-}
 
 export function withoutBullet(tokens: Token[]): Token[] {
   const marker = markerOf(textOf(tokens.slice(0, 3)));

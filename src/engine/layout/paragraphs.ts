@@ -1,6 +1,6 @@
+import { splitBefore } from "../lists";
 import { endsSentence } from "../sentences/grammar";
 import { type Columns, findColumns, type Fullness, isWide, measureFullness } from "./columns";
-import { splitBefore } from "./lines";
 import type { Line, Row, Screen } from "./model";
 import {
   findNeighbours,

@@ -1,9 +1,9 @@
 import { centerY } from "../geometry";
+import { splitBefore } from "../lists";
 import { endsSentence } from "../sentences/grammar";
 import type { Band } from "./bands";
-import { areAligned, hasNumber, isBrief, isLabel, isWholeFact, sizeIn, textIn } from "./cells";
+import { hasNumber, isBrief, isLabel, isWholeFact, sizeIn, standsOverBand, textIn } from "./cells";
 import { hasValue, isOnlyValue, namesFact, startsWithLabel } from "./labels";
-import { splitBefore } from "./lines";
 import { isListed } from "./markers";
 import type { Screen } from "./model";
 
@@ -43,20 +43,20 @@ function labelsValue(upper: Band, lower: Band, screen: Screen): boolean {
     isOnlyValue(textIn(value)) &&
     growth > SMALLER &&
     sizeIn(upper) < LARGER * screen.bodySize &&
-    areAligned(upper, lower, VALUE_GAP_EM.name)
+    standsOverBand(upper, lower, VALUE_GAP_EM.name)
   );
 }
 
 /** Whether two bands are tiles, each a label over its value or a figure over its caption. */
 function areTiles(upper: Band, lower: Band, next: Band | undefined, screen: Screen): boolean {
-  if (!areAligned(upper, lower, VALUE_GAP_EM.label)) return false;
+  if (!standsOverBand(upper, lower, VALUE_GAP_EM.label)) return false;
   if (upper.length === 1) return labelsValue(upper, lower, screen);
   const growth = sizeIn(lower) / sizeIn(upper);
   if (!areLabels(upper)) {
     const areFigures = upper.every((cell) => isBrief(cell) && hasNumber(cell));
     return areFigures && lower.every(isLabel) && growth < SMALLER;
   }
-  const headsTable = areAligned(lower, next, VALUE_GAP_EM.label) && !areLabels(next);
+  const headsTable = standsOverBand(lower, next, VALUE_GAP_EM.label) && !areLabels(next);
   // "Shipping  Free" over "Total  $75" is two rows of a table.
   if (headsTable || namesFact(textIn(lower[0] ?? []))) return false;
   return (
@@ -76,7 +76,7 @@ function pitchOf(upper: Band | undefined, lower: Band | undefined): number {
 /** Whether a few words and the phrase under them stand closer to each other than to the rest. */
 function isSpacedAsPair(bands: Band[], i: number): boolean {
   const [upper, lower] = [bands[i], bands[i + 1]];
-  if (upper?.length !== 1 || !areAligned(upper, lower, VALUE_GAP_EM.name)) return false;
+  if (upper?.length !== 1 || !standsOverBand(upper, lower, VALUE_GAP_EM.name)) return false;
   const [label, value] = [upper.flat(), textIn(lower.flat())];
   const around = Math.min(pitchOf(bands[i - 1], upper), pitchOf(lower, bands[i + 2]));
   return (
@@ -89,7 +89,7 @@ function isSpacedAsPair(bands: Band[], i: number): boolean {
 }
 
 /** Small type over a few words is their label, unless it is an account's name or they are a title. */
-const captions = (label: Band, value: Band, screen: Screen): boolean =>
+const isCaptionOf = (label: Band, value: Band, screen: Screen): boolean =>
   !screen.isChat &&
   !textIn(label.flat()).includes("_") &&
   sizeIn(label) < SMALLER * sizeIn(value) &&
@@ -108,7 +108,7 @@ export function findTiles(bands: Band[], screen: Screen): Set<number> {
   const statesFact = (i: number): boolean =>
     byWords.has(i) || (!screen.isChat && hasValue(textIn(bands[i + 1]?.flat() ?? [])));
   const hasCaption = (i: number): boolean =>
-    captions(bands[i] as Band, bands[i + 1] as Band, screen);
+    isCaptionOf(bands[i] as Band, bands[i + 1] as Band, screen);
   const isSetAlike = (a: number, b: number): boolean =>
     Math.abs(Math.log(sizeIn(bands[a] as Band) / sizeIn(bands[b] as Band))) < SAME_TYPE;
   const runs = splitBefore(

@@ -61,3 +61,17 @@ export function tokensOf(block: Block, index: number): Token[] {
 
 export const textOf = (tokens: readonly Piece[]): string =>
   tokens.map((token, i) => (i === 0 || token.attached ? token.text : ` ${token.text}`)).join("");
+
+/** Parts the tokens after the first `length` characters of their text, inside a token if need be. */
+export function partAt(tokens: Token[], length: number): [Token[], Token[]] {
+  const index = tokens.findIndex((_, i) => textOf(tokens.slice(0, i + 1)).length >= length);
+  const [head, token, rest] = [tokens.slice(0, index), tokens[index], tokens.slice(index + 1)];
+  if (!token) return [tokens, []];
+  const cut = token.text.length - (textOf([...head, token]).length - length);
+  if (cut === token.text.length) return [[...head, token], rest];
+  const [start, w] = [token.start + cut, (token.w * cut) / token.text.length];
+  return [
+    [...head, { ...token, text: token.text.slice(0, cut), end: start, w }],
+    [{ ...token, text: token.text.slice(cut), start, x: token.x + w, w: token.w - w }, ...rest],
+  ];
+}

@@ -1,3 +1,4 @@
+import { type Clue, weigh } from "../clues";
 import {
   dangles,
   endsOpenly,
@@ -9,7 +10,6 @@ import {
   startsWithConnector,
 } from "../sentences/grammar";
 import { continuesAddress, isWordPart } from "../sentences/spacing";
-import { type Clue, weigh } from "./clues";
 import { type Fullness, isWide } from "./columns";
 import { isOnlyValue, startsWithLabel } from "./labels";
 import { isBulleted, isListed, letterOf, markerOf } from "./markers";

@@ -7,6 +7,9 @@ export const wordList = (table: string): string[] =>
     .map((entry) => entry.trim())
     .filter(Boolean);
 
+/** Reads a table of single words. */
+export const spacedWords = (table: string): string[] => table.trim().split(/\s+/);
+
 /** Only the letters, in lower case, so that spacing, counts and icons do not hide a phrase. */
 export const lettersOf = remember((text) => text.toLowerCase().replace(/\P{L}/gu, ""));
 

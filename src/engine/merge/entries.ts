@@ -55,9 +55,3 @@ export function withWords(item: Item, text: string): Item {
     verdict: value === item.value ? item.verdict : null,
   };
 }
-
-export function addTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
-  const list = lists.get(key);
-  if (list) list.push(value);
-  else lists.set(key, [value]);
-}

@@ -39,7 +39,7 @@ function isPieceOf(piece: Entry, whole: Entry, isNeighbour: boolean): boolean {
 }
 
 /** Two parts of one sentence show one of its lines alike. Shared words alone could be a name. */
-function joined(head: Entry, tail: Entry): string | null {
+function joinedText(head: Entry, tail: Entry): string | null {
   const canJoin =
     head.cutAtEnd && tail.cutAtStart && boxesOf(tail).some((line) => isAmong(line, boxesOf(head)));
   return canJoin ? joinAtOverlap(head.text, tail.text) : null;
@@ -58,7 +58,7 @@ export function findOverlap(
   );
   if (piece) return { kind: "whole", of: piece, absorbed: morePieces };
   for (const held of candidates) {
-    const text = joined(held, arriving) ?? joined(arriving, held);
+    const text = joinedText(held, arriving) ?? joinedText(arriving, held);
     if (text !== null) return { kind: "join", of: held, text };
   }
   return null;

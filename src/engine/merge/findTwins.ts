@@ -1,4 +1,5 @@
-import { addTo, type Entry } from "./entries";
+import { addTo } from "../lists";
+import type { Entry } from "./entries";
 import { isMisreadOf } from "./wording";
 
 export type CanPair = (held: Entry, arriving: Entry) => boolean;

@@ -1,5 +1,6 @@
+import { addTo } from "../lists";
 import type { Item } from "../types";
-import { addTo, type Entry } from "./entries";
+import type { Entry } from "./entries";
 
 const LATEST_LISTS = 8;
 

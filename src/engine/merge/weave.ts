@@ -1,5 +1,6 @@
+import { addTo } from "../lists";
 import type { Item } from "../types";
-import { addTo, type Entry, entryOf, isEdited, withSightings, withWords } from "./entries";
+import { type Entry, entryOf, isEdited, withSightings, withWords } from "./entries";
 import type { CanPair } from "./findTwins";
 import { type Match, matchEntries } from "./matchEntries";
 import { numbered, type Placed, placesOf } from "./placement";

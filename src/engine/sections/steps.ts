@@ -1,7 +1,8 @@
 import { right } from "../geometry";
-import { isBadge, isBulleted, markerOf, type NumberMarker, partAt } from "../layout/markers";
+import { isBadge, isBulleted, markerOf, type NumberMarker } from "../layout/markers";
 import type { Entry, Token } from "../layout/model";
 import { hangsUnder } from "../layout/stacks";
+import { partAt } from "../layout/tokens";
 import { endsSentence } from "../sentences/grammar";
 import { gapBetween, joinBadges } from "./badges";
 import { knownHeadingOf } from "./headings";

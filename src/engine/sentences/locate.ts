@@ -1,6 +1,6 @@
 import { enclose } from "../geometry";
-import { splitBefore } from "../layout/lines";
 import type { Token } from "../layout/model";
+import { splitBefore } from "../lists";
 import type { Passage } from "../types";
 
 /** Where tokens stand in the blocks and in the image: one span and one box for each run of them. */

@@ -1,4 +1,4 @@
-import { weigh } from "../layout/clues";
+import { weigh } from "../clues";
 import * as ko from "../lexicon/ko/grammar";
 import { anyOf } from "../lexicon/wordList";
 import { endsOpenly, endsPolitely, hangulAtEnd, hangulAtStart, startsMidWord } from "./grammar";

@@ -1,9 +1,9 @@
 import { centerY } from "../geometry";
-import { splitBefore } from "../layout/lines";
 import type { Token } from "../layout/model";
 import * as en from "../lexicon/en/grammar";
 import * as ko from "../lexicon/ko/grammar";
 import { anyOf } from "../lexicon/wordList";
+import { splitBefore } from "../lists";
 import { endsPolitely, endsWithStop, startsMidWord } from "./grammar";
 
 /** Fewer words than this before a polite ending are a greeting, and no sentence to part. */

@@ -1,7 +1,7 @@
-const words = (list: string): string[] => list.trim().split(/\s+/);
+import { spacedWords } from "../lexicon/wordList";
 
 /** Words that name nothing. */
-export const FUNCTION_WORDS = words(`
+export const FUNCTION_WORDS = spacedWords(`
   a about above actually after again ago all almost already also always am an and any anyone anything
   apparently approx approximately are aren't around as at away back be because been before being below
   both btw but by can can't cannot could did didn't do does doesn't don't down dr during each either else
@@ -17,7 +17,7 @@ export const FUNCTION_WORDS = words(`
 `);
 
 /** Words that a headline puts around its subject. */
-export const FRAMING_WORDS = words(`
+export const FRAMING_WORDS = spacedWords(`
   action advice announcement announcing basics beginner best booked booking call chat complete confirmation
   confirmed deal details draft easy ever experience faq favorite favourite final finally first fwd great
   group guide heads homemade honest idea important info information intro introduction invitation latest
@@ -27,7 +27,7 @@ export const FRAMING_WORDS = words(`
 `);
 
 /** Everyday words and kinds of thing: too common to tell two subjects apart alone. */
-export const COMMON_WORDS = words(`
+export const COMMON_WORDS = spacedWords(`
   account add address adult air amount annual apartment app application apply area arrive art ask autumn
   available award bad bag bake bar bed big bill black blue board body book bottle bowl box bread break
   breakfast bring brown building bus business butter buy cafe cake camp cancel car card care case cash center

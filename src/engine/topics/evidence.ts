@@ -1,3 +1,4 @@
+import { sum } from "../lists";
 import { termOf } from "./indexTerms";
 import { type Overlap, overlapOf } from "./overlap";
 import { distinctionOf } from "./particulars";
@@ -6,7 +7,7 @@ import { type SameTitle, sameTitleOf, type SharedSubject, sharedSubject } from "
 import { type SharedWording, sharedWording } from "./sharedWording";
 import { hasPair, type Side, withoutBanner } from "./sides";
 import { areOfOneTemplate } from "./templates";
-import { type Frequencies, rarity, sum, weightOf } from "./weights";
+import { type Frequencies, rarity, weightOf } from "./weights";
 
 /** What speaks for and against two screenshots sharing a topic. */
 export interface Evidence extends Overlap, SharedWording, Omit<SharedSubject, "shared"> {

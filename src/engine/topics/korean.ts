@@ -1,7 +1,7 @@
-const words = (list: string): string[] => list.trim().split(/\s+/);
+import { spacedWords } from "../lexicon/wordList";
 
 /** Particles and copulas that follow a noun. */
-export const PARTICLES = words(`
+export const PARTICLES = spacedWords(`
   은 는 이 가 을 를 의 에 도 만 로 으로 와 과 랑 이랑 하고 에서 에게 한테 께서 께 분들 부터 까지 보다 처럼 마다 밖에 이나
   이라 라고 라는 라서 인데 이고 이야 이래 래요 예요 에요 입니다 이다 이었 들 님 쯤 짜리 용
 `);
@@ -15,7 +15,7 @@ export const PREDICATE_ENDING =
   /(?:니다|[세네아어해워져려와봐줘대래게데군지나까]요|[았었였했겠셨렸졌났왔갔봤떴됐있없][가-힣]{1,3}|[는은던]데?|[으하되보가오]면|[으하되보]니|니까|지만|면서|[아어해워져려]서|[하되않]게|[하되않한된는]다|더라|거든|려고|[라다]고|잖아|[하되]는|[하되]고|[을할될갈볼]게)$/;
 
 /** Words that name nothing. */
-export const FUNCTION_WORDS = words(`
+export const FUNCTION_WORDS = spacedWords(`
   가장 각 각각 같은 같이 거 거기 거의 것 곧 그 그거 그건 그게 그냥 그대로 그래서 그런 그럼 그리고 근데 기준 꼭 나 나는 난 내 내가 내일
   너 너무 네 넵 다 다들 다른 다시 다음 단 대략 대신 대한 더 동안 등 따라 딱 때 또 또는 많이 매우 먼저 모두 모든 뭐 미리 및 바로
   보통 부터 까지 사실 수 아 아마 아주 아직 안 약 어제 얘들아 여기 여러분 역시 오 오늘 올해 우리 원래 위한 위해 이 이거 이건 이게 이내
@@ -23,14 +23,14 @@ export const FUNCTION_WORDS = words(`
 `);
 
 /** Words that a headline puts around its subject. */
-export const FRAMING_WORDS = words(`
+export const FRAMING_WORDS = spacedWords(`
   가이드 간단 간단한 개최 공고 공유 공지 공지사항 관련 꿀팁 내돈내산 단톡 단톡방 레시피 리뷰 만드는 만들기 메모 모음 모집 방법 발신
   변경 비교 사용기 사용법 선발 소개 소식 솔직 쉬운 실시 안내 안내문 알림 연장 완료 요약 의견 작년 정리 정보 정정 질문 초간단 총정리 최신
   추천 필독 학년도 확인 확정 황금 황금레시피 후기 web
 `);
 
 /** Everyday words and kinds of thing: too common to tell two subjects apart alone. */
-export const COMMON_WORDS = words(`
+export const COMMON_WORDS = spacedWords(`
   가격 가게 가능 가입 가족 간장 강의 개인 결과 결제 경우 계획 고객 고춧가루 공모 공모전 공부 공연 공원 과정 관리 관리사무소 교육 교환 구매
   국내 금액 금요일 금지 기간 기능 기본 기한 날짜 내용 냉장고 누구나 다진 단지 당일 대상 대파 대학교 대회 도서관 도착 동네 등록 마감 마늘 마을
   맛집 매일 매장 메뉴 모델 모임 목록 목요일 무게 무료 무선 문의 문화 미니 반드시 발표 방문 배송 배송비 별도 보관 부담 불가 블랙 비용 사람

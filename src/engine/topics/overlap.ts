@@ -1,6 +1,6 @@
 import { isMisreadOf, joinAtOverlap, keyOf } from "../merge/wording";
 import { isDay } from "./particulars";
-import { type Line, type Profile, STRAY_LINES } from "./profile";
+import { type Fingerprint, type Profile, STRAY_LINES } from "./profile";
 
 /** How two screenshots lie on one page. */
 export interface Overlap {
@@ -15,7 +15,8 @@ const SHORTEST_CUT = 8;
 /** Fewer letters than this are no page of their own, and could be any page's button. */
 const SHORTEST_PAGE = 16;
 
-const lettersIn = (lines: Line[]): number => lines.reduce((sum, { length }) => sum + length, 0);
+const lettersIn = (lines: Fingerprint[]): number =>
+  lines.reduce((sum, { length }) => sum + length, 0);
 
 interface SharedLine {
   upper: number;
@@ -25,7 +26,7 @@ interface SharedLine {
 }
 
 /** A line with a misread letter has another fingerprint. */
-const looksAlike = ({ text: a }: Line, { text: b }: Line): boolean =>
+const looksAlike = ({ text: a }: Fingerprint, { text: b }: Fingerprint): boolean =>
   a !== undefined &&
   b !== undefined &&
   isMisreadOf({ text: a, key: keyOf(a) }, { text: b, key: keyOf(b) });

@@ -2,7 +2,7 @@ import { find as findLinks } from "linkifyjs";
 
 import type { Sentence } from "../types";
 import { findValues } from "../values/findValues";
-import { withoutValues } from "../values/value";
+import { blankOut } from "../values/value";
 import { pairsOf } from "./indexTerms";
 import { stemsOf } from "./stems";
 
@@ -40,7 +40,7 @@ export function particularsOf({ text, section }: Sentence): string[] {
   const measured = values.filter(
     ({ kind, start }) => kind !== "quantity" || !/[A-Z] $/.test(text.slice(0, start)),
   );
-  const codes = withoutValues(text, measured).match(CODE) ?? [];
+  const codes = blankOut(text, measured).match(CODE) ?? [];
   return [
     ...codes.map((code) => `#${code.replace(/[ -]/g, "")}`),
     ...values.flatMap(({ kind, normalized }) =>

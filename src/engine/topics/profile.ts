@@ -2,10 +2,10 @@ import { keyOf } from "../merge/wording";
 import type { Reading, Sentence } from "../types";
 import { namesIn, particularsOf } from "./particulars";
 import { stemsOf } from "./stems";
-import { type Subject, isIngredient, subjectOf, termsOf, wordingOf } from "./subject";
+import { isIngredient, type Subject, subjectOf, termsOf, wordingOf } from "./subject";
 
 /** A sentence's fingerprint and count of letters, with the top of its last line. */
-export interface Line {
+export interface Fingerprint {
   hash: string;
   length: number;
   y: number;
@@ -22,9 +22,9 @@ export interface Profile {
   details: string[];
   /** The stems of an untitled screen's bar. A channel may be named after the subject of its messages. */
   barName: string;
-  lines: Line[];
+  lines: Fingerprint[];
   /** Where the title stands, and the terms of the next best title. */
-  titleLine: Line | null;
+  titleLine: Fingerprint | null;
   nextTerms: string[];
   /** The numbers of the first and last steps, or 0. */
   steps: { first: number; last: number };
@@ -65,7 +65,7 @@ export function profileOf(reading: Reading): Profile {
     section === "method" || (section === "conditions" && isIngredient(text));
   const details = new Set(kept.filter(isDetail));
   const prose = kept.filter((sentence) => !details.has(sentence));
-  const lines = kept.map(({ text, boxes }, position): Line => {
+  const lines = kept.map(({ text, boxes }, position): Fingerprint => {
     const key = keys[position] ?? "";
     const line = { hash: hashOf(key), length: key.length, y: Math.round(boxes.at(-1)?.y ?? 0) };
     const isNearEdge = position <= STRAY_LINES || position >= kept.length - 1 - STRAY_LINES;

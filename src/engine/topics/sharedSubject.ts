@@ -1,7 +1,8 @@
+import { sum } from "../lists";
 import { pairsOf, stemsIn } from "./indexTerms";
 import { modelsIn } from "./rivals";
 import { hasPair, type Side, speaksOf } from "./sides";
-import { type Frequencies, isCommon, rarity, sum, weightOf } from "./weights";
+import { type Frequencies, isCommon, rarity, weightOf } from "./weights";
 
 export interface SharedSubject {
   shared: string[];

@@ -1,8 +1,9 @@
+import { sum } from "../lists";
 import { pairsIn, pairsOf, stemsIn } from "./indexTerms";
 import { UNTITLED_TRUST } from "./sharedSubject";
 import { hasPair, type Side, speaksOf } from "./sides";
 import { mentions } from "./stems";
-import { isCommon, sum } from "./weights";
+import { isCommon } from "./weights";
 
 export interface SharedWording {
   /** Two of the shared terms stand side by side in both texts. */

@@ -1,4 +1,4 @@
-import type { Line, Profile } from "./profile";
+import type { Fingerprint, Profile } from "./profile";
 import { asSearchable, isKorean, mentions } from "./stems";
 
 /** One of two screenshots under comparison. */
@@ -35,7 +35,7 @@ export function sideOf(profile: Profile, documentTerms?: string[]): Side {
 export function withoutBanner(side: Side, other: Side): Side {
   const { titleLine, nextTerms } = side.profile;
   if (!titleLine || !side.terms.every((term) => speaksOf(other, term))) return side;
-  const isInSameSpot = ({ y, length }: Line): boolean =>
+  const isInSameSpot = ({ y, length }: Fingerprint): boolean =>
     Math.abs(y - titleLine.y) <= SAME_SPOT && Math.abs(length - titleLine.length) <= STRAY_LETTERS;
   if (!other.profile.lines.some(isInSameSpot)) return side;
   if (nextTerms.some((term) => !speaksOf(other, term))) return { ...side, terms: nextTerms };

@@ -1,9 +1,9 @@
 import { remember } from "../values/remember";
-import { anyOf } from "../values/value";
+import { anyWord } from "../values/value";
 import * as english from "./english";
 import * as korean from "./korean";
 
-const PARTICLE = new RegExp(`(?<=[가-힣]{2})${anyOf(korean.PARTICLES)}{1,3}$`);
+const PARTICLE = new RegExp(`(?<=[가-힣]{2})${anyWord(korean.PARTICLES)}{1,3}$`);
 const FUNCTION_WORDS = new Set([...english.FUNCTION_WORDS, ...korean.FUNCTION_WORDS]);
 // Hangul that clings to a figure or a Latin word is its unit or particle.
 const WORD = /[\p{Script=Latin}\d][\p{Script=Latin}\d'-]{0,40}[가-힣]{0,6}|\p{L}{1,40}/gu;

@@ -1,6 +1,6 @@
 import type { Reading } from "../types";
 import { findValues } from "../values/findValues";
-import { withoutValues } from "../values/value";
+import { blankOut } from "../values/value";
 import * as english from "./english";
 import * as korean from "./korean";
 import { stemsOf } from "./stems";
@@ -30,7 +30,7 @@ const PROPER_NAME = /\b[A-Z][\w'’-]+(?: (?:(?:of|de|&|No\.) )?[A-Z\d][\w'’-]
 
 /** The text without its dates and sums. A quantity may be part of a name, as in "Model 3 kettle". */
 export const wordingOf = (text: string): string =>
-  withoutValues(
+  blankOut(
     text,
     findValues(text).filter(
       ({ kind, normalized }) => kind !== "quantity" || normalized.endsWith(" month"),

@@ -32,6 +32,3 @@ export function weightOf(stem: string, frequencies: Frequencies, leastRarity = 0
     (isCommon(stem) ? COMMON_WEIGHT : 1) * Math.max(leastRarity, rarity(termOf(stem), frequencies))
   );
 }
-
-export const sum = (terms: string[], weigh: (term: string) => number): number =>
-  terms.reduce((total, term) => total + weigh(term), 0);

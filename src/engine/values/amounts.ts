@@ -9,7 +9,7 @@ import {
   SCALED,
   SPELLED_SCALED,
 } from "./numbers";
-import { anyOf, type Spelling, spellingOf } from "./value";
+import { anyWord, type Spelling, spellingOf } from "./value";
 
 interface Unit {
   base: string;
@@ -55,7 +55,7 @@ function withUnit(
   const units = unitsBySpelling(tables);
   return amount(
     needs,
-    `${number}[ -]?(?!${unless.join("|")})(?<unit>${anyOf([...units.keys()])})${UNIT_END}`,
+    `${number}[ -]?(?!${unless.join("|")})(?<unit>${anyWord([...units.keys()])})${UNIT_END}`,
     ({ from, to = "", minus, unit = "" }, written) => {
       // 5G is a network.
       const known = unit === "g" && written.endsWith("G") ? undefined : units.get(unit);
@@ -64,10 +64,10 @@ function withUnit(
   );
 }
 
-const NUMBER_WORD = anyOf(Object.keys({ ...english.NUMBER_WORDS, ...korean.NUMBER_WORDS }));
-const COUNTING_WORD = anyOf(Object.keys(english.COUNTING_WORDS));
+const NUMBER_WORD = anyWord(Object.keys({ ...english.NUMBER_WORDS, ...korean.NUMBER_WORDS }));
+const COUNTING_WORD = anyWord(Object.keys(english.COUNTING_WORDS));
 const FIGURES = `(?=[-\\d¼-¾⅓-⅛])${SIGNED}${START}${RANGE_START}(?<to>${FIGURE})\\+?`;
-const SIGN = anyOf(Object.keys(english.CURRENCY_SIGNS));
+const SIGN = anyWord(Object.keys(english.CURRENCY_SIGNS));
 const NAMING_WORDS = english.NAMING_WORDS.flatMap((word) => [
   word,
   word.charAt(0).toUpperCase() + word.slice(1),
@@ -76,7 +76,7 @@ const NAMING_WORDS = english.NAMING_WORDS.flatMap((word) => [
 export const AMOUNTS: Spelling[] = [
   amount(
     new RegExp(SIGN),
-    `(?<![a-z])(?<sign>${SIGN}) ?(?:(?<from>${DECIMAL})[-~])?(?<to>${DECIMAL})(?:(?: (?=\\w{2}))?(?<scale>${anyOf(Object.keys(english.SCALES))})\\b)?`,
+    `(?<![a-z])(?<sign>${SIGN}) ?(?:(?<from>${DECIMAL})[-~])?(?<to>${DECIMAL})(?:(?: (?=\\w{2}))?(?<scale>${anyWord(Object.keys(english.SCALES))})\\b)?`,
     ({ sign = "", from, to = "", scale = "" }) =>
       formatAmount(from, parseNumber(to), {
         base: english.CURRENCY_SIGNS[sign] ?? sign,
@@ -113,7 +113,7 @@ function counting(needs: RegExp, figure: string): Spelling {
     needs,
     keepsCase: true,
     pattern: new RegExp(
-      `(?=[\\d¼-¾⅓-⅛])${START}(?<![A-Z\\d]-|[a-z][A-Z][a-z]{0,9} |\\b${anyOf(NAMING_WORDS)} )${RANGE_START}(?<to>${figure})\\+?[ -](?!${anyOf(english.UNCOUNTED_WORDS)}\\b)(?<noun>[a-z]{2,20})\\b`,
+      `(?=[\\d¼-¾⅓-⅛])${START}(?<![A-Z\\d]-|[a-z][A-Z][a-z]{0,9} |\\b${anyWord(NAMING_WORDS)} )${RANGE_START}(?<to>${figure})\\+?[ -](?!${anyWord(english.UNCOUNTED_WORDS)}\\b)(?<noun>[a-z]{2,20})\\b`,
       "g",
     ),
     normalize({ from, to = "", noun = "" }) {

@@ -1,14 +1,14 @@
 import * as english from "./english";
 import * as korean from "./korean";
-import { anyOf, type Spelling, spellingOf, twoDigits } from "./value";
+import { anyWord, type Spelling, spellingOf, twoDigits } from "./value";
 
 const DAYS_IN_MONTH = [31, 29, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 
-const ENGLISH_WEEKDAY = `\\b${anyOf(english.WEEKDAYS.flat())}\\b`;
+const ENGLISH_WEEKDAY = `\\b${anyWord(english.WEEKDAYS.flat())}\\b`;
 const KOREAN_WEEKDAY = `[${korean.WEEKDAYS}]`;
 const WEEKDAY_BEFORE = `(?:${ENGLISH_WEEKDAY}\\.?,? (?:the )?)?`;
 const WEEKDAY_AFTER = `(?:\\.? ?\\( ?(?:${KOREAN_WEEKDAY}(?:요일)?|${ENGLISH_WEEKDAY}) ?\\)|\\.? ?${KOREAN_WEEKDAY}요일)?`;
-const MONTH = `\\b${anyOf(english.MONTHS.flat())}(?![a-z])`;
+const MONTH = `\\b${anyWord(english.MONTHS.flat())}(?![a-z])`;
 const MONTH_NAME = new RegExp(MONTH);
 const DAY = "\\d{1,2}(?:st|nd|rd|th)?";
 const DAYS = `${DAY}(?:(?: ?[-~] ?| to )${DAY}(?! ?(?:[ap]\\.?m\\b|${MONTH} \\d\\d?\\b)))?`;
@@ -119,7 +119,7 @@ export const LOOSE_DATES: Spelling[] = [
   ),
   date(
     /\d(?:st|nd|rd|th)/,
-    `(?:${ENGLISH_WEEKDAY},? (?:the )?|\\bthe )(?<day>\\d{1,2})(?:st|nd|rd|th)\\b(?! (?!${anyOf(english.UNCOUNTED_WORDS)}\\b)[a-z])`,
+    `(?:${ENGLISH_WEEKDAY},? (?:the )?|\\bthe )(?<day>\\d{1,2})(?:st|nd|rd|th)\\b(?! (?!${anyWord(english.UNCOUNTED_WORDS)}\\b)[a-z])`,
     ({ day }) => formatDayOfMonth(Number(day)),
   ),
   date(
@@ -136,6 +136,6 @@ export const LOOSE_DATES: Spelling[] = [
 
 export const WEEKDAYS: Spelling = date(
   /day|요일/,
-  `(?<name>\\b${anyOf(english.WEEKDAYS.flatMap((names) => names.slice(-1)))}s?\\b|${KOREAN_WEEKDAY}요일)`,
+  `(?<name>\\b${anyWord(english.WEEKDAYS.flatMap((names) => names.slice(-1)))}s?\\b|${KOREAN_WEEKDAY}요일)`,
   ({ name = "" }) => weekdayIn(name),
 );

@@ -1,3 +1,5 @@
+import { spacedWords } from "../lexicon/wordList";
+
 /** Spellings by base unit, each with how many of that unit it stands for. */
 export type Units = Record<string, [factor: number, spellings: string][]>;
 
@@ -210,16 +212,18 @@ export const COUNTING_WORDS: Record<string, string> = {
 };
 
 /** After these a number is a name, not an amount. */
-export const NAMING_WORDS =
-  "no. no number step room gate platform floor level unit apt suite chapter page p. route line bus exit version part episode season week day grade class terminal seat row table track lane hall zone figure lecture code pin".split(
-    " ",
-  );
+export const NAMING_WORDS = spacedWords(`
+  no. no number step room gate platform floor level unit apt suite chapter page p. route line bus
+  exit version part episode season week day grade class terminal seat row table track lane hall zone
+  figure lecture code pin
+`);
 
 /** Before these a number counts nothing. */
-export const UNCOUNTED_WORDS =
-  "a after again also an and are as at be because before but by can for from had has have if in instead into is it its may not now of on onwards or out please sharp so than that the then this though till to today tomorrow tonight too until was we were when which will with you".split(
-    " ",
-  );
+export const UNCOUNTED_WORDS = spacedWords(`
+  a after again also an and are as at be because before but by can for from had has have if in
+  instead into is it its may not now of on onwards or out please sharp so than that the then this
+  though till to today tomorrow tonight too until was we were when which will with you
+`);
 
 /** Units that are common words unless a figure comes before them. */
 export const COUNTERS: Units = { inch: [[1, "in"]] };

@@ -6,9 +6,7 @@ import * as english from "./english";
 import * as korean from "./korean";
 import { remember } from "./remember";
 import { LOOSE_TIMES, TIME_NAMES, TIMES } from "./times";
-import { anyOf, type Value, type ValueKind } from "./value";
-
-export type { Value, ValueKind } from "./value";
+import { anyWord, type Value, type ValueKind } from "./value";
 
 // Where two spellings fit the same words, the earlier one wins.
 const SPELLINGS = [
@@ -25,7 +23,7 @@ const SPELLINGS = [
 ];
 
 const RANGE_SIGN = new RegExp(
-  `^\\.? ?(?:[-~]|${anyOf([...english.RANGE_WORDS, ...korean.RANGE_WORDS])}) ?$`,
+  `^\\.? ?(?:[-~]|${anyWord([...english.RANGE_WORDS, ...korean.RANGE_WORDS])}) ?$`,
   "i",
 );
 

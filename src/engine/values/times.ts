@@ -1,20 +1,20 @@
 import * as english from "./english";
 import * as korean from "./korean";
-import { anyOf, type Spelling, spellingOf, twoDigits } from "./value";
+import { anyWord, type Spelling, spellingOf, twoDigits } from "./value";
 
 type Half = "am" | "pm" | null;
 
 const NAMED_TIMES = { ...english.NAMED_TIMES, ...korean.NAMED_TIMES };
-const TIME_NAME = anyOf(Object.keys(NAMED_TIMES));
+const TIME_NAME = anyWord(Object.keys(NAMED_TIMES));
 const START = "(?<![\\w$£€]|\\d[.,:])";
 const MERIDIEM = "[ap](?:\\. ?m\\b\\.?|m\\b)";
-const PERIOD = anyOf([
+const PERIOD = anyWord([
   ...korean.MORNING_WORDS,
   ...korean.MIDDAY_WORDS,
   ...korean.AFTERNOON_WORDS,
   korean.NIGHT_WORD,
 ]);
-const HOUR_WORD = anyOf(Object.keys(korean.NUMBER_WORDS));
+const HOUR_WORD = anyWord(Object.keys(korean.NUMBER_WORDS));
 
 /** Without "am" or "pm", 7:30 is either; 07:30 and 19:30 are not. */
 function formatTime(hourDigits: string, minute: number, half: Half): string | null {
@@ -83,6 +83,6 @@ export const LOOSE_TIMES: Spelling[] = [
 
 export const TIME_NAMES: Spelling = time(
   new RegExp(TIME_NAME),
-  `(?:${START}12 )?(?<![a-z가-힣])(?<name>${TIME_NAME})(?![a-z]| (?!${anyOf(english.UNCOUNTED_WORDS)}\\b)[a-z])`,
+  `(?:${START}12 )?(?<![a-z가-힣])(?<name>${TIME_NAME})(?![a-z]| (?!${anyWord(english.UNCOUNTED_WORDS)}\\b)[a-z])`,
   ({ name = "" }) => NAMED_TIMES[name] ?? null,
 );

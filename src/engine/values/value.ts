@@ -34,7 +34,7 @@ export const spellingOf =
   });
 
 /** A pattern for any of the words, longest first so that none hides another. */
-export function anyOf(words: readonly string[]): string {
+export function anyWord(words: readonly string[]): string {
   const escaped = words.map((word) => word.replace(/[.*+?^${}()|[\]\\]/g, "\\$&"));
   return `(?:${escaped.sort((a, b) => b.length - a.length).join("|")})`;
 }
@@ -42,7 +42,7 @@ export function anyOf(words: readonly string[]): string {
 export const twoDigits = (number: number): string => String(number).padStart(2, "0");
 
 /** The text with spaces in place of the values. */
-export const withoutValues = (text: string, values: Pick<Value, "start" | "end">[]): string =>
+export const blankOut = (text: string, values: Pick<Value, "start" | "end">[]): string =>
   values.reduce(
     (rest, { start, end }) => rest.slice(0, start) + " ".repeat(end - start) + rest.slice(end),
     text,

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 
-import { findRows } from "../../../src/engine/layout/lines";
+import { findRows } from "../../../src/engine/layout/rows";
 import { at, pageOf, PROSE, prose, stack, table, textsOf } from "./screen";
 
 const rowsOf = (...blocks) => findRows(pageOf(...blocks)).map((row) => row.map(({ text }) => text));

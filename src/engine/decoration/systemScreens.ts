@@ -1,15 +1,9 @@
 import { isCentered } from "../layout/columns";
 import type { Line, Row } from "../layout/model";
 import type { Context } from "./context";
-import {
-  isBarWord,
-  isClock,
-  isDestination,
-  isLabelLike,
-  isStamp,
-  isWeekdays,
-  statesValue,
-} from "./wording";
+import { isBarWord, isDestination } from "./wording/controls";
+import { isLabelLike } from "./wording/phrases";
+import { isClock, isStamp, isWeekdays, statesValue } from "./wording/times";
 
 /** The size of its names is a share of the span, at most. */
 const APP_GRID = { rows: 2, columns: 4, knownNames: 3, size: 0.036 };
@@ -101,5 +95,5 @@ function findCalendar(rows: Row[]): Line[] {
 }
 
 /** What the phone's own screens show: apps' names, a clock, keys or the days of a month. */
-export const findLaunchers = (rows: Row[], context: Context): Line[] =>
+export const findSystemScreens = (rows: Row[], context: Context): Line[] =>
   [findAppNames, findLockScreen, findKeypad, findCalendar].flatMap((find) => find(rows, context));

@@ -1,0 +1,58 @@
+import { lowerCaseTest } from "../lexicon/wordList";
+import { ENGLISH } from "./english";
+import type { FactWords } from "./factWords";
+import { KOREAN } from "./korean";
+import type { KnownLabel } from "./labels";
+import { anywhere, NOTHING, wordsPattern } from "./patterns";
+import type { Measure } from "./statement";
+
+/** The labels that each kind of value can have, the most particular first. */
+const LABELS_BY_MEASURE: Record<Measure, (keyof FactWords["cues"])[]> = {
+  date: ["announcement", "deadline", "opening", "date", "time"],
+  time: ["announcement", "hours", "opening", "endTime", "deadline", "time"],
+  money: ["listPrice", "shipping", "deposit", "prize", "fee", "price", "discount"],
+  percent: ["deposit", "discount"],
+  people: ["capacity"],
+  span: ["duration"],
+  temperature: [],
+  quantity: [],
+  figure: ["shipping", "deposit", "prize", "fee", "price", "capacity", "time"],
+};
+
+const CUES = new Map(
+  Object.entries(LABELS_BY_MEASURE).map(([measure, labels]) => [
+    measure,
+    labels.map((label) => ({
+      label,
+      isCued: anywhere((words) => words.cues[label]),
+      isSuffixed: lowerCaseTest(`^ ?${wordsPattern((words) => words.suffixes[label])}`),
+    })),
+  ]),
+);
+const ANY_CUE = new Map(
+  Object.entries(LABELS_BY_MEASURE).map(([measure, labels]) => {
+    const cues = labels.map((label) => wordsPattern((words) => words.cues[label]));
+    return [measure, new RegExp(`(?:${cues.join("|") || NOTHING})[가-힣]*`, "g")];
+  }),
+);
+const TIERS = Object.keys({ ...ENGLISH.tiers, ...KOREAN.tiers })
+  .filter(Boolean)
+  .map((tier) => ({ tier, isNamed: anywhere((words) => words.tiers[tier]) }));
+
+/** The label that the words call for, for a value of this kind. */
+export const cuedLabel = (words: string, measure: Measure): KnownLabel | null =>
+  CUES.get(measure)?.find(({ isCued }) => isCued(words))?.label ?? null;
+
+export const suffixLabel = (after: string, measure: Measure): KnownLabel | null =>
+  CUES.get(measure)?.find(({ isSuffixed }) => isSuffixed(after))?.label ?? null;
+
+/** The tier that the words name. The ordinary one, such as adults or the first prize, is "". */
+export const tierIn = (words: string): string =>
+  TIERS.find(({ isNamed }) => isNamed(words))?.tier ?? "";
+
+/** The words in lower case, without those that label a value of this kind. */
+export const withoutCues = (words: string, measure: Measure): string =>
+  words
+    .toLowerCase()
+    .replace(ANY_CUE.get(measure) ?? "", " ")
+    .trimStart();
