@@ -1,5 +1,6 @@
 import { removeLeftovers } from "./decoration/leftovers";
 import { removeDecoration } from "./decoration/removeDecoration";
+import { isSmallTalk } from "./decoration/wording/smallTalk";
 import { closeEmojiGaps } from "./layout/emojiGaps";
 import { findEntries } from "./layout/entries";
 import { findParagraphs } from "./layout/paragraphs";
@@ -18,8 +19,11 @@ export function readPage(page: Page): Reading {
   const paragraphs = joinLines(findParagraphs(closeEmojiGaps(rows), screen));
   const entries = findEntries(paragraphs, screen);
   const units = removeLeftovers(findSteps(entries), screen);
+  const sentences = toSentences(units, screen).filter(
+    ({ text, stepNumber }) => !screen.isChat || stepNumber !== null || !isSmallTalk(text),
+  );
   return {
-    sentences: markCuts(toSentences(units, screen), content),
+    sentences: markCuts(sentences, content),
     titles: findTitles(units, barTitle, screen),
     ...(barTitle !== null && { barTitle }),
   };

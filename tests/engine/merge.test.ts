@@ -239,3 +239,14 @@ test("a split leaves an edit with the remaining document and a deletion on both 
   const { remaining, moved } = split(items, "s2");
   assert.deepEqual([shownTexts(remaining), shownTexts(moved)], [["big tent"], ["tent"]]);
 });
+
+test("lines that differ only in a sign are both kept", () => {
+  for (const lines of [
+    ["Blood group A+", "Blood group A-"],
+    ["The course is taught in C++", "The course is taught in C#"],
+    ["Go home if the reading is > 38", "Go home if the reading is < 38"],
+  ]) {
+    assert.deepEqual(shownTexts(documentOf(lines)), lines);
+    assert.deepEqual(shownTexts(documentOf([lines[0]], [lines[1]])), lines);
+  }
+});

@@ -2,19 +2,19 @@ import { overlapX, right } from "../geometry";
 import { lineOf } from "../layout/lines";
 import type { Line, Token } from "../layout/model";
 import { textOf } from "../layout/tokens";
-import { isControl } from "./wording/controls";
+import { isControl, isPostAction } from "./wording/controls";
 import { isAdvertWord } from "./wording/promotions";
-import { isAge, isClock } from "./wording/times";
+import { endsWithAge, isAge, isClock, isStamp } from "./wording/times";
 
 /** A clock or a mark on a line is at most this share of the size of the line's words. */
 const ASIDE_SIZE = 0.85;
 const AGE_SIZE = 0.8;
-const CLOCK_TOKEN_COUNTS = [3, 2, 1];
+const STAMP_TOKEN_COUNTS = [3, 2, 1];
 /** An icon stands further from its label than this, where a space is narrower. */
 const ICON_GAP_EM = 0.45;
 const MARK_GAP_EM = 0.7;
 
-const LEADING_ICON = /^[<=©®]$/;
+const LEADING_ICON = /^[<=©®으]$/;
 const TRAILING_ICON = /^[•·|©®@=_\\●■ㄱ-ㅣ]$/;
 
 const isAside = (aside: Token[], words: Token[]): boolean =>
@@ -24,9 +24,13 @@ function withoutIcons(line: Line): Line {
   const { tokens, size } = line;
   const [first, second] = tokens as [Token, Token?];
   if (!second) return line;
-  if (TRAILING_ICON.test(tokens.at(-1)?.text ?? "")) return lineOf(tokens.slice(0, -1));
-  const isLed = LEADING_ICON.test(first.text) && second.x - right(first) > ICON_GAP_EM * size;
-  return isLed && /^[\p{L}#]/u.test(second.text) ? lineOf(tokens.slice(1)) : line;
+  const isLed =
+    LEADING_ICON.test(first.text) &&
+    second.x - right(first) > ICON_GAP_EM * size &&
+    /^[\p{L}#]/u.test(second.text);
+  const isTrailed = TRAILING_ICON.test(tokens.at(-1)?.text ?? "");
+  const words = tokens.slice(Number(isLed), tokens.length - Number(isTrailed));
+  return words.length > 0 && words.length < tokens.length ? lineOf(words) : line;
 }
 
 /** Where a message meets a smaller clock after it, or before it. */
@@ -34,26 +38,35 @@ function clockAt({ text, tokens }: Line): number | undefined {
   if (!/\d[:.]\d\d/.test(text) || isClock(text)) return undefined;
   const isClockBeside = (clock: Token[], words: Token[]): boolean =>
     words.length > 0 && isClock(textOf(clock)) && isAside(clock, words);
-  const after = CLOCK_TOKEN_COUNTS.find((n) =>
+  const after = STAMP_TOKEN_COUNTS.find((n) =>
     isClockBeside(tokens.slice(-n), tokens.slice(0, -n)),
   );
   if (after) return tokens.length - after;
   // A bare time before words is a timetable's.
-  return CLOCK_TOKEN_COUNTS.find(
+  return STAMP_TOKEN_COUNTS.find(
     (n) => n > 1 && isClockBeside(tokens.slice(0, n), tokens.slice(n)),
   );
 }
 
 /** Where a message meets its age. In the message's own type, "25m" is a length. */
-function ageAt({ tokens }: Line): number | undefined {
-  const [words, age] = [tokens.slice(0, -1), tokens.slice(-1)];
-  const isAged = words.length > 0 && isAge(textOf(age));
-  return isAged && lineOf(age).size < AGE_SIZE * lineOf(words).size ? words.length : undefined;
+function ageAt({ text, tokens }: Line): number | undefined {
+  if (!endsWithAge(text)) return undefined;
+  const count = STAMP_TOKEN_COUNTS.find((n) => {
+    const [words, age] = [tokens.slice(0, -n), tokens.slice(-n)];
+    return (
+      words.length > 0 && isAge(textOf(age)) && lineOf(age).size < AGE_SIZE * lineOf(words).size
+    );
+  });
+  return count && tokens.length - count;
 }
 
-/** Where a handle meets the button that follows it. */
-const buttonAt = ({ tokens: [handle, button, rest] }: Line): number | undefined =>
-  !rest && handle?.text.startsWith("@") && button && isControl(button.text) ? 1 : undefined;
+/** Where a handle or a stamp meets the button that follows it. */
+function buttonAt({ tokens }: Line): number | undefined {
+  const [words, button] = [tokens.slice(0, -1), tokens.at(-1)?.text ?? ""];
+  if (words.length === 1 && words[0]?.text.startsWith("@"))
+    return isControl(button) ? 1 : undefined;
+  return isPostAction(button) && isStamp(textOf(words)) ? words.length : undefined;
+}
 
 /** Where an advert's words meet its mark. Beside a number, "AD" is an era. */
 function advertMarkAt({ tokens, size }: Line): number | undefined {

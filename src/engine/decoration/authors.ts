@@ -39,7 +39,7 @@ function standsFirst(line: Line, { neighboursOf }: Context): boolean {
   return !above || !areStacked(above, line) || !shareLeftEdge(above, line);
 }
 
-function headsText(name: Line, { neighboursOf }: Context): boolean {
+export function headsText(name: Line, { neighboursOf }: Context): boolean {
   const { below } = neighboursOf(name);
   return below !== undefined && isWide(below) && !neighboursOf(below).right;
 }

@@ -3,6 +3,7 @@ import type { Line, Row, Screen } from "../layout/model";
 import { areStacked, shareLeftEdge } from "../layout/neighbours";
 import { middleOf } from "../layout/rows";
 import { areTableRows } from "../layout/tables";
+import { WIDEST_MARGIN } from "./context";
 import {
   isBarWord,
   isControl,
@@ -18,9 +19,6 @@ import { statesValue } from "./wording/times";
 const BARS_DEPTH = 0.42;
 const LAST_BAR_DEPTH = 0.26;
 const FEWEST_TABS = 3;
-/** Content begins within this share of the width, and the label of a button further in. */
-const WIDEST_MARGIN = 0.13;
-
 const isButton = ({ text }: Line): boolean => isBarWord(text) || soundsLikeButton(text);
 
 function isBar(row: Row, depth: number, screen: Screen): boolean {

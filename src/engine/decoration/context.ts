@@ -55,6 +55,9 @@ export function siblingsOf(line: Line, { neighboursOf }: Context): Line[] {
   ].filter((other) => !isFootnoteTo(line, other));
 }
 
+export const isInBulletedList = (line: Line, context: Context): boolean =>
+  isBulleted(line.text) && siblingsOf(line, context).some(({ text }) => text[0] === line.text[0]);
+
 /** Whether a line may be the last words of the line above. */
 export function mayEndWrap(line: Line, { neighboursOf }: Context): boolean {
   const { above } = neighboursOf(line);
@@ -83,3 +86,9 @@ export function blockAround(line: Line, { neighboursOf }: Context): Line[] {
   }
   return block;
 }
+
+/** Content begins within this share of the width, and the label of a button further in. */
+export const WIDEST_MARGIN = 0.13;
+
+/** A value stands at most this far under its label. */
+export const VALUE_GAP_EM = 1.2;

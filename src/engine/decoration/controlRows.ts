@@ -1,11 +1,15 @@
-import { right } from "../geometry";
+import { centerX, right } from "../geometry";
 import { hasValue, namesFact } from "../layout/labels";
+import { haveSameSize } from "../layout/lines";
 import type { Line, Row } from "../layout/model";
+import { shareLeftEdge } from "../layout/neighbours";
 import { textOf } from "../layout/tokens";
 import { splitBefore } from "../lists";
 import { endsSentence } from "../sentences/grammar";
-import { type Context, isHigh, isSmall } from "./context";
+import { type Context, isHigh, isSmall, WIDEST_MARGIN } from "./context";
 import {
+  isAllFilter,
+  isAppAction,
   isClothingSize,
   isControl,
   isDestination,
@@ -21,10 +25,12 @@ import { isAge, isDuration, isStamp, statesValue } from "./wording/times";
 
 const FEWEST_SIZES = 3;
 const FEWEST_TABS = 3;
+/** An icon in each of two buttons shifts their labels by up to this in all. */
+const ICONS_WIDTH_EM = 2.5;
 const PHRASE_GAP_EM = 0.55;
 
 const isInterfaceWord = (text: string): boolean =>
-  isControl(text) || isDestination(text) || isCount(text) || isNotice(text);
+  isControl(text) || isDestination(text) || isCount(text) || isNotice(text) || isAppAction(text);
 
 /** A line's parts, apart by dots, bars or gaps wider than a space. */
 const phrasesOf = ({ tokens, size }: Line): string[] =>
@@ -56,10 +62,11 @@ export function listsControls(row: Row, { screen }: Context): boolean {
 export const isPlainLabel = ({ text }: Line): boolean =>
   isLabelLike(text) && (isCount(text) || isBareCount(text) || !hasValue(text));
 
-/** Words in a row after the name of a tab, small or at the top of the screen. */
+/** Words in a row with the names of tabs, small or at the top of the screen. */
 const isTabRow = (row: Row, { screen }: Context): boolean =>
   row.length >= FEWEST_TABS &&
-  isInterfaceWord(row[0]?.text ?? "") &&
+  (isInterfaceWord(row[0]?.text ?? "") ||
+    row.filter(({ text }) => isInterfaceWord(text) || soundsLikeTab(text)).length > 1) &&
   row.every(
     (line) =>
       isLabelLike(line.text) &&
@@ -67,12 +74,39 @@ const isTabRow = (row: Row, { screen }: Context): boolean =>
       (isSmall(line, screen) || isHigh(line, screen)),
   );
 
+/** "All", and the filters that follow it. */
+function isFilterRow(row: Row): boolean {
+  const [first = "", ...others] = row.flatMap(phrasesOf);
+  return (
+    others.length >= FEWEST_TABS &&
+    isAllFilter(first) &&
+    others.every((text) => isLabelLike(text) && !/\d/.test(text))
+  );
+}
+
+/** Two buttons that halve the screen's width, of which one is known. A table begins at the margin. */
+function isButtonPair([first, second, third]: Row, context: Context): boolean {
+  const { width } = context.screen;
+  if (!first || !second || third || first.x < WIDEST_MARGIN * width) return false;
+  const { above, below } = context.neighboursOf(first);
+  return (
+    Math.abs(centerX(first) + centerX(second) - width) < ICONS_WIDTH_EM * first.size &&
+    haveSameSize(first, second) &&
+    !/\d/.test(first.text + second.text) &&
+    [first, second].some(({ text }) => isPlainControl(text) && !isPostAction(text)) &&
+    // A product's name beside its picture is in line with its price.
+    ![above, below].some((other) => other && shareLeftEdge(first, other))
+  );
+}
+
 /** Tabs, a row of buttons, a choice of sizes, or the counts under a post. */
 export function isControlRow(row: Row, context: Context): boolean {
+  if (isFilterRow(row)) return true;
   if (row.length < 2) return false;
   if (listsControls(row, context) || isTabRow(row, context)) return true;
   if (row.length >= FEWEST_SIZES && row.every(({ text }) => isClothingSize(text))) return true;
   if (!row.every(isPlainLabel)) return false;
+  if (isButtonPair(row, context)) return true;
   const texts = row.map((line) => line.text).filter((text) => !isBareCount(text));
   if (texts.length < row.length && !texts.some((text) => isControl(text) || isCount(text)))
     return false;

@@ -4,8 +4,16 @@ import { isBadge } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
 import { shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows, standsOver } from "../layout/tables";
-import { type Context, isHigh, isSmall, mayEndWrap, siblingsOf } from "./context";
+import {
+  type Context,
+  isInBulletedList,
+  isSmall,
+  mayEndWrap,
+  siblingsOf,
+  VALUE_GAP_EM,
+} from "./context";
 import { framesPost, isControlRow, isPlainLabel, listsControls } from "./controlRows";
+import { isPrompt, isScreenName, leadsAway } from "./wayfinding";
 import {
   endsInButtonNoun,
   isAppAction,
@@ -13,32 +21,22 @@ import {
   isDestination,
   isNotice,
   isPlainControl,
-  isSearchPrompt,
   soundsLikeButton,
-  startsAtHome,
 } from "./wording/controls";
 import { isBareCount, isCount, isPager, isPhotoNumber } from "./wording/counts";
 import { isLabelLike } from "./wording/phrases";
 
-/** Breadcrumbs stand no lower than this, as a share of the image's span. */
-const BREADCRUMBS_DEPTH = 0.6;
 /** The middle of a button that fills a row lies beyond this share of the width. */
 const BUTTON_MIDDLE = 0.45;
-// Against the body's size. Anything larger is a title.
+/** Against the body's size. Anything larger is a title. */
 const LARGEST_BUTTON_TEXT = 1.35;
-const LARGEST_PROMPT = 1.1;
 /** A button has at least this much room over and under its label. */
 const BUTTON_ROOM_EM = 1.4;
 /** A button stands most often within this share of the span from the bottom. */
 const BUTTON_DEPTH = 0.4;
 /** The number of a photo, or the counts beside a video, stand beyond this share of the width. */
 const CORNER_FROM = 0.84;
-const VALUE_GAP_EM = 1.2;
-
-const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
 const COPYRIGHT = /^(?:©|copyright\b).{0,40}\d{4}/i;
-const LINK_ARROW = /^[^<]*\p{L}(?: ?[>›▾▼]| v)$/u;
-
 /** A button has room around it, and is centred, inset or at the end of a row. */
 function isLoneButton(line: Line, context: Context): boolean {
   const { screen, neighboursOf } = context;
@@ -56,21 +54,6 @@ function isLoneButton(line: Line, context: Context): boolean {
   if (endsInButtonNoun(line.text) && !isLow) return false;
   return (
     isInset || ((isLow || above !== undefined) && centerX(line) > BUTTON_MIDDLE * screen.width)
-  );
-}
-
-/** A way to another screen: breadcrumbs, a search field, a link with an arrow. */
-function leadsAway(line: Line, context: Context): boolean {
-  const { text } = line;
-  const { screen } = context;
-  const isAloneAtTop = isHigh(line, screen) && siblingsOf(line, context).length === 0;
-  if (isAloneAtTop && isSearchPrompt(text)) return line.size < LARGEST_PROMPT * screen.bodySize;
-  if ((BREADCRUMBS.test(text) && (isSmall(line, screen) || isAloneAtTop)) || startsAtHome(text))
-    return line.y < BREADCRUMBS_DEPTH * screen.span;
-  return (
-    LINK_ARROW.test(text) &&
-    !context.neighboursOf(line).left &&
-    (isSmall(line, screen) ? isPlainLabel(line) : soundsLikeButton(text))
   );
 }
 
@@ -92,7 +75,7 @@ function isControlLine(line: Line, context: Context): boolean {
   const { text } = line;
   const { left } = context.neighboursOf(line);
   if (COPYRIGHT.test(text) || (isCount(text) && /\d,\d/.test(text))) return true;
-  if (mayEndWrap(line, context)) return false;
+  if (mayEndWrap(line, context) || isInBulletedList(line, context)) return false;
   if (isCount(text) || isNotice(text) || isPager(text)) return true;
   // A button at the end of a row that has its value already.
   if (left && isDestination(text) && /: \S/.test(left.text)) return true;
@@ -100,7 +83,9 @@ function isControlLine(line: Line, context: Context): boolean {
   return (
     listsControls([line], context) ||
     (!left && framesPost(line, context)) ||
+    isPrompt(line, context) ||
     leadsAway(line, context) ||
+    isScreenName(line, context) ||
     isWordedAsControl(line, context) ||
     (!isControl(text) && isLoneButton(line, context))
   );

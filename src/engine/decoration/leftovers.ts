@@ -12,15 +12,16 @@ import { isHigh, isSmall } from "./context";
 import { isBarWord } from "./wording/controls";
 import { isBareCount } from "./wording/counts";
 import { isLabelLike } from "./wording/phrases";
-import { isSmallTalk } from "./wording/smallTalk";
 
 /** How many entries before and after count as an entry's surroundings. */
 const NEARBY = 4;
 /** An entry this far from all others goes with none. */
 const APART_EM = 3;
+/** Against the body's size. Several words in larger type name a feature or a product. */
+const ADRIFT_SIZE = 0.85;
 
-/** Such a number by itself, in the body's size, is a code that someone kept. */
-const CODE = /^\d{3,}(?: \d{3,})*$/;
+/** Such a number by itself, in the body's size, is a code or a sum that someone kept. */
+const CODE = /^\d{3,}(?: \d{3,})*$|^\d{1,3}(?:,\d{3})+$/;
 
 const FORMULA = /\w [-–~=+×÷/<>] \w/;
 /** What shows a token to be more than an icon. Among small counts, icons pass for more. */
@@ -31,6 +32,7 @@ const isNumber = (word: string): boolean => isBareCount(word) || isBadge(word);
 /** Numbers that say nothing without the icons or the step that they stood by. */
 function isStrayNumber(entry: Entry, before: Entry | undefined, screen: Screen): boolean {
   const { text, cells, tokens } = entry;
+  if (screen.isChat && !isSmall(entry, screen) && before?.text.endsWith("?")) return false;
   if (isBadge(text)) return true;
   const worded = isSmall(entry, screen) ? WORDED.small : WORDED.usual;
   const words = tokens.map((token) => token.text);
@@ -47,7 +49,7 @@ function isFragment(entry: Entry, nearby: Entry[], screen: Screen): boolean {
   if (withoutBullet(entry.tokens).length === 0) return true;
   const isShortWord =
     /^[가-힣]$/.test(entry.text) || (/^[a-z]{2}$/i.test(entry.text) && !screen.isChat);
-  if (!isShortWord) return entry.text.length < 2;
+  if (!isShortWord) return /^\D$/.test(entry.text);
   return !nearby.some((other) => shareLeftEdge(entry, other) && haveSameSize(entry, other));
 }
 
@@ -57,6 +59,9 @@ const continuesCell = ({ cells }: Entry, above: Paragraph): boolean =>
 /** A few small words above the text and in line with nothing, such as a street's name on a map. */
 const isAdrift = (entry: Entry, nearby: Entry[], screen: Screen): boolean =>
   entry.cells.every((cell) => isSmall(cell, screen) && isLabelLike(cell.text)) &&
+  entry.cells.some(
+    ({ size, tokens }) => size < ADRIFT_SIZE * screen.bodySize || tokens.length === 1,
+  ) &&
   !/[@./]/.test(entry.text) &&
   !endsSentence(entry.text) &&
   !isCentered(entry, screen) &&
@@ -89,7 +94,7 @@ export function removeLeftovers(units: Unit[], screen: Screen): Unit[] {
       .filter((other) => other !== entry);
     return !(
       isFragment(entry, nearby, screen) ||
-      (screen.isChat ? isSmallTalk(entry.text) : isBareLabel(entry, nearby)) ||
+      (!screen.isChat && isBareLabel(entry, nearby)) ||
       isStrayNumber(entry, entries[i - 1], screen) ||
       (i < firstBodyText && isAdrift(entry, nearby, screen))
     );

@@ -8,7 +8,7 @@ import { pitchBetween, shareCenter, shareLeftEdge } from "../layout/neighbours";
 import { areTableRows } from "../layout/tables";
 import { knownHeadingOf } from "../sections/headings";
 import { endsSentence } from "../sentences/grammar";
-import { isBarWord, soundsLikeName } from "./wording/controls";
+import { isBarWord, isWebAddress, soundsLikeName } from "./wording/controls";
 import { isCount, isPhotoNumber } from "./wording/counts";
 import { isClock, isStamp } from "./wording/times";
 
@@ -16,7 +16,7 @@ import { isClock, isStamp } from "./wording/times";
 const BAR_WEIGHT = 2;
 // Shares of the image's span.
 /** Text in a bar is never as large as a page's title, unless it is a logo. */
-const LARGEST_BAR_TEXT = 0.056;
+const LARGEST_BAR_TEXT = { page: 0.056, chat: 0.062 };
 /** Content begins within this, where a bar has its back arrow. */
 export const MARGIN = 0.1;
 // Against the body's size.
@@ -29,6 +29,7 @@ export const SUBTITLE_SIZE = 0.9;
 const TWIN = { edgeEm: 0.2, size: 0.04, pitchEm: 3.5 };
 /** Two names further apart than this are cells of a table. */
 const CELL_GAP_EM = 1.5;
+const SHORTEST_MESSAGE_WORDS = 4;
 const NEAR_ROWS = 6;
 /** A heading stands closer over its text than this. */
 const ROOM_EM = 2.2;
@@ -40,6 +41,15 @@ const ICON_LETTER = /^[QOX=•ㄱ-ㅣ] /;
 const CUT_SHORT = /\p{L}(?:\.\.\.|…)$/u;
 
 export const hasBarWord = (row: Row): boolean => row.some(({ text }) => isBarWord(text));
+
+/** Without a status bar the image was cropped, and its first line may well be a title. */
+export const showsBarAlone = (row: Row, screen: Screen): boolean =>
+  (row.length > 1 && hasBarWord(row)) ||
+  row.some(
+    (line) =>
+      line.size > SMALLEST_LOGO * screen.bodySize &&
+      (screen.isChat || line.text.search(BAR_ICON) >= 0 || ICON_LETTER.test(line.text)),
+  );
 
 /** Where a line begins after an icon that was read as a letter or a sign. */
 const startOfWords = ({ x, text, tokens }: Line): number =>
@@ -95,10 +105,18 @@ function barClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
   ];
 }
 
+/** In a chat's own type: a link, or several words that are no name and count no members. */
+const readsLikeMessage = ({ text, tokens, size }: Line, screen: Screen): boolean =>
+  screen.isChat &&
+  size < SMALLEST_LOGO * screen.bodySize &&
+  (isWebAddress(text) ||
+    (tokens.length >= SHORTEST_MESSAGE_WORDS && !/\d$/.test(text) && !soundsLikeName(text)));
+
 function contentClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[] {
   const { text, tokens, w, size } = name;
   const below = under[0]?.[0];
   const isLogo = /^(?:\S )?[a-z]+$/i.test(text) && startOfWords(name) > MARGIN * screen.span;
+  const isTooLarge = size > LARGEST_BAR_TEXT[screen.isChat ? "chat" : "page"] * screen.span;
   const runsOn =
     below !== undefined &&
     below.size > SUBTITLE_SIZE * size &&
@@ -114,9 +132,10 @@ function contentClues(name: Line, row: Row, under: Row[], screen: Screen): Clue[
     /^\d\d?[.)] |\w@\w/.test(text) ||
     (startsWithLabel(text) && tokens.length > 1);
   return [
-    [isTooLong || saysSomething || (size > LARGEST_BAR_TEXT * screen.span && !isLogo), -7],
+    [isTooLong || saysSomething || (isTooLarge && !isLogo), -7],
     [runsOn || isSetLikeContent(name, under, screen), -3],
     [/\p{L}, /u.test(text), -1],
+    [readsLikeMessage(name, screen), -2],
     [isListed(text) && size < SMALLEST_LOGO * screen.bodySize, -3],
     [row.length > 1 && row.some((line) => isClock(line.text)), -3],
   ];

@@ -44,7 +44,9 @@ function hasTwoSigns(row: Row): boolean {
 }
 
 export function isStatusBar(row: Row, screen: Screen): boolean {
-  if (middleOf(row) < DEEPEST_STATUS_BAR * screen.span && hasTwoSigns(row)) return true;
+  const isLoneClock = row.length === 1 && /^\d\d?:\d\d$/.test(row[0]?.text ?? "");
+  if (middleOf(row) < DEEPEST_STATUS_BAR * screen.span && (isLoneClock || hasTwoSigns(row)))
+    return true;
   if (!isAtTop(row, screen)) return false;
   const mayBeIcons = ({ text, x }: Line, from: number): boolean =>
     !WORD_OR_PRICE.test(text) && (x > from * screen.width || text.length <= 2);

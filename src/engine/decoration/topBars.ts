@@ -1,8 +1,17 @@
 import { bottom } from "../geometry";
+import { haveSameSize } from "../layout/lines";
 import type { Line, Row, Screen } from "../layout/model";
+import { shareLeftEdge } from "../layout/neighbours";
 import { middleOf } from "../layout/rows";
 import { endsSentence } from "../sentences/grammar";
-import { hasBarWord, isNavigationBar, MARGIN, nameIn, SUBTITLE_SIZE } from "./navigationBar";
+import {
+  hasBarWord,
+  isNavigationBar,
+  MARGIN,
+  nameIn,
+  showsBarAlone,
+  SUBTITLE_SIZE,
+} from "./navigationBar";
 import { isAtTop, isStatusBar } from "./statusBar";
 import { isBarWord, isControl, isWebAddress } from "./wording/controls";
 import { isBareCount } from "./wording/counts";
@@ -25,6 +34,9 @@ function isAddressField({ tokens }: Line, screen: Screen): boolean {
     !address.text.includes("://")
   );
 }
+
+const isInText = (line: Line, under: Row = []): boolean =>
+  under.some((other) => shareLeftEdge(line, other) && haveSameSize(line, other));
 
 /** Under an address bar the page begins, whose own bar has a control or a short name. */
 const isSiteBar = (row: Row): boolean =>
@@ -55,13 +67,14 @@ export function findTopBars(rows: Row[], screen: Screen): TopBars {
   const nextRow = (): Row | undefined => {
     const [above, row] = [rows[rowCount - 1], rows[rowCount]];
     if (!row) return undefined;
-    // Without a status bar the image was cropped, and only a control shows a bar.
-    if (!above) return isAtTop(row, screen) && row.length > 1 && hasBarWord(row) ? row : undefined;
+    if (!above) return isAtTop(row, screen) && showsBarAlone(row, screen) ? row : undefined;
     return middleOf(row) - middleOf(above) < BAR_PITCH * screen.span ? row : undefined;
   };
   const addressRow = nextRow()?.filter(({ text }) => text.length > 2 && !isBareCount(text)) ?? [];
   const hasAddress =
-    addressRow.length === 1 && addressRow.every((line) => isAddressField(line, screen));
+    !screen.isChat &&
+    addressRow.length === 1 &&
+    addressRow.every((line) => isAddressField(line, screen) && !isInText(line, rows[rowCount + 1]));
   if (hasAddress) rowCount++;
   const bar = nextRow();
   if (

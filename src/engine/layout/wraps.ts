@@ -81,7 +81,7 @@ function startsEntry({ above, below, opening, fullness }: LineBreak): boolean {
     (dangles(above.text) ? /^\d+[.)]$|^\d+\. [A-Z]/ : /^\d+\.$/).test(below.text) &&
     !endsSentence(above.text);
   if (markerOf(below.text)?.kind === "step") return !isWrappedNumber;
-  return isBulleted(below.text) || /^[[【]/.test(below.text);
+  return isBulleted(below.text) || (/^[[【]/.test(below.text) && !dangles(above.text));
 }
 
 function layoutClues(lineBreak: LineBreak): Clue[] {
@@ -129,6 +129,8 @@ function openingClues(lineBreak: LineBreak): Clue[] {
     [isFull && startsMidWord(below.text), 3],
     [isFull && fullness !== "block" && isWordPart(lastWord(above)), 2],
     [startsLower(below) && /[A-Z]/.test(opening.text.slice(0, 12)), 2],
+    // Android evens out a paragraph's lines, and so can wrap a word that would have fitted.
+    [!isFull && isProse && startsLower(below) && lineBreak.sentenceEndsLater, 2],
     [endsWithNumber, below.tokens.length === 1 ? 3.5 : 0.5],
     [isFull && above.text.endsWith(":"), 1],
   ];

@@ -2,8 +2,9 @@ import { fold } from "../topics/stems";
 import { findValues } from "../values/findValues";
 import { remember } from "../values/remember";
 
-// Signs count where they change a number: 1.5 is not 15, and $5 is not £5.
-const INSIGNIFICANT = /(?!(?<=\d)[./:~–-]\d|(?<=^| )-\d)[^\p{L}\p{N}\p{Sc}%]/gu;
+// Signs count where they change a fact: 1.5 is not 15, $5 is not £5, and A+ is not A-.
+const INSIGNIFICANT =
+  /(?!(?<=\d)[./:~–-]\d|(?<=^| )-\d|(?<=[a-z\d+])[+#](?![a-z\d])|[<>≤≥] ?\d)[^\p{L}\p{N}\p{Sc}%]/gu;
 const NEGATION =
   /\b(?:no|not|non|never|cannot|without)\b|n't|(?<![가-힣])[안못] |[않없]|아[니닌님닙]|불가|금지|제외|마세요|말 것/g;
 
@@ -29,7 +30,7 @@ export const negationsIn = (text: string): number => fold(text).match(NEGATION)?
 function factsOf(text: string, key: string): string {
   const values = findValues(text).map((value) => value.normalized);
   return [
-    key.match(/[\d\p{Sc}%]+/gu),
+    key.match(/[\d\p{Sc}%+#<>≤≥]+/gu),
     values,
     text.match(/(?<=. )[A-HJ-Z]\b/g),
     negationsIn(text),

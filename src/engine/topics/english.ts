@@ -56,3 +56,10 @@ export const COMMON_WORDS = spacedWords(`
 
 /** Pairs that are one word, so that a check-in is not a check-out. */
 export const PHRASAL_NOUN = /\b(check|pick|drop|kick|take|move)[- ](in|out|up|off)\b/g;
+
+/** Kinds of place that all send much the same notices, with those that are one kind together. */
+export const ISSUER_KINDS = [
+  "dental clinic hospital pharmacy",
+  "apartments residences towers",
+  "elementary primary academy",
+].map(spacedWords);

@@ -1,5 +1,6 @@
 import { sum } from "../lists";
 import { termOf } from "./indexTerms";
+import { haveOtherIssuers } from "./issuers";
 import { type Overlap, overlapOf } from "./overlap";
 import { distinctionOf } from "./particulars";
 import { areRivals } from "./rivals";
@@ -63,7 +64,10 @@ export function evidenceFor(
     named,
     particulars,
     areRivals:
-      areRivals(a, b) || (isWorthReading && overlap.scrolled === 0 && areOfOneTemplate(a, b)),
+      areRivals(a, b) ||
+      (isWorthReading &&
+        overlap.scrolled === 0 &&
+        (areOfOneTemplate(a, b) || haveOtherIssuers(a, b))),
     sameTitle: sameTitleOf(a, b),
   };
 }

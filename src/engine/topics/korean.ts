@@ -6,6 +6,8 @@ export const PARTICLES = spacedWords(`
   이라 라고 라는 라서 인데 이고 이야 이래 래요 예요 에요 입니다 이다 이었 들 님 쯤 짜리 용
 `);
 
+export const PARTICLES_AFTER_CONSONANT = ["과", "을"];
+
 /** Endings that make a verb of a noun: 신청합니다, 변경됐어요. */
 export const VERB_SUFFIX =
   /(?<=[가-힣]{2})(?:하[는고기면며여세시지자니다려실]|합니|했|해(?:요|서|야|도|주|$)|되[는고면며어었지니]|됩니|됐|돼|드립|드려|[한할된될함됨]$)[가-힣]*$/;
@@ -45,3 +47,17 @@ export const COMMON_WORDS = spacedWords(`
 
 /** A verb before its auxiliary, as in 시켜 봤어요. It has no ending to know it by. */
 export const HELPED_VERB = /(?<= )[가-힣]{1,3} (?=봤|본|보[니고았]|주세요)/g;
+
+/** Kinds of place that all send much the same notices, with those that are one kind together. */
+export const ISSUER_KINDS = [
+  "치과 한의원 의원 병원 내과 피부과 정형외과",
+  "아파트 오피스텔 마을 빌라 타운",
+  "초등학교 중학교 고등학교 유치원 어린이집",
+  "학원",
+  "도서관",
+].map(spacedWords);
+
+/** What stands before such a kind and is no name. */
+export const ISSUER_TYPES = spacedWords(
+  `우리 저희 대학 종합 동물 요양 소아 시립 구립 공립 사립 국립 병설 영어 수학`,
+);

@@ -22,13 +22,21 @@ function englishStem(word: string): string {
     .replace(/(?<=\w{3})e$/, "");
 }
 
+/** 과 and 을 are particles only after a final consonant, and so belong to 치과 and 마을. */
+function withoutParticles(noun: string): string {
+  const stem = noun.replace(PARTICLE, "");
+  const next = noun.charAt(stem.length);
+  const endsInVowel = stem.slice(-1).normalize("NFD").length === 2;
+  return endsInVowel && korean.PARTICLES_AFTER_CONSONANT.includes(next) ? stem + next : stem;
+}
+
 /** The part of a folded word that stays the same in every sentence. Null if the word names nothing. */
 function stemOf(word: string): string | null {
   if (FUNCTION_WORDS.has(word)) return null;
   if (!isKorean(word))
     return /\d/.test(word) ? word.replaceAll("-", "") : word.length > 1 ? englishStem(word) : null;
   const noun = word.replace(korean.VERB_SUFFIX, "");
-  const stem = noun.replace(PARTICLE, "");
+  const stem = withoutParticles(noun);
   if (stem === word && korean.PREDICATE_ENDING.test(word)) return null;
   return FUNCTION_WORDS.has(stem) ? null : stem;
 }

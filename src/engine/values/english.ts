@@ -71,6 +71,8 @@ export const CURRENCY_SIGNS: Record<string, string> = {
   eur: "EUR",
   "₩": "KRW",
   "₹": "INR",
+  rs: "INR",
+  "rs.": "INR",
   krw: "KRW",
   "¥": "JPY",
   jpy: "JPY",

@@ -51,3 +51,11 @@ export const isBarWord = (text: string): boolean =>
   isSearchPrompt(text) ||
   isMessagePrompt(text) ||
   isPager(text);
+
+const isScreenName = patternTest(`^${anyOf(en.screenNames, ko.screenNames)}$`);
+
+/** Names a kind of screen, and says nothing of what is on it: "Cart", "Recipe details". */
+export const namesScreen = (text: string): boolean =>
+  !/\d/.test(text) && (isDestination(text) || isScreenName(text));
+
+export const isAllFilter = listTest(en.allFilters, ko.allFilters);

@@ -11,7 +11,7 @@ export const isPager = patternTest(
 );
 /** "2/5", which is also a date. */
 export const isPhotoNumber = (text: string): boolean => /^\d\d?\/\d\d?$/.test(text);
-const counted = new Set([...en.counted, ...ko.counted]);
+const counted = new Set([...en.counted.flatMap((word) => [word, `${word}s`]), ...ko.counted]);
 const countFillers = new Set([...en.countFillers, ...ko.countFillers]);
 /** A word that clings to its number is a unit: 3인용 is for three people, and 3 인용 counts quotes. */
 const UNIT_LIKE_A_COUNT = new RegExp(`^\\d+${anyOf(ko.counted)}$`);
@@ -29,3 +29,5 @@ export const isCount = phraseTest((phrase) => {
 export const isBareCount = patternTest(
   String.raw`^(?:\d{1,4}|\d{1,3},\d{3}|\d{1,3}(?:\.\d)? ?${anyOf(en.thousands, ko.thousands)})$`,
 );
+
+export const isScore = patternTest(`^(?:\\S{1,3} )?\\d+ ${anyOf(en.scores)}$`);

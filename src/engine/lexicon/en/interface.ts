@@ -20,7 +20,7 @@ export const controls = wordList(`
   enter passcode, emergency, emergency call, quote this post, copy link to post, retry, try again,
   reset, pause, lap, clear cart, enter promo code, accessibility statement, markup, notify me,
   continue reading, cook mode, table of contents, follow us, subscribe now, most recent,
-  all comments, top fan, forwarded, pinned message
+  all comments, top fan, forwarded, more options, report spam, add contact, new reminder, replied, boosted, reposted, pinned message
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -42,7 +42,7 @@ export const destinations = wordList(`
   going, interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm,
   accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message,
   chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item, article, talk, alarm,
-  timer, photo, video, portrait, slo-mo, pano, friends, favorite, hide, flag
+  notices, announcements, bookmarks, history, products, gallery, dashboard, timer, photo, video, portrait, slo-mo, pano, friends, favorite, hide, flag
 `);
 
 /** Patterns. How a button's label begins. */
@@ -57,13 +57,17 @@ export const buttonOpenings = wordList(`
 `);
 
 /** Patterns. The grey prompts of search fields. */
-export const searchPrompts = wordList(`search .*, what are you looking for, where to`);
+export const searchPrompts = wordList(
+  `search .*, (?:type|tap) .* to search, what are you looking for, where to`,
+);
 
 /** Patterns. The grey prompts of fields for a message or a comment. A caret can hide the M. */
 export const messagePrompts = wordList(`
   (?:text |chat |rcs |sms )?m?essage(?: [#@]?\\S+)?, imessage,
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
-  (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask (?:anything|a question), say something,
+  (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask (?:me )?(?:anything|a question), say something,
+  (?:ask|type|write|enter|search|share|say|describe)(?: [a-z]+)+(?:\\.\\.|…),
+ 
   start a message, join the (?:conversation|discussion), what do you think, type here, your message,
   aa, new message
 `);
@@ -78,11 +82,11 @@ export const notices = wordList(`
   \\d+ (?:people )?found this helpful, (?:was|is) this \\D*(?:helpful|useful)(?:\\? yes no)?,
   did you (?:make|try|find) this \\D*, \\d+ \\w+ left in (?:chapter|book), sent from my \\S+,
   swipe (?:up|left|right)(?: for more)?, last reply .*, unsubscribe(?: here| ?[·|].*)?,
-  be the first to \\w+, (?:powered|promoted) by \\S+, get outlook for \\S+, seen by \\d+,
+  \\d+[ -]min(?:ute)?s? read, be the first to \\w+, (?:powered|promoted) by \\S+, get outlook for \\S+, seen by \\d+,
   (?:this message was|you) deleted(?: this message)?, suggest an edit,
   report (?:this|an?) (?:listing|post|ad|item|issue|problem),
   sort(?:ed)?(?: by:?|:) (?:new|old|most|top|best|re[cl]|price)\\D*,
-  back to (?:results|search|list), registered in (?:england|scotland).*, visit the .* store,
+  back to (?:results|search|list), registered in (?:england|scotland).*,
   \\+ ?(?:add|new|list) (?:an? )?(?:item|task|note|reminder), an official website of .*,
   (?:♫ )?original (?:sound|audio)\\b.*, (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
 `);
@@ -104,12 +108,20 @@ export const siteWords = wordList(
 
 export const advertMarks = wordList(`ad, ads, advert, advertisement, sponsored, promoted`);
 
-/** What an app counts beside a post. */
+/** What an app counts beside a post, with or without an s. */
 export const counted = wordList(`
-  like, likes, comment, comments, reply, replies, share, shares, view, views, repost, reposts,
-  retweets, quotes, bookmarks, saves, follower, followers, following, subscribers, member, members,
-  online, review, reviews, rating, ratings, vote, votes, upvotes, reactions, watching, sold,
-  helpful, posts, claps, boosts, favorites, favourites
+  like, comment, reply, replies, share, view, repost, retweet, quote, bookmark, saves, follower,
+  following, subscriber, member, online, review, rating, vote, upvote, reaction, watching, sold,
+  helpful, post, clap, boost, favorite, favourite, karma
+`);
+
+/** What only a post's byline counts, as elsewhere it may be a reward. */
+export const scores = wordList(`points?`);
+
+/** Patterns. Longer names of screens. */
+export const screenNames = wordList(`
+  [a-z]+ ?details?, search results,
+  (?:my|your) (?:cart|bag|basket|orders|account|profile|favou?rites|wishlist)
 `);
 
 /** Words that may stand among counts. */
@@ -158,14 +170,15 @@ export const appActions = wordList(`
   (?:view|see|show|read|manage|track|change|modify|edit|cancel|download|share|print|pin|rate|save|open|get|use|like|add|jump|skip|translate)(?: (?:an?|the|this|my|your|all|full|main|on|in|to|for))* (?:booking|reservation|order|receipt|invoice|listing|post|profile|item|event|recipe|article|story|video|thread|tweet|translation|maps?|menu|details|description|preferences|pdf|history|original|app|content|online|later|favou?rites|playlist),
   (?:message|contact) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support),
   (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity), (?:tap|click) to \\w+(?: \\w+)?,
-  (?:sign|log) (?:in|up) (?:to \\w+|for free|now), (?:next|previous) (?:article|post|page|story),
-  size (?:guide|chart)
+  (?:sign|log) (?:in|up) (?:to \\w+|for free|now), (?:next|previous) (?:article|post|page|story|step),
+  size (?:guide|chart), manage \\w+ preferences, get a quote,
+  visit the .* store, listen to (?:this |the )?(?:article|story)
 `);
 
 /** Patterns. Words of greeting, thanks and laughter. None is a yes or a no. */
 export const smallTalk = wordList(`
   hi+, hey+, hello, bye, thanks?, thx, ty, tysm, cheers, lo+l, lmao, a?ha(?:ha)+h?, he(?:he)+, wo+w,
-  omg, yay+, congrats
+  omg, yay+, congrats, congratulations, welcome, goodnight
 `);
 
 /** Patterns. Words that add nothing to those. */
@@ -175,3 +188,6 @@ export const chatFillers = wordList(`
 
 /** Who follows an account. */
 export const audiences = wordList(`followers`);
+
+/** The first of a row of filters. */
+export const allFilters = wordList(`all`);
