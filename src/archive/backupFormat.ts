@@ -3,6 +3,7 @@
 
 import * as v from "valibot";
 
+import { READ_STATUSES } from "../db/model";
 import { SECTIONS } from "../engine/types";
 
 export const BACKUP_FORMAT = "screenshot-organizer-backup";
@@ -42,7 +43,7 @@ const ScreenshotRecord = v.object({
   fileName: v.string(),
   capturedAt: Time,
   importedAt: Time,
-  status: v.picklist(["processed", "noText", "deletedFromAlbum"]),
+  status: v.picklist(READ_STATUSES),
   reviewed: v.boolean(),
   image: v.object({
     extension: v.pipe(v.string(), v.regex(/^\w{1,8}$/)),
@@ -108,17 +109,21 @@ const MemoRecord = v.object({
   deletedAt: v.nullable(Time),
 });
 
+/** It only spares a restore some work, so one that cannot be used is no damage. */
+const TopicRecord = v.object({ screenshotId: Id, engineVersion: Count, profile: v.string() });
+
 /** A data file holds a list of one kind of record. */
 export const DATA_FILES = {
   screenshots: v.array(ScreenshotRecord),
   documents: v.array(DocumentRecord),
   memos: v.array(MemoRecord),
+  topics: v.array(TopicRecord),
 };
 export type DataKind = keyof typeof DATA_FILES;
 export type Records<Kind extends DataKind> = v.InferOutput<(typeof DATA_FILES)[Kind]>;
 
-export function dataPath(kind: DataKind, index: number): string {
-  return `${kind}/${String(index + 1).padStart(5, "0")}.json`;
+export function dataPath(kind: DataKind, number: number): string {
+  return `${kind}/${String(number).padStart(5, "0")}.json`;
 }
 
 export function imagePath(screenshotId: string, extension: string): string {

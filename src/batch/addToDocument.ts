@@ -55,7 +55,7 @@ export async function addToDocument(
     sql,
     { ...document, ...topic, mode, updatedAt: now },
     markConflicts(appended, newId),
-    stored,
+    { document, items: stored },
   );
   await saveSources(sql, [{ documentId, screenshotId }]);
   await indexScreenshot(sql, screenshotId, reading, capturedAt);

@@ -1,11 +1,11 @@
 import { chargeScreenshot } from "../billing/allowance";
 import type { Screenshot } from "../db/model";
-import { unmarkLoose } from "../db/repositories/looseFiles";
 import { saveRecognitions } from "../db/repositories/recognitions";
 import { findByChecksum, removeScreenshots, saveScreenshots } from "../db/repositories/screenshots";
 import { readPage } from "../engine/readPage";
 import type { Services } from "../library/services";
 import { addToDocument } from "./addToDocument";
+import { keepFiles } from "./claims";
 import type { Advisor } from "./modelAdvisor";
 import { requireRunning } from "./preconditions";
 import type { ReadResult } from "./readScreenshot";
@@ -47,7 +47,7 @@ export async function fileScreenshot(
     await saveScreenshots(sql, [{ ...screenshot, status, failure: null, copy }]);
     const text = blocks.map((block) => block.text).join("\n");
     await saveRecognitions(sql, [{ screenshotId: id, text, blocks }]);
-    await unmarkLoose(sql, [copy.path, copy.thumbnailPath]);
+    await keepFiles(sql, id);
     await chargeScreenshot(sql);
     return hasText ? addToDocument(sql, system, screenshot, reading, advice) : { kind: "noText" };
   });

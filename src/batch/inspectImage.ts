@@ -5,13 +5,14 @@ import { ScreenshotFailure } from "./types";
 
 export const MAX_IMAGE_BYTES = 50_000_000;
 export const MAX_IMAGE_PIXELS = 60_000_000;
-const FORMATS = ["png", "jpg", "webp", "gif"];
+export const IMAGE_EXTENSIONS = ["png", "jpg", "webp", "gif"];
 
 /** An image's size as stored and its true format, from its header alone. */
 export function inspectImage(bytes: Uint8Array): Size & { extension: string } {
   if (bytes.length > MAX_IMAGE_BYTES) throw new ScreenshotFailure("tooLarge");
   const { type = "", width, height } = readHeader(bytes);
-  if (!FORMATS.includes(type) || !(width * height > 0)) throw new ScreenshotFailure("notAnImage");
+  if (!IMAGE_EXTENSIONS.includes(type) || !(width * height > 0))
+    throw new ScreenshotFailure("notAnImage");
   if (width * height > MAX_IMAGE_PIXELS) throw new ScreenshotFailure("tooLarge");
   return { width, height, extension: type };
 }

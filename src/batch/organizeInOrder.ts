@@ -4,6 +4,7 @@ import type { Screenshot } from "../db/model";
 import { setStatus } from "../db/repositories/screenshots";
 import { StorageError } from "../db/storageError";
 import type { Services } from "../library/services";
+import { claim } from "./claims";
 import { fileScreenshot } from "./fileScreenshot";
 import type { Advisor } from "./modelAdvisor";
 import { requireRunning, requireSpace } from "./preconditions";
@@ -12,6 +13,8 @@ import { type Filed, RunHalted, ScreenshotFailure } from "./types";
 
 /** Reading this far ahead keeps every worker busy behind one slow image. Only text is held. */
 const READ_AHEAD_PER_WORKER = 3;
+/** A claim is a commit, which waits for the disk and refreshes every screen. */
+const CLAIMED_AT_ONCE = 20;
 
 export interface Filing {
   advisor: Advisor;
@@ -29,11 +32,17 @@ export async function organizeInOrder(
   const inTurn = pLimit(concurrency);
   const reads: Promise<ReadResult>[] = [];
   let ended = false;
+  let claimed: Promise<void>;
 
-  function startReading(screenshot: Screenshot | undefined): void {
+  function startReading(position: number): void {
+    const screenshot = screenshots[position];
     if (!screenshot) return;
-    const read = inTurn(() => {
+    const read = inTurn(async () => {
       if (ended || signal?.aborted) throw new RunHalted("stopped");
+      if (position % CLAIMED_AT_ONCE === 0) {
+        claimed = claim(services.db, screenshots.slice(position, position + CLAIMED_AT_ONCE));
+      }
+      await claimed;
       return readScreenshot(services, screenshot);
     });
     // A rejection is dealt with when this screenshot's turn to be filed comes.
@@ -42,7 +51,7 @@ export async function organizeInOrder(
   }
 
   const readAhead = concurrency * READ_AHEAD_PER_WORKER;
-  screenshots.slice(0, readAhead).forEach(startReading);
+  for (let position = 0; position < readAhead; position++) startReading(position);
   try {
     for (const [position, screenshot] of screenshots.entries()) {
       requireRunning(signal);
@@ -51,7 +60,7 @@ export async function organizeInOrder(
         .then((read) => fileScreenshot(services, screenshot, read, advisor, signal))
         .catch((error: unknown) => recordFailure(services, screenshot, error, signal));
       onFiled(filed);
-      startReading(screenshots[position + readAhead]);
+      startReading(position + readAhead);
     }
   } finally {
     ended = true;

@@ -1,6 +1,5 @@
 import type { FailureCause, ImageCopy, Screenshot } from "../db/model";
-import { markLoose } from "../db/repositories/looseFiles";
-import { findByChecksum, setStatus } from "../db/repositories/screenshots";
+import { findByChecksum } from "../db/repositories/screenshots";
 import { asStorageError } from "../db/storageError";
 import type { Block } from "../engine/types";
 import { imagePaths } from "../library/imageFiles";
@@ -19,7 +18,7 @@ const failAs = (cause: FailureCause) => (): never => {
   throw new ScreenshotFailure(cause);
 };
 
-/** Copies a pending screenshot out of the album and recognizes it. Its files stay loose. */
+/** Copies a claimed screenshot out of the album and recognizes it. Its files stay loose. */
 export async function readScreenshot(
   services: Services,
   { id, assetId }: Screenshot,
@@ -38,10 +37,6 @@ export async function readScreenshot(
   }
 
   const { path, thumbnailPath } = imagePaths(id, extension);
-  await db.transaction(async (sql) => {
-    await setStatus(sql, [id], "processing");
-    await markLoose(sql, [path, thumbnailPath]);
-  });
   await files.write(path, bytes).catch(asStorageError);
   const thumbnail = await thumbnailer.thumbnail(path).catch(failAs("notAnImage"));
   await files.write(thumbnailPath, thumbnail).catch(asStorageError);

@@ -6,10 +6,11 @@ import {
   removeFromRebuild,
 } from "../db/repositories/rebuildQueue";
 import { screenshotsById, setStatus } from "../db/repositories/screenshots";
+import { clearTopicIndex } from "../db/repositories/topicIndex";
 import { StorageError } from "../db/storageError";
 import { ENGINE_VERSION } from "../engine/version";
 import { exclusively } from "../library/exclusively";
-import { clearTopicIndex, indexScreenshot } from "../library/matchTopic";
+import { indexScreenshot } from "../library/matchTopic";
 import type { Services } from "../library/services";
 import { storedReadings } from "../library/storedReadings";
 import type { Sql, System } from "../platform/types";

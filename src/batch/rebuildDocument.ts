@@ -22,7 +22,7 @@ export async function rebuildDocument(sql: Sql, system: System, id: string): Pro
   const current = { ...document, engineVersion: ENGINE_VERSION };
   // The photo may be gone, so rules that find nothing in a source must not empty it.
   if (sources.some(({ reading }) => reading.sentences.length === 0)) {
-    await storeDocument(sql, current, stored, stored);
+    await storeDocument(sql, current, stored, { document, items: stored });
     return false;
   }
 
@@ -40,7 +40,7 @@ export async function rebuildDocument(sql: Sql, system: System, id: string): Pro
       topicTerms,
     },
     markConflicts(withStoredIds(items, stored), newId),
-    stored,
+    { document, items: stored },
   );
   return true;
 }

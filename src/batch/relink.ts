@@ -19,9 +19,10 @@ export async function relinkRestored(
   signal?: AbortSignal,
 ): Promise<Set<string>> {
   const { album, db, system } = services;
+  const relinked = new Set<string>();
+  if (assets.length === 0) return relinked;
   const times = assets.map((asset) => asset.capturedAt);
   const unlinked = (await copiedAt(db, times)).filter(({ assetId }) => assetId === null);
-  const relinked = new Set<string>();
   for (const asset of assets) {
     const candidates = unlinked.filter(({ capturedAt }) => capturedAt === asset.capturedAt);
     if (candidates.length === 0) continue;

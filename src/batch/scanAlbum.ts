@@ -1,5 +1,4 @@
-import type { Screenshot } from "../db/model";
-import { linksOfAssets, saveLinks } from "../db/repositories/albumLinks";
+import { saveLinks, type UnorganizedAsset, unorganizedAssets } from "../db/repositories/albumLinks";
 import { readAppState, updateAppState } from "../db/repositories/appState";
 import { saveScreenshots } from "../db/repositories/screenshots";
 import type { Services } from "../library/services";
@@ -36,7 +35,8 @@ export async function queueLatest(services: Services, signal?: AbortSignal): Pro
     }
     cursor = page.next;
   } while (cursor !== null && found < BATCH_SIZE);
-  await services.db.transaction((sql) => enqueue(services, sql, [...unknown.values()]));
+  if (unknown.size > 0)
+    await services.db.transaction((sql) => enqueue(services, sql, [...unknown.values()]));
   return hasPhotos;
 }
 
@@ -86,21 +86,11 @@ async function unorganized(
   services: Services,
   assets: AlbumAsset[],
   signal?: AbortSignal,
-): Promise<{ asset: AlbumAsset; isQueued: boolean }[]> {
-  const ids = assets.map((asset) => asset.id);
-  const links = new Map((await linksOfAssets(services.db, ids)).map((link) => [link.id, link]));
-  // Android hands an old id to another photo when it rebuilds its media store.
-  const statusOf = ({ id, fileName, capturedAt }: AlbumAsset): Screenshot["status"] | null => {
-    const link = links.get(id);
-    return link?.fileName === fileName && link.capturedAt === capturedAt ? link.status : null;
-  };
-  const unlinked = assets.filter((asset) => statusOf(asset) === null);
+): Promise<UnorganizedAsset[]> {
+  const found = await unorganizedAssets(services.db, assets);
+  const unlinked = found.filter(({ isQueued }) => !isQueued).map(({ asset }) => asset);
   const relinked = await relinkRestored(services, unlinked, signal);
-  return assets.flatMap((asset) => {
-    const status = statusOf(asset);
-    const isDone = relinked.has(asset.id) || (status !== null && status !== "pending");
-    return isDone ? [] : [{ asset, isQueued: status === "pending" }];
-  });
+  return found.filter(({ asset }) => !relinked.has(asset.id));
 }
 
 async function enqueue({ system }: Services, sql: Sql, assets: AlbumAsset[]): Promise<void> {

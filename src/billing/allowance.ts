@@ -1,5 +1,5 @@
 import type { Entitlement } from "../db/model";
-import { readEntitlement, updateEntitlement } from "../db/repositories/entitlement";
+import { countFreeUse } from "../db/repositories/entitlement";
 import type { Sql } from "../platform/types";
 
 export const FREE_SCREENSHOTS = 10;
@@ -23,7 +23,6 @@ export function screenshotsLeft(entitlement: Entitlement, now: number): number {
 }
 
 /** Call in the transaction that stores the screenshot. */
-export async function chargeScreenshot(sql: Sql): Promise<void> {
-  const { freeUsed } = await readEntitlement(sql);
-  if (freeUsed < FREE_SCREENSHOTS) await updateEntitlement(sql, { freeUsed: freeUsed + 1 });
+export function chargeScreenshot(sql: Sql): Promise<void> {
+  return countFreeUse(sql, FREE_SCREENSHOTS);
 }

@@ -1,14 +1,11 @@
 // Times are UTC milliseconds. Items are the engine's `Item`.
 
-import type { Block } from "../engine/types";
+import type { Block, Item } from "../engine/types";
 
-export type ScreenshotStatus =
-  | "pending"
-  | "processing"
-  | "processed"
-  | "noText"
-  | "failed"
-  | "deletedFromAlbum";
+/** A screenshot with one of these has its copy and its recognized text. */
+export const READ_STATUSES = ["processed", "noText", "deletedFromAlbum"] as const;
+
+export type ScreenshotStatus = "pending" | "processing" | "failed" | (typeof READ_STATUSES)[number];
 
 export type FailureCause = "unavailable" | "notAnImage" | "tooLarge" | "recognition";
 
@@ -61,6 +58,12 @@ export interface TopicDocument {
   engineVersion: number;
   mode: OrganizeMode;
   deletedAt: number | null;
+}
+
+/** A document with all of its items, the deleted ones too. */
+export interface WholeDocument {
+  document: TopicDocument;
+  items: Item[];
 }
 
 export interface DocumentSource {

@@ -1,16 +1,14 @@
 import {
-  clearProfiles,
   findCandidates,
   findPostings,
-  saveProfile,
+  type IndexEntry,
+  saveProfiles,
 } from "../db/repositories/topicIndex";
 import { chooseTopic, likeliestSerials, type TopicMatch } from "../engine/topics/chooseTopic";
 import { termOf, termsToIndex, termsToLookUp } from "../engine/topics/indexTerms";
 import { type Profile, profileOf } from "../engine/topics/profile";
 import type { Reading } from "../engine/types";
 import type { Sql } from "../platform/types";
-
-export type { TopicMatch };
 
 // A reading is matched and then indexed, and both need its profile.
 const profiles = new WeakMap<Reading, Profile>();
@@ -50,8 +48,13 @@ export function indexScreenshot(
   reading: Reading,
   capturedAt: number,
 ): Promise<void> {
-  const profile = profileFor(reading);
-  return saveProfile(sql, screenshotId, capturedAt, profile, termsToIndex(profile));
+  return indexProfiles(sql, [{ screenshotId, capturedAt, profile: profileFor(reading) }]);
 }
 
-export const clearTopicIndex: (sql: Sql) => Promise<void> = clearProfiles;
+/** The same for many screenshots, oldest first. */
+export function indexProfiles(sql: Sql, entries: Omit<IndexEntry, "terms">[]): Promise<void> {
+  return saveProfiles(
+    sql,
+    entries.map((entry) => ({ ...entry, terms: termsToIndex(entry.profile) })),
+  );
+}

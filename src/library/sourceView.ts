@@ -21,5 +21,5 @@ export async function sourceView({ album, db }: Services, id: string): Promise<S
 }
 
 export function markReviewed({ db }: Services, id: string, reviewed: boolean): Promise<void> {
-  return db.transaction((sql) => setReviewed(sql, id, reviewed));
+  return db.transaction((sql) => setReviewed(sql, [id], reviewed));
 }

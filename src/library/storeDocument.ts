@@ -1,47 +1,86 @@
-import type { TopicDocument } from "../db/model";
-import { saveDocument } from "../db/repositories/documents";
-import { saveDocumentSearch } from "../db/repositories/documentSearch";
+// The one way to write documents, which keeps their summaries and the search index in step.
+
+import type { DocumentSummary, TopicDocument, WholeDocument } from "../db/model";
+import { saveDocuments } from "../db/repositories/documents";
 import { removeItems, saveItems, savePositions } from "../db/repositories/items";
+import { indexItems, unindexItems } from "../db/repositories/searchIndex";
 import { openConflictCount } from "../engine/conflicts/markConflicts";
 import { keyFact } from "../engine/facts/keyFact";
 import type { Item } from "../engine/types";
 import type { Sql } from "../platform/types";
 import { withRivalValues } from "./openConflicts";
 
+/** What has to be written of a document's items. */
+interface ItemChanges {
+  goneIds: string[];
+  /** A sentence that lands in the middle moves all that follow, which need no more than a number. */
+  moved: Item[];
+  rewritten: Item[];
+  toIndex: Item[];
+}
+
 /**
- * The one way to write a document. `items` is its whole list, deleted ones included, and `stored`
- * the list as it was read: an item in both is not written again. Call inside a transaction.
+ * `items` is the document's whole list, and `stored` the document as it was read: an item in both
+ * is not written again. Call inside a transaction.
  */
 export async function storeDocument(
   sql: Sql,
   document: TopicDocument,
   items: Item[],
-  stored: Item[] = [],
+  stored: WholeDocument,
 ): Promise<void> {
-  const live = items.filter((item) => item.deletedAt === null);
-  const shown = live.filter((item) => item.verdict !== "superseded");
+  const { goneIds, moved, rewritten, toIndex } = changesBetween(stored, { document, items });
+  await saveDocuments(sql, [withSummary({ document, items })]);
+  await unindexItems(sql, await removeItems(sql, document.id, goneIds));
+  await savePositions(sql, moved);
+  await saveItems(sql, rewritten);
+  await indexItems(sql, [{ title: document.title, items: toIndex }]);
+}
+
+/** Stores many documents in three statements. None may have items yet. Call inside a transaction. */
+export async function storeNewDocuments(sql: Sql, documents: WholeDocument[]): Promise<void> {
+  await saveDocuments(sql, documents.map(withSummary));
+  await saveItems(
+    sql,
+    documents.flatMap(({ items }) => items),
+  );
+  await indexItems(
+    sql,
+    documents.map(({ document, items }) => ({ title: document.title, items })),
+  );
+}
+
+function withSummary({ document, items }: WholeDocument): {
+  document: TopicDocument;
+  summary: DocumentSummary;
+} {
+  const shown = items.filter((item) => item.deletedAt === null && item.verdict !== "superseded");
   const fact = keyFact(shown, document.title);
-  await saveDocument(sql, document, {
+  const summary = {
     keyFact: fact && withRivalValues(shown, fact),
     itemCount: shown.length,
     conflictCount: openConflictCount(items),
-  });
-  await saveDocumentSearch(sql, document.id, [document.title, ...live.map((item) => item.text)]);
-
-  const keptIds = new Set(items.map((item) => item.id));
-  const goneIds = stored.map((item) => item.id).filter((id) => !keptIds.has(id));
-  await removeItems(sql, document.id, goneIds);
-
-  // A sentence that lands in the middle moves all that follow, which need no more than a number.
-  const storedById = new Map(stored.map((item) => [item.id, item]));
-  const changed = items.filter((item) => item !== storedById.get(item.id));
-  const onlyMoved = new Set(changed.filter((item) => isAlike(item, storedById.get(item.id))));
-  const rewritten = changed.filter((item) => !onlyMoved.has(item));
-  await savePositions(sql, [...onlyMoved]);
-  await saveItems(sql, rewritten);
+  };
+  return { document, summary };
 }
 
-function isAlike(item: Item, stored: Item | undefined): boolean {
+function changesBetween(stored: WholeDocument, { document, items }: WholeDocument): ItemChanges {
+  const unclaimed = new Map(stored.items.map((item) => [item.id, item]));
+  const isRenamed = document.title !== stored.document.title;
+  const moved: Item[] = [];
+  const rewritten: Item[] = [];
+  const toIndex: Item[] = [];
+  for (const item of items) {
+    const before = unclaimed.get(item.id);
+    unclaimed.delete(item.id);
+    if (isRenamed || item.text !== before?.text) toIndex.push(item);
+    if (item !== before)
+      (before && differsOnlyInOrder(item, before) ? moved : rewritten).push(item);
+  }
+  return { goneIds: [...unclaimed.keys()], moved, rewritten, toIndex };
+}
+
+function differsOnlyInOrder(item: Item, before: Item): boolean {
   const fields = Object.keys(item) as (keyof Item)[];
-  return fields.every((field) => field === "order" || item[field] === stored?.[field]);
+  return fields.every((field) => field === "order" || item[field] === before[field]);
 }

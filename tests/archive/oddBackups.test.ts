@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { createHash } from "node:crypto";
 import { test } from "node:test";
+import { setTimeout } from "node:timers/promises";
 
 import fc from "fast-check";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
@@ -10,6 +11,7 @@ import { ArchiveError } from "../../src/archive/errors";
 import { backUp, deviceWith, restore } from "../durability/device";
 import { assertNoOrphans, storedLibrary } from "../durability/library";
 import { livedInDevice } from "../durability/livedIn";
+import { SCENE_NAMES } from "../durability/scenes";
 import { createTestServices } from "../support/testServices";
 
 const original = livedInDevice();
@@ -68,6 +70,35 @@ for (const [how, rezip] of Object.entries(ZIPPED_AGAIN)) {
 
 const manifestWith = (change) => (files) => withJson(files, "manifest.json", change);
 const recordsWith = (kind, change) => (files) => withRecords(files, kind, change);
+
+const UNUSABLE_PROFILES = {
+  "from other rules": (topic) => {
+    const profile = { ...JSON.parse(topic.profile), sentences: ["stale"] };
+    Object.assign(topic, {
+      engineVersion: topic.engineVersion + 1,
+      profile: JSON.stringify(profile),
+    });
+  },
+  "of another shape": (topic) => (topic.profile = '{"lines":7}'),
+  "that are not JSON": (topic) => (topic.profile = "{"),
+};
+
+for (const [which, spoil] of Object.entries({ intact: () => {}, ...UNUSABLE_PROFILES })) {
+  test(`with profiles ${which}, a restore gives the topic index that the runs made`, async () => {
+    const source = await deviceWith(...SCENE_NAMES);
+    const files = withRecords(unzipSync(await backUp(source)), "topics", (all) =>
+      all.forEach(spoil),
+    );
+    const device = await createTestServices();
+    await restore(device, zipSync(files), "replace");
+    for (const query of [
+      "SELECT * FROM topic_profiles",
+      "SELECT term, document_count, serials FROM topic_terms",
+    ]) {
+      assert.deepEqual(await device.db.execute(query), await source.db.execute(query));
+    }
+  });
+}
 
 const REFUSED = [
   ["an empty file", "foreign", () => new Uint8Array()],
@@ -170,6 +201,19 @@ test("too little space is named, whether it shows at the start or midway", async
     await assert.rejects(restore(device, await backup, "replace", { onProgress }), {
       code: "noSpace",
     });
+  });
+});
+
+test("a write that fails leaves no slower one to land after the sweep", async () => {
+  await assertChangesNothing(async (device) => {
+    const { write } = device.files;
+    let writes = 0;
+    device.files.write = (path, bytes) =>
+      (writes += 1) === 2
+        ? Promise.reject(new Error("I/O"))
+        : setTimeout(20).then(() => write(path, bytes));
+    await assert.rejects(restore(device, await backup, "replace"), /I\/O/);
+    await setTimeout(100);
   });
 });
 

@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TOPIC_INDEX_TABLES } from "../../src/db/migrations/topicIndexTables";
-import { clearTopicIndex, indexScreenshot, matchTopic } from "../../src/library/matchTopic";
+import { clearTopicIndex } from "../../src/db/repositories/topicIndex";
+import { indexScreenshot, matchTopic } from "../../src/library/matchTopic";
 import { openMemorySql } from "../../src/platform/node/sql";
 import { readingOf } from "../engine/readings";
 

@@ -4,12 +4,17 @@ import { test } from "node:test";
 import { assemble, disassemble } from "es-hangul";
 import fc from "fast-check";
 
+import { toSearchText } from "../../src/db/search/searchText";
+import { patternOf } from "../../src/db/search/searchWord";
 import { deleteDocument, renameDocument } from "../../src/library/edit/documents";
 import { deleteItem, editItem } from "../../src/library/edit/items";
+import { mergeDocuments } from "../../src/library/edit/mergeDocuments";
+import { splitOffSource } from "../../src/library/edit/splitOffSource";
 import { deleteMemo, saveMemo } from "../../src/library/memos";
+import { parseQuery } from "../../src/library/search/parseQuery";
 import { search } from "../../src/library/search/search";
-import { contest, notice, recipe } from "../support/scenes";
-import { libraryOf, viewWith } from "../support/testLibrary";
+import { contest, notice, recipe, unrelated } from "../support/scenes";
+import { allViews, libraryOf, viewWith } from "../support/testLibrary";
 
 /** Each result's snippet, with its matches in ‹marks›. */
 async function found(services, query, limit) {
@@ -127,6 +132,80 @@ test("any piece of any text finds that text", async () => {
       examples: [[["", "ΟΔΟΣ", "ΤΡΩΜΑ"]], [["x", "long ".repeat(900), "y"]]],
     },
   );
+});
+
+test("the index finds exactly the items that reading them all would", async () => {
+  const services = await libraryOf(recipe, notice);
+  const views = await allViews(services);
+  const textOf = (maxLength) =>
+    fc.string({ unit: fc.constantFrom(...'ab1"*-%é😀가각갃과굏마ㅁㄱ'), minLength: 1, maxLength });
+  const texts = fc.array(textOf(8), { minLength: 8, maxLength: 8 });
+  const queries = fc.array(fc.array(textOf(4), { minLength: 1, maxLength: 2 }), { minLength: 20 });
+  await fc.assert(
+    fc.asyncProperty(texts, queries, async (written, typed) => {
+      const unused = [...written];
+      for (const { document, items } of views) {
+        await editItem(services, items[0].id, unused.pop());
+        await renameDocument(services, document.id, unused.pop());
+        for (const item of items.slice(1, 3)) await editItem(services, item.id, unused.pop());
+      }
+      const now = await allViews(services);
+      for (const query of typed.map((words) => words.join(" "))) {
+        const { typed: words, unfinished } = parseQuery(query);
+        const patterns = (unfinished ?? words).map(
+          (word) =>
+            new RegExp(
+              word.map((way) => patternOf(way, (text) => text.replaceAll("*", "\\*"))).join("|"),
+            ),
+        );
+        const expected = now.flatMap(({ document, items }) => {
+          const title = toSearchText(document.title);
+          return items.filter((item) => {
+            const text = toSearchText(item.text);
+            const missing = patterns.filter((pattern) => !pattern.test(text));
+            return (
+              text !== title &&
+              missing.length < patterns.length &&
+              missing.every((pattern) => pattern.test(title))
+            );
+          });
+        });
+        const { results } = await search(services, query);
+        const idsOf = (rows) => rows.map(({ id }) => id).sort();
+        assert.deepEqual(idsOf(results.filter(({ kind }) => kind === "item")), idsOf(expected));
+      }
+    }),
+    { seed: 6, numRuns: 60 },
+  );
+});
+
+test("common and rare words alike come newest document first, in reading order", async () => {
+  const lines = (number) =>
+    Array.from({ length: 70 }, (_, n) => `Row ${n} of ${number} is ${n % 35 ? "plain" : "odd"}.`);
+  const screens = Array.from({ length: 10 }, (_, n) => [unrelated(n)[0], ...lines(n)]);
+  const services = await libraryOf(...screens);
+  const items = (await allViews(services)).flatMap((view) =>
+    view.items.toSorted((a, b) => a.order - b.order),
+  );
+  assert.equal(items.filter(({ text }) => text.includes("plain")).length, 680);
+  for (const word of ["plain", "odd"]) {
+    const { results } = await search(services, word, 100);
+    const expected = items.filter(({ text }) => text.includes(word)).slice(0, 100);
+    assert.deepEqual(
+      results.map(({ id }) => id),
+      expected.map(({ id }) => id),
+    );
+  }
+});
+
+test("a title supplies words to the items that a merge or a split gives it", async () => {
+  const services = await libraryOf(contest("3/10"), recipe);
+  const [from, into] = [await viewWith(services, "coast"), await viewWith(services, "Rinse")];
+  await mergeDocuments(services, from.id, into.id);
+  assert.equal((await found(services, "quick coast")).length, 1);
+  await splitOffSource(services, into.id, from.sources[0].id);
+  assert.deepEqual(await found(services, "quick coast"), []);
+  assert.equal((await found(services, "harbor coast")).length, 1);
 });
 
 test("search follows renames, edits and deletes", async () => {

@@ -22,6 +22,7 @@ export class BackupWriter {
   private readonly zip: ZipWriter;
   private readonly system: System;
   private readonly manifest: Manifest;
+  private readonly dataFiles = { screenshots: 0, documents: 0, memos: 0, topics: 0 };
 
   constructor(out: OutgoingFile, system: System, createdAt: number) {
     this.zip = new ZipWriter(out, createdAt);
@@ -36,17 +37,16 @@ export class BackupWriter {
     return listed;
   }
 
-  async addRecords<Kind extends DataKind>(
-    kind: Kind,
-    index: number,
-    records: Records<Kind>,
-  ): Promise<void> {
+  async addRecords<Kind extends DataKind>(kind: Kind, records: Records<Kind>): Promise<void> {
     // Parsing also drops the fields that the format does not name.
     const parsed = v.safeParse(DATA_FILES[kind], records, { abortEarly: true });
     // Valibot's own message would quote the user's text.
     if (!parsed.success)
       throw new Error(`Cannot back up ${kind}.${v.getDotPath(parsed.issues[0])}`);
-    await this.addFile(dataPath(kind, index), strToU8(JSON.stringify(parsed.output)));
+    await this.addFile(
+      dataPath(kind, (this.dataFiles[kind] += 1)),
+      strToU8(JSON.stringify(parsed.output)),
+    );
   }
 
   async finish(): Promise<void> {

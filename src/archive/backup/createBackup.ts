@@ -1,26 +1,13 @@
 import { updateAppState } from "../../db/repositories/appState";
-import { allScreenshots } from "../../db/repositories/screenshots";
 import type { Services } from "../../library/services";
 import type { OutgoingFile } from "../../platform/types";
-import { imagePath, thumbnailPath } from "../backupFormat";
 import { type ArchiveOptions, namingFullDisk, requireSpace, runAlone, trackProgress } from "../job";
 import { localDay } from "../localTime";
 import { shareFile } from "../shareFile";
 import { BackupWriter } from "./BackupWriter";
-import {
-  extensionOf,
-  isRead,
-  type ReadScreenshot,
-  writeDocuments,
-  writeMemos,
-  writeScreenshots,
-} from "./writeRecords";
-
-export interface FlawedImage {
-  screenshotId: string;
-  fileName: string;
-  flaw: "missing" | "damaged";
-}
+import { screenshotsToBackUp } from "./screenshotsToBackUp";
+import { type FlawedImage, writeImages } from "./writeImages";
+import { writeRecords } from "./writeRecords";
 
 export interface BackupResult {
   /** False if the user backed out of the share sheet. */
@@ -62,7 +49,7 @@ async function writeBackup(
 
   // Edits wait only for the text. Image copies change only in jobs that wait for this one.
   const { screenshots, advance } = await services.db.read(async (sql) => {
-    const screenshots = (await allScreenshots(sql)).filter(isRead);
+    const screenshots = await screenshotsToBackUp(sql);
     const bytes = screenshots.reduce(
       (sum, { copy }) => sum + copy.byteSize + BYTES_BESIDE_IMAGE,
       0,
@@ -70,37 +57,12 @@ async function writeBackup(
     await requireSpace(services, bytes);
 
     const advance = trackProgress(bytes, options);
-    const advanceByHalves = (count: number) => advance((count * BYTES_BESIDE_IMAGE) / 2);
-    await writeScreenshots(sql, screenshots, writer, advanceByHalves);
-    await writeDocuments(sql, writer, advanceByHalves);
-    await writeMemos(sql, writer);
+    await writeRecords(sql, screenshots, writer, (count) => advance(count * BYTES_BESIDE_IMAGE));
     return { screenshots, advance };
   });
 
-  const flawedImages: FlawedImage[] = [];
-  for (const screenshot of screenshots) {
-    const flaw = await writeImage(services, screenshot, writer);
-    if (flaw)
-      flawedImages.push({ screenshotId: screenshot.id, fileName: screenshot.fileName, flaw });
-    await advance(screenshot.copy.byteSize);
-  }
+  const flawedImages = await writeImages(services.files, screenshots, writer, advance);
   await writer.finish();
   options.onProgress?.(1);
   return flawedImages;
-}
-
-/** A damaged copy is written as it is, since part of it may still show. */
-async function writeImage(
-  { files }: Services,
-  { id, copy }: ReadScreenshot,
-  writer: BackupWriter,
-): Promise<FlawedImage["flaw"] | null> {
-  const readOrNull = (path: string) => files.read(path).catch(() => null);
-  const thumbnail = await readOrNull(copy.thumbnailPath);
-  if (thumbnail) await writer.addFile(thumbnailPath(id), thumbnail);
-
-  const image = await readOrNull(copy.path);
-  if (!image) return "missing";
-  const { sha256 } = await writer.addFile(imagePath(id, extensionOf(copy)), image);
-  return sha256 === copy.checksum ? null : "damaged";
 }

@@ -49,6 +49,7 @@ export async function openBackup(zip: IncomingFile, system: System): Promise<Bac
     files.set(listed.path, { ...listed, entry });
   }
 
+  const validated = new Set<BackupFile>();
   const reader: BackupReader = {
     createdAt: manifest.createdAt,
     files,
@@ -58,9 +59,12 @@ export async function openBackup(zip: IncomingFile, system: System): Promise<Bac
       if ((await system.sha256(bytes)) !== sha256) throw new ArchiveError("damaged");
       return bytes;
     },
-    async *records(kind, advance) {
+    async *records<Kind extends DataKind>(kind: Kind, advance: Advance) {
       for (const file of reader.dataFiles(kind)) {
-        yield parseOrRefuse(DATA_FILES[kind], parseJson(await reader.read(file)));
+        const json = parseJson(strFromU8(await reader.read(file)));
+        // The checksum shows that a file read again is the one that passed.
+        yield validated.has(file) ? (json as Records<Kind>) : parseOrRefuse(DATA_FILES[kind], json);
+        validated.add(file);
         await advance(file.size);
       }
     },
@@ -82,7 +86,7 @@ async function findManifest(
     if (entry.size > LIMITS.fileBytes) throw new ArchiveError("tooLarge");
     const bytes = await readEntry(zip, entry);
     if (!matchesCrc(bytes, entry)) throw new ArchiveError("damaged");
-    const json = parseJson(bytes);
+    const json = parseJson(strFromU8(bytes));
     if (!v.is(ManifestHeader, json)) continue;
     found.push({ json, version: json.version, folder: entry.path.slice(0, -MANIFEST_PATH.length) });
     if (found.length > 1) throw new ArchiveError("severalBackups");
@@ -94,10 +98,10 @@ async function findManifest(
   return { manifest: parseOrRefuse(Manifest, only.json), folder: only.folder };
 }
 
-/** Undefined, which no schema accepts, if the bytes are not JSON. */
-function parseJson(bytes: Uint8Array): unknown {
+/** Undefined, which no schema accepts, if the text is not JSON. */
+export function parseJson(text: string): unknown {
   try {
-    return JSON.parse(strFromU8(bytes));
+    return JSON.parse(text);
   } catch {
     return undefined;
   }

@@ -6,7 +6,8 @@ import {
   removeScreenshots,
   saveScreenshots,
 } from "../../db/repositories/screenshots";
-import { clearTopicIndex } from "../../library/matchTopic";
+import { clearSearchIndex } from "../../db/repositories/searchIndex";
+import { clearTopicIndex } from "../../db/repositories/topicIndex";
 import type { Sql } from "../../platform/types";
 import type { BackupImage } from "./readCatalogue";
 import { byChecksum } from "./stageImages";
@@ -18,6 +19,7 @@ import { byChecksum } from "./stageImages";
 export async function clearLibrary(sql: Sql, images: BackupImage[]): Promise<void> {
   await removeAllMemos(sql);
   await removeAllDocuments(sql);
+  await clearSearchIndex(sql);
   await clearTopicIndex(sql);
 
   const inBackup = new Set(images.map(({ checksum }) => checksum));

@@ -2,6 +2,7 @@ import { allScreenshots } from "../../db/repositories/screenshots";
 import type { Services } from "../../library/services";
 import type { IncomingFile } from "../../platform/types";
 import { totalSize } from "../backupFormat";
+import { allEnded, inFileBatches } from "../batches";
 import { type ArchiveOptions, trackProgress } from "../job";
 import { type BackupReader, openBackup } from "./BackupReader";
 import { type Catalogue, filesOf, readCatalogue } from "./readCatalogue";
@@ -39,9 +40,9 @@ export async function inspectBackup(
   // Before the images, which take the time.
   const local = await allScreenshots(services.db);
   await requireSpaceToRestore(services, reader, images, local);
-  for (const listed of images.flatMap(filesOf)) {
-    await reader.read(listed);
-    await advance(listed.size);
+  for (const batch of inFileBatches(images.flatMap(filesOf), ({ size }) => size)) {
+    await allEnded(batch.map((listed) => reader.read(listed)));
+    await advance(totalSize(batch));
   }
 
   const checksums = new Set(images.map(({ checksum }) => checksum));

@@ -13,22 +13,28 @@ export async function mergeScreenshots(
   merging: Merging,
   records: ScreenshotRecord[],
 ): Promise<void> {
-  const { sql, homes } = merging;
-  for (const record of records) {
-    const id = merging.screenshotId(record.id);
-    if (homes.has(id)) {
-      if (record.reviewed) await setReviewed(sql, id, true);
-      continue;
-    }
-    await saveScreenshots(sql, [toScreenshot(merging, id, record)]);
-    await saveRecognitions(sql, [{ screenshotId: id, text: record.text, blocks: record.blocks }]);
+  const { sql, homes, unindexed } = merging;
+  const local = records.map((record) => ({ ...record, id: merging.screenshotId(record.id) }));
+  const reviewedIds = local
+    .filter(({ id, reviewed }) => reviewed && homes.has(id))
+    .map(({ id }) => id);
+  await setReviewed(sql, reviewedIds, true);
+
+  const placed = local.filter(({ id }) => !homes.has(id));
+  const screenshots = placed.map((record) => toScreenshot(merging, record));
+  await saveScreenshots(sql, screenshots);
+  await saveRecognitions(
+    sql,
+    placed.map(({ id, text, blocks }) => ({ screenshotId: id, text, blocks })),
+  );
+  for (const { id, status, capturedAt } of screenshots) {
+    if (status !== "noText") unindexed.set(id, capturedAt);
   }
 }
 
 function toScreenshot(
   { held }: Merging,
-  id: string,
-  { fileName, capturedAt, importedAt, status, reviewed, image }: ScreenshotRecord,
+  { id, fileName, capturedAt, importedAt, status, reviewed, image }: ScreenshotRecord,
 ): Omit<Screenshot, "assetId"> {
   const local = held.get(image.checksum);
   if (!local) {

@@ -17,6 +17,8 @@ export interface Merging {
   homes: Map<string, string>;
   /** The document here that stands for each of the backup's, filled in as they are merged. */
   documentIds: Map<string, string>;
+  /** The capture time of each screenshot with text that the backup placed, until it is indexed. */
+  unindexed: Map<string, number>;
 }
 
 export async function startMerging(
@@ -42,6 +44,7 @@ export async function startMerging(
     screenshotId: (backupId) => screenshotIds.get(backupId) ?? backupId,
     homes: await readHomes(sql),
     documentIds: new Map(),
+    unindexed: new Map(),
   };
 }
 

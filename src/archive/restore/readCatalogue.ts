@@ -63,6 +63,10 @@ export async function readCatalogue(reader: BackupReader, advance: Advance): Pro
     }
   }
 
+  for await (const topics of reader.records("topics", advance)) {
+    requireSound(topics.every(({ screenshotId }) => images.has(screenshotId)));
+  }
+
   return {
     images: [...images.values()],
     editedSourceIds,

@@ -31,9 +31,9 @@ export async function releaseSources(merging: Merging, backupIds: string[]): Pro
     await removeSources(sql, documentId, ids);
     for (const id of ids) homes.delete(id);
 
-    const stored = await itemsOfDocuments(sql, [documentId]);
+    const stored = { document, items: await itemsOfDocuments(sql, [documentId]) };
     if ((await sourcesOfDocuments(sql, [documentId])).length > 0) {
-      const remaining = markConflicts(withoutSources(stored, ids, newId), newId);
+      const remaining = markConflicts(withoutSources(stored.items, ids, newId), newId);
       await storeDocument(sql, document, remaining, stored);
     } else {
       await storeDocument(sql, { ...document, deletedAt: now }, [], stored);

@@ -1,13 +1,12 @@
-import { allScreenshots, screenshotsById } from "../../db/repositories/screenshots";
+import { allScreenshots } from "../../db/repositories/screenshots";
 import { sweepLooseFiles } from "../../library/imageFiles";
-import { indexScreenshot } from "../../library/matchTopic";
 import type { Services } from "../../library/services";
-import { storedReadings } from "../../library/storedReadings";
 import { totalSize } from "../backupFormat";
 import { type Advance, type ArchiveOptions, namingFullDisk, runAlone, trackProgress } from "../job";
 import { clearLibrary } from "./clearLibrary";
+import { INDEXING_WORK, indexTopics } from "./indexTopics";
 import type { InspectedBackup } from "./inspectBackup";
-import { mergeDocument } from "./mergeDocument";
+import { mergeDocuments } from "./mergeDocuments";
 import { mergeMemos } from "./mergeMemos";
 import { mergeScreenshots } from "./mergeScreenshots";
 import { type Merging, startMerging } from "./merging";
@@ -15,9 +14,6 @@ import { rehomeMemos, releaseSources } from "./releaseSources";
 import { requireSpaceToRestore, stageImages } from "./stageImages";
 
 export type RestoreMode = "merge" | "replace";
-
-/** Progress counts bytes, and indexing one screenshot takes about as long as copying this many. */
-const INDEXING_WORK = 500_000;
 
 /** All or nothing. Rejects with an `ArchiveError` where the cause is known. */
 export function restoreBackup(
@@ -34,6 +30,7 @@ export function restoreBackup(
     await requireSpaceToRestore(services, reader, catalogue.images, local);
     const work = totalSize([...reader.files.values()]) + catalogue.images.length * INDEXING_WORK;
     const advance = trackProgress(work, options);
+    await advance(0);
     await stageImages(services, reader, catalogue.images, local, advance);
     await db.transaction(async (sql) => {
       if (mode === "replace") await clearLibrary(sql, catalogue.images);
@@ -61,24 +58,10 @@ async function mergeRecords(
     await mergeScreenshots(merging, records);
   }
   for await (const records of reader.records("documents", advance)) {
-    for (const record of records) await mergeDocument(merging, record);
+    await mergeDocuments(merging, records);
   }
   await rehomeMemos(merging, emptied);
   for await (const memos of reader.records("memos", advance)) await mergeMemos(merging, memos);
-  for (const { screenshotId } of catalogue.images) {
-    await indexIfNew(merging, merging.screenshotId(screenshotId));
-    await advance(INDEXING_WORK);
-  }
-}
-
-/** The topic index is derived, so a backup does not hold it. */
-async function indexIfNew({ sql, homes }: Merging, id: string): Promise<void> {
-  if (homes.has(id)) return;
-  for (const { screenshot, reading } of await storedReadings(
-    sql,
-    await screenshotsById(sql, [id]),
-  )) {
-    if (screenshot.status !== "noText")
-      await indexScreenshot(sql, id, reading, screenshot.capturedAt);
-  }
+  await advance((catalogue.images.length - merging.unindexed.size) * INDEXING_WORK);
+  await indexTopics(merging, reader, advance);
 }

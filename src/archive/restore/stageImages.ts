@@ -3,6 +3,7 @@ import { markLoose } from "../../db/repositories/looseFiles";
 import { imagePaths, isCopyIntact } from "../../library/imageFiles";
 import type { Services } from "../../library/services";
 import { totalSize } from "../backupFormat";
+import { allEnded, inFileBatches } from "../batches";
 import { type Advance, requireSpace } from "../job";
 import type { BackupReader } from "./BackupReader";
 import { type BackupImage, filesOf } from "./readCatalogue";
@@ -34,7 +35,7 @@ export function requireSpaceToRestore(
 ): Promise<void> {
   const held = byChecksum(local);
   const newImages = images.filter(({ checksum }) => !held.has(checksum));
-  const records = [...reader.dataFiles("screenshots"), ...reader.dataFiles("documents")];
+  const records = (["screenshots", "documents", "topics"] as const).flatMap(reader.dataFiles);
   return requireSpace(
     services,
     totalSize(newImages.flatMap(filesOf)) + totalSize(records) * STORED_BYTES_PER_RECORD_BYTE,
@@ -57,13 +58,17 @@ export async function stageImages(
   const newPaths = newImages.flatMap((image) => Object.values(stagedPaths(image)));
   await services.db.transaction((sql) => markLoose(sql, newPaths));
 
-  for (const image of images) {
+  const stage = async (image: BackupImage): Promise<void> => {
     const copy = held.get(image.checksum)?.copy;
     if (!copy) await writeImage(services, reader, image, stagedPaths(image));
     else if (image.image?.sha256 === copy.checksum && !(await isCopyIntact(services, copy))) {
       await writeImage(services, reader, image, copy);
     }
-    await advance(totalSize(filesOf(image)));
+  };
+  for (const batch of inFileBatches(images, (image) => totalSize(filesOf(image)))) {
+    // A write that outlived a failure could land after the sweep.
+    await allEnded(batch.map(stage));
+    await advance(totalSize(batch.flatMap(filesOf)));
   }
 }
 

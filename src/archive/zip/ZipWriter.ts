@@ -4,12 +4,16 @@ import type { OutgoingFile } from "../../platform/types";
 
 // A phone computes the CRC in JavaScript, and a longer slice would hold up the screen.
 const SLICE_BYTES = 512 * 1024;
+/** Each write has its own cost, so headers and small files are gathered into one of this size. */
+const GATHERED_BYTES = 64 * 1024;
 
 /** Streams files into a zip. They are stored as they are: images do not shrink. */
 export class ZipWriter {
   private readonly out: OutgoingFile;
   private readonly modifiedAt: number;
   private readonly unwritten: Uint8Array[] = [];
+  private readonly gathered = new Uint8Array(GATHERED_BYTES);
+  private gatheredLength = 0;
   private readonly zip = new Zip((error, chunk) => {
     if (error) throw error;
     this.unwritten.push(chunk);
@@ -37,9 +41,23 @@ export class ZipWriter {
   async finish(): Promise<void> {
     this.zip.end();
     await this.flush();
+    await this.writeGathered();
   }
 
   private async flush(): Promise<void> {
-    for (const chunk of this.unwritten.splice(0)) await this.out.append(chunk);
+    for (const chunk of this.unwritten.splice(0)) {
+      if (this.gatheredLength + chunk.length > GATHERED_BYTES) await this.writeGathered();
+      if (chunk.length > GATHERED_BYTES) {
+        await this.out.append(chunk);
+      } else {
+        this.gathered.set(chunk, this.gatheredLength);
+        this.gatheredLength += chunk.length;
+      }
+    }
+  }
+
+  private async writeGathered(): Promise<void> {
+    if (this.gatheredLength > 0) await this.out.append(this.gathered.slice(0, this.gatheredLength));
+    this.gatheredLength = 0;
   }
 }

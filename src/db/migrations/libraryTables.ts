@@ -49,12 +49,6 @@ export const LIBRARY_TABLES = [
   `CREATE INDEX documents_by_update ON documents (updated_at, id, search_text)
     WHERE deleted_at IS NULL`,
 
-  `CREATE TABLE document_search (
-    document_id TEXT PRIMARY KEY NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
-    characters TEXT NOT NULL,
-    search_text TEXT NOT NULL
-  )`,
-
   `CREATE TABLE document_sources (
     document_id TEXT NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
     screenshot_id TEXT NOT NULL REFERENCES screenshots (id),
@@ -63,9 +57,9 @@ export const LIBRARY_TABLES = [
   "CREATE INDEX document_sources_by_screenshot ON document_sources (screenshot_id)",
 
   `CREATE TABLE items (
-    id TEXT PRIMARY KEY NOT NULL,
+    serial INTEGER PRIMARY KEY,
+    id TEXT NOT NULL UNIQUE,
     document_id TEXT NOT NULL REFERENCES documents (id) ON DELETE CASCADE,
-    source_screenshot_id TEXT NOT NULL REFERENCES screenshots (id),
     section TEXT NOT NULL,
     text TEXT NOT NULL,
     original_text TEXT NOT NULL,
@@ -81,9 +75,13 @@ export const LIBRARY_TABLES = [
     search_text TEXT NOT NULL,
     sightings TEXT NOT NULL
   )`,
-  // Search scans this index alone, and never the wide rows.
+  // A search for common words scans this index, and never the wide rows.
   "CREATE INDEX items_by_document ON items (document_id, deleted_at, search_text)",
-  "CREATE INDEX items_by_source ON items (source_screenshot_id)",
+  // Phones have FTS5 only because package.json asks op-sqlite for it.
+  `CREATE VIRTUAL TABLE item_search
+    USING fts5 (terms, tokenize = ascii, detail = none, content = '', contentless_delete = 1)`,
+  // Merges half as often as the default, for a few more segments to search.
+  "INSERT INTO item_search (item_search, rank) VALUES ('automerge', 8)",
 
   `CREATE TABLE memos (
     id TEXT PRIMARY KEY NOT NULL,

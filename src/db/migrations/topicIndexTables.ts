@@ -4,6 +4,7 @@ export const TOPIC_INDEX_TABLES: string[] = [
     serial INTEGER PRIMARY KEY,
     screenshot_id TEXT NOT NULL UNIQUE,
     captured_at INTEGER NOT NULL,
+    engine_version INTEGER NOT NULL,
     profile TEXT NOT NULL
   )`,
   "CREATE INDEX topic_profiles_by_capture ON topic_profiles (captured_at)",

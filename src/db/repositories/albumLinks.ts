@@ -1,25 +1,39 @@
 // Which of this device's photos the library already knows. Identical photos share one screenshot.
 
 import type { AlbumAsset, Sql } from "../../platform/types";
-import type { ScreenshotStatus } from "../model";
-import { JSON_LIST, select, upsert } from "../statements";
+import { JSON_LIST, select, selectJson, upsert } from "../statements";
 
 export interface AlbumLink extends AlbumAsset {
   screenshotId: string;
 }
 
-export function linksOfAssets(
+export interface UnorganizedAsset {
+  asset: AlbumAsset;
+  /** Whether it has a pending screenshot already. */
+  isQueued: boolean;
+}
+
+/** The photos that the library does not know, or only has waiting, in the order given. */
+export async function unorganizedAssets(
   sql: Sql,
-  assetIds: string[],
-): Promise<(AlbumLink & { status: ScreenshotStatus })[]> {
-  return select(
+  assets: AlbumAsset[],
+): Promise<UnorganizedAsset[]> {
+  if (assets.length === 0) return [];
+  // Android hands an old id to another photo when it rebuilds its media store, so all must match.
+  const found = await selectJson<[position: number, isQueued: number][]>(
     sql,
-    `SELECT asset_id AS id, link.file_name AS fileName, link.captured_at AS capturedAt,
-       screenshot_id AS screenshotId, status
-     FROM album_links AS link JOIN screenshots ON screenshots.id = screenshot_id
-     WHERE asset_id IN ${JSON_LIST}`,
-    [JSON.stringify(assetIds)],
+    `SELECT json_group_array(json_array(photo.key, status IS 'pending') ORDER BY photo.key)
+     FROM jsonb_each(?) AS photo
+     LEFT JOIN album_links AS link ON asset_id = photo.value ->> 0
+       AND link.file_name = photo.value ->> 1 AND link.captured_at = photo.value ->> 2
+     LEFT JOIN screenshots ON screenshots.id = screenshot_id
+     WHERE status IS NULL OR status = 'pending'`,
+    [JSON.stringify(assets.map(({ id, fileName, capturedAt }) => [id, fileName, capturedAt]))],
   );
+  return found.map(([position, isQueued]) => ({
+    asset: assets[position]!,
+    isQueued: isQueued === 1,
+  }));
 }
 
 /** Oldest first. */

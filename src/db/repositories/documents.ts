@@ -1,7 +1,7 @@
 import type { Sql, SqlValue } from "../../platform/types";
 import type { DocumentSummary, TopicDocument } from "../model";
-import { toSearchText } from "../searchText";
-import { select, upsert } from "../statements";
+import { toSearchText } from "../search/searchText";
+import { JSON_LIST, select, upsert } from "../statements";
 
 type DocumentRow = Omit<TopicDocument, "topicTerms" | "userEdited"> & {
   topicTerms: string;
@@ -32,6 +32,11 @@ export function allDocuments(sql: Sql): Promise<TopicDocument[]> {
   return selectDocuments(sql, "1");
 }
 
+/** With the deleted ones. */
+export function documentsById(sql: Sql, ids: string[]): Promise<TopicDocument[]> {
+  return selectDocuments(sql, `id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+}
+
 /** Finds a deleted document too. */
 export async function findDocument(sql: Sql, id: string): Promise<TopicDocument | null> {
   return (await selectDocuments(sql, "id = ?", [id]))[0] ?? null;
@@ -47,16 +52,17 @@ export async function setDeletedAt(sql: Sql, id: string, deletedAt: number | nul
 }
 
 /** Use `storeDocument`, which keeps the items and their summary in step. */
-export function saveDocument(
+export function saveDocuments(
   sql: Sql,
-  document: TopicDocument,
-  summary: DocumentSummary,
+  documents: { document: TopicDocument; summary: DocumentSummary }[],
 ): Promise<void> {
-  return upsert(sql, "documents", [
-    {
+  return upsert(
+    sql,
+    "documents",
+    documents.map(({ document, summary }) => ({
       id: document.id,
       title: document.title,
-      topic_terms: JSON.stringify(document.topicTerms),
+      topic_terms: document.topicTerms,
       created_at: document.createdAt,
       updated_at: document.updatedAt,
       user_edited: Number(document.userEdited),
@@ -67,8 +73,8 @@ export function saveDocument(
       key_fact: summary.keyFact,
       item_count: summary.itemCount,
       conflict_count: summary.conflictCount,
-    },
-  ]);
+    })),
+  );
 }
 
 const REBUILDABLE = "NOT user_edited AND deleted_at IS NULL";

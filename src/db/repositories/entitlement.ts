@@ -11,6 +11,10 @@ export async function readEntitlement(sql: Sql): Promise<Entitlement> {
   return { ...row, active: row.active === 1 };
 }
 
+export async function countFreeUse(sql: Sql, most: number): Promise<void> {
+  await sql.execute("UPDATE entitlement SET free_used = free_used + 1 WHERE free_used < ?", [most]);
+}
+
 /** Call inside a transaction. */
 export async function updateEntitlement(sql: Sql, change: Partial<Entitlement>): Promise<void> {
   const entitlement = { ...(await readEntitlement(sql)), ...change };

@@ -1,19 +1,50 @@
 import type { Item } from "../../engine/types";
 import type { Sql } from "../../platform/types";
-import { toSearchText } from "../searchText";
-import { JSON_LIST, select, upsert } from "../statements";
+import { toSearchText } from "../search/searchText";
+import { JSON_LIST, select, selectJson, upsert } from "../statements";
 
-// A document's items come as one JSON text, which is much cheaper than a row for each.
-const ITEM_AS_JSON = `'[' || sightings || ',' || json_object(
-  'id', id, 'documentId', document_id, 'section', section, 'text', text,
-  'originalText', original_text, 'order', position, 'stepNumber', step_number,
-  'stepList', step_list, 'label', label, 'value', value, 'conflictGroupId', conflict_group_id,
-  'verdict', verdict, 'userEdited', user_edited, 'deletedAt', deleted_at) || ']'`;
+// Sightings are JSON already, and are spliced in unparsed.
+const ITEM_AS_JSON = `'[' || sightings || ',' || json_array(
+  id, document_id, section, text, original_text, position, step_number, step_list, label, value,
+  conflict_group_id, verdict, user_edited, deleted_at) || ']'`;
 
 type ItemJson = [
-  Item["sightings"],
-  Omit<Item, "sightings" | "userEdited"> & { userEdited: number },
+  sightings: Item["sightings"],
+  fields: [
+    id: string,
+    documentId: string,
+    section: Item["section"],
+    text: string,
+    originalText: string,
+    order: number,
+    stepNumber: number | null,
+    stepList: string | null,
+    label: string | null,
+    value: string | null,
+    conflictGroupId: string | null,
+    verdict: Item["verdict"],
+    userEdited: number,
+    deletedAt: number | null,
+  ],
 ];
+
+const toItem = ([sightings, fields]: ItemJson): Item => ({
+  id: fields[0],
+  documentId: fields[1],
+  section: fields[2],
+  text: fields[3],
+  originalText: fields[4],
+  order: fields[5],
+  stepNumber: fields[6],
+  stepList: fields[7],
+  label: fields[8],
+  value: fields[9],
+  conflictGroupId: fields[10],
+  verdict: fields[11],
+  userEdited: fields[12] === 1,
+  deletedAt: fields[13],
+  sightings,
+});
 
 /** In reading order within each document, with the deleted items. */
 export async function itemsOfDocuments(sql: Sql, documentIds: string[]): Promise<Item[]> {
@@ -25,8 +56,18 @@ export async function itemsOfDocuments(sql: Sql, documentIds: string[]): Promise
   );
   return rows.flatMap((row) =>
     (JSON.parse(row.items) as ItemJson[])
-      .map(([sightings, fields]) => ({ ...fields, sightings, userEdited: fields.userEdited === 1 }))
+      .map(toItem)
       .sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1)),
+  );
+}
+
+/** How many items each of the documents has, deleted ones included. */
+export async function countItems(sql: Sql, documentIds: string[]): Promise<number[]> {
+  return selectJson(
+    sql,
+    `SELECT json_group_array((SELECT count(*) FROM items WHERE document_id = wanted.value))
+     FROM json_each(?) AS wanted`,
+    [JSON.stringify(documentIds)],
   );
 }
 
@@ -43,7 +84,6 @@ export function saveItems(sql: Sql, items: Item[]): Promise<void> {
     items.map((item) => ({
       id: item.id,
       document_id: item.documentId,
-      source_screenshot_id: item.sightings[0].screenshotId,
       section: item.section,
       text: item.text,
       original_text: item.originalText,
@@ -57,7 +97,7 @@ export function saveItems(sql: Sql, items: Item[]): Promise<void> {
       user_edited: Number(item.userEdited),
       deleted_at: item.deletedAt,
       search_text: toSearchText(item.text),
-      sightings: JSON.stringify(item.sightings),
+      sightings: item.sightings,
     })),
   );
 }
@@ -70,13 +110,15 @@ export async function savePositions(sql: Sql, items: Item[]): Promise<void> {
   );
 }
 
-/** Leaves alone any of the items that has moved to another document. */
-export async function removeItems(sql: Sql, documentId: string, ids: string[]): Promise<void> {
-  if (ids.length === 0) return;
-  await sql.execute(`DELETE FROM items WHERE document_id = ? AND id IN ${JSON_LIST}`, [
-    documentId,
-    JSON.stringify(ids),
-  ]);
+/** Gives their serials. Leaves alone any of the items that has moved to another document. */
+export async function removeItems(sql: Sql, documentId: string, ids: string[]): Promise<number[]> {
+  if (ids.length === 0) return [];
+  const rows = await select<{ serial: number }>(
+    sql,
+    `DELETE FROM items WHERE document_id = ? AND id IN ${JSON_LIST} RETURNING serial`,
+    [documentId, JSON.stringify(ids)],
+  );
+  return rows.map(({ serial }) => serial);
 }
 
 /** Those of the ids that an item of any document has. */

@@ -1,6 +1,6 @@
 import type { Sql } from "../../platform/types";
 import type { Memo } from "../model";
-import { toSearchText } from "../searchText";
+import { toSearchText } from "../search/searchText";
 import { JSON_LIST, select, upsert } from "../statements";
 
 export interface ListedMemo extends Memo {

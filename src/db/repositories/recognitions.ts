@@ -25,7 +25,7 @@ export function saveRecognitions(sql: Sql, recognitions: Recognition[]): Promise
     recognitions.map(({ screenshotId, text, blocks }) => ({
       screenshot_id: screenshotId,
       text,
-      blocks: JSON.stringify(blocks),
+      blocks,
     })),
   );
 }

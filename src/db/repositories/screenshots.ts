@@ -1,40 +1,28 @@
 import type { Sql } from "../../platform/types";
-import type { FailureCause, ImageCopy, Screenshot, ScreenshotStatus } from "../model";
-import { JSON_LIST, select, selectOne, upsert } from "../statements";
+import { type FailureCause, READ_STATUSES, type Screenshot, type ScreenshotStatus } from "../model";
+import { JSON_LIST, selectJson, selectOne, upsert } from "../statements";
 
-type ScreenshotRow = Omit<Screenshot, "reviewed" | "copy"> & { reviewed: number } & (
-    | ImageCopy
-    | Record<keyof ImageCopy, null>
-  );
+type ScreenshotRow = Omit<Screenshot, "reviewed"> & { reviewed: number };
 
 async function selectScreenshots(
   sql: Sql,
   condition: string,
   params: string[] = [],
 ): Promise<Screenshot[]> {
-  const rows = await select<ScreenshotRow>(
+  const rows = await selectJson<ScreenshotRow[]>(
     sql,
-    `SELECT id, file_name AS fileName, captured_at AS capturedAt, imported_at AS importedAt,
-       status, failure, reviewed, copy_path AS path, thumbnail_path AS thumbnailPath,
-       width, height, byte_size AS byteSize, checksum,
-       (SELECT asset_id FROM album_links WHERE screenshot_id = screenshots.id
-        ORDER BY rowid DESC LIMIT 1) AS assetId
-     FROM screenshots WHERE ${condition} ORDER BY captured_at, file_name, id`,
+    `SELECT json_group_array(json_object(
+       'id', id, 'fileName', file_name, 'capturedAt', captured_at, 'importedAt', imported_at,
+       'status', status, 'failure', failure, 'reviewed', reviewed,
+       'assetId', (SELECT asset_id FROM album_links WHERE screenshot_id = screenshots.id
+         ORDER BY rowid DESC LIMIT 1),
+       'copy', CASE WHEN copy_path IS NOT NULL THEN json_object(
+         'path', copy_path, 'thumbnailPath', thumbnail_path, 'width', width, 'height', height,
+         'byteSize', byte_size, 'checksum', checksum) END
+     ) ORDER BY captured_at, file_name, id) FROM screenshots WHERE ${condition}`,
     params,
   );
-  return rows.map(
-    ({ id, assetId, fileName, capturedAt, importedAt, status, failure, reviewed, ...copy }) => ({
-      id,
-      assetId,
-      fileName,
-      capturedAt,
-      importedAt,
-      status,
-      failure,
-      reviewed: reviewed === 1,
-      copy: copy.path === null ? null : copy,
-    }),
-  );
+  return rows.map((row) => ({ ...row, reviewed: row.reviewed === 1 }));
 }
 
 // Every list of screenshots comes oldest first.
@@ -70,11 +58,10 @@ export function reviewedSources(sql: Sql): Promise<Screenshot[]> {
 }
 
 export function copiedAt(sql: Sql, captureTimes: number[]): Promise<Screenshot[]> {
-  return selectScreenshots(
-    sql,
-    `status IN ('processed', 'noText', 'deletedFromAlbum') AND captured_at IN ${JSON_LIST}`,
-    [JSON.stringify(captureTimes)],
-  );
+  return selectScreenshots(sql, `status IN ${JSON_LIST} AND captured_at IN ${JSON_LIST}`, [
+    JSON.stringify(READ_STATUSES),
+    JSON.stringify(captureTimes),
+  ]);
 }
 
 export async function findScreenshot(sql: Sql, id: string): Promise<Screenshot | null> {
@@ -135,8 +122,11 @@ export async function setStatus(
   ]);
 }
 
-export async function setReviewed(sql: Sql, id: string, reviewed: boolean): Promise<void> {
-  await sql.execute("UPDATE screenshots SET reviewed = ? WHERE id = ?", [Number(reviewed), id]);
+export async function setReviewed(sql: Sql, ids: string[], reviewed: boolean): Promise<void> {
+  await sql.execute(`UPDATE screenshots SET reviewed = ? WHERE id IN ${JSON_LIST}`, [
+    Number(reviewed),
+    JSON.stringify(ids),
+  ]);
 }
 
 /** Their album links and recognitions go too. Refused while a document uses one. */

@@ -1,18 +1,8 @@
 import type { Section } from "../../engine/types";
 import type { Sql, SqlValue } from "../../platform/types";
+import { patternOf, type SearchWord } from "../search/searchWord";
 import { select } from "../statements";
-
-/** Some search text, and perhaps one more character from a range. */
-export interface Spelling {
-  text: string;
-  next?: { first: string; last: string };
-}
-
-/** Matches its stem followed by any one of its endings, or the stem alone if it has none. */
-export interface SearchWord {
-  stem: string;
-  endings: Spelling[];
-}
+import { candidateSerials } from "./searchIndex";
 
 export interface SearchRow {
   kind: "title" | "memo" | "item";
@@ -26,9 +16,14 @@ export interface SearchRow {
   text: string;
 }
 
-type Table = "documents" | "document_search" | "items" | "memos";
+/** With more, walking the newest documents fills a page sooner than sorting the candidates. */
+const MOST_CANDIDATES = 600;
+
+type Table = "documents" | "items" | "memos";
 /** Gives the condition that a row of the table holds one word. */
 type Holds = (table: Table) => string;
+/** Takes a parameter's value and gives its placeholder. */
+type Bind = (value: SqlValue) => string;
 
 const allIn = (table: Table, words: Holds[]): string =>
   words.map((holds) => holds(table)).join(" AND ");
@@ -46,54 +41,54 @@ const memoQuery = (words: Holds[]): string =>
    WHERE memos.deleted_at IS NULL AND ${allIn("memos", words)}
    ORDER BY memos.updated_at DESC`;
 
-// CROSS JOIN makes SQLite walk the documents newest first, and stop once it has enough rows.
-// An item that only repeats the title is left to the title's own result.
-const itemQuery = (words: Holds[]): string =>
-  `SELECT 'item' AS kind, items.id, documents.id AS documentId, title AS documentTitle, section, text
-   FROM documents
-   CROSS JOIN document_search ON document_search.document_id = documents.id
-   CROSS JOIN items ON items.document_id = documents.id
-   WHERE documents.deleted_at IS NULL AND ${allIn("document_search", words)}
-     AND items.deleted_at IS NULL
-     AND ${words.map((holds) => `(${holds("items")} OR ${holds("documents")})`).join(" AND ")}
-     AND (${words.map((holds) => holds("items")).join(" OR ")})
-     AND items.search_text <> documents.search_text
-   ORDER BY updated_at DESC, documents.id DESC, position`;
-
-/** `bind` takes a parameter's value and gives its placeholder. */
-function conditionOf({ stem, endings }: SearchWord, bind: (value: string) => string): Holds {
-  const stemParam = bind(stem);
-  const patterns = endings.map(({ text, next }) => {
-    const literal = (stem + text).replace(/[*?[]/g, "[$&]");
-    return {
-      param: bind(`*${literal}${next ? `[${next.first}-${next.last}]` : ""}*`),
-      isOneCharacter: literal.length + (next ? 1 : 0) === 1,
-    };
-  });
-  return (table) => {
-    // A pattern that opens with a range is slow, so it runs over a document's distinct characters.
-    const tests = patterns.map(({ param, isOneCharacter }) => {
-      const column = isOneCharacter && table === "document_search" ? "characters" : "search_text";
-      return `${table}.${column} GLOB ${param}`;
-    });
-    // `instr` is the quicker test, so it also screens rows for the patterns.
-    const ending = tests.length > 0 ? ` AND (${tests.join(" OR ")})` : "";
-    return `(instr(${table}.search_text, ${stemParam})${ending})`;
-  };
+/** Of several words, the title may supply all but one. */
+function itemCondition(words: Holds[]): string {
+  if (words.length === 1) return allIn("items", words);
+  const inEither = words.map((holds) => `(${holds("items")} OR ${holds("documents")})`);
+  return `${inEither.join(" AND ")} AND (${words.map((holds) => holds("items")).join(" OR ")})`;
 }
 
+// An item that only repeats the title is left to the title's own result.
+const itemQuery = (words: Holds[], tables: string): string =>
+  `SELECT 'item' AS kind, items.id, documents.id AS documentId, title AS documentTitle, section, text
+   FROM ${tables}
+   WHERE items.document_id = documents.id
+     AND ${itemCondition(words)}
+     AND items.search_text <> documents.search_text
+     AND documents.deleted_at IS NULL AND items.deleted_at IS NULL
+   ORDER BY updated_at DESC, documents.id DESC, position`;
+
+/** CROSS JOIN fixes the order of the tables, so that a walk stops once it has enough rows. */
+async function itemTables(sql: Sql, words: SearchWord[], bind: Bind): Promise<string> {
+  const serials = await candidateSerials(sql, words, MOST_CANDIDATES);
+  if (!serials) return "documents CROSS JOIN items";
+  return `json_each(${bind(JSON.stringify(serials))}) AS candidate
+    CROSS JOIN items ON serial = candidate.value CROSS JOIN documents`;
+}
+
+function conditionOf(word: SearchWord, bind: Bind): Holds {
+  const escape = (text: string): string => text.replace(/[*?[]/g, "[$&]");
+  const patterns = word.map((spelling) => bind(`*${patternOf(spelling, escape)}*`));
+  return (table) => `(${patterns.map((glob) => `${table}.search_text GLOB ${glob}`).join(" OR ")})`;
+}
+
+/** Titles, then memos, then items, each last updated first. */
 export async function searchRows(
   sql: Sql,
   words: SearchWord[],
   limit: number,
 ): Promise<SearchRow[]> {
   const params: SqlValue[] = [];
-  const conditions = words.map((word) => conditionOf(word, (value) => `?${params.push(value)}`));
+  const bind: Bind = (value) => `?${params.push(value)}`;
+  const conditions = words.map((word) => conditionOf(word, bind));
   const rows: SearchRow[] = [];
-  for (const query of [titleQuery, memoQuery, itemQuery]) {
-    if (rows.length === limit) break;
-    const statement = `${query(conditions)} LIMIT ?${params.length + 1}`;
+  const addRows = async (query: string): Promise<void> => {
+    const statement = `${query} LIMIT ?${params.length + 1}`;
     rows.push(...(await select<SearchRow>(sql, statement, [...params, limit - rows.length])));
-  }
+  };
+
+  await addRows(titleQuery(conditions));
+  if (rows.length < limit) await addRows(memoQuery(conditions));
+  if (rows.length < limit) await addRows(itemQuery(conditions, await itemTables(sql, words, bind)));
   return rows;
 }

@@ -1,4 +1,4 @@
-import type { TopicDocument } from "../../db/model";
+import type { TopicDocument, WholeDocument } from "../../db/model";
 import { findLiveDocument } from "../../db/repositories/documents";
 import { itemsOfDocuments } from "../../db/repositories/items";
 import { markConflicts } from "../../engine/conflicts/markConflicts";
@@ -7,13 +7,7 @@ import type { Sql, System } from "../../platform/types";
 import { LibraryError } from "../errors";
 import { storeDocument } from "../storeDocument";
 
-/** A document as it is stored, with its deleted items. */
-export interface OpenDocument {
-  document: TopicDocument;
-  items: Item[];
-}
-
-export async function openDocument(sql: Sql, id: string | null): Promise<OpenDocument> {
+export async function openDocument(sql: Sql, id: string | null): Promise<WholeDocument> {
   const document = await findLiveDocument(sql, id);
   if (!document) throw new LibraryError("gone");
   return { document, items: await itemsOfDocuments(sql, [document.id]) };
@@ -23,13 +17,13 @@ export async function openDocument(sql: Sql, id: string | null): Promise<OpenDoc
 export function saveEdit(
   sql: Sql,
   system: System,
-  opened: OpenDocument,
+  opened: WholeDocument,
   { items = opened.items, ...fields }: Partial<TopicDocument> & { items?: Item[] },
 ): Promise<void> {
   return storeDocument(
     sql,
     { ...opened.document, ...fields, userEdited: true, updatedAt: system.now() },
     markConflicts(items, () => system.uuid()),
-    opened.items,
+    opened,
   );
 }

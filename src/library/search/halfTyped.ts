@@ -1,33 +1,44 @@
 import { assemble, canBeChoseong, combineCharacter, disassemble, hasBatchim } from "es-hangul";
 
-import type { Spelling } from "../../db/repositories/searchRows";
+import { toSearchText } from "../../db/search/searchText";
+import {
+  type Spelling,
+  type SyllableRange,
+  SYLLABLES_PER_INITIAL,
+  SYLLABLES_PER_VOWEL,
+} from "../../db/search/searchWord";
 
-const SYLLABLES_PER_INITIAL = 588;
+/** From 고 to 굏: ㅗ may become three other vowels. */
+const FURTHEST_GROWTH = 4 * SYLLABLES_PER_VOWEL - 1;
+
+const shifted = (syllable: string, by: number): string =>
+  String.fromCharCode(syllable.charCodeAt(0) + by);
 
 /**
- * What a Hangul letter or syllable may yet become as typing goes on. On the way to 마감 the field
- * shows ㅁ, 마, 막 and 마가: 막 may grow into 맋, or hand its last letter to the next syllable.
+ * What a Hangul letter or syllable is, or may become as typing goes on. On the way to 마감 the
+ * field shows ㅁ, 마, 막 and 마가: 막 may grow into 맋, or hand its last letter to the next syllable.
  */
 export function continuationsOf(character: string): Spelling[] {
-  if (!/[ㄱ-ㅎ가-힣]/.test(character)) return [];
+  if (canBeChoseong(character))
+    return [{ text: toSearchText(character) }, { text: "", next: withInitial(character) }];
+  if (!/[가-힣]/.test(character)) return [];
+  const grown = { text: "", next: grownFrom(character) };
+  if (!hasBatchim(character)) return [grown];
   const letters = [...disassemble(character)];
-  const grown = syllablesStartingWith(letters);
-  const continuations = grown ? [{ text: "", next: grown }] : [];
-  const handedOn = hasBatchim(character) && syllablesStartingWith(letters.slice(-1));
-  return handedOn
-    ? [...continuations, { text: assemble(letters.slice(0, -1)), next: handedOn }]
-    : continuations;
+  const handedOn = letters.pop()!;
+  return [grown, { text: assemble(letters), next: withInitial(handedOn) }];
 }
 
-/** Unicode orders syllables by their letters, so those with one beginning form a range. */
-function syllablesStartingWith(letters: string[]): Spelling["next"] {
-  const [initial = ""] = letters;
-  if (!canBeChoseong(initial)) return undefined;
-  const start = combineCharacter(initial, "ㅏ").charCodeAt(0);
-  const beginning = letters.join("");
-  const syllables = Array.from({ length: SYLLABLES_PER_INITIAL }, (_, offset) =>
-    String.fromCharCode(start + offset),
-  ).filter((syllable) => disassemble(syllable).startsWith(beginning));
-  const [first, last] = [syllables[0], syllables.at(-1)];
-  return first && last ? { first, last } : undefined;
+// Unicode orders syllables by their letters, so those with one beginning form a range.
+
+function withInitial(consonant: string): SyllableRange {
+  const first = combineCharacter(consonant, "ㅏ");
+  return { first, last: shifted(first, SYLLABLES_PER_INITIAL - 1) };
+}
+
+function grownFrom(first: string): SyllableRange {
+  const letters = disassemble(first);
+  let reach = FURTHEST_GROWTH;
+  while (!disassemble(shifted(first, reach)).startsWith(letters)) reach -= 1;
+  return { first, last: shifted(first, reach) };
 }

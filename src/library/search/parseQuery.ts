@@ -1,5 +1,5 @@
-import type { SearchWord } from "../../db/repositories/searchRows";
-import { toSearchText } from "../../db/searchText";
+import { toSearchText } from "../../db/search/searchText";
+import type { SearchWord } from "../../db/search/searchWord";
 import { continuationsOf } from "./halfTyped";
 
 /** A longer query is searched by its beginning, which finds all that the whole would. */
@@ -18,11 +18,11 @@ export function parseQuery(input: string): Query {
   const characters = [...input.normalize("NFC").replace(VOWEL_STROKES, "")];
   const query = characters.slice(0, MAX_QUERY_LENGTH).join("");
   const words = query.split(/\s+/).map(toSearchText).filter(Boolean);
-  const typed = words.map((word) => ({ stem: word, endings: [] }));
+  const typed = words.map((text) => [{ text }]);
 
   const continuations = continuationsOf(query.slice(-1));
   if (continuations.length === 0) return { typed, unfinished: null };
   const stem = toSearchText(query.slice(0, -1).split(/\s+/).at(-1) ?? "");
-  const endings = [{ text: toSearchText(query.slice(-1)) }, ...continuations];
-  return { typed, unfinished: [...typed.slice(0, -1), { stem, endings }] };
+  const lastWord = continuations.map((ending) => ({ ...ending, text: stem + ending.text }));
+  return { typed, unfinished: [...typed.slice(0, -1), lastWord] };
 }

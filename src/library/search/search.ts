@@ -1,5 +1,6 @@
-import { type SearchRow, searchRows, type SearchWord } from "../../db/repositories/searchRows";
-import { toSearchText } from "../../db/searchText";
+import { type SearchRow, searchRows } from "../../db/repositories/searchRows";
+import { toSearchText } from "../../db/search/searchText";
+import type { SearchWord } from "../../db/search/searchWord";
 import type { Services } from "../services";
 import { parseQuery } from "./parseQuery";
 import { type Snippet, snippetOf } from "./snippet";
@@ -21,11 +22,13 @@ export async function search({ db }: Services, input: string, limit = 50): Promi
   const { typed, unfinished } = parseQuery(input);
   if (typed.length === 0) return { results: [], hasMore: false };
 
-  const wide = await searchRows(db, unfinished ?? typed, limit + 1);
+  const find = (words: SearchWord[], most: number): Promise<SearchRow[]> =>
+    db.read((sql) => searchRows(sql, words, most));
+  const wide = await find(unfinished ?? typed, limit + 1);
   const hasMore = wide.length > limit;
   let exact = unfinished ? wide.filter((row) => holdsAll(row, typed)) : wide;
   // Looser matches may have crowded exact ones out.
-  if (hasMore && exact.length < limit) exact = await searchRows(db, typed, limit);
+  if (hasMore && exact.length < limit) exact = await find(typed, limit);
 
   const exactIds = new Set(exact.map((row) => row.id));
   const others = wide.filter((row) => !exactIds.has(row.id));
@@ -38,5 +41,5 @@ export async function search({ db }: Services, input: string, limit = 50): Promi
 
 function holdsAll({ text, documentTitle }: SearchRow, words: SearchWord[]): boolean {
   const places = [text, documentTitle ?? ""].map(toSearchText);
-  return words.every(({ stem }) => places.some((place) => place.includes(stem)));
+  return words.flat().every((word) => places.some((place) => place.includes(word.text)));
 }

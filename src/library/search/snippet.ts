@@ -1,9 +1,12 @@
-import type { SearchWord, Spelling } from "../../db/repositories/searchRows";
-import { toSearchText } from "../../db/searchText";
+import { toSearchText } from "../../db/search/searchText";
+import { patternOf, type SearchWord } from "../../db/search/searchWord";
+import { remember } from "../../engine/values/remember";
 import { onOneLine } from "../title";
 
 const SNIPPET_LENGTH = 120;
 const LEAD_IN = 24;
+
+const searchTextOfCluster = remember(toSearchText);
 
 /** The characters `start` to `end` (exclusive). */
 export interface Range {
@@ -39,13 +42,13 @@ function findMatches(text: string, words: SearchWord[]): Range[] {
   const origins: Range[] = [];
   let searched = "";
   for (const { 0: cluster, index } of text.matchAll(/\P{M}\p{M}*/gu)) {
-    searched += toSearchText(cluster);
+    searched += searchTextOfCluster(cluster);
     while (origins.length < searched.length) {
       origins.push({ start: index, end: index + cluster.length });
     }
   }
   const matches = words
-    .flatMap((word) => [...searched.matchAll(patternOf(word))])
+    .flatMap((word) => [...searched.matchAll(regExpOf(word))])
     .map(({ 0: found, index }) => ({
       start: origins[index]!.start,
       end: origins[index + found.length - 1]!.end,
@@ -53,11 +56,9 @@ function findMatches(text: string, words: SearchWord[]): Range[] {
   return joinOverlaps(matches.sort((a, b) => a.start - b.start));
 }
 
-function patternOf({ stem, endings }: SearchWord): RegExp {
-  const literal = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
-  const spell = ({ text, next }: Spelling): string =>
-    literal(text) + (next ? `[${next.first}-${next.last}]` : "");
-  return new RegExp(`${literal(stem)}(?:${endings.map(spell).join("|")})`, "g");
+function regExpOf(word: SearchWord): RegExp {
+  const escape = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+  return new RegExp(word.map((spelling) => patternOf(spelling, escape)).join("|"), "g");
 }
 
 function joinOverlaps(sorted: Range[]): Range[] {

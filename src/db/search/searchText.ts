@@ -3,7 +3,7 @@ export function toSearchText(text: string): string {
   return text
     .normalize("NFKC")
     .toLowerCase()
-    .replace(/[\s\p{Cc}\p{Cf}]+/gu, "")
+    .replace(/[\s\p{Cc}\p{Cf}\p{Cs}]+/gu, "")
     .replace(/ς/g, "σ")
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"');

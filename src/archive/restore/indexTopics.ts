@@ -1,0 +1,77 @@
+// Makes the restored screenshots findable by later ones. Reading one's blocks again takes longer
+// than all the rest of restoring it, so the backup's profile is used wherever it can be.
+
+import * as v from "valibot";
+
+import { screenshotsById } from "../../db/repositories/screenshots";
+import type { StoredProfile } from "../../db/repositories/topicIndex";
+import { type Profile, profileOf } from "../../engine/topics/profile";
+import { ENGINE_VERSION } from "../../engine/version";
+import { indexProfiles } from "../../library/matchTopic";
+import { storedReadings } from "../../library/storedReadings";
+import { inBatches } from "../batches";
+import type { Advance } from "../job";
+import { type BackupReader, parseJson } from "./BackupReader";
+import type { Merging } from "./merging";
+
+/** Progress counts bytes, and indexing one screenshot is given the weight of this many. */
+export const INDEXING_WORK = 20_000;
+/** Few enough that the screen hears a cancel soon. */
+const READINGS_AT_ONCE = 5;
+
+const Strings = v.array(v.string());
+const Line = v.object({
+  hash: v.string(),
+  length: v.number(),
+  y: v.number(),
+  text: v.optional(v.string()),
+});
+const ProfileShape: v.GenericSchema<Profile> = v.object({
+  subject: v.object({ title: v.string(), terms: Strings, isTitled: v.boolean() }),
+  sentences: Strings,
+  details: Strings,
+  barName: v.string(),
+  lines: v.array(Line),
+  titleLine: v.nullable(Line),
+  nextTerms: Strings,
+  steps: v.object({ first: v.number(), last: v.number() }),
+  particulars: Strings,
+  names: Strings,
+});
+
+/** Advances by the size of the backup's profiles, and by `INDEXING_WORK` for each of `unindexed`. */
+export async function indexTopics(
+  { sql, screenshotId: localId, unindexed }: Merging,
+  reader: BackupReader,
+  advance: Advance,
+): Promise<void> {
+  for await (const records of reader.records("topics", advance)) {
+    const entries = records.flatMap((record) => {
+      const screenshotId = localId(record.screenshotId);
+      const capturedAt = unindexed.get(screenshotId);
+      const profile = capturedAt !== undefined && usableProfile(record);
+      if (!profile) return [];
+      unindexed.delete(screenshotId);
+      return { screenshotId, capturedAt, profile };
+    });
+    await indexProfiles(sql, entries);
+    await advance(entries.length * INDEXING_WORK);
+  }
+
+  for (const ids of inBatches([...unindexed.keys()], READINGS_AT_ONCE)) {
+    const stored = await storedReadings(sql, await screenshotsById(sql, ids));
+    const entries = stored.map(({ screenshot: { id, capturedAt }, reading }) => ({
+      screenshotId: id,
+      capturedAt,
+      profile: profileOf(reading),
+    }));
+    await indexProfiles(sql, entries);
+    await advance(ids.length * INDEXING_WORK);
+  }
+}
+
+function usableProfile({ engineVersion, profile }: StoredProfile): Profile | null {
+  if (engineVersion !== ENGINE_VERSION) return null;
+  const json = parseJson(profile);
+  return v.is(ProfileShape, json) ? json : null;
+}
