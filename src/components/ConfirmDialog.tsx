@@ -8,18 +8,26 @@ interface Props {
   title: string;
   detail?: string;
   confirmLabel: string;
+  cancelLabel?: string;
   destructive?: boolean;
   onAnswer: (confirmed: boolean) => void;
 }
 
-export function ConfirmDialog({ title, detail, confirmLabel, destructive, onAnswer }: Props) {
+export function ConfirmDialog({
+  title,
+  detail,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  onAnswer,
+}: Props) {
   const { t } = useTranslation();
   return (
     <Overlay label={title} onDismiss={() => onAnswer(false)}>
       <DialogCard
         title={title}
         answers={[
-          { label: t("common.cancel"), onPress: () => onAnswer(false) },
+          { label: cancelLabel ?? t("common.cancel"), onPress: () => onAnswer(false) },
           {
             label: confirmLabel,
             kind: destructive ? "danger" : "primary",

@@ -110,6 +110,8 @@ export interface IncomingFile {
 }
 
 export interface Sharing {
+  /** Where `share` can also give false for a file that was saved. */
+  readonly hidesSuccess?: boolean;
   create(fileName: string, mimeType: string): Promise<OutgoingFile>;
   /** Null if the user picks nothing. */
   pick(): Promise<IncomingFile | null>;

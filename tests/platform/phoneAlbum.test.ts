@@ -130,6 +130,13 @@ test("Android: a deletion that stops halfway reports what went, or else its erro
   await assert.rejects(album.remove(ids, agree), { code: "ERR_UNABLE_TO_DELETE" });
 });
 
+test("iOS: a deletion that fails is an error, and no cancel", async (t) => {
+  const { album, addPhoto } = await fakePhone(t, IOS);
+  await assert.rejects(album.remove([addPhoto({ locked: true })], agree), {
+    code: "ERR_REMOVE_ASSETS",
+  });
+});
+
 test("iOS: an iCloud-only photo fails offline and can be read later", async (t) => {
   const { album, addPhoto, media } = await fakePhone(t, IOS);
   const id = addPhoto({ bytes: bytesOf("far away"), inCloudOnly: true });

@@ -24,6 +24,10 @@ export const backup = bilingual({
       restoring: "Restoring",
     },
     made: "Backup made. Keep a copy somewhere other than this device.",
+    savedTitle: "Did you save the backup?",
+    savedDetail: "This phone doesn’t tell the app. Check that the file arrived before you answer.",
+    saved: "Yes, it’s saved",
+    notSaved: "No",
     notShared: "Sharing ended without a confirmed save, so this doesn’t count as a backup.",
     madeWithFlaws_one:
       "{{count}} image copy was missing or damaged ({{names}}). Its text is in the backup.",
@@ -91,6 +95,10 @@ export const backup = bilingual({
       restoring: "복원 중",
     },
     made: "백업했어요. 백업 파일은 이 기기가 아닌 곳에도 보관해 주세요.",
+    savedTitle: "백업 파일을 저장했나요?",
+    savedDetail: "이 기기에서는 저장됐는지 앱이 알 수 없어요. 파일이 있는지 확인하고 답해 주세요.",
+    saved: "저장했어요",
+    notSaved: "아니요",
     notShared: "파일이 저장됐는지 확인되지 않아 백업으로 기록하지 않았어요.",
     madeWithFlaws_other:
       "이미지 사본 {{count}}장({{names}})은 없거나 손상된 상태예요. 읽어 둔 글자는 백업에 담았어요.",

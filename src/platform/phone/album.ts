@@ -27,8 +27,8 @@ interface AlbumParts extends AlbumLibraries {
 /** Older versions delete without asking. */
 const FIRST_API_WITH_DELETE_PROMPT = 30;
 const FLAG_GRANT_READ_URI_PERMISSION = 1;
-/** The library reports a cancelled prompt with these, on iOS and on Android. */
-const REFUSAL_CODES = ["ERR_REMOVE_ASSETS", "ERR_PERMISSIONS"];
+/** PhotoKit's `userCancelled`. The library passes it on only inside its message. */
+const IOS_CANCEL_NUMBER = /3072/;
 
 export function createPhoneAlbum(parts: AlbumParts): Album {
   const { device, disk, images, mediaLibrary: library, linking } = parts;
@@ -87,8 +87,8 @@ export function createPhoneAlbum(parts: AlbumParts): Album {
       const [outcome] = await Promise.allSettled([library.deleteAssetsAsync(targets)]);
       const left = await stillPresent(targets);
       const gone = targets.filter((id) => !left.has(id));
-      if (outcome.status === "rejected" && gone.length === 0) {
-        if (!REFUSAL_CODES.some((code) => hasCode(outcome.reason, code))) throw outcome.reason;
+      if (outcome.status === "rejected" && gone.length === 0 && !isCancel(outcome.reason)) {
+        throw outcome.reason;
       }
       return gone;
     },
@@ -115,6 +115,12 @@ function accessOf({
 }: MediaLibrary.PermissionResponse): AlbumAccess {
   if (granted) return accessPrivileges === "limited" ? "limited" : "full";
   return status === "undetermined" ? "undetermined" : "denied";
+}
+
+/** Android reports a cancelled prompt as a missing permission. */
+function isCancel(error: unknown): boolean {
+  if (hasCode(error, "ERR_REMOVE_ASSETS")) return IOS_CANCEL_NUMBER.test(String(error));
+  return hasCode(error, "ERR_PERMISSIONS");
 }
 
 /** HEIC and AVIF files open with an "ftyp" box. */

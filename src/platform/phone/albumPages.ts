@@ -4,7 +4,7 @@ import type { AlbumAsset, AlbumPage } from "../types";
 import type { Device } from "./device";
 import { hasCode } from "./errorCode";
 
-export type GetAssets = (options: AssetsOptions) => Promise<PagedInfo<Asset>>;
+type GetAssets = (options: AssetsOptions) => Promise<PagedInfo<Asset>>;
 
 /**
  * One query that the library can answer newest first. It cannot sort by "capture time, or else the

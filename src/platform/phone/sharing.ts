@@ -36,6 +36,9 @@ export function openPhoneSharing({
   }
 
   return {
+    // react-native-share never hears which app was chosen, and most apps give no result.
+    hidesSuccess: device.os === "android",
+
     async create(fileName, mimeType) {
       const folder = ensureFolder(new disk.Directory(outbox, `${system.now()}-${system.uuid()}`));
       // The library's own joining leaves brackets unescaped, which its native side cannot parse.
@@ -54,7 +57,6 @@ export function openPhoneSharing({
               type: mimeType,
               failOnCancel: false,
             });
-            // Android also reports "cancelled" when the chosen app just gives no result.
             mayBeInUse = device.os === "android";
             return success;
           } finally {

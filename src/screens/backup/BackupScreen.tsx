@@ -5,18 +5,18 @@ import type { InspectedBackup } from "../../archive/restore/inspectBackup";
 import type { RestoreMode } from "../../archive/restore/restoreBackup";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { ListRow } from "../../components/ListRow";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { ProgressPill } from "../../components/ProgressPill";
 import { useQuestion } from "../../components/useQuestion";
-import { useJob } from "../../session/jobs";
 import { useSession } from "../../session/SessionContext";
 import { useLastBackup } from "../../session/useLastBackup";
 import { backUp, restore } from "./archiveWork";
 import { ExportCards } from "./ExportCards";
 import { RestoreDialog } from "./RestoreDialog";
-import { type ArchiveTask, useArchiveTask } from "./useArchiveTask";
+import { TaskProgress } from "./TaskProgress";
+import { useArchiveTask } from "./useArchiveTask";
 
 export function BackupScreen() {
   const { t } = useTranslation();
@@ -24,6 +24,7 @@ export function BackupScreen() {
   const lastBackup = useLastBackup();
   const { busy, progress, report, run, cancel } = useArchiveTask();
   const [modeQuestion, askMode] = useQuestion<InspectedBackup, RestoreMode | null>(null);
+  const [savedQuestion, askIfSaved] = useQuestion<void, boolean>(false);
 
   return (
     <Page
@@ -35,14 +36,14 @@ export function BackupScreen() {
               <Notice {...report} />
             </View>
           )}
-          {progress && !modeQuestion ? (
+          {progress && !modeQuestion && !savedQuestion ? (
             <TaskProgress {...progress} onStop={cancel} />
           ) : (
             <Button
               kind="primary"
               label={t("backup.start")}
               disabled={busy}
-              onPress={() => void run(backUp(session, t))}
+              onPress={() => void run(backUp(session, t, askIfSaved))}
             />
           )}
         </>
@@ -63,26 +64,15 @@ export function BackupScreen() {
       {modeQuestion && (
         <RestoreDialog backup={modeQuestion.subject} onAnswer={modeQuestion.answer} />
       )}
+      {savedQuestion && (
+        <ConfirmDialog
+          title={t("backup.savedTitle")}
+          detail={t("backup.savedDetail")}
+          cancelLabel={t("backup.notSaved")}
+          confirmLabel={t("backup.saved")}
+          onAnswer={savedQuestion.answer}
+        />
+      )}
     </Page>
-  );
-}
-
-function TaskProgress({
-  stage,
-  fraction,
-  onStop,
-}: NonNullable<ArchiveTask["progress"]> & { onStop: () => void }) {
-  const { t } = useTranslation();
-  const organizing = useJob(({ job }) => job !== null);
-  const waiting = organizing && fraction === 0 && stage !== "checking";
-  const percent = Math.floor(fraction * 100);
-  return (
-    <ProgressPill
-      label={t(`backup.stage.${waiting ? "waiting" : stage}`)}
-      done={percent}
-      total={100}
-      count={`${percent}%`}
-      onStop={onStop}
-    />
   );
 }

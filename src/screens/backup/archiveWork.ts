@@ -6,13 +6,22 @@ import { restoreBackup, type RestoreMode } from "../../archive/restore/restoreBa
 import type { Services } from "../../library/services";
 import { dismissRunResult } from "../../session/organize";
 import { dismissToast } from "../../session/toasts";
+import { askingIfSaved } from "./askingIfSaved";
 import type { ArchiveWork } from "./useArchiveTask";
 
 const NAMES_SHOWN = 3;
 
-export function backUp(services: Services, t: TFunction): ArchiveWork {
+export function backUp(
+  services: Services,
+  t: TFunction,
+  askIfSaved: () => Promise<boolean>,
+): ArchiveWork {
   return async (begin) => {
-    const { shared, flawedImages } = await createBackup(services, begin("backingUp"));
+    const sharing = askingIfSaved(services.sharing, askIfSaved);
+    const { shared, flawedImages } = await createBackup(
+      { ...services, sharing },
+      begin("backingUp"),
+    );
     if (!shared) return { text: t("backup.notShared"), warning: true };
     const count = flawedImages.length;
     if (count === 0) return { text: t("backup.made") };

@@ -6,9 +6,14 @@ import type { ArchiveOptions } from "../../archive/job";
 import { useOnLeave } from "../../components/useOnLeave";
 import { showToast } from "../../session/toasts";
 
-export type Stage = "backingUp" | "checking" | "restoring";
+type Stage = "backingUp" | "checking" | "restoring";
 
-export interface Report {
+export interface StageProgress {
+  stage: Stage;
+  fraction: number;
+}
+
+interface Report {
   text: string;
   warning?: boolean;
 }
@@ -16,9 +21,9 @@ export interface Report {
 /** `begin` shows a stage's progress, and gives the options that feed and cancel it. */
 export type ArchiveWork = (begin: (stage: Stage) => ArchiveOptions) => Promise<Report | null>;
 
-export interface ArchiveTask {
+interface ArchiveTask {
   busy: boolean;
-  progress: { stage: Stage; fraction: number } | null;
+  progress: StageProgress | null;
   report: Report | null;
   run: (work: ArchiveWork) => Promise<void>;
   cancel: () => void;
@@ -28,7 +33,7 @@ export interface ArchiveTask {
 export function useArchiveTask(): ArchiveTask {
   const { t } = useTranslation();
   const [busy, setBusy] = useState(false);
-  const [progress, setProgress] = useState<ArchiveTask["progress"]>(null);
+  const [progress, setProgress] = useState<StageProgress | null>(null);
   const [report, setReport] = useState<Report | null>(null);
   const running = useRef<AbortController>(null);
   const cancel = (): void => running.current?.abort();

@@ -1,1 +1,1 @@
-export const codedError = (code) => Object.assign(new Error(code), { code });
+export const codedError = (code, message = code) => Object.assign(new Error(message), { code });

@@ -7,6 +7,9 @@ import { codedError } from "./codedError";
 
 const SORT_KEYS = { creationTime: "takenAt", modificationTime: "modifiedAt", default: "row" };
 
+const photoKitError = (number) =>
+  codedError("ERR_REMOVE_ASSETS", `Couldn't remove assets: (PHPhotosErrorDomain 오류 ${number}.)`);
+
 export function fakeMediaLibrary(device, root, content) {
   const isIos = device.os === "ios";
   const state = {
@@ -134,8 +137,9 @@ export function fakeMediaLibrary(device, root, content) {
       if (isIos || device.apiLevel >= 30) {
         state.deletePrompts++;
         if (!state.agreesToDelete)
-          throw codedError(isIos ? "ERR_REMOVE_ASSETS" : "ERR_PERMISSIONS");
+          throw isIos ? photoKitError(3072) : codedError("ERR_PERMISSIONS");
       }
+      if (isIos && doomed.some(({ locked }) => locked)) throw photoKitError(3300);
       for (const photo of doomed) {
         if (photo.locked) throw codedError("ERR_UNABLE_TO_DELETE");
         state.photos.splice(state.photos.indexOf(photo), 1);
