@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { AppState } from "react-native";
 
 import { rebuildIfOutdated } from "../batch/rebuild";
-import { runJob, stopJob } from "./jobs";
+import { pauseJob, runJob } from "./jobs";
 import type { Session } from "./openSession";
 import { organize } from "./organize";
 import { usePreferences } from "./preferences";
@@ -19,7 +19,7 @@ async function catchUp(session: Session): Promise<void> {
   if (outcome === "finished" && !inBackground()) await organize(session, "new");
 }
 
-/** Organizes new screenshots at launch and on each return, and stops work in the background. */
+/** Organizes new screenshots at launch and on each return, and pauses work in the background. */
 export function useCatchUp(): void {
   const write = useWrite();
   const onboarded = usePreferences((preferences) => preferences.onboarded);
@@ -35,7 +35,7 @@ export function useCatchUp(): void {
     // iOS also passes through "inactive" for each system prompt, which is no departure.
     let away = inBackground();
     const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "background") stopJob();
+      if (state === "background") pauseJob();
       if (state === "active" && away) onForeground();
       if (state !== "inactive") away = state === "background";
     });

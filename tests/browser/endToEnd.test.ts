@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
 
@@ -11,7 +11,6 @@ import {
   button,
   organize,
   practiceImage,
-  RUN_TIMEOUT,
   runEnded,
   shown,
   serveApp,
@@ -88,30 +87,4 @@ test("an empty album, a dropped file that is no image and a corrupt image are ea
   await button(page, "Organize latest 100").click();
   await page.getByText("1 failed (retry in Settings)").waitFor();
   await page.getByText("10 of 10 free left").waitFor();
-});
-
-test("a stopped run keeps what it has done, and does not resume at the next launch", async (t) => {
-  const { page } = await openApp(t);
-  const album = join(__dirname, "../corpus/practice/album");
-  const images = readdirSync(album)
-    .filter((name) => name.endsWith(".png"))
-    .slice(0, 10);
-  await addImages(
-    page,
-    images.map((name) => join(album, name)),
-  );
-  await button(page, "Organize latest 100").click();
-  await shown(page, "document").first().waitFor({ timeout: RUN_TIMEOUT });
-  await button(page, "Stop").click();
-  await page.getByText("Stopped.").waitFor({ timeout: RUN_TIMEOUT });
-  // The counter is read anew after each write, so it can trail the message.
-  await page.waitForTimeout(500);
-  const left = await page.getByText(/free left/).textContent();
-  assert.match(left, /^[1-9] of 10/);
-
-  await page.reload();
-  await shown(page, "document").first().waitFor();
-  await page.waitForTimeout(1500);
-  assert.equal(await page.getByRole("progressbar").count(), 0);
-  assert.equal(await page.getByText(/free left/).textContent(), left);
 });

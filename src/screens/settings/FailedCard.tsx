@@ -6,7 +6,7 @@ import { ListRow } from "../../components/ListRow";
 import { useDates } from "../../i18n/useDates";
 import { failedScreenshots } from "../../library/overview";
 import type { Session } from "../../session/openSession";
-import { organize, useRunResult } from "../../session/organize";
+import { organize } from "../../session/organize";
 import { showToast } from "../../session/toasts";
 import { useRead } from "../../session/useRead";
 import { useWrite } from "../../session/useWrite";
@@ -26,9 +26,7 @@ export function FailedCard({ busy }: { busy: boolean }) {
   }
 
   async function retry(session: Session): Promise<void> {
-    await organize(session, "retryFailed");
-    const { result } = useRunResult.getState();
-    const text = result && describe(result);
+    const text = describe(await organize(session, "retryFailed"));
     if (text) showToast({ text });
   }
 

@@ -1,6 +1,6 @@
 // Takes the place of src/session/switches.ts in the test build. Tests set the switches with `force`.
 import type { StoreResult } from "../../../src/billing/localBilling";
-import type { AlbumAccess, Platform } from "../../../src/platform/types";
+import type { AlbumAccess, Platform, Sharing } from "../../../src/platform/types";
 
 export interface Switches {
   access: AlbumAccess;
@@ -10,6 +10,10 @@ export interface Switches {
   diskFull: boolean;
   /** Keeps each read of a stored image waiting until it is switched off. */
   filesStalled: boolean;
+  /** Likewise for each photo of the album whose name holds these words. */
+  photosStalled: string;
+  /** As on Android, every share looks cancelled. Takes effect at launch. */
+  shareHidesSuccess: boolean;
 }
 
 const DAY = 24 * 60 * 60 * 1000;
@@ -18,8 +22,18 @@ function read<Name extends keyof Switches>(name: Name): Switches[Name] | null {
   return JSON.parse(localStorage.getItem(`switch.${name}`) ?? "null");
 }
 
+async function waitWhile(holds: () => unknown): Promise<void> {
+  while (holds()) await new Promise((resolve) => setTimeout(resolve, 50));
+}
+
+const hidingSuccess = (sharing: Sharing): Sharing => ({
+  ...sharing,
+  hidesSuccess: true,
+  create: async (...named) => ({ ...(await sharing.create(...named)), share: async () => false }),
+});
+
 export function withSwitches(platform: Platform): Platform {
-  const { album, files, sql, system } = platform;
+  const { album, files, sharing, sql, system } = platform;
   const access = async () => read("access") ?? "full";
   const probe = { sql, settingsOpened: 0 };
   Object.assign(globalThis, { probe });
@@ -30,11 +44,16 @@ export function withSwitches(platform: Platform): Platform {
       access,
       requestAccess: access,
       openSettings: async () => void probe.settingsOpened++,
+      async read(id) {
+        await waitWhile(() => read("photosStalled") && id.includes(read("photosStalled")!));
+        return album.read(id);
+      },
     },
+    sharing: read("shareHidesSuccess") ? hidingSuccess(sharing) : sharing,
     files: {
       ...files,
       async read(path) {
-        while (read("filesStalled")) await new Promise((resolve) => setTimeout(resolve, 50));
+        await waitWhile(() => read("filesStalled"));
         return files.read(path);
       },
     },
