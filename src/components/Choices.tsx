@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { ListRow } from "./ListRow";
+import { radioKeys } from "./radioKeys";
 import { Tappable } from "./Tappable";
 
 interface Props<Value> {
@@ -18,6 +19,7 @@ export function Choices<Value extends string>({ label, options, chosen, onChoose
       {options.map(({ value, ...words }) => (
         <Tappable
           key={value}
+          {...radioKeys(value === chosen)}
           role="radio"
           aria-checked={value === chosen}
           style={styles.row}

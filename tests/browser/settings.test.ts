@@ -101,3 +101,15 @@ test("the chosen language applies at once and outlasts a reload", async (t) => {
   await page.getByRole("radio", { name: "시스템 언어" }).click();
   await heading(page, "Settings").waitFor();
 });
+
+test("a group of choices is one tab stop, and answers the arrow keys and Space", async (t) => {
+  const { page } = await openApp(t);
+  await openFromMenu(page, "Settings");
+  await page.getByRole("radio", { checked: true }).press("ArrowUp");
+  await page.getByRole("radio", { name: "English", checked: true }).waitFor();
+  await page.keyboard.press("Shift+Tab");
+  assert.equal(await page.locator("[role=radio]:focus").count(), 0);
+
+  await page.getByRole("radio", { name: "한국어" }).press("Space");
+  await heading(page, "설정").waitFor();
+});
