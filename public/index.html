@@ -29,6 +29,7 @@
       [aria-hidden="true"][style*="display: none"]:has([role="main"]) {
         display: flex !important;
         visibility: hidden;
+        content-visibility: hidden;
       }
     </style>
   </head>

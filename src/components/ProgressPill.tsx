@@ -1,11 +1,22 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { EaseView } from "react-native-ease";
+import { useReducedMotion } from "react-native-reanimated";
 import { StyleSheet } from "react-native-unistyles";
 
 import { HIGHLIGHTER, radius, TOUCH_TARGET } from "../styles/tokens";
 import { Icon } from "./Icon";
 import { Tappable } from "./Tappable";
 import { Text } from "./Text";
+
+const BAR = {
+  position: "absolute",
+  left: 0,
+  right: 0,
+  bottom: 0,
+  height: 4,
+  backgroundColor: HIGHLIGHTER,
+} as const;
 
 interface Props {
   label: string;
@@ -14,14 +25,16 @@ interface Props {
   total: number;
   /** Shown in place of "done / total". */
   count?: string;
-  onStop?: () => void;
+  onStop: () => void;
 }
 
 export function ProgressPill({ label, done, total, count, onStop }: Props) {
   const { t } = useTranslation();
+  const still = useReducedMotion();
   return (
     <View style={styles.pill}>
       <View
+        accessible
         role="progressbar"
         aria-label={label}
         aria-valuemin={0}
@@ -38,12 +51,15 @@ export function ProgressPill({ label, done, total, count, onStop }: Props) {
           </Text>
         )}
       </View>
-      {onStop && (
-        <Tappable aria-label={t("run.stop")} onPress={onStop} style={styles.stop}>
-          <Icon name="x" tone="darkroom" />
-        </Tappable>
-      )}
-      <View style={styles.bar(total > 0 ? done / total : 0)} />
+      <Tappable aria-label={t("run.stop")} onPress={onStop} style={styles.stop}>
+        <Icon name="x" tone="darkroom" />
+      </Tappable>
+      <EaseView
+        animate={{ scaleX: total > 0 ? done / total : 0 }}
+        transformOrigin={{ x: 0 }}
+        transition={still ? { type: "none" } : { type: "timing", duration: 200, easing: "easeOut" }}
+        style={BAR}
+      />
     </View>
   );
 }
@@ -68,12 +84,4 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: "center",
     justifyContent: "center",
   },
-  bar: (share: number) => ({
-    position: "absolute",
-    left: 0,
-    right: `${100 - Math.round(share * 100)}%` as const,
-    bottom: 0,
-    height: 4,
-    backgroundColor: HIGHLIGHTER,
-  }),
 }));

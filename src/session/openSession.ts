@@ -4,7 +4,7 @@ import { openDatabase } from "../db/database";
 import type { Services } from "../library/services";
 import { openPlatform } from "../platform/openPlatform";
 import { loadPreferences } from "./preferences";
-import { refreshQueries } from "./queryClient";
+import { refreshingOnWrite, refreshQueries } from "./queryClient";
 import { storeResult, withSwitches } from "./switches";
 
 /** All that the screens work with, opened once at launch. */
@@ -17,6 +17,7 @@ export async function openSession(): Promise<Session> {
   db.onCommit(refreshQueries);
   return {
     ...platform,
+    files: refreshingOnWrite(platform.files),
     db,
     billing: createLocalBilling({ db, system: platform.system }, storeResult),
   };

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native-unistyles";
 
+import { keepClasses } from "./keepClasses";
 import { dark, light, type Theme } from "./themes";
 
 declare module "react-native-unistyles" {
@@ -10,3 +11,4 @@ declare module "react-native-unistyles" {
 }
 
 StyleSheet.configure({ themes: { light, dark }, settings: { adaptiveThemes: true } });
+keepClasses();

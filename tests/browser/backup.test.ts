@@ -5,7 +5,7 @@ import { test } from "node:test";
 import { TEST_BUILD } from "../../tools/web/buildWeb";
 import { button, shown, serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
-import { force, stored } from "./support/device";
+import { force, loseStoredImages, stored } from "./support/device";
 import {
   back,
   downloadFrom,
@@ -18,7 +18,7 @@ import {
   text,
   writeMemo,
 } from "./support/journeys";
-import { contains, openDocument, openSentence } from "./support/viewer";
+import { contains, item, openDocument, openSentence } from "./support/viewer";
 
 const openApp = serveApp(TEST_BUILD);
 
@@ -139,4 +139,41 @@ test("a backup that is stopped or left midway offers no file, and one document e
   assert.match(markdown, /Aprons and clay/);
   assert.doesNotMatch(markdown, /old bridge/);
   assert.deepEqual(downloads, [`${POTTERY}.md`]);
+});
+
+test("where the system hides whether a backup was saved, only the user's yes records it", async (t) => {
+  const { page } = await openApp(t);
+  await force(page, { shareHidesSuccess: true });
+  await page.reload();
+  await openFromMenu(page, "Export & Backup");
+  await button(page, "Back up now").click();
+  await button(page, "No").click();
+  await text(page, "doesn’t count as a backup").waitFor();
+  await text(page, "No backup yet").waitFor();
+
+  await button(page, "Back up now").click();
+  await button(page, "Yes, it’s saved").click();
+  await text(page, "Last backup").waitFor();
+});
+
+test("a restore brings back a lost copy, also on the screens that had missed it", async (t) => {
+  const { page } = await openApp(t);
+  await organizeImages(page, parade());
+  const archive = await backUp(page);
+  await back(page);
+  await loseStoredImages(page);
+  await openDocument(page, PARADE);
+  await item(page, "old bridge").click();
+  await text(page, "The stored copy is missing").waitFor();
+  await button(page, "Close").click();
+  await back(page);
+
+  await openFromMenu(page, "Export & Backup");
+  await pickArchive(page, archive);
+  await button(page, "Restore").click();
+  await text(page, "Backup restored.").waitFor();
+  await back(page);
+  await shown(page, "document").locator("img").waitFor();
+  await openDocument(page, PARADE);
+  await openSentence(page, "old bridge");
 });

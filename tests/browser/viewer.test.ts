@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
 import { addImages, button, organize, PHONE, shown, serveApp } from "./support/app";
+import { loseStoredImages } from "./support/device";
 import { drawPage, PAGE_WIDTH } from "./support/drawnPage";
 import { downloadFrom } from "./support/journeys";
 import {
@@ -195,14 +196,7 @@ test("the Source Viewer", async (t) => {
   await t.test(
     "without its stored copy, a source shows the recognized text and says why",
     async () => {
-      await page.evaluate(async () => {
-        const opening = indexedDB.open("files");
-        await new Promise((resolve) => opening.addEventListener("success", resolve));
-        const clearing = opening.result.transaction("files", "readwrite");
-        clearing.objectStore("files").clear();
-        await new Promise((resolve) => clearing.addEventListener("complete", resolve));
-      });
-      await page.reload();
+      await loseStoredImages(page);
       await item(page, FOOT).click();
       await page.getByText("The stored copy is missing").waitFor();
       await page.getByText(/Island Ferry Guide\s+Pier 3 has/).waitFor();

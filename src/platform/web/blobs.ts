@@ -1,5 +1,5 @@
-export function blobOf(bytes: Uint8Array, type?: string): Blob {
-  return new Blob([bytes as Uint8Array<ArrayBuffer>], { type });
+export function blobOf(content: Uint8Array | Blob, type?: string): Blob {
+  return new Blob([content as BlobPart], { type });
 }
 
 export async function bytesOf(blob: Blob): Promise<Uint8Array> {

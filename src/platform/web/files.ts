@@ -3,6 +3,11 @@ import { createStore, del, get, keys, set } from "idb-keyval";
 import type { Files } from "../types";
 import { blobOf, bytesOf } from "./blobs";
 
+/** A blob gets a file of its own on disk, which for a small one costs five times the write. */
+const MAX_INLINE_BYTES = 60_000;
+
+type Stored = Blob | Uint8Array;
+
 export function createWebFiles(): Files {
   const store = createStore("files", "files");
   const objectUrls = new Map<string, string>();
@@ -15,12 +20,13 @@ export function createWebFiles(): Files {
 
   return {
     async write(path, bytes) {
-      await set(path, blobOf(bytes), store);
+      // Without the copy, a view of a larger buffer would be stored with all of that buffer.
+      await set(path, bytes.length > MAX_INLINE_BYTES ? blobOf(bytes) : bytes.slice(), store);
       forgetUrl(path);
     },
     async read(path) {
-      const blob = await get<Blob>(path, store);
-      return blob ? bytesOf(blob) : null;
+      const stored = await get<Stored>(path, store);
+      return stored instanceof Blob ? bytesOf(stored) : (stored ?? null);
     },
     async list(folder) {
       return (await keys<string>(store)).filter((path) => path.startsWith(`${folder}/`));
@@ -30,9 +36,9 @@ export function createWebFiles(): Files {
       forgetUrl(path);
     },
     async displayUri(path) {
-      const blob = await get<Blob>(path, store);
-      if (!blob) return null;
-      const url = objectUrls.get(path) ?? URL.createObjectURL(blob);
+      const stored = await get<Stored>(path, store);
+      if (!stored) return null;
+      const url = objectUrls.get(path) ?? URL.createObjectURL(blobOf(stored));
       objectUrls.set(path, url);
       return url;
     },

@@ -1,15 +1,26 @@
-import { useInfiniteQuery } from "@tanstack/react-query";
+import { infiniteQueryOptions, useInfiniteQuery } from "@tanstack/react-query";
 
 import { type LibraryCursor, libraryPage, type LibraryRow } from "../../library/libraryPage";
+import type { Session } from "../../session/openSession";
 import { useSession } from "../../session/SessionContext";
 
-export function useLibraryRows(): { rows: LibraryRow[] | undefined; loadMore: () => void } {
-  const session = useSession();
-  const { data, fetchNextPage } = useInfiniteQuery({
+export const libraryRowsQuery = (session: Session) =>
+  infiniteQueryOptions({
     queryKey: ["library"],
     queryFn: ({ pageParam }) => libraryPage(session, pageParam),
     initialPageParam: null as LibraryCursor | null,
     getNextPageParam: (page) => page.next,
   });
-  return { rows: data?.pages.flatMap((page) => page.rows), loadMore: () => void fetchNextPage() };
+
+export function useLibraryRows(): { rows: LibraryRow[] | undefined; loadMore: () => void } {
+  const { data, fetchNextPage } = useInfiniteQuery(libraryRowsQuery(useSession()));
+
+  async function loadMore(): Promise<void> {
+    // Cancelling a refresh that is under way would leave the rows stale. So this joins it, and asks again.
+    const joining = { cancelRefetch: false };
+    const after = await fetchNextPage(joining);
+    if (after.data?.pages.length === data?.pages.length) await fetchNextPage(joining);
+  }
+
+  return { rows: data?.pages.flatMap((page) => page.rows), loadMore: () => void loadMore() };
 }

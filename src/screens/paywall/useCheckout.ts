@@ -10,7 +10,7 @@ import { useWrite } from "../../session/useWrite";
 
 const PATIENCE_MS = 20_000;
 
-export type CheckoutProblem = BillingErrorCode | "unexpected";
+type CheckoutProblem = BillingErrorCode | "unexpected";
 
 export interface Checkout {
   busy: boolean;

@@ -26,3 +26,15 @@ export async function leaveAndReturn(page: Page) {
     }
   });
 }
+
+/** Empties the app's private folder, and launches the app again. */
+export async function loseStoredImages(page: Page) {
+  await page.evaluate(async () => {
+    const opening = indexedDB.open("files");
+    await new Promise((resolve) => opening.addEventListener("success", resolve));
+    const clearing = opening.result.transaction("files", "readwrite");
+    clearing.objectStore("files").clear();
+    await new Promise((resolve) => clearing.addEventListener("complete", resolve));
+  });
+  await page.reload();
+}

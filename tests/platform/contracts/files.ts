@@ -11,6 +11,13 @@ export function filesContract(open) {
     assert.deepEqual(await files.list("images"), ["images/a.png"]);
   });
 
+  test("a file the size of a screenshot comes back whole", async (t) => {
+    const { files } = await open(t);
+    const bytes = Uint8Array.from({ length: 200_000 }, (_, index) => index % 251);
+    await files.write("images/a.png", bytes);
+    assert.deepEqual(await files.read("images/a.png"), bytes);
+  });
+
   test("a missing file is null, and removing it does nothing", async (t) => {
     const { files } = await open(t);
     await files.remove("images/none.png");

@@ -1,0 +1,2 @@
+/** Only the browser turns styles into classes. */
+export function keepClasses(): void {}
