@@ -1,8 +1,8 @@
 import type { TopicDocument, WholeDocument } from "../db/model";
 import { sourcesOfDocuments } from "../db/repositories/documentSources";
 import { countItems, itemsOfDocuments } from "../db/repositories/items";
+import { inBatches } from "../library/batches";
 import type { Sql } from "../platform/types";
-import { inBatches } from "./batches";
 import { groupBy } from "./groupBy";
 
 const ITEMS_AT_ONCE = 500;

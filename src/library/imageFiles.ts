@@ -1,6 +1,7 @@
 import type { ImageCopy } from "../db/model";
 import { looseFiles, unmarkLoose } from "../db/repositories/looseFiles";
 import { asStorageError } from "../db/storageError";
+import { allEnded, FILES_AT_ONCE, inBatches } from "./batches";
 import type { Services } from "./services";
 
 export function imagePaths(
@@ -22,7 +23,10 @@ export async function isCopyIntact({ files, system }: Services, copy: ImageCopy)
 export async function sweepLooseFiles({ db, files }: Services): Promise<void> {
   const loose = await looseFiles(db);
   if (loose.length === 0) return;
-  for (const { path, owned } of loose) if (!owned) await files.remove(path).catch(asStorageError);
+  const unowned = loose.filter(({ owned }) => !owned);
+  for (const batch of inBatches(unowned, FILES_AT_ONCE)) {
+    await allEnded(batch.map(({ path }) => files.remove(path))).catch(asStorageError);
+  }
   const paths = loose.map(({ path }) => path);
   await db.transaction((sql) => unmarkLoose(sql, paths));
 }

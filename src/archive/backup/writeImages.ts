@@ -1,6 +1,6 @@
+import { inFileBatches } from "../../library/batches";
 import type { Files } from "../../platform/types";
 import { imagePath, thumbnailPath } from "../backupFormat";
-import { inFileBatches } from "../batches";
 import type { Advance } from "../job";
 import type { BackupWriter } from "./BackupWriter";
 import { extensionOf, type ReadScreenshot } from "./screenshotsToBackUp";

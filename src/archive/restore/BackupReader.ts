@@ -17,7 +17,7 @@ import {
 import { ArchiveError } from "../errors";
 import type { Advance } from "../job";
 import { readDirectory, type ZipEntry } from "../zip/readDirectory";
-import { matchesCrc, readEntry } from "../zip/readEntry";
+import { matchesCrc, readEntries, readEntry } from "../zip/readEntry";
 
 export type BackupFile = ListedFile & { entry: ZipEntry };
 
@@ -26,7 +26,7 @@ export interface BackupReader {
   createdAt: number;
   files: Map<string, BackupFile>;
   dataFiles(kind: DataKind): BackupFile[];
-  read(file: BackupFile): Promise<Uint8Array>;
+  read(files: BackupFile[]): Promise<Map<BackupFile, Uint8Array>>;
   /** One data file at a time. Advances by its size. */
   records<Kind extends DataKind>(kind: Kind, advance: Advance): AsyncIterable<Records<Kind>>;
 }
@@ -54,14 +54,19 @@ export async function openBackup(zip: IncomingFile, system: System): Promise<Bac
     createdAt: manifest.createdAt,
     files,
     dataFiles: (kind) => [...files.values()].filter(({ path }) => path.startsWith(`${kind}/`)),
-    async read({ entry, sha256 }) {
-      const bytes = await readEntry(zip, entry);
-      if ((await system.sha256(bytes)) !== sha256) throw new ArchiveError("damaged");
-      return bytes;
+    async read(wanted) {
+      const contents = await readEntries(
+        zip,
+        wanted.map(({ entry }) => entry),
+      );
+      const checksums = await Promise.all(contents.map((bytes) => system.sha256(bytes)));
+      if (wanted.some(({ sha256 }, n) => sha256 !== checksums[n]))
+        throw new ArchiveError("damaged");
+      return new Map(wanted.map((file, n) => [file, contents[n]!]));
     },
     async *records<Kind extends DataKind>(kind: Kind, advance: Advance) {
       for (const file of reader.dataFiles(kind)) {
-        const json = parseJson(strFromU8(await reader.read(file)));
+        const json = parseJson(strFromU8((await reader.read([file])).get(file)!));
         // The checksum shows that a file read again is the one that passed.
         yield validated.has(file) ? (json as Records<Kind>) : parseOrRefuse(DATA_FILES[kind], json);
         validated.add(file);

@@ -1,8 +1,8 @@
 import { allScreenshots } from "../../db/repositories/screenshots";
+import { inFileBatches } from "../../library/batches";
 import type { Services } from "../../library/services";
 import type { IncomingFile } from "../../platform/types";
 import { totalSize } from "../backupFormat";
-import { allEnded, inFileBatches } from "../batches";
 import { type ArchiveOptions, trackProgress } from "../job";
 import { type BackupReader, openBackup } from "./BackupReader";
 import { type Catalogue, filesOf, readCatalogue } from "./readCatalogue";
@@ -41,7 +41,7 @@ export async function inspectBackup(
   const local = await allScreenshots(services.db);
   await requireSpaceToRestore(services, reader, images, local);
   for (const batch of inFileBatches(images.flatMap(filesOf), ({ size }) => size)) {
-    await allEnded(batch.map((listed) => reader.read(listed)));
+    await reader.read(batch);
     await advance(totalSize(batch));
   }
 

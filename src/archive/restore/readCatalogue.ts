@@ -22,7 +22,7 @@ export interface Catalogue {
 }
 
 export function filesOf({ image, thumbnail }: BackupImage): BackupFile[] {
-  return [image, thumbnail].filter((file) => file !== undefined);
+  return [thumbnail, image].filter((file) => file !== undefined);
 }
 
 /** Also checks that no id is used twice, and that every record refers to one that exists. */

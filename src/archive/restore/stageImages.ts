@@ -1,9 +1,9 @@
 import type { ImageCopy, Screenshot } from "../../db/model";
 import { markLoose } from "../../db/repositories/looseFiles";
+import { allEnded, inFileBatches } from "../../library/batches";
 import { imagePaths, isCopyIntact } from "../../library/imageFiles";
 import type { Services } from "../../library/services";
 import { totalSize } from "../backupFormat";
-import { allEnded, inFileBatches } from "../batches";
 import { type Advance, requireSpace } from "../job";
 import type { BackupReader } from "./BackupReader";
 import { type BackupImage, filesOf } from "./readCatalogue";
@@ -58,29 +58,47 @@ export async function stageImages(
   const newPaths = newImages.flatMap((image) => Object.values(stagedPaths(image)));
   await services.db.transaction((sql) => markLoose(sql, newPaths));
 
-  const stage = async (image: BackupImage): Promise<void> => {
-    const copy = held.get(image.checksum)?.copy;
-    if (!copy) await writeImage(services, reader, image, stagedPaths(image));
-    else if (image.image?.sha256 === copy.checksum && !(await isCopyIntact(services, copy))) {
-      await writeImage(services, reader, image, copy);
-    }
-  };
   for (const batch of inFileBatches(images, (image) => totalSize(filesOf(image)))) {
+    const destinations = await allEnded(
+      batch.map((image) => destinationOf(services, image, held.get(image.checksum)?.copy)),
+    );
+    const contents = await reader.read(batch.filter((_, n) => destinations[n]).flatMap(filesOf));
     // A write that outlived a failure could land after the sweep.
-    await allEnded(batch.map(stage));
+    await allEnded(
+      batch.map(async ({ image, thumbnail }, n) => {
+        const paths = destinations[n];
+        if (!paths) return;
+        await writeImage(
+          services,
+          paths,
+          image && contents.get(image),
+          thumbnail && contents.get(thumbnail),
+        );
+      }),
+    );
     await advance(totalSize(batch.flatMap(filesOf)));
   }
 }
 
+/** Null if the backup has nothing better than the copy here. */
+async function destinationOf(
+  services: Services,
+  image: BackupImage,
+  copy: ImageCopy | undefined,
+): Promise<ImagePaths | null> {
+  if (!copy) return stagedPaths(image);
+  const mends = image.image?.sha256 === copy.checksum && !(await isCopyIntact(services, copy));
+  return mends ? copy : null;
+}
+
 async function writeImage(
   { files, thumbnailer }: Services,
-  reader: BackupReader,
-  { image, thumbnail }: BackupImage,
   paths: ImagePaths,
+  image: Uint8Array | undefined,
+  backedUpThumbnail: Uint8Array | undefined,
 ): Promise<void> {
-  if (image) await files.write(paths.path, await reader.read(image));
-  const thumbnailBytes = thumbnail
-    ? await reader.read(thumbnail)
-    : await thumbnailer.thumbnail(paths.path).catch(() => null);
-  if (thumbnailBytes) await files.write(paths.thumbnailPath, thumbnailBytes);
+  if (image) await files.write(paths.path, image);
+  const thumbnail =
+    backedUpThumbnail ?? (await thumbnailer.thumbnail(paths.path).catch(() => null));
+  if (thumbnail) await files.write(paths.thumbnailPath, thumbnail);
 }

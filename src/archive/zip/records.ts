@@ -1,10 +1,12 @@
 import type { IncomingFile } from "../../platform/types";
 import { ArchiveError } from "../errors";
 
+export type Readable = Pick<IncomingFile, "size" | "read">;
+
 export const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 
 export async function readRange(
-  file: IncomingFile,
+  file: Readable,
   offset: number,
   length: number,
 ): Promise<Uint8Array> {
@@ -13,7 +15,7 @@ export async function readRange(
 }
 
 export async function readRecord(
-  file: IncomingFile,
+  file: Readable,
   offset: number,
   length: number,
 ): Promise<DataView> {

@@ -1,6 +1,6 @@
 /** What is held of files at one moment. */
 const BYTES_AT_ONCE = 2e6;
-const FILES_AT_ONCE = 32;
+export const FILES_AT_ONCE = 32;
 
 /** Runs of values whose weights stay within the limit. A heavier value stands alone. */
 export function inBatches<T>(
