@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { useFileUri } from "../session/useFileUri";
+import { useFileUri } from "../session/reads";
 
 const FILL = { width: "100%", height: "100%" } as const;
 

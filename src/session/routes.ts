@@ -1,18 +1,26 @@
 import { router } from "expo-router";
 
+// Screens open with `navigate`, as with `push` a double tap would open two of them.
+
+/** A screen opened by its address has nothing behind it, so it leads to the Library. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace("/");
+}
+
 /** With `itemId`, the document opens at that item and flashes it. */
 export function openDocument(id: string, itemId?: string): void {
-  router.push({ pathname: "/document/[id]", params: { id, ...(itemId && { itemId }) } });
+  router.navigate({ pathname: "/document/[id]", params: { id, ...(itemId && { itemId }) } });
 }
 
 export function openSource(
   documentId: string,
   at: { itemId: string } | { screenshotId: string },
 ): void {
-  router.push({ pathname: "/source/[documentId]", params: { documentId, ...at } });
+  router.navigate({ pathname: "/source/[documentId]", params: { documentId, ...at } });
 }
 
 /** An existing memo by `id`, or a new one that may belong to a document. */
 export function openMemo(params: { id: string } | { documentId?: string }): void {
-  router.push({ pathname: "/memo", params });
+  router.navigate({ pathname: "/memo", params });
 }

@@ -3,22 +3,13 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, shown, serveApp } from "./support/app";
+import { serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { force, loseStoredImages, stored } from "./support/device";
-import {
-  back,
-  downloadFrom,
-  openFromMenu,
-  organizeImages,
-  PARADE,
-  parade,
-  POTTERY,
-  pottery,
-  text,
-  writeMemo,
-} from "./support/journeys";
-import { contains, item, openDocument, openSentence } from "./support/viewer";
+import { back, downloadFrom, openFromMenu, organizeImages, writeMemo } from "./support/journeys";
+import { button, item, shown, text } from "./support/locators";
+import { PARADE, parade, pottery, POTTERY } from "./support/screenshots";
+import { contains, openDocument, openSentence } from "./support/viewer";
 
 const openApp = serveApp(TEST_BUILD);
 

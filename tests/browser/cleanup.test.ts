@@ -2,19 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, shown, serveApp } from "./support/app";
+import { serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { stored } from "./support/device";
-import {
-  back,
-  downloadFrom,
-  openFromMenu,
-  organizeImages,
-  PARADE,
-  parade,
-  pottery,
-  text,
-} from "./support/journeys";
+import { back, downloadFrom, openFromMenu, organizeImages } from "./support/journeys";
+import { button, shown, text } from "./support/locators";
+import { PARADE, parade, pottery } from "./support/screenshots";
 import { openDocument, openSentence } from "./support/viewer";
 
 const openApp = serveApp(TEST_BUILD);

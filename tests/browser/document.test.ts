@@ -2,11 +2,13 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
-import { addImages, button, organize, practiceImage, shown, serveApp } from "./support/app";
+import { serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { drawPage } from "./support/drawnPage";
-import { downloadFrom } from "./support/journeys";
-import { item, openDocument, openSentence, viewerAtRest } from "./support/viewer";
+import { addImages, downloadFrom, organize } from "./support/journeys";
+import { button, item, shown } from "./support/locators";
+import { practiceImage } from "./support/screenshots";
+import { openDocument, openSentence, viewerAtRest } from "./support/viewer";
 
 const openApp = serveApp();
 
@@ -130,6 +132,8 @@ test("the Document", async (t) => {
       await page.getByRole("textbox", { name: "Text" }).fill("No <b>drones</b> at all");
       await page.keyboard.press("Escape");
       await button(page, "Keep editing").click();
+      await page.evaluate(() => history.back());
+      await button(page, "Keep editing").click();
       await button(page, "Save").click();
 
       await openSentence(page, "No <b>drones</b> at all");
@@ -137,6 +141,12 @@ test("the Document", async (t) => {
       await button(page, "Close").click();
     },
   );
+
+  await t.test("a double tap opens one Source Viewer", async () => {
+    await item(page, "drones").evaluate((row) => (row.click(), row.click()));
+    await button(page, "Close").click();
+    await item(page, "drones").waitFor();
+  });
 
   await t.test("an item moves to another section, and its deletion can be undone", async () => {
     await itemMenu(page, "drones", "Move to section");

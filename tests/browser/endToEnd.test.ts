@@ -6,16 +6,11 @@ import { test } from "node:test";
 import sharp from "sharp";
 
 import { enclose } from "../../src/engine/geometry";
-import {
-  addImages,
-  button,
-  organize,
-  practiceImage,
-  runEnded,
-  shown,
-  serveApp,
-} from "./support/app";
-import { edgeGap, item, onScreen, openDocument, openSentence } from "./support/viewer";
+import { serveApp } from "./support/app";
+import { addImages, organize, runEnded } from "./support/journeys";
+import { button, item, shown } from "./support/locators";
+import { practiceImage } from "./support/screenshots";
+import { edgeGap, onScreen, openDocument, openSentence } from "./support/viewer";
 
 const openApp = serveApp();
 const truth = JSON.parse(readFileSync(join(__dirname, "../corpus/practice/truth.json"), "utf8"));

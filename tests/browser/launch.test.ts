@@ -1,9 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { answerOnboarding, button, serveApp } from "./support/app";
+import { serveApp } from "./support/app";
 import { force } from "./support/device";
-import { heading, subscribe, text } from "./support/journeys";
+import { answerOnboarding, subscribe } from "./support/journeys";
+import { button, heading, text } from "./support/locators";
 
 const openApp = serveApp();
 

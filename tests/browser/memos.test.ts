@@ -2,10 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, shown, serveApp } from "./support/app";
+import { serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { force } from "./support/device";
-import { back, openFromMenu, text, writeMemo } from "./support/journeys";
+import { back, openFromMenu, writeMemo } from "./support/journeys";
+import { button, shown, text } from "./support/locators";
 
 const openApp = serveApp(TEST_BUILD);
 

@@ -2,18 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import {
-  addImages,
-  answerOnboarding,
-  button,
-  finishOnboarding,
-  organize,
-  shown,
-  serveApp,
-} from "./support/app";
+import { serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { force, leaveAndReturn, stored, timesSettingsOpened } from "./support/device";
-import { heading, parade, text } from "./support/journeys";
+import { addImages, answerOnboarding, finishOnboarding, organize } from "./support/journeys";
+import { button, heading, shown, text } from "./support/locators";
+import { parade } from "./support/screenshots";
 
 const openApp = serveApp(TEST_BUILD);
 

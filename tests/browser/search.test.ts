@@ -2,19 +2,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, shown, serveApp } from "./support/app";
+import { serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { stored } from "./support/device";
-import {
-  back,
-  openFromMenu,
-  organizeImages,
-  PARADE,
-  parade,
-  text,
-  writeMemo,
-} from "./support/journeys";
-import { item } from "./support/viewer";
+import { back, openFromMenu, organizeImages, writeMemo } from "./support/journeys";
+import { button, item, shown, text } from "./support/locators";
+import { PARADE, parade } from "./support/screenshots";
 
 const openApp = serveApp(TEST_BUILD);
 

@@ -2,21 +2,13 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { button, RUN_TIMEOUT, serveApp } from "./support/app";
+import { serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { stored } from "./support/device";
-import {
-  back,
-  heading,
-  openFromMenu,
-  organizeImages,
-  PARADE,
-  parade,
-  POTTERY,
-  pottery,
-  text,
-} from "./support/journeys";
-import { item, openDocument } from "./support/viewer";
+import { back, openFromMenu, organizeImages, RUN_TIMEOUT } from "./support/journeys";
+import { button, heading, item, text } from "./support/locators";
+import { PARADE, parade, pottery, POTTERY } from "./support/screenshots";
+import { openDocument } from "./support/viewer";
 
 const openApp = serveApp(TEST_BUILD);
 

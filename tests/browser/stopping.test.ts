@@ -2,9 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { addImages, button, RUN_TIMEOUT, serveApp, shown } from "./support/app";
+import { serveApp } from "./support/app";
 import { force, leaveAndReturn, stored } from "./support/device";
-import { parade, pottery, POTTERY, text } from "./support/journeys";
+import { addImages, RUN_TIMEOUT } from "./support/journeys";
+import { button, shown, text } from "./support/locators";
+import { parade, pottery, POTTERY } from "./support/screenshots";
 
 const openApp = serveApp(TEST_BUILD);
 

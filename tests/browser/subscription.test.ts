@@ -5,24 +5,22 @@ import { test } from "node:test";
 import sharp from "sharp";
 
 import { TEST_BUILD } from "../../tools/web/buildWeb";
-import { addImages, button, RUN_TIMEOUT, shown, serveApp } from "./support/app";
+import { serveApp } from "./support/app";
 import { assertAccessible } from "./support/axe";
 import { force, stored } from "./support/device";
 import {
+  addImages,
   back,
   downloadFrom,
-  heading,
   openFromMenu,
   organizeImages,
-  PARADE,
-  parade,
-  pottery,
-  smallScreenshot,
+  RUN_TIMEOUT,
   subscribe,
-  text,
   writeMemo,
 } from "./support/journeys";
-import { item, openDocument } from "./support/viewer";
+import { button, heading, item, shown, text } from "./support/locators";
+import { PARADE, parade, pottery, smallScreenshot } from "./support/screenshots";
+import { openDocument } from "./support/viewer";
 
 const openApp = serveApp(TEST_BUILD);
 const PAYWALL = "Organize without limits";

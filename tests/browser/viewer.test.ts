@@ -2,14 +2,14 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
-import { addImages, button, organize, PHONE, shown, serveApp } from "./support/app";
+import { PHONE, serveApp } from "./support/app";
 import { loseStoredImages } from "./support/device";
 import { drawPage, PAGE_WIDTH } from "./support/drawnPage";
-import { downloadFrom } from "./support/journeys";
+import { addImages, downloadFrom, organize } from "./support/journeys";
+import { button, item, shown } from "./support/locators";
 import {
   contains,
   edgeGap,
-  item,
   onScreen,
   openDocument,
   openSentence,

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { documentRows, titleItem } from "../../src/screens/document/documentRows";
+import { documentRows, inRowOrder, titleItem } from "../../src/screens/document/documentRows";
 
 const item = (id, section, fields = {}) => ({
   id,
@@ -24,6 +24,19 @@ test("an open conflict stands once, under Conditions, whichever sections its sid
     item("poster", "conditions", { conflictGroupId: "g" }),
   ];
   assert.deepEqual(outline(items).slice(0, 4), ["key", "—", "conditions", ["chat", "poster"]]);
+});
+
+test("stepping follows the rows, so a conflict's sides are neighbours", () => {
+  const items = [
+    item("chat", "key", { conflictGroupId: "g" }),
+    item("intro", "key"),
+    item("fee", "conditions"),
+    item("poster", "conditions", { conflictGroupId: "g" }),
+  ];
+  assert.deepEqual(
+    inRowOrder(items).map(({ id }) => id),
+    ["intro", "fee", "chat", "poster"],
+  );
 });
 
 test("the sides of a resolved conflict are ordinary rows", () => {

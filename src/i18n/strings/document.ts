@@ -3,7 +3,7 @@ import { bilingual } from "../translation";
 export const document = bilingual({
   en: {
     basic: "Basic organization",
-    advice: "Check important details against the original.",
+    advice: "Tap a sentence to check important details against the original.",
     itemHint: "Shows where this came from. Long press to edit.",
     edited: "edited",
     differs: "{{label}} differs",
@@ -23,7 +23,7 @@ export const document = bilingual({
   },
   ko: {
     basic: "기본 정리",
-    advice: "중요한 내용은 원본과 비교해 확인해 주세요.",
+    advice: "중요한 내용은 문장을 눌러 원본과 비교해 주세요.",
     itemHint: "원본을 보여 줘요. 길게 누르면 수정할 수 있어요.",
     edited: "수정함",
     differs: "{{label}} 정보가 서로 달라요",

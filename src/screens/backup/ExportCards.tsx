@@ -6,10 +6,10 @@ import { Choices } from "../../components/Choices";
 import { DocumentPicker } from "../../components/DocumentPicker";
 import { ExportChoices } from "../../components/ExportChoices";
 import { ListRow } from "../../components/ListRow";
-import { findLiveDocument } from "../../db/repositories/documents";
 import { libraryPage } from "../../library/libraryPage";
 import { listMemos } from "../../library/memos";
 import type { Services } from "../../library/services";
+import { useLiveDocument } from "../../session/reads";
 import { useRead } from "../../session/useRead";
 
 async function hasAnything(services: Services): Promise<boolean> {
@@ -23,7 +23,7 @@ export function ExportCards() {
   const [picking, setPicking] = useState(false);
   const exportable = useRead(["exportable"], hasAnything);
   // A restore can take the picked document away.
-  const picked = useRead(["liveDocument", pickedId], ({ db }) => findLiveDocument(db, pickedId));
+  const picked = useLiveDocument(pickedId);
   if (exportable === undefined) return null;
 
   if (!exportable) {

@@ -30,7 +30,7 @@ export function CleanupHeader({ total, allChosen, onChooseAll }: Props) {
           label={t("cleanup.backUp")}
           detail={lastBackup}
           trailingIcon="chevron-right"
-          onPress={() => router.push("/backup")}
+          onPress={() => router.navigate("/backup")}
         />
       </Card>
       <View style={styles.selection}>

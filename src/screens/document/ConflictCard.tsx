@@ -6,26 +6,22 @@ import { Icon } from "../../components/Icon";
 import { Tappable } from "../../components/Tappable";
 import { Text } from "../../components/Text";
 import { KNOWN_LABELS } from "../../engine/facts/describeFact";
-import type { Item } from "../../engine/types";
 import { useDates } from "../../i18n/useDates";
 import { valueWords } from "../../library/openConflicts";
 import { radius, TOUCH_TARGET } from "../../styles/tokens";
+import type { DatedSide } from "./datedSides";
 import { type ItemActions, ItemPressable } from "./ItemPressable";
 
 interface Props {
-  sides: Item[];
-  /** When an item's words were last seen in a screenshot. */
-  lastSeenAt: (item: Item) => number;
+  sides: DatedSide[];
   actions: ItemActions;
 }
 
-export function ConflictCard({ sides, lastSeenAt, actions }: Props) {
+export function ConflictCard({ sides, actions }: Props) {
   const { t } = useTranslation();
   const dates = useDates();
-  const oldestFirst = [...sides].sort((a, b) => lastSeenAt(a) - lastSeenAt(b));
-  const [runnerUp, newest] = oldestFirst.slice(-2);
-  const newer = newest && runnerUp && lastSeenAt(newest) > lastSeenAt(runnerUp) ? newest : null;
-  const label = KNOWN_LABELS.find((known) => known === sides[0]?.label);
+  const first = sides[0]?.item;
+  const label = KNOWN_LABELS.find((known) => known === first?.label);
 
   return (
     <View testID="conflict" style={styles.card}>
@@ -36,21 +32,21 @@ export function ConflictCard({ sides, lastSeenAt, actions }: Props) {
             ? t("document.differs", { label: t(`labels.${label}`) })
             : t("document.valuesDiffer")}
         </Text>
-        <Tappable style={styles.resolve} onPress={() => sides[0] && actions.resolve(sides[0])}>
+        <Tappable style={styles.resolve} onPress={() => first && actions.resolve(first)}>
           <Text variant="label" style={styles.link}>
             {t("document.resolve")}
           </Text>
         </Tappable>
       </View>
       <View style={styles.sides}>
-        {oldestFirst.map((side) => {
+        {sides.map(({ item: side, seenAt, newest }) => {
           const words = valueWords(side);
           const value = words === side.text ? null : words;
           return (
             <ItemPressable key={side.id} item={side} actions={actions} style={styles.side}>
               <View style={styles.top}>
                 {value && <Text variant="figure">{value}</Text>}
-                {side === newer && (
+                {newest && (
                   <Text variant="meta" tone="warning" style={styles.newer}>
                     {t("document.newer")}
                   </Text>
@@ -60,7 +56,7 @@ export function ConflictCard({ sides, lastSeenAt, actions }: Props) {
                 {side.text}
               </Text>
               <Text variant="meta" tone="inkFaint">
-                {dates.day(lastSeenAt(side))}
+                {dates.day(seenAt)}
               </Text>
             </ItemPressable>
           );

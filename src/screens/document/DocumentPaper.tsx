@@ -6,10 +6,10 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { SectionHeading } from "../../components/SectionHeading";
 import { Text } from "../../components/Text";
-import type { Item } from "../../engine/types";
 import type { DocumentView } from "../../library/documentView";
 import { MARGIN, radius } from "../../styles/tokens";
 import { ConflictCard } from "./ConflictCard";
+import { datedSides } from "./datedSides";
 import { DocumentFooter } from "./DocumentFooter";
 import { DocumentHeader } from "./DocumentHeader";
 import { type DocumentRow, documentRows, rowHolds, titleItem } from "./documentRows";
@@ -30,10 +30,6 @@ export function DocumentPaper({ view, targetId, actions }: Props) {
   const [flashingId, setFlashingId] = useState<string>();
   const inTitle = titleItem(view.items, view.document.title);
   const rows = documentRows(view.items.filter((item) => item !== inTitle));
-  const capturedAt = new Map(view.sources.map((source) => [source.id, source.capturedAt]));
-
-  const lastSeenAt = ({ sightings }: Item): number =>
-    Math.max(...sightings.map(({ screenshotId }) => capturedAt.get(screenshotId) ?? 0));
 
   async function revealTarget(): Promise<void> {
     const index = rows.findIndex((row) => rowHolds(row, targetId));
@@ -57,7 +53,7 @@ export function DocumentPaper({ view, targetId, actions }: Props) {
         {row.kind === "item" ? (
           <ItemRow item={row.item} startsAnotherList={row.startsAnotherList} actions={actions} />
         ) : (
-          <ConflictCard sides={row.sides} lastSeenAt={lastSeenAt} actions={actions} />
+          <ConflictCard sides={datedSides(row.sides, view.sources)} actions={actions} />
         )}
       </View>
     );

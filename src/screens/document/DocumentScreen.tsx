@@ -9,8 +9,8 @@ import { Loading } from "../../components/Loading";
 import { NotFoundScreen } from "../../components/NotFoundScreen";
 import { OverlaySteps } from "../../components/Overlay";
 import { Screen } from "../../components/Screen";
+import { useDocumentView } from "../../session/reads";
 import { openMemo, openSource } from "../../session/routes";
-import { useDocument } from "../../session/useDocument";
 import { DocumentPaper } from "./DocumentPaper";
 import { DocumentMenu } from "./editing/DocumentMenu";
 import { ItemEditor, type ItemTask } from "./editing/ItemEditor";
@@ -19,7 +19,7 @@ import type { ItemActions } from "./ItemPressable";
 export function DocumentScreen() {
   const { t } = useTranslation();
   const { id, itemId } = useLocalSearchParams<{ id: string; itemId?: string }>();
-  const view = useDocument(id);
+  const view = useDocumentView(id);
   const [task, setTask] = useState<ItemTask | null>(null);
   if (view === null) {
     return <NotFoundScreen title={t("document.gone")} detail={t("document.goneDetail")} />;
@@ -49,7 +49,7 @@ export function DocumentScreen() {
       {view ? <DocumentPaper view={view} targetId={itemId} actions={actions} /> : <Loading />}
       {view && task && (
         <OverlaySteps>
-          <ItemEditor items={view.items} task={task} onChange={setTask} />
+          <ItemEditor view={view} task={task} onChange={setTask} />
         </OverlaySteps>
       )}
     </Screen>

@@ -49,6 +49,13 @@ export function documentRows(items: Item[]): DocumentRow[] {
   });
 }
 
+/** The items as the rows show them, with the sides of each open conflict together. */
+export function inRowOrder(items: Item[]): Item[] {
+  return documentRows(items).flatMap((row) =>
+    row.kind === "item" ? row.item : row.kind === "conflict" ? row.sides : [],
+  );
+}
+
 export function rowHolds(row: DocumentRow, itemId: string | undefined): boolean {
   if (row.kind === "item") return row.item.id === itemId;
   return row.kind === "conflict" && row.sides.some((side) => side.id === itemId);

@@ -25,7 +25,7 @@ export function LibraryBar() {
 
   return (
     <>
-      <Tappable style={styles.search} onPress={() => router.push("/search")}>
+      <Tappable style={styles.search} onPress={() => router.navigate("/search")}>
         <Icon name="search" />
         <Text tone="inkSoft" numberOfLines={1}>
           {t("library.search")}
@@ -44,7 +44,7 @@ export function LibraryBar() {
             label={t(`library.${name}`)}
             onPress={() => {
               setMenuOpen(false);
-              router.push(`/${name}`);
+              router.navigate(`/${name}`);
             }}
           />
         ))}

@@ -7,9 +7,8 @@ import { FREE_SCREENSHOTS } from "../../billing/allowance";
 import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { Text } from "../../components/Text";
-import { countWaiting, readAllowance } from "../../library/overview";
 import { refreshQueries } from "../../session/queryClient";
-import { useRead } from "../../session/useRead";
+import { useAlbumAccess, useAllowance, useWaitingCount } from "../../session/reads";
 import { useWrite } from "../../session/useWrite";
 import { MARGIN } from "../../styles/tokens";
 
@@ -17,9 +16,9 @@ import { MARGIN } from "../../styles/tokens";
 export function LibraryHeader() {
   const { t } = useTranslation();
   const write = useWrite();
-  const allowance = useRead(["allowance"], readAllowance);
-  const waiting = useRead(["waiting"], countWaiting) ?? 0;
-  const access = useRead(["access"], ({ album }) => album.access());
+  const allowance = useAllowance();
+  const waiting = useWaitingCount();
+  const access = useAlbumAccess();
 
   return (
     <View style={styles.header}>
@@ -35,7 +34,7 @@ export function LibraryHeader() {
       </View>
       {allowance?.left === 0 && waiting > 0 && (
         <Notice text={t("library.waiting", { count: waiting })}>
-          <Button label={t("library.unlock")} onPress={() => router.push("/paywall")} />
+          <Button label={t("library.unlock")} onPress={() => router.navigate("/paywall")} />
         </Notice>
       )}
       {access === "limited" && (
@@ -48,7 +47,7 @@ export function LibraryHeader() {
       )}
       {(access === "denied" || access === "undetermined") && (
         <Notice warning text={t("library.noAccess")}>
-          <Button label={t("library.allowAccess")} onPress={() => router.push("/permission")} />
+          <Button label={t("library.allowAccess")} onPress={() => router.navigate("/permission")} />
         </Notice>
       )}
     </View>

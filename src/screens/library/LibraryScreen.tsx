@@ -1,6 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import { View } from "react-native";
-import { StyleSheet } from "react-native-unistyles";
 
 import { Loading } from "../../components/Loading";
 import { Screen } from "../../components/Screen";
@@ -11,8 +9,6 @@ import { LibraryHeader } from "./LibraryHeader";
 import { RunDock } from "./RunDock";
 import { useIntakeReports } from "./useIntakeReports";
 import { useLibraryRows } from "./useLibraryRows";
-
-const DOCK_CLEARANCE = 160;
 
 export function LibraryScreen() {
   const { rows, loadMore } = useLibraryRows();
@@ -29,13 +25,9 @@ export function LibraryScreen() {
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<LibraryHeader />}
         ListEmptyComponent={rows ? <EmptyLibrary /> : <Loading />}
-        ListFooterComponent={<View style={styles.clearance} />}
+        contentContainerStyle={{ paddingBottom: 16 }}
       />
       <RunDock />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create((_theme, runtime) => ({
-  clearance: { height: runtime.insets.bottom + DOCK_CLEARANCE },
-}));

@@ -5,13 +5,14 @@ import { StyleSheet } from "react-native-unistyles";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { JobProgress } from "../../components/JobProgress";
+import { PageFooter } from "../../components/Page";
 import { Text } from "../../components/Text";
 import { useJob } from "../../session/jobs";
 import { dismissRunResult, organize, useRunResult } from "../../session/organize";
 import { useSession } from "../../session/SessionContext";
 import { dismissToast } from "../../session/toasts";
 import { useWrite } from "../../session/useWrite";
-import { MARGIN, radius } from "../../styles/tokens";
+import { radius } from "../../styles/tokens";
 import { describeResult } from "./describeResult";
 
 /** The main button, which becomes the progress bar, with the last run's result above it. */
@@ -29,43 +30,40 @@ export function RunDock() {
   }
 
   return (
-    <View pointerEvents="box-none" style={styles.dock}>
-      {report && !job ? (
-        <View style={styles.report}>
-          <Text variant="detail" role="status" style={styles.grow}>
-            {report}
-          </Text>
-          <IconButton icon="x" label={t("common.close")} onPress={dismissRunResult} />
-        </View>
-      ) : null}
-      {job ? (
-        <JobProgress job={job} />
-      ) : (
-        <View style={styles.buttons}>
-          <Button kind="primary" label={t("run.start")} style={styles.start} onPress={start} />
-          {album.intake && (
-            <Button
-              kind="primary"
-              icon="plus"
-              label={t("library.add")}
-              aria-label={t("library.addImages")}
-              onPress={() => void write(() => album.selectMore())}
-            />
-          )}
-        </View>
-      )}
+    <View style={styles.fade}>
+      <PageFooter>
+        {report && !job ? (
+          <View style={styles.report}>
+            <Text variant="detail" role="status" style={styles.grow}>
+              {report}
+            </Text>
+            <IconButton icon="x" label={t("common.close")} onPress={dismissRunResult} />
+          </View>
+        ) : null}
+        {job ? (
+          <JobProgress job={job} />
+        ) : (
+          <View style={styles.buttons}>
+            <Button kind="primary" label={t("run.start")} style={styles.start} onPress={start} />
+            {album.intake && (
+              <Button
+                kind="primary"
+                icon="plus"
+                label={t("library.add")}
+                aria-label={t("library.addImages")}
+                onPress={() => void write(() => album.selectMore())}
+              />
+            )}
+          </View>
+        )}
+      </PageFooter>
     </View>
   );
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
-  dock: {
-    position: "absolute",
-    left: MARGIN,
-    right: MARGIN,
-    bottom: runtime.insets.bottom + MARGIN,
-    gap: 8,
-  },
+const styles = StyleSheet.create((theme) => ({
+  // The list dissolves into the ground, so that no half-hidden words show between the buttons.
+  fade: { backgroundColor: theme.ground, boxShadow: `0 0 16px 12px ${theme.ground}` },
   report: {
     flexDirection: "row",
     alignItems: "center",
@@ -76,7 +74,6 @@ const styles = StyleSheet.create((theme, runtime) => ({
     borderWidth: 1,
     borderColor: theme.hairline,
     backgroundColor: theme.inset,
-    boxShadow: "0 4px 16px rgba(12, 10, 9, 0.12)",
   },
   buttons: { flexDirection: "row", gap: 8 },
   start: { flex: 1, paddingHorizontal: 8 },

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { AboveKeyboard } from "../../components/AboveKeyboard";
-import { BackButton, goBack } from "../../components/BackButton";
+import { BackButton } from "../../components/BackButton";
 import { Button } from "../../components/Button";
 import { IconButton } from "../../components/IconButton";
 import { Notice } from "../../components/Notice";
@@ -11,8 +11,8 @@ import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
 import { TextField } from "../../components/TextField";
 import { MAX_MEMO_LENGTH } from "../../db/model";
-import { findLiveDocument } from "../../db/repositories/documents";
-import { useRead } from "../../session/useRead";
+import { useLiveDocument } from "../../session/reads";
+import { goBack } from "../../session/routes";
 import { MARGIN } from "../../styles/tokens";
 import { TYPE_SCALE } from "../../styles/typography";
 import { UnsavedGuard } from "./UnsavedGuard";
@@ -22,7 +22,7 @@ export function MemoEditor({ opened }: { opened: OpenedMemo }) {
   const { t } = useTranslation();
   const { text, state, change, remove } = useMemoDraft(opened);
   const { documentId } = opened;
-  const home = useRead(["liveDocument", documentId], ({ db }) => findLiveDocument(db, documentId));
+  const home = useLiveDocument(documentId);
   const unsaved = state === "tooLong" || state === "failed";
 
   return (

@@ -3,9 +3,9 @@ import { type NavigationAction, usePreventRemove } from "expo-router/react-navig
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { goBack } from "../../components/BackButton";
 import { ConfirmDialog } from "../../components/ConfirmDialog";
 import { useHoldPage } from "../../components/useHoldPage";
+import { goBack } from "../../session/routes";
 
 /** Asks before Back, a swipe or closing the tab drops text that could not be saved. */
 export function UnsavedGuard({ active }: { active: boolean }) {

@@ -12,16 +12,16 @@ import { ListRow } from "../../components/ListRow";
 import { Loading } from "../../components/Loading";
 import { Notice } from "../../components/Notice";
 import { Page } from "../../components/Page";
-import { type Allowance, countWaiting, readAllowance } from "../../library/overview";
+import { type Allowance } from "../../library/overview";
+import { useAllowance, useWaitingCount } from "../../session/reads";
 import { useSession } from "../../session/SessionContext";
-import { useRead } from "../../session/useRead";
 import { useCheckout } from "./useCheckout";
 
 export function PaywallScreen() {
   const { t } = useTranslation();
   const { billing } = useSession();
-  const allowance = useRead(["allowance"], readAllowance);
-  const waiting = useRead(["waiting"], countWaiting) ?? 0;
+  const allowance = useAllowance();
+  const waiting = useWaitingCount();
   const products = useQuery({
     queryKey: ["products"],
     queryFn: () => billing.getProducts(),

@@ -3,8 +3,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { BillingError, type BillingErrorCode } from "../../billing/types";
-import { goBack } from "../../components/BackButton";
 import { organize } from "../../session/organize";
+import { goBack } from "../../session/routes";
 import { showToast } from "../../session/toasts";
 import { useWrite } from "../../session/useWrite";
 

@@ -3,7 +3,6 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { goBack } from "../../components/BackButton";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
@@ -11,9 +10,10 @@ import { PageBody, PageFooter, PageTitle } from "../../components/Page";
 import { Screen } from "../../components/Screen";
 import { isGranted } from "../../platform/albumAccess";
 import { refreshQueries } from "../../session/queryClient";
+import { useAlbumAccess } from "../../session/reads";
+import { goBack } from "../../session/routes";
 import { useSession } from "../../session/SessionContext";
 import { showToast } from "../../session/toasts";
-import { useRead } from "../../session/useRead";
 import { useWrite } from "../../session/useWrite";
 import { TOUCH_TARGET } from "../../styles/tokens";
 
@@ -21,7 +21,7 @@ export function PermissionScreen() {
   const { t } = useTranslation();
   const { album } = useSession();
   const write = useWrite();
-  const access = useRead(["access"], () => album.access());
+  const access = useAlbumAccess();
   const done = useIsFocused() && isGranted(access);
 
   useEffect(() => {

@@ -5,13 +5,12 @@ import { FREE_SCREENSHOTS } from "../../billing/allowance";
 import { Card } from "../../components/Card";
 import { ListRow } from "../../components/ListRow";
 import { useDates } from "../../i18n/useDates";
-import { readAllowance } from "../../library/overview";
-import { useRead } from "../../session/useRead";
+import { useAllowance } from "../../session/reads";
 
 export function SubscriptionCard() {
   const { t } = useTranslation();
   const dates = useDates();
-  const allowance = useRead(["allowance"], readAllowance);
+  const allowance = useAllowance();
   if (!allowance) return null;
 
   const { plan, left, expiresAt } = allowance;
@@ -28,7 +27,7 @@ export function SubscriptionCard() {
         label={t(`settings.plan.${plan}`)}
         detail={detail}
         trailingIcon={forSale ? "chevron-right" : undefined}
-        onPress={forSale ? () => router.push("/paywall") : undefined}
+        onPress={forSale ? () => router.navigate("/paywall") : undefined}
       />
     </Card>
   );

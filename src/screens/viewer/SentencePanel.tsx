@@ -33,7 +33,7 @@ export function SentencePanel({ items, selection, beside, onSelect, children }: 
           {item ? (
             <>
               <Text variant="overline" tone="inkFaint">
-                {`${t(`sections.${item.section}`)} · ${items.indexOf(item) + 1}/${items.length}`}
+                {`${t(`sections.${item.section}`)} · ${items.indexOf(item) + 1}\u00A0/\u00A0${items.length}`}
               </Text>
               <Text variant="button" testID="sentence">
                 {item.text}

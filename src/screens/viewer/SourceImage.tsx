@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import type { Screenshot } from "../../db/model";
 import type { Box, Size } from "../../engine/types";
-import { useFileUri } from "../../session/useFileUri";
+import { useFileUri } from "../../session/reads";
 import { ImageStage } from "./ImageStage";
 import { MissingCopy } from "./MissingCopy";
 

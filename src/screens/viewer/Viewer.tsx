@@ -4,13 +4,13 @@ import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { goBack } from "../../components/BackButton";
 import { IconButton } from "../../components/IconButton";
 import { Text } from "../../components/Text";
 import { useKeys } from "../../components/useKeys";
 import type { Screenshot } from "../../db/model";
 import type { Box, Item, Size } from "../../engine/types";
 import { useDates } from "../../i18n/useDates";
+import { goBack } from "../../session/routes";
 import { COLUMN_WIDTH, darkroom, MARGIN, TOUCH_TARGET } from "../../styles/tokens";
 import { itemAt, neighbour, type Selection, type SelectionRequest } from "./selection";
 import { SentencePanel } from "./SentencePanel";

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { Loading } from "../../components/Loading";
 import { NotFoundScreen } from "../../components/NotFoundScreen";
-import { useDocument } from "../../session/useDocument";
+import { useDocumentView } from "../../session/reads";
+import { inRowOrder } from "../document/documentRows";
 import { resolveSelection, type SelectionRequest } from "./selection";
 import { Viewer } from "./Viewer";
 
@@ -13,20 +14,16 @@ type Params = { documentId: string; itemId?: string; screenshotId?: string };
 export function ViewerScreen() {
   const { t } = useTranslation();
   const { documentId, itemId, screenshotId } = useLocalSearchParams<Params>();
-  const view = useDocument(documentId);
+  const view = useDocumentView(documentId);
   const [request, setRequest] = useState<SelectionRequest>({ itemId, screenshotId });
+  const items = inRowOrder(view?.items ?? []);
   if (view === undefined) return <Loading />;
 
-  const selection = view && resolveSelection(view.items, request);
+  const selection = resolveSelection(items, request);
   const screenshot = view?.sources.find(({ id }) => id === selection?.screenshotId);
-  if (!view || !selection || !screenshot) return <NotFoundScreen title={t("viewer.gone")} />;
+  if (!selection || !screenshot) return <NotFoundScreen title={t("viewer.gone")} />;
 
   return (
-    <Viewer
-      items={view.items}
-      selection={selection}
-      screenshot={screenshot}
-      onSelect={setRequest}
-    />
+    <Viewer items={items} selection={selection} screenshot={screenshot} onSelect={setRequest} />
   );
 }

@@ -1,36 +1,38 @@
-// Small screenshots, and the walks through the app that many tests begin with.
+// The walks through the app that many tests begin with.
 import type { Page } from "playwright-core";
 
-import { addImages, button, organize } from "./app";
-import { drawPage } from "./drawnPage";
+import { button, heading, text } from "./locators";
+import type { smallScreenshot } from "./screenshots";
 
-export async function smallScreenshot(name: string, title: string, ...sentences: string[]) {
-  const lines = [
-    { text: title, y: 200, size: 72 },
-    ...sentences.map((text, position) => ({ text, y: 340 + position * 120 })),
-  ];
-  return (await drawPage(name, lines, { height: 900 })).file;
+export const RUN_TIMEOUT = 240_000;
+
+/** Skips to the last panel and answers it. With access granted, that leads to the Library. */
+export async function answerOnboarding(page: Page) {
+  await button(page, /Skip|건너뛰기/).click();
+  await button(page, /Allow photo access|사진 접근 허용/).click();
 }
 
-export const PARADE = "Riverside Lantern Parade";
-export const POTTERY = "Pottery Wheel Workshop";
+export async function finishOnboarding(page: Page) {
+  await answerOnboarding(page);
+  await button(page, /Organize latest 100|최근 100장 정리/).waitFor();
+}
 
-export const parade = () =>
-  smallScreenshot(
-    "parade.png",
-    PARADE,
-    "Everyone meets beside the old bridge.",
-    "The entry fee is $12.",
-  );
-export const pottery = () =>
-  smallScreenshot("pottery.png", POTTERY, "Aprons and clay are provided.");
+export async function addImages(page: Page, files: Parameters<Page["setInputFiles"]>[1]) {
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, /Add screenshots|스크린샷 추가/).click();
+  await (await chooser).setFiles(files);
+  await page.getByText(/screenshots? added|추가했어요/).waitFor();
+}
 
-/** The text in view. Screens below the top one stay in the page, hidden. */
-export const text = (page: Page, words: string | RegExp) =>
-  page.getByText(words).filter({ visible: true });
+export async function runEnded(page: Page) {
+  const progress = page.getByRole("progressbar", { name: /Organizing|정리 중/ });
+  await progress.waitFor();
+  await progress.waitFor({ state: "hidden", timeout: RUN_TIMEOUT });
+}
 
-export const heading = (page: Page, name: string) =>
-  page.getByRole("heading", { name, exact: true });
+export async function organize(page: Page) {
+  await Promise.all([runEnded(page), button(page, /Organize latest 100|최근 100장 정리/).click()]);
+}
 
 export const back = (page: Page) => button(page, "Back").click();
 

@@ -4,15 +4,12 @@ import { isDeepStrictEqual } from "node:util";
 import type { Page } from "playwright-core";
 
 import type { Box } from "../../../src/engine/types";
-import { shown } from "./app";
+import { item, shown } from "./locators";
 
 export async function openDocument(page: Page, title: string | RegExp) {
   await shown(page, "document").filter({ hasText: title }).click();
   await shown(page, "paper").waitFor();
 }
-
-export const item = (page: Page, text: string | RegExp) =>
-  shown(page, "item").filter({ hasText: text });
 
 export async function openSentence(page: Page, text: string | RegExp) {
   await item(page, text).click();

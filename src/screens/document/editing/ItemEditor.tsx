@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
 
 import { type Item, type Section, SECTIONS } from "../../../engine/types";
+import type { DocumentView } from "../../../library/documentView";
 import { reopenConflict } from "../../../library/edit/conflicts";
 import { deleteItem, editItem, MAX_ITEM_LENGTH, moveItem } from "../../../library/edit/items";
 import { isInOpenConflict, sidesOf } from "../../../library/openConflicts";
 import { useSession } from "../../../session/SessionContext";
 import { useUndoable } from "../../../session/useUndoable";
 import { useWrite } from "../../../session/useWrite";
+import { datedSides } from "../datedSides";
 import { type Choice, LiftedMenu } from "./LiftedMenu";
 import { ResolveDialog } from "./ResolveDialog";
 import { TextPrompt } from "./TextPrompt";
@@ -18,13 +20,13 @@ export interface ItemTask {
 }
 
 interface Props {
-  items: Item[];
+  view: DocumentView;
   task: ItemTask;
   onChange: (task: ItemTask | null) => void;
 }
 
 /** An item's long-press menu, and the steps that it leads to. */
-export function ItemEditor({ items, task, onChange }: Props) {
+export function ItemEditor({ view: { items, sources }, task, onChange }: Props) {
   const { t } = useTranslation();
   const session = useSession();
   const write = useWrite();
@@ -34,7 +36,8 @@ export function ItemEditor({ items, task, onChange }: Props) {
   const close = (): void => onChange(null);
   const goTo = (next: ItemTask["step"]) => (): void => onChange({ ...task, step: next });
 
-  if (step === "resolve") return <ResolveDialog sides={sides} onClose={close} />;
+  if (step === "resolve")
+    return <ResolveDialog sides={datedSides(sides, sources)} onClose={close} />;
   if (step === "edit") {
     return (
       <TextPrompt

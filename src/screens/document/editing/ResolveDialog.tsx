@@ -5,11 +5,14 @@ import { ListRow } from "../../../components/ListRow";
 import { Overlay } from "../../../components/Overlay";
 import { Text } from "../../../components/Text";
 import type { Item } from "../../../engine/types";
+import { useDates } from "../../../i18n/useDates";
 import { keepBoth, resolveConflict } from "../../../library/edit/conflicts";
 import { useWrite } from "../../../session/useWrite";
+import type { DatedSide } from "../datedSides";
 
-export function ResolveDialog({ sides, onClose }: { sides: Item[]; onClose: () => void }) {
+export function ResolveDialog({ sides, onClose }: { sides: DatedSide[]; onClose: () => void }) {
   const { t } = useTranslation();
+  const dates = useDates();
   const write = useWrite();
 
   function answer(verdict: typeof resolveConflict, side: Item | undefined): void {
@@ -25,19 +28,20 @@ export function ResolveDialog({ sides, onClose }: { sides: Item[]; onClose: () =
           { label: t("common.cancel"), onPress: onClose },
           {
             label: t(sides.length > 2 ? "editing.keepAll" : "editing.keepBoth"),
-            onPress: () => answer(keepBoth, sides[0]),
+            onPress: () => answer(keepBoth, sides[0]?.item),
           },
         ]}
       >
         <Text variant="detail" tone="inkSoft">
           {t("editing.resolveHint")}
         </Text>
-        {sides.map((side) => (
+        {sides.map(({ item, seenAt, newest }) => (
           <ListRow
-            key={side.id}
+            key={item.id}
             icon="circle"
-            label={side.text}
-            onPress={() => answer(resolveConflict, side)}
+            label={item.text}
+            detail={[dates.day(seenAt), newest && t("document.newer")].filter(Boolean).join(" · ")}
+            onPress={() => answer(resolveConflict, item)}
           />
         ))}
       </DialogCard>

@@ -5,6 +5,7 @@ import { DialogCard } from "../../../components/DialogCard";
 import { Overlay } from "../../../components/Overlay";
 import { Text } from "../../../components/Text";
 import { TextField } from "../../../components/TextField";
+import { useHoldPage } from "../../../components/useHoldPage";
 
 interface Props {
   title: string;
@@ -22,6 +23,7 @@ export function TextPrompt({ title, label, initial, limit, multiline, onSave, on
   const [text, setText] = useState(initial);
   const [problem, setProblem] = useState<string | null>(null);
   const [leaving, setLeaving] = useState(false);
+  useHoldPage(text !== initial, () => setLeaving(true));
 
   function save(): void {
     const trimmed = text.trim();
