@@ -13,6 +13,17 @@ const found = (text) =>
     normalized,
   ]);
 
+test("capitals change no value, but tell a network from grams and a month from a verb", () => {
+  const valuesOf = (text) => findValues(text).map(({ normalized }) => normalized);
+  assert.deepEqual(valuesOf("İ 3 SEPT 2027, 7 PM, 2 KG, Rs 50"), [
+    "2027-09-03",
+    "19:00",
+    "2000 g",
+    "50 INR",
+  ]);
+  assert.deepEqual(["5G", "5g", "3 May", "3 may"].map(valuesOf), [[], ["5 g"], ["--05-03"], []]);
+});
+
 const SPELLINGS = {
   date: {
     "--03-10": [

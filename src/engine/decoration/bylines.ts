@@ -13,7 +13,7 @@ export const HANDLE = /(?:^| )@[\w.@…]+(?: |$)/;
 /** An account's name and a short age: "rainy_spokes · 3d". */
 const ACCOUNT_AND_AGE = /^(?=.*[_.·•])[\w./]+ (?:\S )?\w+$/;
 /** "2m" and "5d" are also a length and a camera. */
-export const DOUBTFUL_AGE = /\d[a-z]{1,2}$/i;
+const DOUBTFUL_AGE = /\d[a-z]{1,2}$/i;
 
 /** "Ravi @ravi · 1d", "스포츠 · 끌올 2시간 전". */
 const isNameAndAge = ({ text, tokens }: Line): boolean =>

@@ -76,11 +76,10 @@ const isTabRow = (row: Row, { screen }: Context): boolean =>
 
 /** "All", and the filters that follow it. */
 function isFilterRow(row: Row): boolean {
-  const [first = "", ...others] = row.flatMap(phrasesOf);
+  if (!isAllFilter(row[0]?.tokens[0]?.text ?? "")) return false;
+  const others = row.flatMap(phrasesOf).slice(1);
   return (
-    others.length >= FEWEST_TABS &&
-    isAllFilter(first) &&
-    others.every((text) => isLabelLike(text) && !/\d/.test(text))
+    others.length >= FEWEST_TABS && others.every((text) => isLabelLike(text) && !/\d/.test(text))
   );
 }
 

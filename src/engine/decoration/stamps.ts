@@ -3,7 +3,7 @@ import { hasValue, namesFact } from "../layout/labels";
 import type { Line, Row } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
 import { authorOf, isSender } from "./authors";
-import { DOUBTFUL_AGE, findCommentHeads, HANDLE, isByline } from "./bylines";
+import { findCommentHeads, HANDLE, isByline } from "./bylines";
 import { type Context, isSmall, mayEndWrap } from "./context";
 import { isControl, isNotice } from "./wording/controls";
 import { isBareCount, isCount } from "./wording/counts";
@@ -16,12 +16,11 @@ import {
   isStamp,
 } from "./wording/times";
 
-/** As a share of the width. */
-const AGE_COLUMN = 0.7;
 /** A chat's stamp is at most this share of the size of the message over it. */
 const STAMP_SIZE = 0.87;
 
 const READ_TICKS = /[ \d][v✓✔]{1,2}$/;
+
 /** In a chat, clocks and counts of unread are small, and a day's divider is centred. */
 function isChatStamp(line: Line, { screen, neighboursOf }: Context): boolean {
   const { text, size } = line;
@@ -51,20 +50,6 @@ function isPostStamp(line: Line, context: Context): boolean {
   return isAge(text) || /\d:\d\d/.test(text) || !above || isNotice(above.text);
 }
 
-/** Small ages down the right edge of a list of posts or chats. */
-function findListedAges(rows: Row[], { screen }: Context): Line[] {
-  const ages = rows
-    .map((row) => row.at(-1) as Line)
-    .filter(
-      (line) =>
-        line.x > AGE_COLUMN * screen.width &&
-        isSmall(line, screen) &&
-        isAge(line.text) &&
-        !DOUBTFUL_AGE.test(line.text),
-    );
-  return ages.length > 1 ? ages : [];
-}
-
 /** Who posted and when. */
 export function findStamps(rows: Row[], context: Context): Line[] {
   const { screen } = context;
@@ -82,5 +67,5 @@ export function findStamps(rows: Row[], context: Context): Line[] {
     const sender = senders.get(line.text);
     return sender && shareLeftEdge(sender, line) ? [line] : [];
   });
-  return [...stamps, ...findCommentHeads(rows, context), ...findListedAges(rows, context)];
+  return [...stamps, ...findCommentHeads(rows, context)];
 }

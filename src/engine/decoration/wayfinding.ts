@@ -13,23 +13,28 @@ import {
   soundsLikeButton,
   startsAtHome,
 } from "./wording/controls";
+import { isLabelLike } from "./wording/phrases";
 
-// How low they stand at most, as shares of the span: breadcrumbs or a search field, and a screen's name.
+// How low they stand at most, as shares of the span. The header has breadcrumbs and a search field.
 const HEADER_DEPTH = 0.6;
 const SCREEN_NAME_DEPTH = 0.45;
 /** Against the body's size. Anything larger is a title. */
 const LARGEST_PROMPT = 1.1;
+
 const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
+/** Without this, "Reply to Sam" may be something to do. */
+const TRAILS_OFF = /^\D*(?:\.\.|…|세요)$/;
 const LINK_ARROW = /^[^<]*\p{L}(?: ?[>›▾▼]| v)$/u;
 
 /** The grey words of an empty field: for a search near the top, or for a comment anywhere. */
 export function isPrompt(line: Line, context: Context): boolean {
-  const { text, size, y, tokens } = line;
-  const { isChat, bodySize, span } = context.screen;
+  const { text, size, y } = line;
+  const { screen } = context;
+  const isInHeader =
+    isHigh(line, screen) || (!screen.isChat && isLabelLike(text) && y < HEADER_DEPTH * screen.span);
   const invites = isSearchPrompt(text)
-    ? (isChat ? isHigh(line, context.screen) : y < HEADER_DEPTH * span) &&
-      size < LARGEST_PROMPT * bodySize
-    : !isChat && tokens.length > 1 && isMessagePrompt(text) && !/\d|[^.][.?]$/.test(text);
+    ? isInHeader && size < LARGEST_PROMPT * screen.bodySize
+    : !screen.isChat && TRAILS_OFF.test(text) && isMessagePrompt(text);
   return invites && siblingsOf(line, context).length === 0;
 }
 
@@ -40,7 +45,8 @@ export function leadsAway(line: Line, context: Context): boolean {
   const isAloneAtTop = isHigh(line, screen) && siblingsOf(line, context).length === 0;
   const crumbs = text.split(/ ?[>›»] ?/);
   const isTrail =
-    BREADCRUMBS.test(text) || (crumbs.length > 1 && isDestination(crumbs.at(-1) ?? ""));
+    BREADCRUMBS.test(text) ||
+    (crumbs.length > 1 && isSmall(line, screen) && isDestination(crumbs.at(-1) ?? ""));
   if ((isTrail && (isSmall(line, screen) || isAloneAtTop)) || startsAtHome(text))
     return line.y < HEADER_DEPTH * screen.span;
   return (

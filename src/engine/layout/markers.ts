@@ -1,6 +1,7 @@
 import * as en from "../lexicon/en/sections";
 import * as ko from "../lexicon/ko/sections";
 import { anyOf } from "../lexicon/wordList";
+import { remember } from "../values/remember";
 import type { Token } from "./model";
 import { partAt, textOf } from "./tokens";
 
@@ -45,7 +46,7 @@ const CIRCLED = [
   { first: "⑴", count: 20 },
 ];
 
-export function markerOf(text: string): Marker | null {
+export const markerOf = remember((text): Marker | null => {
   for (const { first, count } of CIRCLED) {
     const number = text.charCodeAt(0) - first.charCodeAt(0) + 1;
     if (number >= 1 && number <= count) return { kind: "step", length: 1, number };
@@ -56,7 +57,7 @@ export function markerOf(text: string): Marker | null {
   if (bare) return { kind: "bare", length: bare[0].length, number: Number(bare[0]) };
   const bullet = BULLET.exec(text);
   return bullet && { kind: "bullet", length: bullet[0].length };
-}
+});
 
 /** Whether a text begins with a bullet or the sign of a note. */
 export const isBulleted = (text: string): boolean =>

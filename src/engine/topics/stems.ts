@@ -11,8 +11,7 @@ const WORD = /[\p{Script=Latin}\d][\p{Script=Latin}\d'-]{0,40}[가-힣]{0,6}|\p{
 export const isKorean = (word: string): boolean => /[가-힣]/.test(word);
 
 /** Text in the one form that comparisons use. */
-export const fold = (text: string): string =>
-  text.normalize("NFKC").toLowerCase().replace(/[’‘]/g, "'");
+export const fold = remember((text) => text.normalize("NFKC").toLowerCase().replace(/[’‘]/g, "'"));
 
 function englishStem(word: string): string {
   const singular = word.replace(/'s?$/, "").replace(/(?<=\w{2}[^siu])s$|(?<=\w{3}ie)s$/, "");

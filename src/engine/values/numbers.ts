@@ -15,8 +15,8 @@ const NUMBER_WORDS = { ...english.NUMBER_WORDS, ...korean.NUMBER_WORDS };
 
 export const DECIMAL = "(?:\\d{1,3}(?: ?,\\d{3}){1,4}|\\d{1,12})(?:\\.\\d{1,4})?";
 export const FRACTION = `(?:(?:\\d{1,2} )?(?:1/[23468]|2/3|3/[48]|[57]/8)|(?:\\d{1,2} ?)?${GLYPH})`;
-/** 30만, 3만 9천, 1억 2,000만, 1만 500. */
-export const SCALED = `(?:${DECIMAL}${SCALE}{1,2}(?: ?${DECIMAL}${SCALE}{1,2}){0,3}(?: ?${DECIMAL}(?= ?원))?)`;
+/** 30만, 3만 9천, 1억 2,000만, 1만 500. V8 would copy out a group that repeats three times or fewer. */
+export const SCALED = `(?:${DECIMAL}${SCALE}{1,2}(?: ?${DECIMAL}${SCALE}{1,2}){0,4}(?: ?${DECIMAL}(?= ?원))?)`;
 /** 만, 오천, 삼만 오천, 만 5천. */
 export const SPELLED_SCALED = `(?:[${korean.DIGITS}]?${SCALE}){1,4}(?: ?(?:[${korean.DIGITS}\\d][천백]){1,2})?`;
 export const FIGURE = `(?:${FRACTION}|${SCALED}|${DECIMAL})`;

@@ -38,6 +38,7 @@ describe("content that looks like them is kept", () => {
     "a list of lengths": stack(200, ["Pool 25m", "Track 40m", "Rope 60m"]),
     "a sum without its unit": [at(16, 200, "12,000")],
     "points that are a reward": [at(16, 200, "500 points", 12)],
+    "a reminder by itself": [at(16, 260, "Reply to Sam")],
     "a route": [at(16, 100, "서울 > 부산", 12)],
   };
   for (const [name, blocks] of Object.entries(cases)) {

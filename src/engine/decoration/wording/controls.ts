@@ -52,10 +52,10 @@ export const isBarWord = (text: string): boolean =>
   isMessagePrompt(text) ||
   isPager(text);
 
-const isScreenName = patternTest(`^${anyOf(en.screenNames, ko.screenNames)}$`);
+const isLongScreenName = patternTest(`^${anyOf(en.screenNames, ko.screenNames)}$`);
 
 /** Names a kind of screen, and says nothing of what is on it: "Cart", "Recipe details". */
 export const namesScreen = (text: string): boolean =>
-  !/\d/.test(text) && (isDestination(text) || isScreenName(text));
+  !/\d/.test(text) && (isDestination(text) || isLongScreenName(text));
 
 export const isAllFilter = listTest(en.allFilters, ko.allFilters);

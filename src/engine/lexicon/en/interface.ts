@@ -20,7 +20,8 @@ export const controls = wordList(`
   enter passcode, emergency, emergency call, quote this post, copy link to post, retry, try again,
   reset, pause, lap, clear cart, enter promo code, accessibility statement, markup, notify me,
   continue reading, cook mode, table of contents, follow us, subscribe now, most recent,
-  all comments, top fan, forwarded, more options, report spam, add contact, new reminder, replied, boosted, reposted, pinned message
+  all comments, top fan, forwarded, more options, report spam, add contact, new reminder, replied,
+  boosted, reposted, pinned message
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -42,7 +43,8 @@ export const destinations = wordList(`
   going, interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm,
   accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message,
   chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item, article, talk, alarm,
-  notices, announcements, bookmarks, history, products, gallery, dashboard, timer, photo, video, portrait, slo-mo, pano, friends, favorite, hide, flag
+  notices, announcements, bookmarks, products, gallery, dashboard, timer, photo, video, portrait,
+  slo-mo, pano, friends, favorite, hide, flag
 `);
 
 /** Patterns. How a button's label begins. */
@@ -57,9 +59,7 @@ export const buttonOpenings = wordList(`
 `);
 
 /** Patterns. The grey prompts of search fields. */
-export const searchPrompts = wordList(
-  `search .*, (?:type|tap) .* to search, what are you looking for, where to`,
-);
+export const searchPrompts = wordList(`search .*, what are you looking for, where to`);
 
 /** Patterns. The grey prompts of fields for a message or a comment. A caret can hide the M. */
 export const messagePrompts = wordList(`
