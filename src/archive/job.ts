@@ -12,8 +12,6 @@ export interface ArchiveOptions {
 export type Advance = (amount: number) => Promise<void>;
 
 const BUSY_MS = 80;
-/** Left free for the database and the system, beyond what a job writes. */
-const SPARE_BYTES = 50e6;
 
 export function trackProgress(total: number, { signal, onProgress }: ArchiveOptions): Advance {
   let done = 0;
@@ -45,18 +43,4 @@ export function runAlone<T>(
       return job();
     }).then(resolve, reject);
   });
-}
-
-export async function requireSpace({ files }: Services, bytes: number): Promise<void> {
-  if ((await files.freeBytes()) < bytes + SPARE_BYTES) throw new ArchiveError("noSpace");
-}
-
-/** Each platform reports a full disk in its own way, so the disk itself is asked. */
-export async function namingFullDisk<T>(services: Services, write: () => Promise<T>): Promise<T> {
-  try {
-    return await write();
-  } catch (error) {
-    if (!(error instanceof ArchiveError)) await requireSpace(services, 0);
-    throw error;
-  }
 }

@@ -5,7 +5,7 @@ import { inBatches } from "../library/batches";
 import type { Sql } from "../platform/types";
 import { groupBy } from "./groupBy";
 
-const ITEMS_AT_ONCE = 500;
+const ITEMS_AT_ONCE = 200;
 
 export type SourcedDocument = WholeDocument & { sourceIds: string[] };
 

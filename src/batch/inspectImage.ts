@@ -1,7 +1,7 @@
 import { type ImageMeta, imageMeta } from "image-meta";
 
 import type { Size } from "../engine/types";
-import { ScreenshotFailure } from "./types";
+import { ScreenshotFailure } from "./errors";
 
 export const MAX_IMAGE_BYTES = 50_000_000;
 export const MAX_IMAGE_PIXELS = 60_000_000;

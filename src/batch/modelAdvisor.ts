@@ -2,6 +2,7 @@ import { MAX_TITLE_LENGTH } from "../db/model";
 import type { Reading } from "../engine/types";
 import { matchTopic } from "../library/matchTopic";
 import type { Services } from "../library/services";
+import { onOneLine } from "../library/title";
 import type { Organizer, Proposal } from "../platform/types";
 
 const MODEL_TIME_LIMIT = 20_000;
@@ -34,7 +35,7 @@ export async function createAdvisor(
     timeOuts = answer === "timedOut" ? timeOuts + 1 : 0;
     if (typeof answer === "string") return null;
 
-    const title = answer.title.replace(/\s+/g, " ").trim();
+    const title = onOneLine(answer.title);
     if (answer.existing === null) return isSound(title, text) ? { title, documentId: null } : null;
     const chosen = likeliest[answer.existing];
     return chosen ? { title: chosen.title, documentId: chosen.id } : null;

@@ -5,11 +5,12 @@ import { setStatus } from "../db/repositories/screenshots";
 import { StorageError } from "../db/storageError";
 import type { Services } from "../library/services";
 import { claim } from "./claims";
+import { RunHalted, ScreenshotFailure } from "./errors";
 import { fileScreenshot } from "./fileScreenshot";
 import type { Advisor } from "./modelAdvisor";
 import { requireRunning, requireSpace } from "./preconditions";
 import { type ReadResult, readScreenshot } from "./readScreenshot";
-import { type Filed, RunHalted, ScreenshotFailure } from "./types";
+import type { Filed } from "./types";
 
 /** Reading this far ahead keeps every worker busy behind one slow image. Only text is held. */
 const READ_AHEAD_PER_WORKER = 3;

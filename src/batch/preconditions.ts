@@ -1,6 +1,6 @@
 import type { Services } from "../library/services";
 import { isGranted } from "../platform/albumAccess";
-import { RunHalted } from "./types";
+import { RunHalted } from "./errors";
 
 export const MIN_FREE_BYTES = 200_000_000;
 

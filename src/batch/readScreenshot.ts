@@ -4,10 +4,10 @@ import { asStorageError } from "../db/storageError";
 import type { Block } from "../engine/types";
 import { imagePaths } from "../library/imageFiles";
 import type { Services } from "../library/services";
+import { ScreenshotFailure } from "./errors";
 import { inspectImage, uprightSize } from "./inspectImage";
 import { requireAccess, requireSpace } from "./preconditions";
 import { mendCopy } from "./relink";
-import { ScreenshotFailure } from "./types";
 
 export type ReadResult =
   | { kind: "recognized"; copy: ImageCopy; blocks: Block[] }

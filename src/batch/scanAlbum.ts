@@ -3,9 +3,9 @@ import { readAppState, updateAppState } from "../db/repositories/appState";
 import { saveScreenshots } from "../db/repositories/screenshots";
 import type { Services } from "../library/services";
 import type { AlbumAsset, AlbumPage, Sql } from "../platform/types";
+import { RunHalted } from "./errors";
 import { requireAccess, requireRunning } from "./preconditions";
 import { relinkRestored } from "./relink";
-import { RunHalted } from "./types";
 
 export const BATCH_SIZE = 100;
 const LATEST_PAGE_SIZE = 500;

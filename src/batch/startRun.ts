@@ -9,13 +9,13 @@ import { exclusively } from "../library/exclusively";
 import { sweepLooseFiles } from "../library/imageFiles";
 import { countWaiting, readAllowance } from "../library/overview";
 import type { Services } from "../library/services";
+import { RunHalted } from "./errors";
 import { createAdvisor } from "./modelAdvisor";
 import { organizeInOrder } from "./organizeInOrder";
 import { requireAccess } from "./preconditions";
 import { tally } from "./runTally";
 import { BATCH_SIZE, queueLatest, queueNew } from "./scanAlbum";
 import type { Filed, JobOptions, RunOutcome, RunResult, RunScope } from "./types";
-import { RunHalted } from "./types";
 
 /** Organizes screenshots from the album. If a run is going on, this one waits for it to end. */
 export function startRun(

@@ -1,5 +1,3 @@
-import type { FailureCause } from "../db/model";
-
 /**
  * `latest` is the button: the newest 100 not yet organized. `new` is a launch: all taken since the
  * last scan, and all that an earlier run left waiting.
@@ -46,23 +44,3 @@ export interface RunResult {
 export type Filed =
   | { kind: "made" | "addedTo"; documentId: string }
   | { kind: "noText" | "failed" | "alreadyKnown" | "gone" };
-
-/** This screenshot cannot be organized. The run goes on. */
-export class ScreenshotFailure extends Error {
-  readonly failure: FailureCause;
-
-  constructor(failure: FailureCause) {
-    super(failure);
-    this.failure = failure;
-  }
-}
-
-/** The run cannot go on, through no fault of a screenshot. */
-export class RunHalted extends Error {
-  readonly outcome: RunOutcome;
-
-  constructor(outcome: RunOutcome) {
-    super(outcome);
-    this.outcome = outcome;
-  }
-}

@@ -1,6 +1,7 @@
 import type { Screenshot } from "../db/model";
 import { recognizedText } from "../db/repositories/recognitions";
 import { findScreenshot, setReviewed } from "../db/repositories/screenshots";
+import { isInAlbum } from "./isInAlbum";
 import type { Services } from "./services";
 
 export interface SourceView {
@@ -14,9 +15,7 @@ export interface SourceView {
 export async function sourceView({ album, db }: Services, id: string): Promise<SourceView | null> {
   const screenshot = await findScreenshot(db, id);
   if (!screenshot) return null;
-  const { assetId } = screenshot;
-  // Without photo access the album rejects, and the copy must still open.
-  const inAlbum = assetId !== null && (await album.has(assetId).catch(() => false));
+  const inAlbum = await isInAlbum(album, screenshot);
   return { screenshot, inAlbum, text: await recognizedText(db, id) };
 }
 

@@ -55,6 +55,14 @@ test("inspecting tells what a backup holds and what replacing would end", async 
   assert.equal((await inspectBackup(await original, other)).soleCopiesHere, 1);
 });
 
+test("a photo deleted outside the app counts among the copies that replacing would end", async () => {
+  const device = await deviceWith("contest", "recipe");
+  const other = incomingFile(await backUp(await deviceWith("camp")));
+  assert.equal((await inspectBackup(device, other)).soleCopiesHere, 0);
+  device.album.photos.delete("asset-1");
+  assert.equal((await inspectBackup(device, other)).soleCopiesHere, 1);
+});
+
 test("replacing removes what the backup lacks, with its files", async () => {
   const source = await deviceWith("contest", "recipe");
   const device = await livedInDevice();

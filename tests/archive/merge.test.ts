@@ -2,6 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { rebuildIfOutdated } from "../../src/batch/rebuild";
+import { saveRecognitions } from "../../src/db/repositories/recognitions";
+import { allScreenshots } from "../../src/db/repositories/screenshots";
 import { resolveConflict } from "../../src/library/edit/conflicts";
 import { deleteDocument, renameDocument } from "../../src/library/edit/documents";
 import { deleteItem, editItem, moveItem } from "../../src/library/edit/items";
@@ -19,7 +21,8 @@ import {
 } from "../durability/device";
 import { assertNoOrphans, assertWhole, storedLibrary, wording } from "../durability/library";
 import { livedInDevice } from "../durability/livedIn";
-import { SCENE_NAMES } from "../durability/scenes";
+import { SCENE_NAMES, SCENES } from "../durability/scenes";
+import { layOut } from "../support/layOut";
 
 /** Also proves, for every case, that the result is whole and that a second merge adds nothing. */
 async function merge(from, into) {
@@ -175,4 +178,15 @@ test("documents that an older engine made are rebuilt at the next launch", async
   await rebuildIfOutdated(ours);
   await merge(theirs, ours);
   assert.equal((await rebuildIfOutdated(ours)).rebuilt, 1);
+});
+
+test("a screenshot in which older rules found no text is filed at the next launch", async () => {
+  const [theirs, ours] = [await deviceWith("blank"), await deviceWith()];
+  const [{ id }] = await allScreenshots(theirs.db);
+  const { blocks } = layOut(SCENES.camp);
+  await saveRecognitions(theirs.db, [{ screenshotId: id, text: "", blocks }]);
+  await rebuildIfOutdated(ours);
+  await merge(theirs, ours);
+  await rebuildIfOutdated(ours);
+  assert.equal((await documentOf(ours, "blank")).document.title, "Pinewood Summer Camp");
 });

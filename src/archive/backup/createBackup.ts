@@ -1,7 +1,8 @@
 import { updateAppState } from "../../db/repositories/appState";
 import type { Services } from "../../library/services";
 import type { OutgoingFile } from "../../platform/types";
-import { type ArchiveOptions, namingFullDisk, requireSpace, runAlone, trackProgress } from "../job";
+import { namingFullDisk, requireSpace } from "../freeSpace";
+import { type ArchiveOptions, runAlone, trackProgress } from "../job";
 import { localDay } from "../localTime";
 import { shareFile } from "../shareFile";
 import { BackupWriter } from "./BackupWriter";

@@ -10,7 +10,9 @@ import { readDocuments } from "../readDocuments";
 import type { BackupWriter } from "./BackupWriter";
 import { extensionOf, type ReadScreenshot } from "./screenshotsToBackUp";
 
-const SCREENSHOTS_PER_FILE = 50;
+// About 100 KB a file. Larger ones outlive a young collection, and pile up as garbage.
+const SCREENSHOTS_PER_FILE = 12;
+const PROFILES_PER_FILE = 60;
 const MEMOS_PER_FILE = 500;
 
 /** Advances by one for each screenshot. */
@@ -29,8 +31,18 @@ export async function writeRecords(
       return { ...screenshot, image: { ...copy, extension: extensionOf(copy) }, text, blocks };
     });
     await writer.addRecords("screenshots", records);
-    await writer.addRecords("topics", await storedProfiles(sql, ids));
     await advance(batch.length / 2);
+  }
+
+  for (const batch of inBatches(screenshots, PROFILES_PER_FILE)) {
+    await writer.addRecords(
+      "topics",
+      await storedProfiles(
+        sql,
+        batch.map(({ id }) => id),
+      ),
+    );
+    await advance(0);
   }
 
   for await (const batch of readDocuments(sql, await allDocuments(sql))) {

@@ -1,4 +1,5 @@
 import type { Screenshot } from "../../db/model";
+import { queueForRebuild } from "../../db/repositories/rebuildQueue";
 import { saveRecognitions } from "../../db/repositories/recognitions";
 import { saveScreenshots, setReviewed } from "../../db/repositories/screenshots";
 import type { ScreenshotRecord } from "../backupFormat";
@@ -30,6 +31,12 @@ export async function mergeScreenshots(
   for (const { id, status, capturedAt } of screenshots) {
     if (status !== "noText") unindexed.set(id, capturedAt);
   }
+  // Older rules may have found no text where today's would, so the next launch reads these again.
+  const withoutText = screenshots.filter(({ status }) => status === "noText");
+  await queueForRebuild(
+    sql,
+    withoutText.map(({ id }) => id),
+  );
 }
 
 function toScreenshot(

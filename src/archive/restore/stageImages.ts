@@ -4,7 +4,8 @@ import { allEnded, inFileBatches } from "../../library/batches";
 import { imagePaths, isCopyIntact } from "../../library/imageFiles";
 import type { Services } from "../../library/services";
 import { totalSize } from "../backupFormat";
-import { type Advance, requireSpace } from "../job";
+import { requireSpace } from "../freeSpace";
+import type { Advance } from "../job";
 import type { BackupReader } from "./BackupReader";
 import { type BackupImage, filesOf } from "./readCatalogue";
 

@@ -1,7 +1,7 @@
 // The screenshots that a rebuild has yet to read again, kept so that it can resume.
 
 import type { Sql } from "../../platform/types";
-import { select } from "../statements";
+import { select, upsert } from "../statements";
 
 /** Oldest first. Those without text come last, once all the topics they might join are indexed. */
 export async function queueAllRecognized(sql: Sql): Promise<void> {
@@ -10,6 +10,14 @@ export async function queueAllRecognized(sql: Sql): Promise<void> {
     `INSERT INTO rebuild_queue (screenshot_id)
      SELECT id FROM screenshots WHERE id IN (SELECT screenshot_id FROM recognitions)
      ORDER BY status = 'noText', captured_at, file_name, id`,
+  );
+}
+
+export function queueForRebuild(sql: Sql, screenshotIds: string[]): Promise<void> {
+  return upsert(
+    sql,
+    "rebuild_queue",
+    screenshotIds.map((id) => ({ screenshot_id: id })),
   );
 }
 
