@@ -143,9 +143,12 @@ test("the Document", async (t) => {
   );
 
   await t.test("a double tap opens one Source Viewer", async () => {
+    const screens = page.locator("[role=main]");
+    const before = await screens.count();
     await item(page, "drones").evaluate((row) => (row.click(), row.click()));
+    await viewerAtRest(page);
+    assert.equal(await screens.count(), before + 1);
     await button(page, "Close").click();
-    await item(page, "drones").waitFor();
   });
 
   await t.test("an item moves to another section, and its deletion can be undone", async () => {

@@ -92,7 +92,7 @@ test("check 7: a subscriber's new screenshot joins its document on the next laun
     await smallScreenshot("later.png", PARADE, "Bring a warm coat for the evening."),
   ]);
   await page.reload();
-  await text(page, "1 document added to").waitFor({ timeout: RUN_TIMEOUT });
+  await text(page, "1 document updated").waitFor({ timeout: RUN_TIMEOUT });
   assert.equal(await shown(page, "document").count(), 1);
   await openDocument(page, PARADE);
   await item(page, "old bridge").waitFor();
