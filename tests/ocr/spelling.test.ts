@@ -4,8 +4,8 @@ import { test } from "node:test";
 import fc from "fast-check";
 
 import { settleWord } from "../../src/platform/ocr/lookalikes";
-import { NO_FINAL } from "../../src/platform/ocr/model";
 import { spell } from "../../src/platform/ocr/spelling";
+import { NO_FINAL } from "../../src/platform/ocr/traineddata";
 
 const step = (chances) => Object.entries(chances).map(([letter, chance]) => ({ letter, chance }));
 const BLANK = step({ "": 1 });

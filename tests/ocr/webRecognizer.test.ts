@@ -29,7 +29,7 @@ before(async () => {
     globalName: "subject",
   });
   await writeFile(join(folder, "index.html"), '<script src="page.js"></script>');
-  const serve = sirv(folder);
+  const serve = sirv(folder, { maxAge: 0 });
   server = createServer((request, response) =>
     missing && request.url.endsWith(missing)
       ? response.writeHead(404).end()
@@ -83,7 +83,7 @@ test("rejects an image that is cut short", async (t) => {
 
 test("rejects while any of its files is missing, and recovers afterwards", async (t) => {
   const { read } = await open(t);
-  for (missing of ["worker.js", "lstm.js", ".wasm", "kor.model"])
+  for (missing of ["worker.js", ".wasm", "kor.model"])
     await assert.rejects(read(png), undefined, missing);
   missing = null;
   assert.deepEqual(await read(png), LINES);

@@ -6,7 +6,7 @@ import path from "node:path";
 import { expo, PROJECT_ROOT } from "./expoCli";
 
 const NOT_FOR_PHONES =
-  /tesseract|sqlite-wasm|node_modules\/sharp\/|^\/?(src\/platform\/(web|node|ocr)|tests|tools)\//;
+  /tesseract|onnx|sqlite-wasm|node_modules\/sharp\/|^\/?(src\/platform\/(web|node|ocr)|tests|tools)\//;
 /** It needs the VIBRATE permission there, so it is not linked, and would throw on import. */
 const NOT_FOR_ANDROID = /react-native-pulsar/;
 const PHONE_ENTRY = /^\/?src\/platform\/openPlatform\.ts$/;

@@ -3,10 +3,13 @@ import { join } from "node:path";
 
 import { build } from "esbuild";
 
-import { modelPath } from "../../src/platform/node/tesseractAssets";
-import { CORES, LANGUAGES } from "../../src/platform/ocr/tesseract";
+import { languageDataPath } from "../../src/platform/node/languageData";
+import { LANGUAGES } from "../../src/platform/ocr/languages";
 
-/** Puts the recognizer's worker, WebAssembly cores and language data under `outDir/ocr/`. */
+/** The runtime looks for this beside the worker. */
+const RUNTIME = "ort-wasm-simd-threaded.wasm";
+
+/** Puts the recognizer's worker, its WebAssembly and the language data under `outDir/ocr/`. */
 export async function writeOcrAssets(outDir: string): Promise<void> {
   const folder = join(outDir, "ocr");
   await build({
@@ -14,15 +17,16 @@ export async function writeOcrAssets(outDir: string): Promise<void> {
     outfile: join(folder, "worker.js"),
     bundle: true,
     minify: true,
+    format: "esm",
     target: "es2022",
+    // The build for the CPU alone, which is half the size.
+    alias: { "onnxruntime-web": "onnxruntime-web/wasm" },
   });
   await Promise.all([
-    ...CORES.flatMap((core) => [`${core}.js`, `${core}.wasm`]).map((name) =>
-      copyFile(require.resolve(`tesseract.js-core/${name}`), join(folder, name)),
-    ),
+    copyFile(require.resolve(`onnxruntime-web/${RUNTIME}`), join(folder, RUNTIME)),
     // Not named .gz, which some servers would send with an encoding that unpacks it on the way.
     ...LANGUAGES.map((language) =>
-      copyFile(modelPath(language), join(folder, `${language}.model`)),
+      copyFile(languageDataPath(language), join(folder, `${language}.model`)),
     ),
   ]);
 }

@@ -1,20 +1,21 @@
+import { readFile } from "node:fs/promises";
 import { parentPort } from "node:worker_threads";
 
 import { expose } from "comlink";
 import nodeEndpoint from "comlink/dist/umd/node-adapter";
 
+import { startNetworks } from "../ocr/networks";
 import type { ImageReader } from "../ocr/pool";
 import { readImage } from "../ocr/readImage";
-import { startTesseract } from "../ocr/tesseract";
 import { decode } from "./decode";
-import { installedAssets } from "./tesseractAssets";
+import { languageDataPath } from "./languageData";
 
-const starting = startTesseract(installedAssets);
+const starting = startNetworks((language) => readFile(languageDataPath(language)));
 
 const reader: ImageReader = {
   async read(bytes) {
-    const tesseract = await starting;
-    return readImage(await decode(bytes), tesseract);
+    const networks = await starting;
+    return readImage(await decode(bytes), networks);
   },
 };
 

@@ -4,8 +4,8 @@ import { onBand } from "./block";
 import { guess } from "./guesses";
 import { fillOf, type Ink } from "./ink";
 import { isInverse, type Mark } from "./mark";
+import type { Networks } from "./networks";
 import { mean } from "./statistics";
-import type { Tesseract } from "./tesseract";
 
 const RINGED_ONE = 0x2460;
 const LAST_RINGED = 20;
@@ -18,7 +18,11 @@ const ATTEMPTS = [
 ] as const;
 
 /** The number that a short line shows alone, as on a step's badge, or null if it shows none. */
-export function readNumber(tesseract: Tesseract, ink: Ink, isOnBadge: boolean): Block | null {
+export async function readNumber(
+  networks: Networks,
+  ink: Ink,
+  isOnBadge: boolean,
+): Promise<Block | null> {
   const { cells } = ink;
   const box = enclose(cells);
   const { w, h } = box;
@@ -34,7 +38,7 @@ export function readNumber(tesseract: Tesseract, ink: Ink, isOnBadge: boolean): 
     return isOnBadge && w < 0.3 * h ? found("1", 0.6) : null;
 
   for (const attempt of ATTEMPTS) {
-    const guesses = guess(tesseract, ink, cells, { ...attempt, band });
+    const guesses = await guess(networks, ink, cells, { ...attempt, band });
     const text = guesses.map((character) => character.text).join("");
     const confidence = mean(guesses.map(({ chance }) => chance));
     if (confidence < 0.7 || text.length !== cells.length) continue;

@@ -1,7 +1,7 @@
 import { bottom, centerY } from "../../engine/geometry";
 import type { Box, Word } from "../../engine/types";
+import type { Language } from "./languages";
 import { median, quantile } from "./statistics";
-import type { Language } from "./tesseract";
 
 /** The rows from the top of a line's capitals to its baseline. */
 export interface Band {

@@ -1,9 +1,10 @@
 import { overlapX, overlapY } from "../../engine/geometry";
 import type { Block, Box } from "../../engine/types";
-import { type Bitmap, createBitmap } from "./bitmap";
+import type { Bitmap } from "./bitmap";
 import { type Line, strokesOf } from "./line";
 import { findLines } from "./lines";
 import { findMarks } from "./marks";
+import { scratch } from "./scratch";
 
 /** Darker shades than this are taken for the photo. */
 const OFF_WHITE = 205;
@@ -12,17 +13,19 @@ const PROBE = 8;
 /** The confidence that a caption needs, and that a line needs to stand against one. */
 const CLEAR = 0.75;
 
+const whiteMemory = scratch(Uint8Array);
+
 /**
  * Adds the white text on photos, whose edges run into the photo's own. It is looked for again in an
  * image of the lightest shades alone. `read` reads lines of that image.
  */
-export function withCaptions(
+export async function withCaptions(
   blocks: Block[],
   grey: Bitmap,
-  read: (lines: Line[], image: Bitmap) => Block[],
-): Block[] {
+  read: (lines: Line[], image: Bitmap) => Promise<Block[]>,
+): Promise<Block[]> {
   if (!holdsPhoto(grey)) return blocks;
-  const whites = createBitmap(grey.width, grey.height);
+  const whites = { ...grey, data: whiteMemory(grey.data.length) };
   keepWhites(grey.data, whites.data);
 
   const clear = blocks.filter(({ confidence }) => confidence >= CLEAR);
@@ -32,7 +35,7 @@ export function withCaptions(
       strokesOf(line) > 6 &&
       !clear.some((block) => shareIn(block, line) > 0.6),
   );
-  const captions = read(lines, whites).filter(({ confidence }) => confidence >= CLEAR);
+  const captions = (await read(lines, whites)).filter(({ confidence }) => confidence >= CLEAR);
   return [
     ...blocks.filter((block) => !captions.some((caption) => shareIn(caption, block) > 0.5)),
     ...captions,

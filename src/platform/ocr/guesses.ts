@@ -1,12 +1,14 @@
 import { right } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
 import type { Band } from "./band";
+import { STEP_WIDTH } from "./graph";
 import type { Ink } from "./ink";
+import { INPUT_HEIGHTS, type Language } from "./languages";
 import { plainForm } from "./lookalikes";
+import type { Networks } from "./networks";
 import { drawScaled } from "./resample";
 import { isSyllable } from "./shapes";
 import { spell } from "./spelling";
-import type { Language, Tesseract } from "./tesseract";
 
 /** One recognized character. */
 export interface Guess {
@@ -19,15 +21,14 @@ export interface Guess {
 }
 
 /**
- * In pixels of each model's input: its height, the height and the middle of the band at which it
+ * In pixels of each model's input: the height and the middle of the band at which it
  * reads screen text best, and the margin before a line. English sees a quote in a wider margin.
  */
 const INPUTS = {
-  kor: { height: 48, band: 20.5, middle: 23, margin: 8 },
-  eng: { height: 36, band: 19.5, middle: 17.2, margin: 4 },
+  kor: { band: 20.5, middle: 23, margin: 8 },
+  eng: { band: 19.5, middle: 17.2, margin: 4 },
 };
-const END_MARGIN = 8;
-const STEP_WIDTH = 3;
+const END_MARGIN = 5;
 /** In band heights: how far ahead of a syllable's middle the model spells it. */
 const SYLLABLE_LEAD = 0.28;
 
@@ -40,14 +41,15 @@ export interface Attempt {
 }
 
 /** Reads some neighbouring cells of a line with one model. */
-export function guess(
-  tesseract: Tesseract,
+export async function guess(
+  networks: Networks,
   ink: Ink,
   cells: readonly Box[],
   attempt: Attempt,
-): Guess[] {
+): Promise<Guess[]> {
   const { language, band, zoom = 1, stretch = 1 } = attempt;
   const input = INPUTS[language];
+  const height = INPUT_HEIGHTS[language];
   const scaleY = (input.band * zoom) / band.height;
   const scaleX = scaleY * stretch;
   const [left, end] = [cells[0]!.x, right(cells.at(-1)!)];
@@ -57,17 +59,17 @@ export function guess(
     x: start - ink.x,
     y: band.top + band.height / 2 - input.middle / scaleY - ink.y,
     w: width / scaleX,
-    h: input.height / scaleY,
+    h: height / scaleY,
   };
   const image = drawScaled(
     ink.coverage,
     view,
     Math.max(left - ink.x - 1, 0),
     Math.min(end - ink.x + 1, ink.w),
-    { width, height: input.height },
+    { width, height },
   );
 
-  const spelled = spell(tesseract(language, image));
+  const spelled = spell(await networks(language, image));
   return spelled.flatMap(({ text, first, last, chance }, at) =>
     text === " "
       ? []

@@ -5,6 +5,7 @@ import { choose, soundness, trustIn } from "./choice";
 import { type Ink, joinTouching } from "./ink";
 import {
   confirm,
+  gather,
   isInDoubt,
   look,
   settle,
@@ -13,9 +14,9 @@ import {
   within,
   wordStretches,
 } from "./looks";
+import type { Networks } from "./networks";
 import type { Glyph, Stretch } from "./placement";
 import { isSyllable } from "./shapes";
-import type { Tesseract } from "./tesseract";
 
 /** What is left of the chance of a digit or a sign where the English model sees a letter. */
 const DISPUTED = 0.5;
@@ -24,26 +25,33 @@ const DISPUTED = 0.5;
  * Completes the Korean model's reading of a line. That model has no Latin letters and reads them as
  * digits with full confidence (300g as 3009), so all but the sure syllables go to the English one too.
  */
-export function finishKorean(tesseract: Tesseract, ink: Ink, first: Transcript): Transcript {
+export async function finishKorean(
+  networks: Networks,
+  ink: Ink,
+  first: Transcript,
+): Promise<Transcript> {
   const { band } = first;
-  const korean = wordStretches(ink, band).flatMap((word) => {
-    const reading = atOwnSize(tesseract, ink, word, { glyphs: within(first.glyphs, word), band });
+  const korean = await gather(wordStretches(ink, band), async (word) => {
+    const reading = await atOwnSize(networks, ink, word, {
+      glyphs: within(first.glyphs, word),
+      band,
+    });
     return reading.glyphs.some(isUnsureSyllable)
-      ? confirm(tesseract, ink, word, reading, "kor")
+      ? confirm(networks, ink, word, reading, "kor")
       : reading.glyphs;
   });
 
   const chosen = choose(korean, ink.slices.length);
-  const latin = betweenSyllables(chosen, ink).flatMap((stretch) => {
+  const latin = await gather(betweenSyllables(chosen, ink), async (stretch) => {
     const glyphs = within(chosen, stretch);
     const isPunctuation = !glyphs.some(({ text }) => /[\dㄱ-ㅣ가-힣]/.test(text));
     if (isPunctuation && !isInDoubt({ glyphs, band }, ink, stretch)) return [];
-    const english = look(tesseract, ink, stretch, {
+    const english = await look(networks, ink, stretch, {
       language: "eng",
       band: bandOfDigits(glyphs, ink.slices.slice(stretch.from, stretch.to), band),
     });
     const isJunk = soundness(english.glyphs, stretch.to - stretch.from) < 0.3;
-    return isJunk ? [] : confirm(tesseract, ink, stretch, english, "eng");
+    return isJunk ? [] : confirm(networks, ink, stretch, english, "eng");
   });
 
   const letters = latin.filter(
@@ -58,7 +66,12 @@ export function finishKorean(tesseract: Tesseract, ink: Ink, first: Transcript):
 }
 
 /** Reads a word again if it is set larger or smaller than the rest of its line, as a price often is. */
-function atOwnSize(tesseract: Tesseract, ink: Ink, word: Stretch, reading: Transcript): Transcript {
+async function atOwnSize(
+  networks: Networks,
+  ink: Ink,
+  word: Stretch,
+  reading: Transcript,
+): Promise<Transcript> {
   const soundnessOf = ({ glyphs }: Transcript): number => soundness(glyphs, word.to - word.from);
   const slices = ink.slices.slice(word.from, word.to);
   if (
@@ -69,7 +82,7 @@ function atOwnSize(tesseract: Tesseract, ink: Ink, word: Stretch, reading: Trans
     return reading;
   const hasHangul = reading.glyphs.some(({ text }) => isSyllable(text));
   const band = bandOf(joinTouching(slices), hasHangul ? "kor" : "eng");
-  const again = look(tesseract, ink, word, { language: "kor", band }, false);
+  const again = await look(networks, ink, word, { language: "kor", band }, false);
   const isOtherSize = distanceBetween(again.band, reading.band) > 0.15 * reading.band.height;
   // Without a final consonant to show its height, a small "syllable" is Latin letters: AI, not 시.
   const isPlausible =

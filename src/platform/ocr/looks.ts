@@ -3,11 +3,12 @@ import { type Band, bandOf, bandUnder } from "./band";
 import { choose, soundness, trustIn, vote } from "./choice";
 import { type Attempt, guess } from "./guesses";
 import type { Ink } from "./ink";
+import type { Language } from "./languages";
 import { refit } from "./lookalikes";
+import type { Networks } from "./networks";
 import { type Glyph, place, type Stretch } from "./placement";
 import { best } from "./statistics";
 import { clearOf, findSymbols } from "./symbols";
-import type { Language, Tesseract } from "./tesseract";
 
 /** The characters read in a line, or in a stretch of it. */
 export interface Transcript {
@@ -46,6 +47,16 @@ export function wordStretches({ slices }: Ink, band: Band): Stretch[] {
   return starts.map((from, at) => ({ from, to: starts[at + 1] ?? slices.length }));
 }
 
+/** The glyphs that `read` finds in some stretches, one after another. */
+export async function gather(
+  stretches: readonly Stretch[],
+  read: (stretch: Stretch) => Promise<Glyph[]>,
+): Promise<Glyph[]> {
+  const glyphs: Glyph[] = [];
+  for (const stretch of stretches) glyphs.push(...(await read(stretch)));
+  return glyphs;
+}
+
 /** Whether any ink of a stretch, punctuation aside, lacks a sure glyph. */
 export function isInDoubt({ glyphs, band }: Transcript, ink: Ink, { from, to }: Stretch): boolean {
   const sure = glyphs.filter((glyph) => trustIn(glyph) > SURE || glyph.h < 0.5 * band.height);
@@ -56,15 +67,15 @@ export function isInDoubt({ glyphs, band }: Transcript, ink: Ink, { from, to }: 
 }
 
 /** Reads a stretch with one model. A band that was only supposed is corrected by what is read. */
-export function look(
-  tesseract: Tesseract,
+export async function look(
+  networks: Networks,
   ink: Ink,
   stretch: Stretch,
   attempt: Attempt,
   isBandKnown = stretch.to - stretch.from < ink.slices.length,
-): Transcript {
+): Promise<Transcript> {
   const slices = ink.slices.slice(stretch.from, stretch.to);
-  const guesses = guess(tesseract, ink, slices, attempt);
+  const guesses = await guess(networks, ink, slices, attempt);
   const placed = place(guesses, ink.slices, stretch, attempt.band);
   const band = isBandKnown ? attempt.band : bandUnder(placed, attempt.band);
   const glyphs = band === attempt.band ? placed : place(guesses, ink.slices, stretch, band);
@@ -72,13 +83,17 @@ export function look(
 }
 
 /** Reads a whole line with one model, and again if its size was badly misjudged. */
-export function firstLook(tesseract: Tesseract, ink: Ink, language: Language): Transcript {
+export async function firstLook(
+  networks: Networks,
+  ink: Ink,
+  language: Language,
+): Promise<Transcript> {
   const whole = { from: 0, to: ink.slices.length };
   const supposed = bandOf(ink.cells, language);
-  const looks = [look(tesseract, ink, whole, { language, band: supposed })];
+  const looks = [await look(networks, ink, whole, { language, band: supposed })];
   const { band } = looks[0]!;
   if (Math.abs(band.height / supposed.height - 1) > 0.25 && qualityOf(looks[0]!, ink) < 0.97) {
-    looks.push(look(tesseract, ink, whole, { language, band }));
+    looks.push(await look(networks, ink, whole, { language, band }));
   }
   const chosen = soundest(looks, ink);
   // Syllables keep all their ink for now, as their share of it decides the language.
@@ -86,24 +101,28 @@ export function firstLook(tesseract: Tesseract, ink: Ink, language: Language): T
   return { band: chosen.band, glyphs: choose(proposed, ink.slices.length) };
 }
 
+const textOf = (glyphs: readonly Glyph[]): string => glyphs.map(({ text }) => text).join("");
+
+/** What the English model makes of an icon, which no second look improves. */
+const isGibberish = (glyphs: readonly Glyph[], { from, to }: Stretch): boolean =>
+  soundness(glyphs, to - from) < 0.55 || !/[A-Za-z\d]/.test(textOf(glyphs));
+
 /** The glyphs of a stretch, or where they are in doubt, the vote of up to three readings. */
-export function confirm(
-  tesseract: Tesseract,
+export async function confirm(
+  networks: Networks,
   ink: Ink,
   stretch: Stretch,
   first: Transcript,
   language: Language,
-): Glyph[] {
+): Promise<Glyph[]> {
   const { band } = first;
   const glyphs = within(first.glyphs, stretch);
   if (!isInDoubt({ glyphs, band }, ink, stretch)) return glyphs;
-  // No second look makes sense of an icon.
-  if (language === "eng" && soundness(glyphs, stretch.to - stretch.from) < 0.4) return glyphs;
+  if (language === "eng" && isGibberish(glyphs, stretch)) return glyphs;
 
-  const textOf = (reading: Glyph[]): string => reading.map(({ text }) => text).join("");
   const readings = [glyphs];
   for (const size of SECOND_LOOKS[language]) {
-    const again = look(tesseract, ink, stretch, { language, band, ...size }).glyphs;
+    const { glyphs: again } = await look(networks, ink, stretch, { language, band, ...size });
     readings.push(again);
     if (textOf(again) === textOf(glyphs)) break;
   }

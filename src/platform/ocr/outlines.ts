@@ -1,6 +1,7 @@
 import type { Box } from "../../engine/types";
 import { type Bitmap, createBitmap } from "./bitmap";
 import { Unions } from "./clusters";
+import { scratch } from "./scratch";
 
 /** A connected run of edges: around a letter, an icon or a bubble, dark or light alike. */
 export interface Outline extends Box {
@@ -18,11 +19,15 @@ const FAINTEST_EDGE = 12;
 /** An edge counts from this share of the strongest near it, which frees text from JPEG ripples and photos. */
 const EDGE_SHARE = 0.3;
 
+const labelMemory = scratch(Int32Array);
+const edgeMemory = scratch(Uint8Array);
+
+/** The labels last until the next call. */
 export function traceOutlines(grey: Bitmap): Outlines {
   const { width, height } = grey;
   const { edges, peaks } = measureEdges(grey);
   const thresholds = new Uint8Array(peaks.width);
-  const labels = new Int32Array(width * height);
+  const labels = labelMemory(width * height);
   const unions = new Unions();
   // Each run of edge pixels as its row, start and end. Run 0 stands for no outline.
   const runs = [0, 0, 0];
@@ -72,7 +77,7 @@ export function traceOutlines(grey: Bitmap): Outlines {
 /** How sharply each pixel differs from the next to its right or below, and each tile's sharpest. */
 function measureEdges({ width, height, data }: Bitmap): { edges: Uint8Array; peaks: Bitmap } {
   const words = new DataView(data.buffer, data.byteOffset, data.byteLength);
-  const edges = new Uint8Array(width * height);
+  const edges = edgeMemory(width * height);
   const peaks = createBitmap(Math.ceil(width / TILE), Math.ceil(height / TILE));
   for (let y = 0; y < height - 1; y++) {
     const tiles = (y >> 2) * peaks.width;

@@ -79,14 +79,22 @@ function hollowSign({ w, h }: Box, isInked: Figure): string | null {
 }
 
 /** A row of a sign that is `w` pixels wide, with # for ink. */
-const rowOf = (w: number, y: number, isInked: Figure): string =>
-  Array.from({ length: w }, (_, x) => (isInked((2 * x + 1) / w - 1, y) ? "#" : " ")).join("");
+function rowOf(w: number, y: number, isInked: Figure): string {
+  let row = "";
+  for (let x = 0; x < w; x++) row += isInked((2 * x + 1) / w - 1, y) ? "#" : " ";
+  return row;
+}
 
 /** Two bars across the top half, and a leg down to the right. The models read it as a sure 3. */
 function isRupeeSign({ w, h }: Box, isInked: Figure): boolean {
-  const rows = Array.from({ length: h }, (_, y) => rowOf(w, (2 * y + 1) / h - 1, isInked));
-  const bars = rows.map((row) => (/^ {0,2}#+ {0,2}$/.test(row) ? "=" : " ")).join("");
+  const rowAt = (y: number): string => rowOf(w, (2 * y + 1) / h - 1, isInked);
   const isOpenAtLeft = (row: string): boolean => /^ +#+ *$/.test(row) && row.indexOf("#") > 0.3 * w;
+  const isBar = (row: string): boolean => /^ {0,2}#+ {0,2}$/.test(row);
+  // Nearly every letter fails here, before all its rows are drawn.
+  if (!isOpenAtLeft(rowAt(h - 1)) || !(isBar(rowAt(0)) || isBar(rowAt(1)))) return false;
+
+  const rows = Array.from({ length: h }, (_, y) => rowAt(y));
+  const bars = rows.map((row) => (isBar(row) ? "=" : " ")).join("");
   return (
     /^ ?=+ +=+ /.test(bars.slice(0, 0.5 * h)) &&
     rows.slice(0, 0.3 * h).some(isOpenAtLeft) &&

@@ -1,5 +1,5 @@
-import { NO_FINAL } from "./model";
-import type { Step } from "./tesseract";
+import type { Step } from "./networks";
+import { NO_FINAL } from "./traineddata";
 
 /** One character, with the first and last step at which the model saw it. */
 export interface Spelled {
@@ -30,7 +30,7 @@ interface Candidate {
 }
 
 const BEAM_WIDTH = 6;
-/** Tesseract omits chances under a hundredth. */
+/** A step omits chances under a hundredth. */
 const UNLISTED_BLANK = 0.002;
 const BROKEN_SYLLABLE = 0.02;
 const UNUSED_SYLLABLE = 0.05;

@@ -4,7 +4,7 @@ export const mean = (values: readonly number[]): number => sum(values) / values.
 
 /** The value below which `share` of the values lie. There must be at least one. */
 export const quantile = (values: readonly number[], share: number): number =>
-  new Float64Array(values).sort()[Math.round(share * (values.length - 1))]!;
+  new Float64Array(values).sort()[Math.trunc(share * (values.length - 1) + 0.5)]!;
 
 export const median = (values: readonly number[]): number => quantile(values, 0.5);
 

@@ -2,9 +2,11 @@ import { enclose } from "../../engine/geometry";
 import { soundness, trustIn } from "./choice";
 import type { Ink } from "./ink";
 import { finishKorean } from "./korean";
+import type { Language } from "./languages";
 import {
   confirm,
   firstLook,
+  gather,
   qualityOf,
   settle,
   soundest,
@@ -13,9 +15,9 @@ import {
   within,
   wordStretches,
 } from "./looks";
+import type { Networks } from "./networks";
 import type { Glyph } from "./placement";
 import { isSyllable } from "./shapes";
-import type { Language, Tesseract } from "./tesseract";
 
 /** In its own heights. Anything narrower is an icon or a single character. */
 const TWO_SYLLABLES = 1.45;
@@ -23,19 +25,25 @@ const TWO_SYLLABLES = 1.45;
 const PLAUSIBLE = 0.7;
 
 /** Reads a line in the language that is `expected`, and in the other as well if that goes badly. */
-export function transcribe(tesseract: Tesseract, ink: Ink, expected: Language): Transcript {
-  const first = firstLook(tesseract, ink, expected);
+export async function transcribe(
+  networks: Networks,
+  ink: Ink,
+  expected: Language,
+): Promise<Transcript> {
+  const first = await firstLook(networks, ink, expected);
   const { w, h } = enclose(ink.cells);
   const isSingle = w < TWO_SYLLABLES * h;
 
   if (expected === "eng") {
     if (isSingle) return first;
-    if (!mayHoldHangul(first, ink)) return finishEnglish(tesseract, ink, first);
-    return reconcile(tesseract, ink, firstLook(tesseract, ink, "kor"), first);
+    if (!mayHoldHangul(first, ink)) return finishEnglish(networks, ink, first);
+    return reconcile(networks, ink, await firstLook(networks, ink, "kor"), first);
   }
   const isKorean = syllablesIn(first).length > 0 && (isSingle || qualityOf(first, ink) > PLAUSIBLE);
-  if (isKorean) return finishKorean(tesseract, ink, first);
-  return isSingle ? first : reconcile(tesseract, ink, first, firstLook(tesseract, ink, "eng"));
+  if (isKorean) return finishKorean(networks, ink, first);
+  return isSingle
+    ? first
+    : await reconcile(networks, ink, first, await firstLook(networks, ink, "eng"));
 }
 
 const syllablesIn = ({ glyphs }: Transcript): Glyph[] =>
@@ -51,30 +59,30 @@ function mayHoldHangul(english: Transcript, ink: Ink): boolean {
   });
 }
 
-function finishEnglish(tesseract: Tesseract, ink: Ink, first: Transcript): Transcript {
+async function finishEnglish(networks: Networks, ink: Ink, first: Transcript): Promise<Transcript> {
   if (qualityOf(first, ink) < 0.5) return first;
-  const glyphs = wordStretches(ink, first.band).flatMap((word) =>
-    confirm(tesseract, ink, word, first, "eng"),
+  const glyphs = await gather(wordStretches(ink, first.band), (word) =>
+    confirm(networks, ink, word, first, "eng"),
   );
   return settle(glyphs, ink, first.band);
 }
 
 /** Makes one transcript of both models' first looks at a line. */
-function reconcile(
-  tesseract: Tesseract,
+async function reconcile(
+  networks: Networks,
   ink: Ink,
   korean: Transcript,
   english: Transcript,
-): Transcript {
+): Promise<Transcript> {
   const syllables = syllablesIn(korean);
   if (soundness(syllables, ink.slices.length) > 0.4) {
-    return soundest([english, finishKorean(tesseract, ink, korean)], ink);
+    return soundest([english, await finishKorean(networks, ink, korean)], ink);
   }
-  const { band, glyphs } = finishEnglish(tesseract, ink, english);
+  const { band, glyphs } = await finishEnglish(networks, ink, english);
   const mixed = settle([...glyphs, ...syllables], ink, band);
   // Words of mixed sizes fit one band badly, however surely they were read.
   const likely = korean.glyphs.filter(({ text, chance }) => isSyllable(text) && chance > 0.9);
   if (syllables.length >= 2 || (likely.length >= 2 && qualityOf(mixed, ink) < SURE))
-    return soundest([mixed, finishKorean(tesseract, ink, korean)], ink);
+    return soundest([mixed, await finishKorean(networks, ink, korean)], ink);
   return qualityOf(korean, ink) > qualityOf(mixed, ink) + 0.15 ? korean : mixed;
 }
