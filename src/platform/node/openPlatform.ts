@@ -1,3 +1,4 @@
+import { noOrganizer } from "../noOrganizer";
 import type { Platform } from "../types";
 import { openFolderAlbum } from "./album";
 import { createNodeFiles } from "./files";
@@ -20,10 +21,7 @@ export async function openNodePlatform(paths: NodePaths): Promise<Platform> {
     files,
     album: await openFolderAlbum(paths.albumFolder),
     recognizer: createNodeRecognizer(files),
-    organizer: {
-      status: async () => "unsupported",
-      organize: () => Promise.reject(new Error("Node has no on-device model.")),
-    },
+    organizer: noOrganizer,
     thumbnailer: createNodeThumbnailer(files),
     sharing: createPathSharing(paths.sharedFile),
     system: nodeSystem,
