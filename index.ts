@@ -4,6 +4,3 @@ import "./src/i18n/i18n";
 // This must hear the browser's Back before the router does.
 import "./src/components/useHoldPage";
 import "expo-router/entry";
-import { openEarly } from "./src/screens/shell/openEarly";
-
-openEarly();

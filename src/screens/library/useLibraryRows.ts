@@ -1,19 +1,16 @@
-import { infiniteQueryOptions, useInfiniteQuery } from "@tanstack/react-query";
+import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { type LibraryCursor, libraryPage, type LibraryRow } from "../../library/libraryPage";
-import type { Session } from "../../session/openSession";
 import { useSession } from "../../session/SessionContext";
 
-export const libraryRowsQuery = (session: Session) =>
-  infiniteQueryOptions({
+export function useLibraryRows(): { rows: LibraryRow[] | undefined; loadMore: () => void } {
+  const session = useSession();
+  const { data, fetchNextPage } = useInfiniteQuery({
     queryKey: ["library"],
     queryFn: ({ pageParam }) => libraryPage(session, pageParam),
     initialPageParam: null as LibraryCursor | null,
     getNextPageParam: (page) => page.next,
   });
-
-export function useLibraryRows(): { rows: LibraryRow[] | undefined; loadMore: () => void } {
-  const { data, fetchNextPage } = useInfiniteQuery(libraryRowsQuery(useSession()));
 
   async function loadMore(): Promise<void> {
     // Cancelling a refresh that is under way would leave the rows stale. So this joins it, and asks again.
