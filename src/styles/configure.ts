@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native-unistyles";
 
-import { keepClasses } from "./keepClasses";
 import { dark, light, type Theme } from "./themes";
 
 declare module "react-native-unistyles" {
@@ -11,4 +10,3 @@ declare module "react-native-unistyles" {
 }
 
 StyleSheet.configure({ themes: { light, dark }, settings: { adaptiveThemes: true } });
-keepClasses();

@@ -12,7 +12,9 @@ export interface Site {
 /** Serves a build to this machine only. Port 0 takes any free port. */
 export async function serve(folder: string, port: number): Promise<Site> {
   // Exported assets keep their package paths, which include pnpm's dot folder.
-  const server = createServer(sirv(folder, { single: true, etag: true, dotfiles: true }));
+  // Without `maxAge`, a browser may keep showing the build before.
+  const files = sirv(folder, { single: true, dotfiles: true, etag: true, maxAge: 0 });
+  const server = createServer(files);
   await once(server.listen(port, "127.0.0.1"), "listening");
   return {
     origin: `http://localhost:${(server.address() as AddressInfo).port}`,

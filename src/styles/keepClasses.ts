@@ -1,2 +1,0 @@
-/** Only the browser turns styles into classes. */
-export function keepClasses(): void {}
