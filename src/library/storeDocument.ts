@@ -16,7 +16,7 @@ interface ItemChanges {
   /** A sentence that lands in the middle moves all that follow, which need no more than a number. */
   moved: Item[];
   rewritten: Item[];
-  toIndex: Item[];
+  idsToIndex: string[];
 }
 
 /**
@@ -29,24 +29,22 @@ export async function storeDocument(
   items: Item[],
   stored: WholeDocument,
 ): Promise<void> {
-  const { goneIds, moved, rewritten, toIndex } = changesBetween(stored, { document, items });
+  const { goneIds, moved, rewritten, idsToIndex } = changesBetween(stored, { document, items });
   await saveDocuments(sql, [withSummary({ document, items })]);
   await unindexItems(sql, await removeItems(sql, document.id, goneIds));
   await savePositions(sql, moved);
   await saveItems(sql, rewritten);
-  await indexItems(sql, [{ title: document.title, items: toIndex }]);
+  await indexItems(sql, idsToIndex);
 }
 
-/** Stores many documents in three statements. None may have items yet. Call inside a transaction. */
+/** Stores many documents in a few statements. None may have items yet. Call inside a transaction. */
 export async function storeNewDocuments(sql: Sql, documents: WholeDocument[]): Promise<void> {
   await saveDocuments(sql, documents.map(withSummary));
-  await saveItems(
-    sql,
-    documents.flatMap(({ items }) => items),
-  );
+  const items = documents.flatMap((whole) => whole.items);
+  await saveItems(sql, items);
   await indexItems(
     sql,
-    documents.map(({ document, items }) => ({ title: document.title, items })),
+    items.map(({ id }) => id),
   );
 }
 
@@ -69,15 +67,15 @@ function changesBetween(stored: WholeDocument, { document, items }: WholeDocumen
   const isRenamed = document.title !== stored.document.title;
   const moved: Item[] = [];
   const rewritten: Item[] = [];
-  const toIndex: Item[] = [];
+  const idsToIndex: string[] = [];
   for (const item of items) {
     const before = unclaimed.get(item.id);
     unclaimed.delete(item.id);
-    if (isRenamed || item.text !== before?.text) toIndex.push(item);
+    if (isRenamed || item.text !== before?.text) idsToIndex.push(item.id);
     if (item !== before)
       (before && differsOnlyInOrder(item, before) ? moved : rewritten).push(item);
   }
-  return { goneIds: [...unclaimed.keys()], moved, rewritten, toIndex };
+  return { goneIds: [...unclaimed.keys()], moved, rewritten, idsToIndex };
 }
 
 function differsOnlyInOrder(item: Item, before: Item): boolean {

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { assemble, disassemble } from "es-hangul";
 import fc from "fast-check";
 
+import { indexWaiting } from "../../src/db/repositories/searchIndex";
 import { toSearchText } from "../../src/db/search/searchText";
 import { patternOf } from "../../src/db/search/searchWord";
 import { deleteDocument, renameDocument } from "../../src/library/edit/documents";
@@ -142,13 +143,15 @@ test("the index finds exactly the items that reading them all would", async () =
   const texts = fc.array(textOf(8), { minLength: 8, maxLength: 8 });
   const queries = fc.array(fc.array(textOf(4), { minLength: 1, maxLength: 2 }), { minLength: 20 });
   await fc.assert(
-    fc.asyncProperty(texts, queries, async (written, typed) => {
+    fc.asyncProperty(texts, queries, fc.nat(3), async (written, typed, turn) => {
       const unused = [...written];
       for (const { document, items } of views) {
         await editItem(services, items[0].id, unused.pop());
         await renameDocument(services, document.id, unused.pop());
         for (const item of items.slice(1, 3)) await editItem(services, item.id, unused.pop());
       }
+      // Now and then the edits still wait, beside their outdated entries.
+      if (turn !== 1) await indexWaiting(services.db);
       const now = await allViews(services);
       for (const query of typed.map((words) => words.join(" "))) {
         const { typed: words, unfinished } = parseQuery(query);
@@ -182,12 +185,13 @@ test("the index finds exactly the items that reading them all would", async () =
 test("common and rare words alike come newest document first, in reading order", async () => {
   const lines = (number) =>
     Array.from({ length: 70 }, (_, n) => `Row ${n} of ${number} is ${n % 35 ? "plain" : "odd"}.`);
-  const screens = Array.from({ length: 10 }, (_, n) => [unrelated(n)[0], ...lines(n)]);
+  const screens = Array.from({ length: 12 }, (_, n) => [unrelated(n)[0], ...lines(n)]);
   const services = await libraryOf(...screens);
   const items = (await allViews(services)).flatMap((view) =>
     view.items.toSorted((a, b) => a.order - b.order),
   );
-  assert.equal(items.filter(({ text }) => text.includes("plain")).length, 680);
+  assert.equal(items.filter(({ text }) => text.includes("plain")).length, 816);
+  assert.ok((await services.db.execute("SELECT 1 FROM unindexed_items")).length <= 150);
   for (const word of ["plain", "odd"]) {
     const { results } = await search(services, word, 100);
     const expected = items.filter(({ text }) => text.includes(word)).slice(0, 100);
@@ -201,8 +205,10 @@ test("common and rare words alike come newest document first, in reading order",
 test("a title supplies words to the items that a merge or a split gives it", async () => {
   const services = await libraryOf(contest("3/10"), recipe);
   const [from, into] = [await viewWith(services, "coast"), await viewWith(services, "Rinse")];
+  await indexWaiting(services.db);
   await mergeDocuments(services, from.id, into.id);
   assert.equal((await found(services, "quick coast")).length, 1);
+  await indexWaiting(services.db);
   await splitOffSource(services, into.id, from.sources[0].id);
   assert.deepEqual(await found(services, "quick coast"), []);
   assert.equal((await found(services, "harbor coast")).length, 1);

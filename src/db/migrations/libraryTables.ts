@@ -82,6 +82,10 @@ export const LIBRARY_TABLES = [
     USING fts5 (terms, tokenize = ascii, detail = none, content = '', contentless_delete = 1)`,
   // Merges half as often as the default, for a few more segments to search.
   "INSERT INTO item_search (item_search, rank) VALUES ('automerge', 8)",
+  `CREATE TABLE unindexed_items (
+    place INTEGER PRIMARY KEY,
+    serial INTEGER NOT NULL UNIQUE REFERENCES items (serial) ON DELETE CASCADE
+  )`,
 
   `CREATE TABLE memos (
     id TEXT PRIMARY KEY NOT NULL,

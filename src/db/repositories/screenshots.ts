@@ -1,6 +1,6 @@
 import type { Sql } from "../../platform/types";
 import { type FailureCause, READ_STATUSES, type Screenshot, type ScreenshotStatus } from "../model";
-import { JSON_LIST, selectJson, selectOne, upsert } from "../statements";
+import { JSON_LIST, select, selectJson, selectOne, upsert } from "../statements";
 
 type ScreenshotRow = Omit<Screenshot, "reviewed"> & { reviewed: number };
 
@@ -69,7 +69,10 @@ export async function findScreenshot(sql: Sql, id: string): Promise<Screenshot |
 }
 
 export async function findByChecksum(sql: Sql, checksum: string): Promise<Screenshot | null> {
-  return (await selectScreenshots(sql, "checksum = ?", [checksum]))[0] ?? null;
+  // Nearly always there is none, which this small statement tells soonest.
+  const statement = "SELECT id FROM screenshots WHERE checksum = ?";
+  const [found] = await select<{ id: string }>(sql, statement, [checksum]);
+  return found ? findScreenshot(sql, found.id) : null;
 }
 
 export async function countWithStatus(sql: Sql, ...statuses: ScreenshotStatus[]): Promise<number> {

@@ -17,7 +17,7 @@ export interface SearchRow {
 }
 
 /** With more, walking the newest documents fills a page sooner than sorting the candidates. */
-const MOST_CANDIDATES = 600;
+const MOST_CANDIDATES = 700;
 
 type Table = "documents" | "items" | "memos";
 /** Gives the condition that a row of the table holds one word. */

@@ -3,6 +3,7 @@
 // by its vowel, for a query that is still being typed. The index never misses an item that holds a
 // word, but it may name one that does not, so search checks each.
 
+import { remember } from "../../engine/values/remember";
 import {
   type SearchWord,
   type Spelling,
@@ -66,8 +67,9 @@ function termsOf(searchText: string): string[] {
 export const itemTerms = (searchText: string): string => termsOf(searchText).join(" ");
 
 /** An item is also filed under its document's title, which may supply some of a query's words. */
-export const titleTerms = (searchText: string): string =>
-  [...new Set(termsOf(searchText))].map((term) => TITLE_MARK + term).join(" ");
+export const titleTerms = remember((searchText) =>
+  [...new Set(termsOf(searchText))].map((term) => TITLE_MARK + term).join(" "),
+);
 
 const allOf = (parts: string[]): string => `(${parts.join(" AND ")})`;
 const anyOf = (parts: string[]): string => `(${parts.join(" OR ")})`;
