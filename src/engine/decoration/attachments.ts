@@ -13,6 +13,8 @@ const STAMP_TOKEN_COUNTS = [3, 2, 1];
 /** An icon stands further from its label than this, where a space is narrower. */
 const ICON_GAP_EM = 0.45;
 const MARK_GAP_EM = 0.7;
+/** A bar stands no lower than this. */
+const BAR_DEPTH_EM = 5;
 
 const LEADING_ICON = /^[<=©®으]$/;
 const TRAILING_ICON = /^[•·|©®@=_\\●■ㄱ-ㅣ]$/;
@@ -26,7 +28,9 @@ function withoutIcons(line: Line): Line {
   if (!second) return line;
   const isLed =
     LEADING_ICON.test(first.text) &&
-    second.x - right(first) > ICON_GAP_EM * size &&
+    // At the screen's edge it is a back arrow, which shows a bar.
+    !(first.text === "<" && Math.max(line.x, line.y / BAR_DEPTH_EM) < size) &&
+    (second.x - right(first) > ICON_GAP_EM * size || /^[©®으]$/.test(first.text)) &&
     /^[\p{L}#]/u.test(second.text);
   const isTrailed = TRAILING_ICON.test(tokens.at(-1)?.text ?? "");
   const words = tokens.slice(Number(isLed), tokens.length - Number(isTrailed));
@@ -54,7 +58,9 @@ function ageAt({ text, tokens }: Line): number | undefined {
   const count = STAMP_TOKEN_COUNTS.find((n) => {
     const [words, age] = [tokens.slice(0, -n), tokens.slice(-n)];
     return (
-      words.length > 0 && isAge(textOf(age)) && lineOf(age).size < AGE_SIZE * lineOf(words).size
+      words.length > 0 &&
+      isAge(textOf(age)) &&
+      lineOf(age).size < (text.endsWith("ago") ? ASIDE_SIZE : AGE_SIZE) * lineOf(words).size
     );
   });
   return count && tokens.length - count;

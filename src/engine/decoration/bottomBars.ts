@@ -19,6 +19,8 @@ import { statesValue } from "./wording/times";
 const BARS_DEPTH = 0.42;
 const LAST_BAR_DEPTH = 0.26;
 const FEWEST_TABS = 3;
+const LONGEST_TAB_WORDS = 3;
+
 const isButton = ({ text }: Line): boolean => isBarWord(text) || soundsLikeButton(text);
 
 function isBar(row: Row, depth: number, screen: Screen): boolean {
@@ -43,7 +45,10 @@ function isBar(row: Row, depth: number, screen: Screen): boolean {
   if (depth > LAST_BAR_DEPTH) return worded.length > 1 && worded.every(isButton);
   if (row.length > 1 && worded.some(isButton)) return true;
   const isInset = worded.length > 1 && first.x > WIDEST_MARGIN * screen.width;
-  return (isInset || worded.length >= FEWEST_TABS) && !worded.some(({ text }) => /\d/.test(text));
+  return (
+    (isInset || worded.length >= FEWEST_TABS) &&
+    worded.every(({ text, tokens }) => tokens.length <= LONGEST_TAB_WORDS && !/\d/.test(text))
+  );
 }
 
 /** The tabs, buttons, text field and address over `edge`, where the image or the keyboard ends. */

@@ -12,6 +12,7 @@ const FEWEST_COMMENTS = 3;
 export const HANDLE = /(?:^| )@[\w.@…]+(?: |$)/;
 /** An account's name and a short age: "rainy_spokes · 3d". */
 const ACCOUNT_AND_AGE = /^(?=.*[_.·•])[\w./]+ (?:\S )?\w+$/;
+const NAME_AND_AGO = /^\S+(?: [A-Z]\S*){0,2} (?:\d+|an?) ?[a-z]+ ago$/;
 /** "2m" and "5d" are also a length and a camera. */
 const DOUBTFUL_AGE = /\d[a-z]{1,2}$/i;
 
@@ -53,7 +54,7 @@ export const isByline = (line: Line, screen: Screen): boolean =>
   isAccountAndDuration(line) ||
   isNameAndAge(line) ||
   listsPostDetails(line, screen) ||
-  (isSmall(line, screen) && endsWithViews(line.text));
+  (isSmall(line, screen) && (endsWithViews(line.text) || NAME_AND_AGO.test(line.text)));
 
 /** A name and an age over each of several comments: "ravi 4d". One alone may be "Pool 25m". */
 export function findCommentHeads(rows: Row[], context: Context): Line[] {

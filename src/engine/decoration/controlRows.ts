@@ -6,7 +6,7 @@ import { shareLeftEdge } from "../layout/neighbours";
 import { textOf } from "../layout/tokens";
 import { splitBefore } from "../lists";
 import { endsSentence } from "../sentences/grammar";
-import { type Context, isHigh, isSmall, WIDEST_MARGIN } from "./context";
+import { type Context, isHigh, isSmall, isTitleSized, WIDEST_MARGIN } from "./context";
 import {
   isAllFilter,
   isAppAction,
@@ -25,8 +25,11 @@ import { isAge, isDuration, isStamp, statesValue } from "./wording/times";
 
 const FEWEST_SIZES = 3;
 const FEWEST_TABS = 3;
-/** An icon in each of two buttons shifts their labels by up to this in all. */
-const ICONS_WIDTH_EM = 2.5;
+/** An icon or a margin shifts a label from the middle of its share by up to this. */
+const ICON_SHIFT_EM = 2.5;
+/** Tabs that come first stand within this share of the span from the top. */
+const TABS_DEPTH = 0.4;
+const PRICE_PITCH_EM = 2.5;
 const PHRASE_GAP_EM = 0.55;
 
 const isInterfaceWord = (text: string): boolean =>
@@ -62,39 +65,55 @@ export function listsControls(row: Row, { screen }: Context): boolean {
 export const isPlainLabel = ({ text }: Line): boolean =>
   isLabelLike(text) && (isCount(text) || isBareCount(text) || !hasValue(text));
 
-/** Words in a row with the names of tabs, small or at the top of the screen. */
-const isTabRow = (row: Row, { screen }: Context): boolean =>
-  row.length >= FEWEST_TABS &&
-  (isInterfaceWord(row[0]?.text ?? "") ||
-    row.filter(({ text }) => isInterfaceWord(text) || soundsLikeTab(text)).length > 1) &&
-  row.every(
-    (line) =>
-      isLabelLike(line.text) &&
-      !/\d/.test(line.text) &&
-      (isSmall(line, screen) || isHigh(line, screen)),
+/** Words in a row that come first on the page, or else are small or high and name tabs. */
+function isTabRow(row: Row, { screen, neighboursOf }: Context): boolean {
+  const [first] = row as [Line];
+  if (row.length < FEWEST_TABS || !row.every(({ text }) => isLabelLike(text) && !/\d/.test(text)))
+    return false;
+  const comesFirst = (line: Line): boolean =>
+    line.y < TABS_DEPTH * screen.span &&
+    !neighboursOf(line).above &&
+    haveSameSize(first, line) &&
+    !isTitleSized(line, screen);
+  const known = row.filter(({ text }) => isInterfaceWord(text) || soundsLikeTab(text));
+  return (
+    (row.length > FEWEST_TABS && !namesFact(first.text) && row.every(comesFirst)) ||
+    ((isInterfaceWord(first.text) || known.length > 1) &&
+      row.every((line) => isSmall(line, screen) || isHigh(line, screen)))
   );
+}
 
 /** "All", and the filters that follow it. */
 function isFilterRow(row: Row): boolean {
   if (!isAllFilter(row[0]?.tokens[0]?.text ?? "")) return false;
   const others = row.flatMap(phrasesOf).slice(1);
-  return (
-    others.length >= FEWEST_TABS && others.every((text) => isLabelLike(text) && !/\d/.test(text))
-  );
+  return others.length > 1 && others.every((text) => isLabelLike(text) && !/\d/.test(text));
 }
 
-/** Two buttons that halve the screen's width, of which one is known. A table begins at the margin. */
-function isButtonPair([first, second, third]: Row, context: Context): boolean {
-  const { width } = context.screen;
-  if (!first || !second || third || first.x < WIDEST_MARGIN * width) return false;
-  const { above, below } = context.neighboursOf(first);
+/** Labels that share out the screen's width evenly, of which one is known. */
+function isSegmented(row: Row, { screen, neighboursOf }: Context): boolean {
+  const [first, last] = [row[0] as Line, row.at(-1) as Line];
+  // An author beside "Follow", or a name between "Previous" and "Next".
+  if (isPostAction(last.text) || (isControl(first.text) && isControl(last.text))) return false;
+  const { above, below } = neighboursOf(first);
+  const share = screen.width / row.length;
+  const isEven = row.every(
+    (line, i) => Math.abs(centerX(line) - (i + 0.5) * share) < ICON_SHIFT_EM * line.size,
+  );
+  const isMirrored =
+    Math.abs(centerX(first) + centerX(last) - screen.width) < ICON_SHIFT_EM * first.size;
   return (
-    Math.abs(centerX(first) + centerX(second) - width) < ICONS_WIDTH_EM * first.size &&
-    haveSameSize(first, second) &&
-    !/\d/.test(first.text + second.text) &&
-    [first, second].some(({ text }) => isPlainControl(text) && !isPostAction(text)) &&
-    // A product's name beside its picture is in line with its price.
-    ![above, below].some((other) => other && shareLeftEdge(first, other))
+    (isEven || (isMirrored && isPlainControl(last.text))) &&
+    row.every((line) => haveSameSize(first, line) && !/\d/.test(line.text)) &&
+    row.some(({ text }) => isInterfaceWord(text) || soundsLikeButton(text)) &&
+    // A table begins at the margin, and a product's name is in line with its price.
+    first.x > (2 * WIDEST_MARGIN * screen.width) / row.length &&
+    ![above, below].some(
+      (other) =>
+        other &&
+        shareLeftEdge(first, other) &&
+        Math.abs(other.y - first.y) < PRICE_PITCH_EM * first.size,
+    )
   );
 }
 
@@ -105,7 +124,7 @@ export function isControlRow(row: Row, context: Context): boolean {
   if (listsControls(row, context) || isTabRow(row, context)) return true;
   if (row.length >= FEWEST_SIZES && row.every(({ text }) => isClothingSize(text))) return true;
   if (!row.every(isPlainLabel)) return false;
-  if (isButtonPair(row, context)) return true;
+  if (isSegmented(row, context)) return true;
   const texts = row.map((line) => line.text).filter((text) => !isBareCount(text));
   if (texts.length < row.length && !texts.some((text) => isControl(text) || isCount(text)))
     return false;
@@ -113,7 +132,9 @@ export function isControlRow(row: Row, context: Context): boolean {
     (text) =>
       isInterfaceWord(text) || soundsLikeButton(text) || (row.length > 2 && soundsLikeTab(text)),
   );
-  return known.length === texts.length || (row.length > 2 && 2 * known.length >= row.length);
+  // Products side by side have a count each.
+  const areMost = 2 * known.length >= row.length + Number(known.every(isCount));
+  return known.length === texts.length || (row.length > 2 && areMost);
 }
 
 /** The line over or under a post, known by one action among its parts: "Ravi Rao · Follow". */

@@ -1,9 +1,9 @@
-import { bottom, centerX } from "../geometry";
 import { namesFact } from "../layout/labels";
 import { isBadge } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
-import { shareCenter, shareLeftEdge } from "../layout/neighbours";
+import { shareCenter } from "../layout/neighbours";
 import { areTableRows, standsOver } from "../layout/tables";
+import { findButtons } from "./buttons";
 import {
   type Context,
   isInBulletedList,
@@ -12,50 +12,21 @@ import {
   siblingsOf,
   VALUE_GAP_EM,
 } from "./context";
-import { framesPost, isControlRow, isPlainLabel, listsControls } from "./controlRows";
+import { framesPost, isControlRow, listsControls } from "./controlRows";
 import { isPrompt, isScreenName, leadsAway } from "./wayfinding";
 import {
-  endsInButtonNoun,
   isAppAction,
   isControl,
   isDestination,
   isNotice,
   isPlainControl,
-  soundsLikeButton,
+  isShelf,
 } from "./wording/controls";
 import { isBareCount, isCount, isPager, isPhotoNumber } from "./wording/counts";
-import { isLabelLike } from "./wording/phrases";
 
-/** The middle of a button that fills a row lies beyond this share of the width. */
-const BUTTON_MIDDLE = 0.45;
-/** Against the body's size. Anything larger is a title. */
-const LARGEST_BUTTON_TEXT = 1.35;
-/** A button has at least this much room over and under its label. */
-const BUTTON_ROOM_EM = 1.4;
-/** A button stands most often within this share of the span from the bottom. */
-const BUTTON_DEPTH = 0.4;
 /** The number of a photo, or the counts beside a video, stand beyond this share of the width. */
 const CORNER_FROM = 0.84;
 const COPYRIGHT = /^(?:©|copyright\b).{0,40}\d{4}/i;
-/** A button has room around it, and is centred, inset or at the end of a row. */
-function isLoneButton(line: Line, context: Context): boolean {
-  const { screen, neighboursOf } = context;
-  if (screen.isChat || line.size > LARGEST_BUTTON_TEXT * screen.bodySize) return false;
-  if (!soundsLikeButton(line.text) || !isPlainLabel(line) || siblingsOf(line, context).length > 0)
-    return false;
-  const { left, right: next, above, below } = neighboursOf(line);
-  if (next || (above && shareLeftEdge(line, above))) return false;
-  if (below && standsOver(line, below, BUTTON_ROOM_EM)) return false;
-  // Beside a label it is the value.
-  if (left) return !isLabelLike(left.text) || /\d/.test(left.text);
-  const hasRoom = above !== undefined && line.y - bottom(above) > BUTTON_ROOM_EM * line.size;
-  const isInset = hasRoom && line.x > above.x && /[A-Z][a-z]+ [a-z]/.test(line.text);
-  const isLow = screen.height - line.y < BUTTON_DEPTH * screen.span;
-  if (endsInButtonNoun(line.text) && !isLow) return false;
-  return (
-    isInset || ((isLow || above !== undefined) && centerX(line) > BUTTON_MIDDLE * screen.width)
-  );
-}
 
 /** The words of a control are content in a sentence, a message or someone's list. */
 function isWordedAsControl(line: Line, context: Context): boolean {
@@ -63,7 +34,10 @@ function isWordedAsControl(line: Line, context: Context): boolean {
   const { screen } = context;
   if (/\p{L}[.!?]$/u.test(text)) return false;
   if (isPlainControl(text)) return true;
-  const namesAction = (words: string): boolean => isControl(words) || isAppAction(words);
+  const { right, below } = context.neighboursOf(line);
+  const mayBeLabel = right !== undefined || /\d/.test(below?.text ?? "");
+  const namesAction = (words: string): boolean =>
+    isControl(words) || isAppAction(words) || (isShelf(words) && !mayBeLabel);
   return (
     namesAction(text) &&
     (!screen.isChat || isSmall(line, screen)) &&
@@ -76,7 +50,9 @@ function isControlLine(line: Line, context: Context): boolean {
   const { left } = context.neighboursOf(line);
   if (COPYRIGHT.test(text) || (isCount(text) && /\d,\d/.test(text))) return true;
   if (mayEndWrap(line, context) || isInBulletedList(line, context)) return false;
-  if (isCount(text) || isNotice(text) || isPager(text)) return true;
+  if (isCount(text) || isNotice(text)) return true;
+  // Beside a label, "3 / 5" is a score.
+  if (isPager(text)) return !left || !/\p{L}{2}/u.test(left.text) || isControl(left.text);
   // A button at the end of a row that has its value already.
   if (left && isDestination(text) && /: \S/.test(left.text)) return true;
   if (!left && isPhotoNumber(text)) return line.x > CORNER_FROM * context.screen.width;
@@ -86,8 +62,7 @@ function isControlLine(line: Line, context: Context): boolean {
     isPrompt(line, context) ||
     leadsAway(line, context) ||
     isScreenName(line, context) ||
-    isWordedAsControl(line, context) ||
-    (!isControl(text) && isLoneButton(line, context))
+    isWordedAsControl(line, context)
   );
 }
 
@@ -127,10 +102,13 @@ export function findControls(rows: Row[], context: Context): Line[] {
     (areTableRows(rows[i - 1], rows[i]) &&
       (!areControls[i - 1] || areTableRows(rows[i - 2], rows[i - 1]))) ||
     (areTableRows(rows[i], rows[i + 1]) && !areControls[i + 1]);
+  const buttons = new Set(findButtons(rows, context));
   const controls = rows.flatMap((row, i) => {
     if (row.some(labelsValue) || isStep(row, context)) return [];
     if (isInTable(i) && !row.some(({ text }) => isCount(text))) return [];
-    return areControls[i] ? row : row.filter((line) => isControlLine(line, context));
+    return areControls[i]
+      ? row
+      : row.filter((line) => buttons.has(line) || isControlLine(line, context));
   });
   return [...controls, ...findRail(rows, context)];
 }

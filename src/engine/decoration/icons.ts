@@ -1,6 +1,7 @@
 import { haveSameSize } from "../layout/lines";
 import { isBadge, withoutBullet } from "../layout/markers";
 import type { Line, Row } from "../layout/model";
+import { shareLeftEdge } from "../layout/neighbours";
 import { textOf } from "../layout/tokens";
 import { type Context, siblingsOf } from "./context";
 import { isClothingSize, isControl } from "./wording/controls";
@@ -21,13 +22,20 @@ const SHORT_WORDS =
   /^(?:#?[A-Za-z가-힣]+(?:(?:,? |[,/~·-]| [/~-] )[A-Za-z가-힣]+)*[.!?~:)]*|[A-Z][A-Z&/+#-]+)$/;
 /** Signal bars, or the button for recent apps. */
 const BARS = /^[.,]?[Il]?l{2,3}$/;
+const ICON_AND_COUNT = /^[@©®♡♥ㄱ-ㅣ] \d{1,3}$/;
 const CONNECTOR = /^[-–~→=+×÷]$/;
 
 /** One letter is text where a list, a wrap or a value goes with it: "파", "물" beside "200ml". */
 function belongsToText(letter: Line, context: Context): boolean {
-  const next = context.neighboursOf(letter).right;
+  const { right: next, above, below } = context.neighboursOf(letter);
   const siblings = siblingsOf(letter, context);
   if (siblings.some(({ text }) => text.length > 1)) return true;
+  const isEntry = (other?: Line): boolean =>
+    other !== undefined &&
+    shareLeftEdge(letter, other) &&
+    haveSameSize(letter, other) &&
+    /^[가-힣]{2,6}$/.test(other.text);
+  if (/[가-힣]/.test(letter.text) && isEntry(above) && isEntry(below)) return true;
   if (!next) return false;
   // Days of the week differ from row to row, where an icon repeats.
   const isLabel = /[가-힣]/.test(letter.text) && siblings.some(({ text }) => text !== letter.text);
@@ -46,7 +54,7 @@ function isIcon(line: Line, context: Context): boolean {
   }
   if (/^[①-⑳]$/.test(line.text)) return line.size > LARGEST_BADGE * bodySize;
   const text = textOf(withoutBullet(line.tokens));
-  if (BARS.test(text)) return true;
+  if (BARS.test(text) || ICON_AND_COUNT.test(line.text)) return true;
   if (
     WORD.test(text) ||
     FOREIGN_WORD.test(text) ||

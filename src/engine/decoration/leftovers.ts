@@ -6,6 +6,7 @@ import { isBadge, withoutBullet } from "../layout/markers";
 import type { Entry, Paragraph, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
 import { areTableRows, standsOver } from "../layout/tables";
+import { warns } from "../sections/sectionOf";
 import type { Unit } from "../sections/steps";
 import { endsSentence } from "../sentences/grammar";
 import { isHigh, isSmall } from "./context";
@@ -67,7 +68,8 @@ const isAdrift = (entry: Entry, nearby: Entry[], screen: Screen): boolean =>
   !isCentered(entry, screen) &&
   !nearby.some((other) => shareLeftEdge(entry, other)) &&
   !nearby.some(({ cells }) => cells.some((cell) => continuesCell(entry, cell))) &&
-  !hasValue(entry.text);
+  !hasValue(entry.text) &&
+  !warns(entry.text);
 
 /** The name of a fact whose value is a picture, such as stars, or lies past the screen's edge. */
 const isBareLabel = (entry: Entry, nearby: Entry[]): boolean =>

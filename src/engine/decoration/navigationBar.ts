@@ -42,13 +42,24 @@ const CUT_SHORT = /\p{L}(?:\.\.\.|…)$/u;
 
 export const hasBarWord = (row: Row): boolean => row.some(({ text }) => isBarWord(text));
 
+/** Whether a line stands where a bar's name does after its arrow, with a bar's room under it. */
+const followsArrow = (line: Line, [below]: Row, screen: Screen): boolean =>
+  line.x > MARGIN * screen.span &&
+  line.x < 2 * MARGIN * screen.span &&
+  !isCentered(line, screen) &&
+  below !== undefined &&
+  pitchBetween(line, below) > ROOM_EM;
+
 /** Without a status bar the image was cropped, and its first line may well be a title. */
-export const showsBarAlone = (row: Row, screen: Screen): boolean =>
+export const showsBarAlone = (row: Row, next: Row, screen: Screen): boolean =>
   (row.length > 1 && hasBarWord(row)) ||
   row.some(
     (line) =>
       line.size > SMALLEST_LOGO * screen.bodySize &&
-      (screen.isChat || line.text.search(BAR_ICON) >= 0 || ICON_LETTER.test(line.text)),
+      (screen.isChat ||
+        line.text.search(BAR_ICON) >= 0 ||
+        ICON_LETTER.test(line.text) ||
+        followsArrow(line, next, screen)),
   );
 
 /** Where a line begins after an icon that was read as a letter or a sign. */

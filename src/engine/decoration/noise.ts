@@ -1,14 +1,18 @@
-import { bottom, right } from "../geometry";
+import { bottom, centerY, right } from "../geometry";
 import { isCentered } from "../layout/columns";
 import { hasValue } from "../layout/labels";
 import type { Line, Row, Screen } from "../layout/model";
 import { isInColumnOf } from "../layout/neighbours";
+import { splitBefore } from "../lists";
 import { endsSentence } from "../sentences/grammar";
 import type { Context } from "./context";
 import { isLabelLike } from "./wording/phrases";
 
 /** Against the body's size. */
 const PICTURE_TEXT = 0.65;
+/** The size of its names is a share of the span, at most. */
+const MAP = { size: 0.034, fewestNames: 4, fewestInChat: 10, scatteredShare: 0.5 };
+const LEVEL_EM = 0.12;
 const GARBLED_TOKENS = 5;
 /** A line this near to the image's edge may be cut by it. */
 const EDGE_EM = 0.2;
@@ -47,6 +51,37 @@ function isInPicture(line: Line, { screen, neighboursOf }: Context): boolean {
   return !followsText && ![above, below].some((other) => other && isInColumnOf(other, line));
 }
 
-/** Very small words that are in line with nothing, such as a street's name on a map. */
-export const findPictureText = (rows: Row[], context: Context): Line[] =>
-  rows.flat().filter((line) => isInPicture(line, context));
+/** Text that was laid out is in a column with a line near it, or level with its neighbour. */
+function isLaidOut(line: Line, { neighboursOf }: Context): boolean {
+  const { above, below, left, right: next } = neighboursOf(line);
+  return (
+    [above, below].some((other) => other && isInColumnOf(other, line)) ||
+    [left, next].some(
+      (other) => other && Math.abs(centerY(other) - centerY(line)) < LEVEL_EM * line.size,
+    )
+  );
+}
+
+/** Runs of rows that hold only small names, most of them scattered. */
+function findMapNames(rows: Row[], context: Context): Line[] {
+  const isName = ({ text, size }: Line): boolean =>
+    size < MAP.size * context.screen.span &&
+    isLabelLike(text) &&
+    !endsSentence(text) &&
+    !/\d{3}|[@#]/.test(text) &&
+    !hasValue(text);
+  return splitBefore(rows, (row) => !row.some(isName)).flatMap((run) => {
+    const names = run.flat().filter(isName);
+    const scattered = names.filter((line) => !isLaidOut(line, context)).length;
+    return scattered >= (context.screen.isChat ? MAP.fewestInChat : MAP.fewestNames) &&
+      scattered > MAP.scatteredShare * run.flat().length
+      ? names
+      : [];
+  });
+}
+
+/** Words in a photo or on a map, which are small and in line with nothing. */
+export const findPictureText = (rows: Row[], context: Context): Line[] => [
+  ...rows.flat().filter((line) => isInPicture(line, context)),
+  ...findMapNames(rows, context),
+];

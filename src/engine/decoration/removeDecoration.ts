@@ -15,12 +15,15 @@ import { findKeyboard } from "./keyboard";
 import { findGarbled, findPictureText } from "./noise";
 import { findOverlays } from "./overlays";
 import { findStamps } from "./stamps";
+import { findStatusSigns } from "./statusBar";
 import { findSystemLines } from "./systemLines";
 import { findSystemScreens } from "./systemScreens";
 import { findTopBars } from "./topBars";
 
 /** With this many lines of three words or more, they alone set the body's size. */
 const FEWEST_PROSE_LINES = 3;
+/** As a share of the span. Smaller words are on a cover or a package in a photo. */
+const SMALLEST_BODY = 0.018;
 
 export interface Content {
   rows: Row[];
@@ -52,10 +55,13 @@ function sift(
 }
 
 function describeScreen(rows: Row[], { width, height }: Size): Screen {
-  const lines = rows.flat();
+  const span = Math.min(width, height);
+  const all = rows.flat();
+  const legible = all.filter((line) => line.size > SMALLEST_BODY * span);
+  const lines = legible.length >= FEWEST_PROSE_LINES && height > width ? legible : all;
   const prose = lines.filter((line) => line.tokens.length > 2);
   const bodySize = bodySizeOf(prose.length >= FEWEST_PROSE_LINES ? prose : lines);
-  const screen = { width, height, span: Math.min(width, height), bodySize, isChat: false };
+  const screen = { width, height, span, bodySize, isChat: false };
   return { ...screen, isChat: looksLikeChat(rows, screen) };
 }
 
@@ -75,6 +81,7 @@ export function removeDecoration(pageRows: Row[], size: Size): Content {
   const underBars = textRows.slice(rowCount);
   const inFrame = without(underBars, findBottomBars(underBars, edge, screen));
   const rules = [
+    findStatusSigns,
     findSystemScreens,
     findPictureText,
     findOverlays,

@@ -1,7 +1,9 @@
+import { right } from "../geometry";
 import { isCentered } from "../layout/columns";
 import type { Line, Row, Screen } from "../layout/model";
 import { middleOf } from "../layout/rows";
-import { isStamp } from "./wording/times";
+import type { Context } from "./context";
+import { isClock, isStamp } from "./wording/times";
 
 // Shares of the image's span.
 const STATUS_BAR_DEPTH = 0.105;
@@ -9,10 +11,11 @@ const DEEPEST_STATUS_BAR = 0.13;
 /** Where, as shares of the width, the icons begin, and where nothing but icons stands alone. */
 const ICONS_FROM = 0.5;
 const CORNER_FROM = 0.75;
+const CHARGE_TO = 0.85;
 /** A carrier's name, or what a few icons are read as, is no longer than this. */
 const LONGEST_SIGN = 8;
 
-const CLOCK = /\b\d\d?:\d\d(?!\d)|^\d\d?[. ]\d\d$/;
+const CLOCK = /\b\d\d?:\d\d(?!\d)|^\d\d?[.· ]\d\d$/;
 const NETWORK = /^(?:\S+ ){0,2}(?:LTE|[345]G)\b(?: \S+)?$/;
 const CARRIER = /^[A-Z]{2,3}(?: U\+)?$/;
 const CONNECTION = /LTE|\b[345]G\b|\d ?[KM]B?\/s/;
@@ -37,15 +40,17 @@ function showsStatus({ text, x }: Line, screen: Screen): boolean {
 }
 
 /** Two of a clock, a network and a charge, among whatever the icons were read as. */
-function hasTwoSigns(row: Row): boolean {
+function hasTwoSigns(row: Row, screen: Screen): boolean {
   const text = row.map((line) => line.text).join(" ");
   const signs = [CLOCK, CONNECTION, CHARGE].filter((sign) => sign.test(text));
-  return signs.length > 1 && !WORD_OR_PRICE.test(text.replace(/volte/i, ""));
+  // A carrier's name may be any word.
+  const hasCarrier = row.some((line) => isClock(line.text) && isCentered(line, screen));
+  return signs.length > 1 && (hasCarrier || !WORD_OR_PRICE.test(text.replace(/volte/i, "")));
 }
 
 export function isStatusBar(row: Row, screen: Screen): boolean {
   const isLoneClock = row.length === 1 && /^\d\d?:\d\d$/.test(row[0]?.text ?? "");
-  if (middleOf(row) < DEEPEST_STATUS_BAR * screen.span && (isLoneClock || hasTwoSigns(row)))
+  if (middleOf(row) < DEEPEST_STATUS_BAR * screen.span && (isLoneClock || hasTwoSigns(row, screen)))
     return true;
   if (!isAtTop(row, screen)) return false;
   const mayBeIcons = ({ text, x }: Line, from: number): boolean =>
@@ -61,4 +66,17 @@ export function isStatusBar(row: Row, screen: Screen): boolean {
       (mayBeIcons(line, ICONS_FROM) && !/[가-힣]{2}/.test(line.text)) ||
       ((hasCarrier || CARRIER.test(line.text)) && line.text.length <= LONGEST_SIGN),
   );
+}
+
+/** The clock and the charge in the corners, where a photo or a scroll put other words among them. */
+export function findStatusSigns(rows: Row[], { screen }: Context): Line[] {
+  const lines = rows.flat().filter((line) => isAtTop([line], screen));
+  const clock = lines.find(({ text, x }) => isClock(text) && x < (1 - CORNER_FROM) * screen.width);
+  const charge = lines.find(
+    (line) =>
+      CHARGE.test(line.text) &&
+      right(line) > CHARGE_TO * screen.width &&
+      !WORD_OR_PRICE.test(line.text),
+  );
+  return clock && charge ? [clock, charge] : [];
 }

@@ -4,6 +4,7 @@ import type { Line, Row, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
 import { middleOf } from "../layout/rows";
 import { endsSentence } from "../sentences/grammar";
+import { isWholeScreen } from "./context";
 import {
   hasBarWord,
   isNavigationBar,
@@ -21,6 +22,8 @@ import { isLabelLike } from "./wording/phrases";
 const BAR_PITCH = 0.165;
 /** A second line under a bar's name stands closer than this. */
 const SUBTITLE_GAP_EM = 0.7;
+/** How low the middle of the first bar stands, as a share of the span. */
+const BAR_DEPTH = 0.24;
 const ICON = /^(?:[^가-힣]{2}|.)$/;
 
 function isAddressField({ tokens }: Line, screen: Screen): boolean {
@@ -53,6 +56,12 @@ const isSubtitle = (row: Row, bar: Row): boolean =>
     ),
   );
 
+/** Under the place of a status bar that was not read, or showing itself in an image without one. */
+const mayOpenWithBar = (row: Row, next: Row, screen: Screen): boolean =>
+  isAtTop(row, screen)
+    ? showsBarAlone(row, next, screen)
+    : isWholeScreen(screen) && middleOf(row) < BAR_DEPTH * screen.span;
+
 export interface TopBars {
   /** How many of the first rows are bars. */
   rowCount: number;
@@ -67,7 +76,7 @@ export function findTopBars(rows: Row[], screen: Screen): TopBars {
   const nextRow = (): Row | undefined => {
     const [above, row] = [rows[rowCount - 1], rows[rowCount]];
     if (!row) return undefined;
-    if (!above) return isAtTop(row, screen) && showsBarAlone(row, screen) ? row : undefined;
+    if (!above) return mayOpenWithBar(row, rows[1] ?? [], screen) ? row : undefined;
     return middleOf(row) - middleOf(above) < BAR_PITCH * screen.span ? row : undefined;
   };
   const addressRow = nextRow()?.filter(({ text }) => text.length > 2 && !isBareCount(text)) ?? [];

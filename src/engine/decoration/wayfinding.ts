@@ -1,40 +1,57 @@
 import { isCentered } from "../layout/columns";
 import { isOnlyValue } from "../layout/labels";
 import type { Line } from "../layout/model";
+import { shareLeftEdge } from "../layout/neighbours";
 import { standsOver } from "../layout/tables";
 import { knownHeadingOf } from "../sections/headings";
-import { type Context, isHigh, isSmall, siblingsOf, VALUE_GAP_EM } from "./context";
+import { type Context, isHigh, isSmall, isTitleSized, siblingsOf, VALUE_GAP_EM } from "./context";
 import { isPlainLabel } from "./controlRows";
 import {
+  isBarWord,
   isDestination,
+  isFieldPrompt,
   isMessagePrompt,
   isSearchPrompt,
   namesScreen,
   soundsLikeButton,
   startsAtHome,
 } from "./wording/controls";
+import { isCount } from "./wording/counts";
 import { isLabelLike } from "./wording/phrases";
 
 // How low they stand at most, as shares of the span. The header has breadcrumbs and a search field.
 const HEADER_DEPTH = 0.6;
 const SCREEN_NAME_DEPTH = 0.45;
-/** Against the body's size. Anything larger is a title. */
-const LARGEST_PROMPT = 1.1;
+const LONGEST_PROMPT_WORDS = 6;
 
 const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
 /** Without this, "Reply to Sam" may be something to do. */
-const TRAILS_OFF = /^\D*(?:\.\.|…|세요)$/;
+const TRAILS_OFF = /^\D*(?:\.\.,?|…|세요)$/;
 const LINK_ARROW = /^[^<]*\p{L}(?: ?[>›▾▼]| v)$/u;
 
-/** The grey words of an empty field: for a search near the top, or for a comment anywhere. */
+/** A field's padding sets its words in from the text around it, unless they stand beside a label. */
+function isInField(line: Line, { screen, neighboursOf }: Context): boolean {
+  const { left, above, below } = neighboursOf(line);
+  if (left) return isPlainLabel(left) && !/\d/.test(left.text);
+  return (
+    !isCentered(line, screen) &&
+    ![above, below].some((other) => other && shareLeftEdge(line, other))
+  );
+}
+
+/** The grey words of an empty field: for a search near the top, or for a comment or a form. */
 export function isPrompt(line: Line, context: Context): boolean {
-  const { text, size, y } = line;
+  const { text, tokens, y } = line;
   const { screen } = context;
-  const isInHeader =
-    isHigh(line, screen) || (!screen.isChat && isLabelLike(text) && y < HEADER_DEPTH * screen.span);
+  const fitsField = (): boolean =>
+    !screen.isChat && tokens.length <= LONGEST_PROMPT_WORDS && isInField(line, context);
+  const isInHeader = (): boolean =>
+    isHigh(line, screen) ||
+    (y < HEADER_DEPTH * screen.span && (fitsField() || (!screen.isChat && isLabelLike(text))));
   const invites = isSearchPrompt(text)
-    ? isInHeader && size < LARGEST_PROMPT * screen.bodySize
-    : !screen.isChat && TRAILS_OFF.test(text) && isMessagePrompt(text);
+    ? isInHeader() && !isTitleSized(line, screen)
+    : (!screen.isChat && TRAILS_OFF.test(text) && isMessagePrompt(text)) ||
+      (isFieldPrompt(text) && fitsField() && !isTitleSized(line, screen));
   return invites && siblingsOf(line, context).length === 0;
 }
 
@@ -42,6 +59,7 @@ export function isPrompt(line: Line, context: Context): boolean {
 export function leadsAway(line: Line, context: Context): boolean {
   const { text } = line;
   const { screen } = context;
+  const { left } = context.neighboursOf(line);
   const isAloneAtTop = isHigh(line, screen) && siblingsOf(line, context).length === 0;
   const crumbs = text.split(/ ?[>›»] ?/);
   const isTrail =
@@ -51,7 +69,7 @@ export function leadsAway(line: Line, context: Context): boolean {
     return line.y < HEADER_DEPTH * screen.span;
   return (
     LINK_ARROW.test(text) &&
-    !context.neighboursOf(line).left &&
+    (!left || isCount(left.text) || LINK_ARROW.test(left.text)) &&
     (isSmall(line, screen) ? isPlainLabel(line) : soundsLikeButton(text))
   );
 }
@@ -60,12 +78,13 @@ export function leadsAway(line: Line, context: Context): boolean {
 export function isScreenName(line: Line, context: Context): boolean {
   const { screen, neighboursOf } = context;
   const { left, right, below } = neighboursOf(line);
-  if (line.y > SCREEN_NAME_DEPTH * screen.span || left || right || !below) return false;
+  if (line.y > SCREEN_NAME_DEPTH * screen.span) return false;
+  if ([left, right].some((other) => other && !isBarWord(other.text))) return false;
   return (
     namesScreen(line.text) &&
     (line.size > screen.bodySize || isCentered(line, screen)) &&
     !knownHeadingOf(line.text)?.section &&
-    !(standsOver(line, below, VALUE_GAP_EM) && isOnlyValue(below.text)) &&
+    !(below && standsOver(line, below, VALUE_GAP_EM) && isOnlyValue(below.text)) &&
     siblingsOf(line, context).length === 0
   );
 }

@@ -34,7 +34,7 @@ const QUANTITY = new RegExp(
 export const isCitation = (text: string): boolean => CITATION.test(text);
 
 /** Each language's patterns are large, so only a text in its script meets them. */
-const warns = (text: string): boolean =>
+export const warns = (text: string): boolean =>
   (/[가-힣※⚠]/.test(text) && warnsInKorean(text)) ||
   (/[a-z]{2}|n\.b/i.test(text) && (warnsInEnglish(text) || opensWithWarning(text)));
 

@@ -16,25 +16,35 @@ export const isControl = listTest(
 /** A control of several words, or a long Korean one, is no entry of anyone's list. */
 export const isPlainControl = (text: string): boolean =>
   /[가-힣]{3}|\S\S \S\S|^\[/.test(text) && isControl(text);
-export const isDestination = listTest(en.destinations, ko.destinations);
+export const isAnswer = listTest(en.answers);
+const isListedDestination = listTest(en.destinations, en.answers, ko.destinations);
+const QUALIFIER = new RegExp(`^${anyOf(en.qualifiers, ko.qualifiers)} `);
+/** A destination after a word that only narrows it: "Saved recipes", "내 리뷰". */
+export const isShelf = phraseTest((phrase) => {
+  const rest = phrase.toLowerCase().replace(QUALIFIER, "");
+  return rest.length < phrase.length && isListedDestination(rest);
+});
+export const isDestination = (text: string): boolean => isListedDestination(text) || isShelf(text);
 export const isSpaceKey = listTest(en.spaceKeys, ko.spaceKeys);
 export const isSearchPrompt = patternTest(`^${anyOf(en.searchPrompts, ko.searchPrompts)}[.…?]*$`);
 export const isMessagePrompt = patternTest(
-  `^${anyOf(en.messagePrompts, ko.messagePrompts)}(?:[.…?]*| ?[·•] ?(?:sms|rcs|mms))$`,
+  `^${anyOf(en.messagePrompts, ko.messagePrompts)}(?:[.,…?]*| ?[·•] ?(?:sms|rcs|mms))$`,
 );
+export const isFieldPrompt = patternTest(`^${anyOf(en.fieldPrompts, ko.fieldPrompts)}$`);
 export const isNotice = patternTest(`^${anyOf(en.notices, ko.notices)}$`);
 export const isAppAction = patternTest(`^${anyOf(en.appActions, ko.appActions)}$`);
 export const mentionsMessage = patternTest(anyOf(en.messageWords, ko.messageWords));
 export const startsAtHome = patternTest(`^${anyOf(en.homeWords, ko.homeWords)} ?[>›»/]`);
 export const soundsLikeTab = patternTest(`^\\S{0,4}${anyOf(ko.destinationEndings)}$`);
 export const soundsLikeButton = patternTest(
-  `^${anyOf(en.buttonOpenings)}\\b|${anyOf(ko.buttonEndings, ko.buttonNouns)}$`,
+  `^(?:re)?${anyOf(en.buttonOpenings)}\\b(?!-)|${anyOf(ko.buttonEndings, ko.buttonNouns)}$`,
 );
 const NAME = new RegExp(
   `^[A-Z]\\S*(?:[A-Z]\\S*|(?: (?:[A-Z&]\\S*|of|the))+)$|${anyOf(ko.siteEndings)}$`,
 );
 /** Written as the name of a site or a group: "Harbour Swim Club", "ShopRight", "알뜰 게시판". */
 export const soundsLikeName = phraseTest((phrase) => NAME.test(phrase));
+export const soundsLikeSignature = patternTest(`${anyOf(ko.signatureEndings)}$`);
 export const endsInButtonNoun = patternTest(`${anyOf(ko.buttonNouns)}$`);
 
 export const isClothingSize = patternTest(

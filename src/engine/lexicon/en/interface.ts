@@ -21,7 +21,7 @@ export const controls = wordList(`
   reset, pause, lap, clear cart, enter promo code, accessibility statement, markup, notify me,
   continue reading, cook mode, table of contents, follow us, subscribe now, most recent,
   all comments, top fan, forwarded, more options, report spam, add contact, new reminder, replied,
-  boosted, reposted, pinned message
+  boosted, reposted, pinned message, read all, mark all read, mark all as read, remove, need help, prev
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -42,10 +42,16 @@ export const destinations = wordList(`
   faq, privacy, terms, terms of use, privacy policy, accessibility, contact, contact us, source,
   going, interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm,
   accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message,
-  chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item, article, talk, alarm,
+  chat, keypad, recents, voicemail, dms, q&a, recipe, item, article, talk, alarm,
   notices, announcements, bookmarks, products, gallery, dashboard, timer, photo, video, portrait,
-  slo-mo, pano, friends, favorite, hide, flag
+  slo-mo, pano, friends, favorite, hide, flag, followers
 `);
+
+/** Buttons in a row of them, and by themselves someone's answer. */
+export const answers = wordList(`yes, no, maybe`);
+
+/** Words that narrow a destination and leave it one. */
+export const qualifiers = wordList(`my, your, all, saved, recent, popular, trending, favou?rite`);
 
 /** Patterns. How a button's label begins. */
 export const buttonOpenings = wordList(`
@@ -55,11 +61,15 @@ export const buttonOpenings = wordList(`
   rate, read, redeem, register, remind, remove, renew, reply, report, request, reschedule, reserve,
   return, save, scan, schedule, search, see, select, send, set, share, shop, show, sign, start,
   submit, subscribe, swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit, watch,
-  write, call, ask, study, learn, donate, enter, listen, log, post, review, unlock, vote
+  write, call, ask, study, learn, donate, enter, listen, log, post, review, unlock, vote,
+  accept, allow, clear, close, decline, delete, enable, expand, follow, install, invite, pick,
+  publish, refresh, reject
 `);
 
 /** Patterns. The grey prompts of search fields. */
-export const searchPrompts = wordList(`search .*, what are you looking for, where to`);
+export const searchPrompts = wordList(
+  `search .*, .* to search, what are you looking for, where to`,
+);
 
 /** Patterns. The grey prompts of fields for a message or a comment. A caret can hide the M. */
 export const messagePrompts = wordList(`
@@ -67,15 +77,21 @@ export const messagePrompts = wordList(`
   (?:add|write|type|leave|post|send|enter|tweet) (?:an? |your )?(?:public )?(?:comment|reply|message|note|answer)(?: \\S+)?(?: \\S+)?,
   (?:reply|comment) (?:to|as|in)(?: \\S+)?(?: \\S+)?, ask (?:me )?(?:anything|a question), say something,
   (?:ask|type|write|enter|search|share|say|describe)(?: [a-z]+)+(?:\\.\\.|…),
- 
   start a message, join the (?:conversation|discussion), what do you think, type here, your message,
   aa, new message
 `);
 
+/** Patterns. The grey prompts of a form's fields. */
+export const fieldPrompts = wordList(
+  `(?:enter|type) (?:your|an?) [a-z]+(?: [a-z/]+)?(?: [a-z]+)?(?: here)?, tap to [a-z ]+`,
+);
+
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
 export const notices = wordList(`
   (?:view|see|show|read|load|hide) (?:all |more |previous |\\d+ )*(?:comments?|repl(?:y|ies)|reviews|answers|photos|thread),
-  liked by .*, last seen (?:today|yesterday|recently).*, active \\d.* ago,
+  liked by .*, [a-z]+(?: [a-z]+)? (?:reposted|retweeted), 0 ?/ ?\\d+00,
+  no (?:\\w+ )?(?:comments|posts|reviews|messages|notifications)(?: yet| found)?,
+  last seen (?:today|yesterday|recently).*, active \\d.* ago,
   tap here (?:for|to) \\S+(?: \\S+)?, replying to @.*, .* (?:is|are) typing,
   .* (?:joined|left) the (?:group|chat|channel), .*end-to-end encrypted.*, .*all rights reserved.*,
   (?:join|subscribe to|sign up (?:for|to)) (?:our|the) newsletter\\D*,
@@ -112,7 +128,7 @@ export const advertMarks = wordList(`ad, ads, advert, advertisement, sponsored, 
 export const counted = wordList(`
   like, comment, reply, replies, share, view, repost, retweet, quote, bookmark, saves, follower,
   following, subscriber, member, online, review, rating, vote, upvote, reaction, watching, sold,
-  helpful, post, clap, boost, favorite, favourite, karma
+  helpful, post, clap, boost, favorite, favourite, karma, cmt
 `);
 
 /** What only a post's byline counts, as elsewhere it may be a reward. */
@@ -120,8 +136,7 @@ export const scores = wordList(`points?`);
 
 /** Patterns. Longer names of screens. */
 export const screenNames = wordList(`
-  [a-z]+ ?details?, search results,
-  (?:my|your) (?:cart|bag|basket|orders|account|profile|favou?rites|wishlist)
+  [a-z]+ ?details?, search results, [a-z]+ settings, (?:order|purchase|booking|payment) history
 `);
 
 /** Words that may stand among counts. */
@@ -171,6 +186,7 @@ export const appActions = wordList(`
   (?:message|contact) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support),
   (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity), (?:tap|click) to \\w+(?: \\w+)?,
   (?:sign|log) (?:in|up) (?:to \\w+|for free|now), (?:next|previous) (?:article|post|page|story|step),
+  new (?:post|chat|note|item|task|event), (?:read|view|see|show) (?:all|more|less)(?: \\w+)?,
   size (?:guide|chart), manage \\w+ preferences, get a quote,
   visit the .* store, listen to (?:this |the )?(?:article|story)
 `);

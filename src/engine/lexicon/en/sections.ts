@@ -2,6 +2,7 @@ import { wordList } from "../wordList";
 
 /** Patterns. Warnings, prohibitions and exceptions, anywhere in a sentence. */
 export const cautions = wordList(`
+  (?:cancell?ed|postponed)$,
   caution, warn(?:ing|ed), beware, danger, (?:is|are|be|very) dangerous, hazard(?:ous)?, toxic,
   unsafe, slippery, allerg\\w+, side effects, risk of, at your own risk, scam, may contain,
   contains (?:nuts|peanuts|gluten|milk|eggs?|soy|sesame|shellfish|small parts),
@@ -69,7 +70,7 @@ export const plainHeadings = wordList(`
   features, key features, highlights, specifications, specs, at a glance, how to apply,
   how to enter, how it works, how to use, what to do, eligibility, requirements, key dates,
   nutrition, reviews, customer reviews, comments, order summary, information, equipment,
-  good to know, introduction
+  good to know, introduction, categories, gallery
 `);
 
 /** Names of facts, which may stand above their value. */

@@ -13,7 +13,7 @@ export const controls = wordList(`
   고정됨, 더 보기, 암호 입력, 긴급상황, 긴급전화, 마감순, 재검색, 다시 시도, 초기화, 일시 정지,
   재설정, 모두 저장, 스팸 신고, 문의하기, 예약하기, 관심 등록, 기사 원문, 글자 크기, PC 버전,
   본문 기타 기능, 새 메시지, 읽지 않은 메시지, 스토리에 추가, 미리보기, 도움이 돼요, 차단,
-  아쉬워요, 나도 궁금해요, 질문하기, 배송 조회, 상담 종료
+  아쉬워요, 나도 궁금해요, 질문하기, 배송 조회, 상담 종료, 자세히, 회원탈퇴
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -33,6 +33,9 @@ export const destinations = wordList(`
   게시글, 달력, 이력, 폴더, 릴스, 키패드, 최근기록, 연락처
 `);
 
+/** Words that narrow a destination and leave it one. */
+export const qualifiers = wordList(`내, 나의, 마이, 전체, 모든, 최근, 인기, 찜한, 저장한`);
+
 /** How a longer tab's name ends. */
 export const destinationEndings = wordList(`정보, 후기, 리뷰, 문의, 안내, 소개, 목록, 내역, 이력`);
 
@@ -41,20 +44,28 @@ export const siteEndings = wordList(
   `게시판, 공지, 알림장, 센터, 스토어, 카페, 밴드, 블로그, 모임, 채널`,
 );
 
+/** How the name ends of whoever signs a notice. */
+export const signatureEndings = wordList(
+  `소, 장, 회, 팀, 과, 부, 실, 국, 단, 원, 관, 청, 점, 교, 사, 센터, 일동, 드림, 올림`,
+);
+
 /** Patterns. How a button's label ends. */
 export const buttonEndings = wordList(`
-  하기, 보기, 받기, 가기, 쓰기, 담기, 열기, 찾기, 걸기, 짓기, 달기, 듣기, 읽기, 풀기, 보내기,
-  남기기
+  하기, 보기, 받기, 가기, 쓰기, 담기, 열기, 찾기, 걸기, 짓기, 달기, 듣기, 읽기, 풀기, 내기,
+  남기기, 올리기, 접기, 바꾸기, 지우기, 불러오기, 가져오기
 `);
 
 /** The same, though a notice says these too. */
 export const buttonNouns = wordList(`
   선택, 저장, 추가, 등록, 다운로드, 공유, 복사, 조회, 변경, 시작, 설정, 문의, 신청, 예약, 취소,
-  결제, 구매, 확인, 요청, 이동, 작성, 관리, 전달, 구독, 만들기, 삭제, 수정
+  결제, 구매, 확인, 요청, 이동, 작성, 관리, 전달, 구독, 만들기, 삭제, 수정, 편집, 검색,
+  로그인, 업로드, 초대
 `);
 
 /** Patterns. The grey prompts of search fields. */
-export const searchPrompts = wordList(`.*검색(?:하기|해 ?보세요)?, .*검색어.*, .*검색할 .*`);
+export const searchPrompts = wordList(
+  `.*검색(?:하기|(?:해 ?[보주]|하)세요)?, .*검색어.*, .*검색할 .*`,
+);
 
 /** Patterns. The grey prompts of fields for a message or a comment. */
 export const messagePrompts = wordList(`
@@ -63,9 +74,15 @@ export const messagePrompts = wordList(`
   \\D*(?:입력|[해어겨] ?보)[가-힣 ]*세요(?:\\.\\.|…)
 `);
 
+/** Patterns. The grey prompts of a form's fields. */
+export const fieldPrompts = wordList(
+  `(?!반드시|꼭|정확|미리|먼저)(?:[가-힣]+ )?[가-힣]+[을를] (?:입력|선택|작성|등록)(?:하|해 ?주)세요`,
+);
+
 /** Patterns. Whole lines that an app or a site writes around what it shows. */
 export const notices = wordList(`
-  (?:댓글|답글|리뷰|후기) ?[\\d\\x2c]* ?개? ?(?:모두|더|전체)? ?보기,
+  (?:댓글|답글|리뷰|후기) ?[\\d\\x2c]* ?개? ?(?:모두|더|전체)? ?(?:보기|접기|숨기기), \\d+ ?/ ?\\d+자,
+  (?:아직 )?(?:(?:등록|작성)된 )?(?:댓글|게시글|게시물|리뷰|알림)[이가] 없(?:습니다|어요),
   .*님이 (?:들어왔|나갔|입장|퇴장|.*초대했|좋아합).*, .*명이 좋아합니다, .*무단 ?전재.*,
   .*님에게 보내는 답글, .*명에게 도움.*,
   (?:[가-힣]+ )?(?:[가-힣]+ )?(?:더 ?보기|바로 ?가기),
@@ -99,7 +116,9 @@ export const counted = wordList(`
 `);
 
 /** Patterns. Longer names of screens. */
-export const screenNames = wordList(`[가-힣]+ ?상세(?: ?보기| ?정보)?, 검색 ?결과`);
+export const screenNames = wordList(
+  `[가-힣]+ ?상세(?: ?보기| ?정보)?, 검색 ?결과, [가-힣/]+ ?(?:게시판|내역)`,
+);
 
 /** Words that may stand among counts. */
 export const countFillers = wordList(`
