@@ -184,20 +184,24 @@ test("the index finds exactly the items that reading them all would", async () =
 
 test("common and rare words alike come newest document first, in reading order", async () => {
   const lines = (number) =>
-    Array.from({ length: 70 }, (_, n) => `Row ${n} of ${number} is ${n % 35 ? "plain" : "odd"}.`);
-  const screens = Array.from({ length: 12 }, (_, n) => [unrelated(n)[0], ...lines(n)]);
+    Array.from(
+      { length: 70 },
+      (_, n) => `Row ${n} of ${number} is ${n % 35 ? (n % 5 ? "plain" : "fifth") : "odd"}.`,
+    );
+  const screens = Array.from({ length: 60 }, (_, n) => [unrelated(n)[0], ...lines(n)]);
   const services = await libraryOf(...screens);
   const items = (await allViews(services)).flatMap((view) =>
     view.items.toSorted((a, b) => a.order - b.order),
   );
-  assert.equal(items.filter(({ text }) => text.includes("plain")).length, 816);
   assert.ok((await services.db.execute("SELECT 1 FROM unindexed_items")).length <= 150);
-  for (const word of ["plain", "odd"]) {
+  // Each of these counts takes another plan.
+  for (const [word, count] of Object.entries({ Row: 4200, fifth: 720, odd: 120 })) {
     const { results } = await search(services, word, 100);
-    const expected = items.filter(({ text }) => text.includes(word)).slice(0, 100);
+    const expected = items.filter(({ text }) => text.includes(word));
+    assert.equal(expected.length, count);
     assert.deepEqual(
       results.map(({ id }) => id),
-      expected.map(({ id }) => id),
+      expected.slice(0, 100).map(({ id }) => id),
     );
   }
 });

@@ -16,14 +16,22 @@ export interface SearchRow {
   text: string;
 }
 
-/** With more, walking the newest documents fills a page sooner than sorting the candidates. */
-const MOST_CANDIDATES = 700;
+/** With more candidates, walking the newest documents fills a page sooner than sorting them. */
+const MOST_TO_SORT = 500;
+/** With more, a page fills so soon that listing them costs more than it saves the walk. */
+const MOST_TO_LIST = 4000;
 
 type Table = "documents" | "items" | "memos";
 /** Gives the condition that a row of the table holds one word. */
 type Holds = (table: Table) => string;
 /** Takes a parameter's value and gives its placeholder. */
 type Bind = (value: SqlValue) => string;
+
+interface ItemPlan {
+  /** CROSS JOIN fixes their order, so that a walk stops once it has enough rows. */
+  tables: string;
+  isCandidate: string;
+}
 
 const allIn = (table: Table, words: Holds[]): string =>
   words.map((holds) => holds(table)).join(" AND ");
@@ -49,21 +57,28 @@ function itemCondition(words: Holds[]): string {
 }
 
 // An item that only repeats the title is left to the title's own result.
-const itemQuery = (words: Holds[], tables: string): string =>
+const itemQuery = (words: Holds[], { tables, isCandidate }: ItemPlan): string =>
   `SELECT 'item' AS kind, items.id, documents.id AS documentId, title AS documentTitle, section, text
    FROM ${tables}
-   WHERE items.document_id = documents.id
+   WHERE items.document_id = documents.id AND ${isCandidate}
      AND ${itemCondition(words)}
      AND items.search_text <> documents.search_text
      AND documents.deleted_at IS NULL AND items.deleted_at IS NULL
    ORDER BY updated_at DESC, documents.id DESC, position`;
 
-/** CROSS JOIN fixes the order of the tables, so that a walk stops once it has enough rows. */
-async function itemTables(sql: Sql, words: SearchWord[], bind: Bind): Promise<string> {
-  const serials = await candidateSerials(sql, words, MOST_CANDIDATES);
-  if (!serials) return "documents CROSS JOIN items";
-  return `json_each(${bind(JSON.stringify(serials))}) AS candidate
-    CROSS JOIN items ON serial = candidate.value CROSS JOIN documents`;
+async function planItems(sql: Sql, words: SearchWord[], bind: Bind): Promise<ItemPlan> {
+  const walk = "documents CROSS JOIN items";
+  const serials = await candidateSerials(sql, words, MOST_TO_LIST);
+  if (!serials) return { tables: walk, isCandidate: "true" };
+  const list = `json_each(${bind(JSON.stringify(serials))})`;
+  if (serials.length > MOST_TO_SORT) {
+    // The plus keeps SQLite from looking the candidates up anew for each document.
+    return { tables: walk, isCandidate: `+serial IN (SELECT value FROM ${list})` };
+  }
+  return {
+    tables: `${list} AS candidate CROSS JOIN items CROSS JOIN documents`,
+    isCandidate: "serial = candidate.value",
+  };
 }
 
 function conditionOf(word: SearchWord, bind: Bind): Holds {
@@ -89,6 +104,6 @@ export async function searchRows(
 
   await addRows(titleQuery(conditions));
   if (rows.length < limit) await addRows(memoQuery(conditions));
-  if (rows.length < limit) await addRows(itemQuery(conditions, await itemTables(sql, words, bind)));
+  if (rows.length < limit) await addRows(itemQuery(conditions, await planItems(sql, words, bind)));
   return rows;
 }

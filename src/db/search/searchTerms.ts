@@ -78,7 +78,9 @@ const anyOf = (parts: string[]): string => `(${parts.join(" OR ")})`;
 function coveringTerms(characters: string[]): string[] {
   const terms: string[] = [];
   for (let end = characters.length - 1; end > 0; end -= [...terms.at(-1)!].length - 1) {
-    terms.push(longestTermAt(characters, end));
+    // A pair is left over at the start, where a triple tells more.
+    const widens = end === 1 && characters.length > 2 && !characters.slice(0, 3).some(isSyllable);
+    terms.push(longestTermAt(characters, widens ? 2 : end));
   }
   return terms;
 }
