@@ -9,22 +9,15 @@ import { standsOver } from "../layout/tables";
 import { knownHeadingOf } from "../sections/headings";
 import { warns } from "../sections/sectionOf";
 import { endsSentence } from "../sentences/grammar";
-import {
-  type Context,
-  isHigh,
-  isSmall,
-  isTitleSized,
-  isWholeScreen,
-  mayEndWrap,
-  siblingsOf,
-} from "./context";
+import { type Context, isHigh, isSmall, isTitleSized, mayEndWrap, siblingsOf } from "./context";
 import { isPlainLabel } from "./controlRows";
 import {
   endsInButtonNoun,
-  isAnswer,
   isControl,
   isDestination,
+  isState,
   soundsLikeButton,
+  soundsLikeName,
   soundsLikeSignature,
 } from "./wording/controls";
 import { isLabelLike } from "./wording/phrases";
@@ -46,6 +39,8 @@ const CAPITALS = /^[^a-z가-힣]*[A-Z]{3}[^a-z가-힣]*$/;
 /** A plus before the words, or an arrow after them. */
 const SIGN = /^\+{1,2} ?[a-z가-힣]|^[^<]*[a-z가-힣](?: ?[>›→▾▼]| v)$/i;
 
+const isLow = (line: Line, screen: Screen): boolean => screen.height - line.y < DEPTH * screen.span;
+
 /** Whether a line is a few words by themselves, which neither head nor belong to other text. */
 function standsAlone(line: Line, context: Context): boolean {
   const { screen, neighboursOf } = context;
@@ -55,6 +50,7 @@ function standsAlone(line: Line, context: Context): boolean {
     !isTitleSized(line, screen, LARGEST_TEXT) &&
     isPlainLabel(line) &&
     !endsSentence(text) &&
+    (!isState(text) || (isLow(line, screen) && isCentered(line, screen))) &&
     !(left && (namesFact(left.text) || left.text.endsWith(":"))) &&
     !(below && standsOver(line, below, ROOM_EM)) &&
     !mayEndWrap(line, context) &&
@@ -63,8 +59,6 @@ function standsAlone(line: Line, context: Context): boolean {
   );
 }
 
-const isLow = (line: Line, screen: Screen): boolean => screen.height - line.y < DEPTH * screen.span;
-
 function hasRoomAbove(line: Line, { screen, neighboursOf }: Context): boolean {
   const { above } = neighboursOf(line);
   return above ? line.y - bottom(above) > ROOM_EM * line.size : !isHigh(line, screen);
@@ -72,10 +66,10 @@ function hasRoomAbove(line: Line, { screen, neighboursOf }: Context): boolean {
 
 /** Whether unknown words may be an app's main button, and no poster's last line or notice's signer. */
 const mayFillBar = (line: Line, screen: Screen): boolean =>
-  isWholeScreen(screen) &&
+  screen.isWhole &&
   isLow(line, screen) &&
   !isSmall(line, screen) &&
-  line.tokens.length <= 2 &&
+  line.tokens.length <= (soundsLikeName(line.text) || /[가-힣]/.test(line.text) ? 2 : 3) &&
   !/[\d:.@#()-]/.test(line.text) &&
   !soundsLikeSignature(line.text) &&
   !warns(line.text);
@@ -85,10 +79,7 @@ function wordingClues(line: Line, isRepeated: boolean, context: Context): Clue[]
   const { text } = line;
   const { screen } = context;
   const isVerb = soundsLikeButton(text) && !endsInButtonNoun(text);
-  const isNoun =
-    !isVerb &&
-    (endsInButtonNoun(text) || isDestination(text) || isControl(text)) &&
-    !isAnswer(text);
+  const isNoun = !isVerb && (endsInButtonNoun(text) || isDestination(text) || isControl(text));
   const isKnown = isVerb || isNoun;
   return [
     [isVerb, 3],

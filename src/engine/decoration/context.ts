@@ -16,8 +16,6 @@ const SMALL_TEXT = 0.9;
 /** Tabs and a search field stand within this share of the span from the top. */
 const TOP_DEPTH = 0.3;
 const TITLE_SIZE = { ofBody: 1.1, ofSpan: 0.046 };
-/** Height against width. Posters, stories and cropped images are less tall, and scrolls taller. */
-const WHOLE_SCREEN = { least: 1.9, most: 2.4 };
 const FOOTNOTE_SIZE = 0.85;
 const MEASURABLE_LENGTH = 5;
 /** The entries of an airy list, such as a checklist, stand at most this far apart. */
@@ -37,9 +35,6 @@ export const isSmall = (run: Run, screen: Screen): boolean =>
 /** Fields and buttons keep the platform's size, however small the body is. */
 export const isTitleSized = (run: Run, screen: Screen, ofBody = TITLE_SIZE.ofBody): boolean =>
   run.size > Math.max(ofBody * screen.bodySize, TITLE_SIZE.ofSpan * screen.span);
-
-export const isWholeScreen = ({ width, height }: Screen): boolean =>
-  height > WHOLE_SCREEN.least * width && height < WHOLE_SCREEN.most * width;
 
 export const isHigh = (run: Run, screen: Screen): boolean => run.y < TOP_DEPTH * screen.span;
 

@@ -16,6 +16,7 @@ import {
   isNotice,
   isPlainControl,
   isPostAction,
+  isState,
   soundsLikeButton,
   soundsLikeTab,
 } from "./wording/controls";
@@ -66,7 +67,9 @@ export const isPlainLabel = ({ text }: Line): boolean =>
   isLabelLike(text) && (isCount(text) || isBareCount(text) || !hasValue(text));
 
 /** Words in a row that come first on the page, or else are small or high and name tabs. */
-function isTabRow(row: Row, { screen, neighboursOf }: Context): boolean {
+function isTabRow(cells: Row, { screen, neighboursOf }: Context): boolean {
+  // An icon among them may be read as a large digit.
+  const row = cells.filter((line) => line.text.length > 1 || !isTitleSized(line, screen));
   const [first] = row as [Line];
   if (row.length < FEWEST_TABS || !row.every(({ text }) => isLabelLike(text) && !/\d/.test(text)))
     return false;
@@ -95,6 +98,8 @@ function isSegmented(row: Row, { screen, neighboursOf }: Context): boolean {
   const [first, last] = [row[0] as Line, row.at(-1) as Line];
   // An author beside "Follow", or a name between "Previous" and "Next".
   if (isPostAction(last.text) || (isControl(first.text) && isControl(last.text))) return false;
+  // An order's button beside its state.
+  if (row.length === 2 && row.some(({ text }) => isState(text))) return false;
   const { above, below } = neighboursOf(first);
   const share = screen.width / row.length;
   const isEven = row.every(

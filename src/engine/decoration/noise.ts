@@ -43,7 +43,11 @@ export const findGarbled = (rows: Row[], { screen }: Context): Line[] =>
 
 function isInPicture(line: Line, { screen, neighboursOf }: Context): boolean {
   const { text, size } = line;
-  if (size > PICTURE_TEXT * screen.bodySize || isCentered(line, screen)) return false;
+  if (
+    size > Math.min(PICTURE_TEXT * screen.bodySize, MAP.size * screen.span) ||
+    isCentered(line, screen)
+  )
+    return false;
   if (!isLabelLike(text) || endsSentence(text) || /[\d@#]/.test(text)) return false;
   const { above, below, left } = neighboursOf(line);
   const followsText =

@@ -15,7 +15,7 @@ import { findKeyboard } from "./keyboard";
 import { findGarbled, findPictureText } from "./noise";
 import { findOverlays } from "./overlays";
 import { findStamps } from "./stamps";
-import { findStatusSigns } from "./statusBar";
+import { findStatusSigns, isStatusBar } from "./statusBar";
 import { findSystemLines } from "./systemLines";
 import { findSystemScreens } from "./systemScreens";
 import { findTopBars } from "./topBars";
@@ -24,6 +24,8 @@ import { findTopBars } from "./topBars";
 const FEWEST_PROSE_LINES = 3;
 /** As a share of the span. Smaller words are on a cover or a package in a photo. */
 const SMALLEST_BODY = 0.018;
+/** Height against width, at the least. Posters and stories have the shape of an old phone. */
+const SHAPE = { oldPhone: 1.7, phone: 1.9, scroll: 2.4 };
 
 export interface Content {
   rows: Row[];
@@ -61,8 +63,11 @@ function describeScreen(rows: Row[], { width, height }: Size): Screen {
   const lines = legible.length >= FEWEST_PROSE_LINES && height > width ? legible : all;
   const prose = lines.filter((line) => line.tokens.length > 2);
   const bodySize = bodySizeOf(prose.length >= FEWEST_PROSE_LINES ? prose : lines);
-  const screen = { width, height, span, bodySize, isChat: false };
-  return { ...screen, isChat: looksLikeChat(rows, screen) };
+  const screen = { width, height, span, bodySize, isChat: false, isWhole: false };
+  const hasStatusBar = rows[0] !== undefined && isStatusBar(rows[0], screen);
+  const isWhole =
+    height > (hasStatusBar ? SHAPE.oldPhone : SHAPE.phone) * width && height < SHAPE.scroll * width;
+  return { ...screen, isWhole, isChat: looksLikeChat(rows, screen) };
 }
 
 /** Takes out the lines that belong to the phone or the app. */

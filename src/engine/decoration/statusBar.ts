@@ -15,13 +15,13 @@ const CHARGE_TO = 0.85;
 /** A carrier's name, or what a few icons are read as, is no longer than this. */
 const LONGEST_SIGN = 8;
 
-const CLOCK = /\b\d\d?:\d\d(?!\d)|^\d\d?[.· ]\d\d$/;
+const CLOCK = /\b\d\d?: ?\d\d(?!\d)|^\d\d?[.· ]\d\d$/;
 const NETWORK = /^(?:\S+ ){0,2}(?:LTE|[345]G)\b(?: \S+)?$/;
 const CARRIER = /^[A-Z]{2,3}(?: U\+)?$/;
 const CONNECTION = /LTE|\b[345]G\b|\d ?[KM]B?\/s/;
 /** Not a discount, which has a word after it. */
 const CHARGE = /\d ?%(?! ?\p{L}{2})/u;
-const WORD_OR_PRICE = /[가-힣]{3}|[A-Za-z]{5}|\p{Sc}|\d,\d{3}/u;
+const WORD_OR_PRICE = /[가-힣]{3}|(?!V[oO]?[lL]TE)[A-Za-z]{5}|\p{Sc}|\d,\d{3}/u;
 
 export const isAtTop = (row: Row, screen: Screen): boolean =>
   middleOf(row) < STATUS_BAR_DEPTH * screen.span;
@@ -45,7 +45,7 @@ function hasTwoSigns(row: Row, screen: Screen): boolean {
   const signs = [CLOCK, CONNECTION, CHARGE].filter((sign) => sign.test(text));
   // A carrier's name may be any word.
   const hasCarrier = row.some((line) => isClock(line.text) && isCentered(line, screen));
-  return signs.length > 1 && (hasCarrier || !WORD_OR_PRICE.test(text.replace(/volte/i, "")));
+  return signs.length > 1 && (hasCarrier || !WORD_OR_PRICE.test(text));
 }
 
 export function isStatusBar(row: Row, screen: Screen): boolean {

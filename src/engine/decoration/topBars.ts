@@ -4,7 +4,6 @@ import type { Line, Row, Screen } from "../layout/model";
 import { shareLeftEdge } from "../layout/neighbours";
 import { middleOf } from "../layout/rows";
 import { endsSentence } from "../sentences/grammar";
-import { isWholeScreen } from "./context";
 import {
   hasBarWord,
   isNavigationBar,
@@ -60,7 +59,7 @@ const isSubtitle = (row: Row, bar: Row): boolean =>
 const mayOpenWithBar = (row: Row, next: Row, screen: Screen): boolean =>
   isAtTop(row, screen)
     ? showsBarAlone(row, next, screen)
-    : isWholeScreen(screen) && middleOf(row) < BAR_DEPTH * screen.span;
+    : screen.isWhole && middleOf(row) < BAR_DEPTH * screen.span;
 
 export interface TopBars {
   /** How many of the first rows are bars. */

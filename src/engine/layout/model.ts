@@ -37,4 +37,6 @@ export interface Screen extends Size {
   /** The font size of most of the text. */
   bodySize: number;
   isChat: boolean;
+  /** The image is one screen of a phone, and no crop, poster or stitched scroll. */
+  isWhole: boolean;
 }

@@ -23,6 +23,7 @@ describe("left out by its place", () => {
     "a button on each card": [at(280, 480, "REBOOK", 11), at(280, 620, "REBOOK", 11)],
     "the one name in a tab bar": at(30, 815, "Library", 11),
     "two segments, of which one is known": segments(500, ["Seed swap", "Favourites"]),
+    "a verb before a destination": at(46, 500, "Edit basket"),
     "a narrowed destination": at(16, 500, "Saved trips"),
     "the prompt of a form's field": at(40, 480, "Enter your town"),
     "the same prompt in Korean": at(40, 480, "별명을 입력하세요"),
@@ -56,6 +57,10 @@ describe("left out by its place", () => {
       at(8, 12, "Meadowtel", 12),
       at("center", 12, "7:05 PM", 12),
       at("right", 12, "64%", 12),
+    ],
+    "a status bar with a clock that was read apart": [
+      at(20, 14, "7: 05", 12),
+      at(260, 14, "VoLTE", 8),
     ],
     "a bar under a status bar that was not read": at("center", 72, "Allotment", 18),
     "a bar after an arrow that was not read": at(60, 28, "Allotment", 18),
@@ -113,6 +118,7 @@ describe("kept in such a place", () => {
   const rows = {
     "a score beside its label": [at(16, 150, "Firmness"), at("right", 150, "4 / 5")],
     "a verb beside its label": [at(16, 150, "Payment"), at("right", 150, "Pay later")],
+    "a state beside a button": segments(150, ["Overview", "Refunded"]),
     "two places at the top": segments(100, ["Leeds", "York"]),
     "a fact and its choices at the top": segments(135, ["색상", "검정", "하양", "남색"]),
   };

@@ -16,8 +16,8 @@ export const isControl = listTest(
 /** A control of several words, or a long Korean one, is no entry of anyone's list. */
 export const isPlainControl = (text: string): boolean =>
   /[가-힣]{3}|\S\S \S\S|^\[/.test(text) && isControl(text);
-export const isAnswer = listTest(en.answers);
-const isListedDestination = listTest(en.destinations, en.answers, ko.destinations);
+export const isState = patternTest(`^${anyOf(en.states, ko.states)}$`);
+const isListedDestination = listTest(en.destinations, ko.destinations);
 const QUALIFIER = new RegExp(`^${anyOf(en.qualifiers, ko.qualifiers)} `);
 /** A destination after a word that only narrows it: "Saved recipes", "내 리뷰". */
 export const isShelf = phraseTest((phrase) => {

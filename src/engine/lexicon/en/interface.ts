@@ -21,7 +21,8 @@ export const controls = wordList(`
   reset, pause, lap, clear cart, enter promo code, accessibility statement, markup, notify me,
   continue reading, cook mode, table of contents, follow us, subscribe now, most recent,
   all comments, top fan, forwarded, more options, report spam, add contact, new reminder, replied,
-  boosted, reposted, pinned message, read all, mark all read, mark all as read, remove, need help, prev
+  boosted, reposted, pinned message, read all, mark all read, mark all as read, remove, need help, prev,
+  go back
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -42,16 +43,19 @@ export const destinations = wordList(`
   faq, privacy, terms, terms of use, privacy policy, accessibility, contact, contact us, source,
   going, interested, invite, compare, open, apply, book, reserve, order, pay, continue, confirm,
   accept, decline, view, add, create, post, shorts, reels, subscriptions, thread, today, message,
-  chat, keypad, recents, voicemail, dms, q&a, recipe, item, article, talk, alarm,
+  chat, yes, no, maybe, keypad, recents, voicemail, dms, q&a, recipe, item, article, talk, alarm,
   notices, announcements, bookmarks, products, gallery, dashboard, timer, photo, video, portrait,
-  slo-mo, pano, friends, favorite, hide, flag, followers
+  slo-mo, pano, friends, favorite, hide, flag, followers, category
 `);
 
-/** Buttons in a row of them, and by themselves someone's answer. */
-export const answers = wordList(`yes, no, maybe`);
+/** Patterns. They may be buttons among others, and by themselves are an answer or a state. */
+export const states = wordList(`yes, no, maybe, open(?: now)?, [a-z]+ed`);
 
-/** Words that narrow a destination and leave it one. */
-export const qualifiers = wordList(`my, your, all, saved, recent, popular, trending, favou?rite`);
+/** Patterns. Words that narrow a destination or act on it, and tell nothing. */
+export const qualifiers = wordList(`
+  my, your, all, saved, recent, popular, trending, favou?rite, next, previous, edit, select, view,
+  manage, place
+`);
 
 /** Patterns. How a button's label begins. */
 export const buttonOpenings = wordList(`
@@ -63,7 +67,7 @@ export const buttonOpenings = wordList(`
   submit, subscribe, swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit, watch,
   write, call, ask, study, learn, donate, enter, listen, log, post, review, unlock, vote,
   accept, allow, clear, close, decline, delete, enable, expand, follow, install, invite, pick,
-  publish, refresh, reject
+  publish, refresh, reject, recommend
 `);
 
 /** Patterns. The grey prompts of search fields. */

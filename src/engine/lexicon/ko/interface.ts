@@ -13,7 +13,7 @@ export const controls = wordList(`
   고정됨, 더 보기, 암호 입력, 긴급상황, 긴급전화, 마감순, 재검색, 다시 시도, 초기화, 일시 정지,
   재설정, 모두 저장, 스팸 신고, 문의하기, 예약하기, 관심 등록, 기사 원문, 글자 크기, PC 버전,
   본문 기타 기능, 새 메시지, 읽지 않은 메시지, 스토리에 추가, 미리보기, 도움이 돼요, 차단,
-  아쉬워요, 나도 궁금해요, 질문하기, 배송 조회, 상담 종료, 자세히, 회원탈퇴
+  아쉬워요, 나도 궁금해요, 질문하기, 배송 조회, 상담 종료, 자세히, 회원탈퇴, 뒤로 가기
 `);
 
 /** Controls that stand by a post, and that never state anything of a thing or an event. */
@@ -32,6 +32,9 @@ export const destinations = wordList(`
   카페, 뉴스, 레시피, 고객센터, 이용약관, 개인정보처리방침, 확인, 이전, 다음, 등록, 신청, 담기,
   게시글, 달력, 이력, 폴더, 릴스, 키패드, 최근기록, 연락처
 `);
+
+/** Patterns. They may be buttons among others, and by themselves are a state. */
+export const states = wordList(`[가-힣]+ ?(?:됨|중|완료)`);
 
 /** Words that narrow a destination and leave it one. */
 export const qualifiers = wordList(`내, 나의, 마이, 전체, 모든, 최근, 인기, 찜한, 저장한`);
@@ -117,7 +120,7 @@ export const counted = wordList(`
 
 /** Patterns. Longer names of screens. */
 export const screenNames = wordList(
-  `[가-힣]+ ?상세(?: ?보기| ?정보)?, 검색 ?결과, [가-힣/]+ ?(?:게시판|내역)`,
+  `[가-힣]+ ?상세(?: ?보기| ?정보)?, (?:\\S+ )?검색 ?결과, [가-힣/]+ ?(?:게시판|내역)`,
 );
 
 /** Words that may stand among counts. */
