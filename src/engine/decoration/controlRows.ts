@@ -46,7 +46,7 @@ const isWhen = (text: string): boolean => isAge(text) || isDuration(text) || isS
 
 /** Parts an age or a count from the controls that follow it after a mere space: "3h Like Reply". */
 function partFooter(phrase: string): string[] {
-  const [, lead = "", rest = ""] = /^(\d+ ?\p{L}+(?: 전| ago)?) (.+)$/u.exec(phrase) ?? [];
+  const [, lead = "", rest = ""] = /^(\d+ ?[A-Za-z가-힣]+(?: 전| ago)?) (.+)$/.exec(phrase) ?? [];
   if (!isWhen(lead) && !isCount(lead)) return [phrase];
   return [lead, ...(isInterfaceWord(rest) ? [rest] : rest.split(" "))];
 }

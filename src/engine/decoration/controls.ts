@@ -52,7 +52,7 @@ function isControlLine(line: Line, context: Context): boolean {
   if (mayEndWrap(line, context) || isInBulletedList(line, context)) return false;
   if (isCount(text) || isNotice(text)) return true;
   // Beside a label, "3 / 5" is a score.
-  if (isPager(text)) return !left || !/\p{L}{2}/u.test(left.text) || isControl(left.text);
+  if (isPager(text)) return !left || !/[a-z가-힣]{2}/i.test(left.text) || isControl(left.text);
   // A button at the end of a row that has its value already.
   if (left && isDestination(text) && /: \S/.test(left.text)) return true;
   if (!left && isPhotoNumber(text)) return line.x > CORNER_FROM * context.screen.width;

@@ -49,7 +49,7 @@ function hasTwoSigns(row: Row, screen: Screen): boolean {
 }
 
 export function isStatusBar(row: Row, screen: Screen): boolean {
-  const isLoneClock = row.length === 1 && /^\d\d?:\d\d$/.test(row[0]?.text ?? "");
+  const isLoneClock = row.length === 1 && /^\d\d?:\d\d(?: ?[^가-힣])?$/.test(row[0]?.text ?? "");
   if (middleOf(row) < DEEPEST_STATUS_BAR * screen.span && (isLoneClock || hasTwoSigns(row, screen)))
     return true;
   if (!isAtTop(row, screen)) return false;

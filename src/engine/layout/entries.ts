@@ -1,50 +1,20 @@
 import { enclose } from "../geometry";
-import { splitBefore } from "../lists";
 import { type Band, type Cell, findBands } from "./bands";
-import { hasNumber, isBrief, isLabel, isWholeFact, sizeIn, standsOverBand, textIn } from "./cells";
-import { isOnlyValue, namesFact, startsWithLabel } from "./labels";
+import { hasNumber, isBrief, isLabel, isWholeFact, sizeIn, textIn } from "./cells";
+import { findGrids, isSecondColumn } from "./grids";
+import { isOnlyValue, startsWithLabel } from "./labels";
 import { isBadge, isListed, markerOf } from "./markers";
 import type { Entry, Paragraph, Screen } from "./model";
 import { findTiles } from "./tiles";
 import { textOf } from "./tokens";
 
 const TITLE_SIZE = 1.3;
-/** Where the second of two equal columns begins, as shares of the width. */
-const SECOND_COLUMN = { from: 0.48, to: 0.62 };
-/** The rows of a grid stand at most this far apart. */
-const GRID_GAP_EM = 3.5;
 
 export function entryOf(cells: Paragraph[]): Entry {
   const tokens = cells.flatMap((cell) => cell.tokens);
   const { size } = cells.reduce((a, b) => (b.text.length > a.text.length ? b : a));
   const { x, y, w, h } = enclose(cells);
   return { x, y, w, h, cells, tokens, text: textOf(tokens), size };
-}
-
-function isSecondColumn([first]: Cell, screen: Screen): boolean {
-  const start = (first as Paragraph).x / screen.width;
-  return start > SECOND_COLUMN.from && start < SECOND_COLUMN.to;
-}
-
-/** The bands of a list that is set in two equal columns, where no row is a label and its value. */
-function findGrids(bands: Band[], screen: Screen): Set<Band> {
-  const areEquals = ([first, second, third]: Band): boolean =>
-    first !== undefined &&
-    second !== undefined &&
-    !third &&
-    isSecondColumn(second, screen) &&
-    !namesFact(textIn(first)) &&
-    !textIn(first).endsWith(":") &&
-    !isOnlyValue(textIn(second));
-  const margin = bands.reduce((least, band) => Math.min(least, band[0]?.[0]?.x ?? least), Infinity);
-  // An icon or a tick leads each entry, where a table's labels begin at the margin.
-  const isInset = ([cell]: Band): boolean => (cell?.[0]?.x ?? 0) - margin > screen.bodySize / 2;
-  const isGrid = (table: Band[]): boolean =>
-    table.length > 1 &&
-    table.every((band) => areEquals(band) && isInset(band)) &&
-    table.some(([cell = []]) => textIn(cell).includes(" "));
-  const tables = splitBefore(bands, (band, above) => !standsOverBand(above, band, GRID_GAP_EM));
-  return new Set(tables.filter(isGrid).flat());
 }
 
 function isPair(label: Cell, value: Cell, screen: Screen): boolean {
@@ -78,14 +48,22 @@ function readBand(band: Band, screen: Screen): Paragraph[][] {
 /** Puts paragraphs in reading order, each label together with its value. */
 export function findEntries(paragraphs: Paragraph[], screen: Screen): Entry[] {
   const bands = findBands(paragraphs);
-  const [tiles, grids] = [findTiles(bands, screen), findGrids(bands, screen)];
+  const [tiles, { lists, cards }] = [findTiles(bands, screen), findGrids(bands, screen)];
   const groups: Paragraph[][][] = [];
+  // The card on the right follows the whole of the one on the left.
+  const rightCard: Paragraph[][] = [];
   for (let i = 0; i < bands.length; i++) {
     const [band, below] = [bands[i] as Band, bands[i + 1]];
-    if (below && tiles.has(i)) {
-      groups.push(band.map((cell, column) => [...cell, ...(below[column] ?? [])]));
-      i++;
-    } else groups.push(grids.has(band) ? band : readBand(band, screen));
+    const isTile = below !== undefined && tiles.has(i);
+    const cells = isTile ? band.map((cell, column) => [...cell, ...(below[column] ?? [])]) : band;
+    if (isTile) i++;
+    const card = cards.get(band);
+    if (card === undefined) groups.push(isTile || lists.has(band) ? cells : readBand(band, screen));
+    else {
+      groups.push(cells.slice(0, 1));
+      rightCard.push(...cells.slice(1));
+      if (cards.get(bands[i + 1] as Band) !== card) groups.push(rightCard.splice(0));
+    }
   }
   return groups.flat().map(entryOf);
 }

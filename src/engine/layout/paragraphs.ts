@@ -10,7 +10,7 @@ import {
   shareLeftEdge,
 } from "./neighbours";
 import { findStacks, hangsUnder } from "./stacks";
-import { continuesParagraph } from "./wraps";
+import { continuesParagraph, PRICE } from "./wraps";
 
 /** A pitch this many times another sets two paragraphs apart. */
 const LOOSE_PITCH = 1.2;
@@ -22,6 +22,7 @@ const DEFAULT_PITCH_EM = 1.55;
 const DISPLAY_SIZE = 1.3;
 /** How many lines a sentence that is broken by hand may still run. */
 const HAND_BROKEN_LINES = 3;
+const PRODUCT_NAME_LINES = 3;
 
 const pitchesIn = (stack: Line[]): number[] =>
   stack.slice(1).map((below, i) => pitchBetween(stack[i] as Line, below));
@@ -44,6 +45,17 @@ function bothHaveCells(opening: Line, above: Line, below: Line, of: NeighboursOf
   });
 }
 
+/** How many of a block's lines are a product's name, with its price as the next line. */
+function linesOverPrice(stack: Line[], neighboursOf: NeighboursOf): number {
+  const lines = [...stack, neighboursOf(stack.at(-1) as Line).below].slice(
+    0,
+    PRODUCT_NAME_LINES + 1,
+  );
+  return lines.findIndex(
+    (line) => line && shareLeftEdge(stack[0] as Line, line) && PRICE.test(line.text),
+  );
+}
+
 function splitStack(
   stack: Line[],
   fullness: Fullness[],
@@ -54,6 +66,7 @@ function splitStack(
   const isCenteredBlock =
     stack.every((line) => shareCenter(first, line)) &&
     stack.some((line) => !shareLeftEdge(first, line));
+  const overPrice = linesOverPrice(stack, columns.neighboursOf);
   const pitches = pitchesIn(stack);
   const closes = stack.map((line) => endsSentence(line.text));
   const closesLater = stack.map((line, i) => closes[i] || /[a-z가-힣][.!?] /.test(line.text));
@@ -82,6 +95,7 @@ function splitStack(
       hangs: hangsUnder(opening, below) && !shareCenter(above, below),
       bothHaveCells: bothHaveCells(opening, above, below, columns.neighboursOf),
       isInList: (above === opening && isHardBreak(i - 1)) || isHardBreak(i + 1),
+      standsOverPrice: i + 1 < overPrice,
       isWholeBlock: stack.length === 2,
       sentenceEndsLater: closesLater[i + 1] === true,
       sentenceEndsSoon: closes.slice(i + 1, i + 1 + HAND_BROKEN_LINES).includes(true),

@@ -19,7 +19,7 @@ const LARGER = 1.12;
 const SAME_TYPE = 0.17;
 const LONGEST_LARGE_VALUE_WORDS = 3;
 /** "1박 요금" is a label for all its figure. */
-const LEADING_COUNT = /^\d\d?\p{L}{1,2} /u;
+const LEADING_COUNT = /^\d\d?[A-Za-z가-힣]{1,2} /;
 
 /** Several words in large type are a title, and "Sale price" over them is a tag. */
 const isHeadline = (band: Band, screen: Screen): boolean =>

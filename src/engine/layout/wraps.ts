@@ -23,7 +23,7 @@ const FEW_WORDS = 3;
 /** The entries of a list are seldom longer. */
 const LONGEST_ENTRY_EM = 19;
 
-const PRICE = /^(?:\d\d?% )?(?:\p{Sc}[\d,.]+|[\d,]{3,} ?\p{L}{1,2})$/u;
+export const PRICE = /^(?:\d\d?% )?(?:\p{Sc}[\d,.]+|[\d,]{3,} ?\p{L}{1,2})$/u;
 const SIGNATURE = /^(?:[^a-z\s]\S* )?@[\w.]+$/;
 const ADDRESS_START = /^(?:https?:|www\.|[#@]\S|[\w.-]+\.[a-z]{2,}(?:\/|$)|[\w.+-]+@\S+$)/i;
 
@@ -50,6 +50,8 @@ export interface LineBreak {
   isInList: boolean;
   /** The block has no other lines. */
   isWholeBlock: boolean;
+  /** Both are among a few lines with a price under them, as in a product's name. */
+  standsOverPrice: boolean;
   /** `below`, or the lines that fill on from it, come to a sentence's end. */
   sentenceEndsLater: boolean;
   /** One of the next few lines ends a sentence, however they are broken. */
@@ -101,6 +103,7 @@ function layoutClues(lineBreak: LineBreak): Clue[] {
       fullness === "block" ? 1 : 2,
     ],
     [lineBreak.isTight, 2],
+    [lineBreak.standsOverPrice && isFull && isWide(above), 3],
     [lineBreak.isDisplay && !showsAmounts, 5],
     [lineBreak.isCentered && !isFull, 2],
     [below.w < above.w / 2 && !isInList, 0.5],

@@ -163,3 +163,39 @@ describe("kept in such a place", () => {
     assert.deepEqual(textsOf(print, prose(300)), PROSE);
   });
 });
+
+describe("a shop's cards", () => {
+  const heading = at(16, 120, "Tools for spring", 20);
+
+  test("are read one after the other where they stand side by side", () => {
+    const cards = [
+      ...table(320, [16, 205], [["Hand fork", "Bulb planter"]]),
+      ...table(365, [16, 205], [["£7.50", "£12.00"]]),
+    ];
+    assert.deepEqual(textsOf(heading, cards).slice(1), [
+      "Hand fork",
+      "£7.50",
+      "Bulb planter",
+      "£12.00",
+    ]);
+  });
+
+  test("are not a table under a picture", () => {
+    const rows = [
+      ["Handle", "Ash wood"],
+      ["Blade", "Carbon steel"],
+    ];
+    assert.deepEqual(textsOf(heading, table(320, [16, 205], rows)).slice(1), [
+      "Handle Ash wood",
+      "Blade Carbon steel",
+    ]);
+  });
+
+  test("keep a wrapped name whole over its price", () => {
+    const name = ["Forged Steel Border Spade", "With Ash Handle"];
+    assert.match(
+      textsOf(stack(300, [...name, "£31.00"], 110), prose(450))[0],
+      /Spade With Ash Handle/,
+    );
+  });
+});

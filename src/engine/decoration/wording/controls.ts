@@ -37,7 +37,7 @@ export const mentionsMessage = patternTest(anyOf(en.messageWords, ko.messageWord
 export const startsAtHome = patternTest(`^${anyOf(en.homeWords, ko.homeWords)} ?[>›»/]`);
 export const soundsLikeTab = patternTest(`^\\S{0,4}${anyOf(ko.destinationEndings)}$`);
 export const soundsLikeButton = patternTest(
-  `^(?:re)?${anyOf(en.buttonOpenings)}\\b(?!-)|${anyOf(ko.buttonEndings, ko.buttonNouns)}$`,
+  `^${anyOf(en.buttonOpenings)}\\b(?!-)|${anyOf(ko.buttonEndings, ko.buttonNouns)}$`,
 );
 const NAME = new RegExp(
   `^[A-Z]\\S*(?:[A-Z]\\S*|(?: (?:[A-Z&]\\S*|of|the))+)$|${anyOf(ko.siteEndings)}$`,

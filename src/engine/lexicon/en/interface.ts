@@ -67,7 +67,7 @@ export const buttonOpenings = wordList(`
   submit, subscribe, swipe, tap, track, try, turn, update, upgrade, upload, use, view, visit, watch,
   write, call, ask, study, learn, donate, enter, listen, log, post, review, unlock, vote,
   accept, allow, clear, close, decline, delete, enable, expand, follow, install, invite, pick,
-  publish, refresh, reject, recommend
+  publish, refresh, reject, recommend, reorder, rebook, resend
 `);
 
 /** Patterns. The grey prompts of search fields. */
