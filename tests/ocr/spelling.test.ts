@@ -3,7 +3,8 @@ import { test } from "node:test";
 
 import fc from "fast-check";
 
-import { settleWord } from "../../src/platform/ocr/lookalikes";
+import { createBitmap } from "../../src/platform/ocr/bitmap";
+import { refit, settleWord } from "../../src/platform/ocr/lookalikes";
 import { spell } from "../../src/platform/ocr/spelling";
 import { NO_FINAL } from "../../src/platform/ocr/traineddata";
 
@@ -76,4 +77,16 @@ test("look-alike letters follow their word, and other words stay as read", () =>
   ]) {
     assert.equal(settleWord(word), word);
   }
+});
+
+test("a stroke down to the baseline is an l, even with a scrap of underline for a dot", () => {
+  const readAs = (gapAt, h) => {
+    const box = { x: 0, y: 0, w: 5, h };
+    const coverage = createBitmap(box.w, h);
+    coverage.data.fill(255).fill(0, gapAt * box.w, (gapAt + 3) * box.w);
+    const glyph = { ...box, text: "!", chance: 0.8, misfit: 0 };
+    return refit(glyph, { ...box, coverage }, { top: 0, height: 30 }).text;
+  };
+  assert.equal(readAs(30, 36), "l");
+  assert.equal(readAs(22, 31), "!");
 });

@@ -55,13 +55,16 @@ export function refit(glyph: Glyph, ink: Ink, band: Band): Glyph {
 function barLetter(glyph: Glyph, ink: Ink, band: Band): string | null {
   const { text, w, h, chance } = glyph;
   if (text === "|") return bottom(glyph) < band.top + 1.07 * band.height ? "I" : null;
+  // A scrap of underline passes for the dot, but then the stroke above it reaches the baseline.
+  if (text === "!")
+    return h > band.height && isUnbroken({ ...glyph, h: 0.95 * band.height }, ink) ? "l" : null;
   if (text === "i")
     return w < 0.25 * h && h > 0.9 * band.height && isUnbroken(glyph, ink) ? "l" : null;
   if (text === "1") return chance < 0.9 && w < 0.45 * h && fillsCorners(glyph, ink) ? "l" : null;
   return /[Il]/.test(text) && glyph.misfit === 0 && w < 0.25 * h ? text : null;
 }
 
-/** With no trace of the gap under a dot. */
+/** With no trace of the gap beside a dot. */
 const isUnbroken = (glyph: Glyph, ink: Ink): boolean =>
   Array.from({ length: glyph.h - 2 }, (_, row) => glyph.y + 1 + row).every(
     (y) => coverageAt(ink, centerX(glyph), y) > 200,
