@@ -2,7 +2,7 @@ import { openAsync } from "@op-engineering/op-sqlite";
 
 import type { Sql, SqlRow } from "./types";
 
-/** Holds all that a search scans in a library of 10,000 screenshots. The default is 2 MB. */
+/** Holds what search and topic matching read in a library of 10,000 screenshots. The default is 2 MB. */
 const CACHE_KIB = 32 * 1024;
 
 /** `location` is an absolute folder on a phone. The browser keeps the file in its private storage. */

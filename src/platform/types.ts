@@ -82,8 +82,6 @@ export interface Files {
   write(path: string, bytes: Uint8Array): Promise<void>;
   /** Null if there is no such file. */
   read(path: string): Promise<Uint8Array | null>;
-  /** The paths of a folder's files. */
-  list(folder: string): Promise<string[]>;
   /** Does nothing if there is no such file. */
   remove(path: string): Promise<void>;
   /** An address that an image view can load, or null if there is no such file. */

@@ -15,8 +15,6 @@ export function createMemoryFiles(): MemoryFiles {
       files.contents.set(path, bytes.slice());
     },
     read: async (path) => files.contents.get(path) ?? null,
-    list: async (folder) =>
-      [...files.contents.keys()].filter((path) => path.startsWith(`${folder}/`)),
     remove: async (path) => void files.contents.delete(path),
     displayUri: async (path) => (files.contents.has(path) ? `memory:${path}` : null),
     freeBytes: async () => files.free,

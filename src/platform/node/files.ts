@@ -1,5 +1,5 @@
 import { existsSync } from "node:fs";
-import { mkdir, readdir, readFile, rename, rm, statfs, writeFile } from "node:fs/promises";
+import { mkdir, readFile, rename, rm, statfs, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import { pathToFileURL } from "node:url";
 
@@ -16,10 +16,6 @@ export function createNodeFiles(root: string): Files {
       await rename(partial, target);
     },
     read: async (path) => (exists(path) ? readFile(join(root, path)) : null),
-    async list(folder) {
-      const names = exists(folder) ? await readdir(join(root, folder)) : [];
-      return names.map((name) => `${folder}/${name}`);
-    },
     remove: (path) => rm(join(root, path), { force: true }),
     displayUri: async (path) => (exists(path) ? pathToFileURL(join(root, path)).href : null),
     async freeBytes() {

@@ -1,14 +1,7 @@
 import type { File } from "expo-file-system";
 
 import type { Files } from "../types";
-import {
-  appendBytes,
-  type Disk,
-  ensureFolder,
-  entriesOf,
-  removeIfPresent,
-  withScratchFile,
-} from "./disk";
+import { appendBytes, type Disk, ensureFolder, removeIfPresent, withScratchFile } from "./disk";
 
 const FOLDER_AND_NAME = /^\w[\w-]*\/\w[\w.-]*$/;
 
@@ -44,10 +37,6 @@ export function openPhoneFiles(disk: Disk): Files {
     async read(path) {
       const file = storedFile(disk, path);
       return file.exists ? file.bytes() : null;
-    },
-    async list(folder) {
-      const entries = entriesOf(new disk.Directory(disk.library, folder));
-      return entries.map(({ name }) => `${folder}/${name}`);
     },
     async remove(path) {
       removeIfPresent(storedFile(disk, path));

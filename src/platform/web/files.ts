@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from "idb-keyval";
+import { createStore, del, get, set } from "idb-keyval";
 
 import type { Files } from "../types";
 import { blobOf, bytesOf } from "./blobs";
@@ -27,9 +27,6 @@ export function createWebFiles(): Files {
     async read(path) {
       const stored = await get<Stored>(path, store);
       return stored instanceof Blob ? bytesOf(stored) : (stored ?? null);
-    },
-    async list(folder) {
-      return (await keys<string>(store)).filter((path) => path.startsWith(`${folder}/`));
     },
     async remove(path) {
       await del(path, store);

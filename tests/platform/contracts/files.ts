@@ -8,7 +8,6 @@ export function filesContract(open) {
     await files.write("images/a.png", Uint8Array.of(1, 2, 3, 4));
     await files.write("images/a.png", Uint8Array.of(9, 8, 7).subarray(1));
     assert.deepEqual(await files.read("images/a.png"), Uint8Array.of(8, 7));
-    assert.deepEqual(await files.list("images"), ["images/a.png"]);
   });
 
   test("a file the size of a screenshot comes back whole", async (t) => {
@@ -23,17 +22,19 @@ export function filesContract(open) {
     await files.remove("images/none.png");
     assert.equal(await files.read("images/none.png"), null);
     assert.equal(await files.displayUri("images/none.png"), null);
-    assert.deepEqual(await files.list("images"), []);
   });
 
-  test("a folder lists its own files, until they are removed", async (t) => {
+  test("removing a file leaves the others", async (t) => {
     const { files } = await open(t);
     for (const path of ["images/a.png", "images/b.png", "images-small/a.png"]) {
       await files.write(path, Uint8Array.of(1));
     }
     assert.match(await files.displayUri("images/a.png"), /^[a-z]+:/);
     await files.remove("images/a.png");
-    assert.deepEqual(await files.list("images"), ["images/b.png"]);
+    assert.equal(await files.read("images/a.png"), null);
+    for (const path of ["images/b.png", "images-small/a.png"]) {
+      assert.deepEqual(await files.read(path), Uint8Array.of(1));
+    }
     assert.equal(await files.displayUri("images/a.png"), null);
   });
 
