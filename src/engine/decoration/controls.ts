@@ -23,6 +23,7 @@ import {
   isShelf,
 } from "./wording/controls";
 import { isBareCount, isCount, isPager, isPhotoNumber } from "./wording/counts";
+import { endsInMark } from "./wording/phrases";
 
 /** The number of a photo, or the counts beside a video, stand beyond this share of the width. */
 const CORNER_FROM = 0.84;
@@ -32,7 +33,7 @@ const COPYRIGHT = /^(?:©|copyright\b).{0,40}\d{4}/i;
 function isWordedAsControl(line: Line, context: Context): boolean {
   const { text } = line;
   const { screen } = context;
-  if (/\p{L}[.!?]$/u.test(text)) return false;
+  if (endsInMark(text) && !text.endsWith(",")) return false;
   if (isPlainControl(text)) return true;
   const { right, below } = context.neighboursOf(line);
   const mayBeLabel = right !== undefined || /\d/.test(below?.text ?? "");

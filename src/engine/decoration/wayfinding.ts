@@ -28,6 +28,7 @@ const BREADCRUMBS = /^[^>›»]{1,24}(?:[>›»][^>›»]{1,30}){2,}$/;
 /** Without this, "Reply to Sam" may be something to do. */
 const TRAILS_OFF = /^\D*(?:\.\.,?|…|세요)$/;
 const LINK_ARROW = /^[^<]*\p{L}(?: ?[>›▾▼]| v)$/u;
+const endsInArrow = (text: string): boolean => /[>›▾▼v]$/.test(text) && LINK_ARROW.test(text);
 
 /** A field's padding sets its words in from the text around it, unless they stand beside a label. */
 function isInField(line: Line, { screen, neighboursOf }: Context): boolean {
@@ -68,8 +69,8 @@ export function leadsAway(line: Line, context: Context): boolean {
   if ((isTrail && (isSmall(line, screen) || isAloneAtTop)) || startsAtHome(text))
     return line.y < HEADER_DEPTH * screen.span;
   return (
-    LINK_ARROW.test(text) &&
-    (!left || isCount(left.text) || LINK_ARROW.test(left.text)) &&
+    endsInArrow(text) &&
+    (!left || isCount(left.text) || endsInArrow(left.text)) &&
     (isSmall(line, screen) ? isPlainLabel(line) : soundsLikeButton(text))
   );
 }

@@ -42,7 +42,7 @@ const pointsElsewhere = (text: string): boolean =>
   isCitation(text) ||
   namesSource(text) ||
   HANDLE.test(text) ||
-  HASHTAGS.test(text) ||
+  (text.startsWith("#") && HASHTAGS.test(text)) ||
   PHONE_NUMBER.test(text) ||
   (/\w\.[a-z]{2}/i.test(text) && findLinks(text).length > 0);
 

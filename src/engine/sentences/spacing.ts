@@ -70,7 +70,9 @@ export function breaksWord(wrap: Wrap): boolean {
   const { before, after } = wrap;
   if (continuesAddress(before, after))
     return !wrap.hasRoom || /[/=&?]/.test(after) || /[-/_=&?.]$/.test(before);
-  if (/[\p{L}\d][-–—/~·]$|[([]$/u.test(before) || /^[,.)!?%](?!\d)/.test(after)) return true;
+  const mayCling = /[-–—/~·([]$/.test(before);
+  if ((mayCling && /[\p{L}\d][-–—/~·]$|[([]$/u.test(before)) || /^[,.)!?%](?!\d)/.test(after))
+    return true;
   if (wrap.keepsWords || hangulAtStart(after) === "") return false;
   if (/\d$/.test(before)) return COUNTER.test(after);
   if (hangulAtEnd(before) !== "") return breaksHangulWord(wrap);

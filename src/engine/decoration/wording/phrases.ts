@@ -37,11 +37,13 @@ export const patternTest = (source: string): Test => phraseTest(lowerCaseTest(so
 
 export const wordsOf = (text: string): string[] => text.toLowerCase().match(/\p{L}+/gu) ?? [];
 
+export const endsInMark = (text: string): boolean => /\p{L}[.!?,]$/u.test(text);
+
 /** A few words that are no sentence. */
 export const isLabelLike = (text: string): boolean =>
   text.length <= LONGEST_LABEL.characters &&
   withoutLeadingIcon(text).split(" ").length <= LONGEST_LABEL.words &&
-  !/\p{L}[.!?,]$/u.test(text);
+  !endsInMark(text);
 
 /** The parts of a line such as "Ravi · 3h · Edited". */
 export const partsOf = (text: string): string[] => text.split(/ ?[·•|] ?/).filter(Boolean);
