@@ -43,6 +43,13 @@ test("reads signs that neither model knows", async () => {
   assert.deepEqual(await read(await screen(column(lines))), lines);
 });
 
+test("reads a fraction after a bullet", async () => {
+  const bullet = shapes('<circle cx="34" cy="57" r="7"/>');
+  assert.deepEqual(await read(await screen([bullet, text("½ onion, sliced", 60, 40)])), [
+    "• ½ onion, sliced",
+  ]);
+});
+
 test("parts columns, and gives each word its own box", async () => {
   const blocks = await recognize(
     await screen([text("Total weight", 60, 100), text("37.5 kg", 800, 100)]),

@@ -60,6 +60,7 @@ test("look-alike letters follow their word, and other words stay as read", () =>
     Al: "AI",
     Ib: "lb",
     "1O,OOO": "10,000",
+    "1o/o5/2026": "10/05/2026",
   };
   for (const [read, word] of Object.entries(settled)) assert.equal(settleWord(read), word);
   for (const word of [

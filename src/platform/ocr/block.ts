@@ -12,7 +12,7 @@ import { splitAtSpaces } from "./spacing";
 
 /** A transcript as a block, or null if none of it is text. */
 export function toBlock({ glyphs, band }: Transcript, ink: Ink): Block | null {
-  const kept = splitAtSpaces(glyphs, band).filter(
+  const kept = splitAtSpaces(glyphs.filter(isBelieved), band).filter(
     (word, _, line) => !isIcon(word, line, ink, band),
   );
   if (!kept.flat().some(({ text }) => /[\p{L}\d]/u.test(text))) return null;
@@ -36,6 +36,10 @@ export const onBand = ({ x, w }: Box, { top, height }: Band): Box => ({
   y: Math.round(top - 0.2 * height),
   h: Math.round(1.5 * height),
 });
+
+/** An unlikely sign is what a model makes of a scrap of ink, and a wrong ¢ or ! changes the meaning. */
+const isBelieved = ({ text, chance }: Glyph): boolean =>
+  chance >= 0.35 || /[\p{L}\d.,]/u.test(text);
 
 /** Rounder than a zero, at the head of a word in capitals. */
 const isLetterO = ({ text, w, h }: Glyph, next: Glyph | undefined): boolean =>

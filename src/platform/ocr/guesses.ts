@@ -28,7 +28,7 @@ const INPUTS = {
   kor: { band: 20.5, middle: 23, margin: 8 },
   eng: { band: 19.5, middle: 17.2, margin: 4 },
 };
-const END_MARGIN = 5;
+const END_MARGIN = 8;
 /** In band heights: how far ahead of a syllable's middle the model spells it. */
 const SYLLABLE_LEAD = 0.28;
 

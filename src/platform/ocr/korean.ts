@@ -36,7 +36,7 @@ export async function finishKorean(
       glyphs: within(first.glyphs, word),
       band,
     });
-    return reading.glyphs.some(isUnsureSyllable)
+    return reading.glyphs.some(isUnsureSyllable) || skipsSyllable(reading, ink)
       ? confirm(networks, ink, word, reading, "kor")
       : reading.glyphs;
   });
@@ -95,6 +95,15 @@ async function atOwnSize(
 
 const isUnsureSyllable = (glyph: Glyph): boolean =>
   isSyllable(glyph.text) && trustIn(glyph) <= SURE && glyph.misfit < 1;
+
+/** Whether the model passed over a syllable's width of ink between two that it read. */
+const skipsSyllable = ({ glyphs, band }: Transcript, ink: Ink): boolean =>
+  glyphs.some((glyph, at) => {
+    const next = glyphs[at + 1];
+    if (!next || next.from === glyph.to || !isSyllable(glyph.text) || !isSyllable(next.text))
+      return false;
+    return enclose(ink.slices.slice(glyph.to, next.from)).w > 0.6 * band.height;
+  });
 
 /** The stretches around the syllables that are likely and have a syllable's size. */
 function betweenSyllables(glyphs: readonly Glyph[], ink: Ink): Stretch[] {

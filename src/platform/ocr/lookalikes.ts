@@ -111,4 +111,5 @@ export const settleWord = (word: string): string =>
     .replace(/(?<=[A-Z]{2})l(?![a-z])|(?<=\bA)l(?![a-z])|(?<=[A-Z])l(?=[A-Z])/g, "I")
     .replace(/(?<![A-Za-z])(?:\d|O(?=[.,:]?\d\d))[\dOo.,:]*(?![A-Za-z])/g, (number) =>
       number.replace(/o/gi, "0"),
-    );
+    )
+    .replace(/(?<=\d[/-])[Oo](?=\d)/g, "0");

@@ -1,4 +1,4 @@
-import { bottom, centerX, centerY, enclose, right } from "../../engine/geometry";
+import { bottom, centerX, centerY, enclose, overlapX, right } from "../../engine/geometry";
 import type { Box } from "../../engine/types";
 import { readNumber } from "./badges";
 import type { Band } from "./band";
@@ -22,6 +22,7 @@ export async function withSmallDigits(
     // The small digits may stand just clear of the slash or the m.
     const isAttached = (other: Box | undefined): other is Box =>
       other !== undefined &&
+      overlapX(own, other) > -0.3 * band.height &&
       other.h < 0.7 * band.height &&
       other.h > 0.3 * band.height &&
       bottom(other) < band.top + 0.75 * band.height;
