@@ -12,7 +12,7 @@ const FEWEST_COMMENTS = 3;
 export const HANDLE = /(?:^| )@[\w.@…]+(?: |$)/;
 /** An account's name and a short age: "rainy_spokes · 3d". */
 const ACCOUNT_AND_AGE = /^(?=.*[_.·•])[\w./]+ (?:\S )?\w+$/;
-const NAME_AND_AGO = /^\S+(?: [A-Z]\S*){0,2} (?:\d+|an?) ?[a-z]+ ago$/;
+const NAME_AND_AGO = /^\S+(?: [A-Z]\S*){0,2} (?:[-–] )?(?:\d+|an?) ?[a-z]+ ago$/;
 /** "2m" and "5d" are also a length and a camera. */
 const DOUBTFUL_AGE = /\d[a-z]{1,2}$/i;
 

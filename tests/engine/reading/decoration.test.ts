@@ -25,6 +25,13 @@ describe("left out", () => {
       spread(620, ["21", "3.4k", "407"], 12),
     ],
     "a byline": at(60, 200, "Ravi Brews @ravibrews · 1d"),
+    "a count of results": [at(16, 200, "37 results found", 12), at(16, 500, "검색 결과 12건", 12)],
+    "a toast": [
+      at("center", 640, "Saved to your wishlist"),
+      at("center", 700, "링크가 복사되었습니다."),
+    ],
+    "an app's greeting": [at(16, 200, "Welcome back, Mina"), at(16, 500, "다온님, 환영합니다")],
+    "a folder's name with an age": at(16, 500, "Garden - 3 weeks ago", 11),
     "a comment's footer": spread(500, ["2 hr", "Like", "Reply"], 12),
     "a footer whose words run together": at(16, 500, "4h Like Reply", 11),
     "a post's frame with words that are not known": [
@@ -202,4 +209,9 @@ describe("kept, though it looks like decoration", () => {
       "50,000원",
     ]);
   });
+});
+
+test("words that only resemble a greeting, a toast or a count stay", () => {
+  const lines = ["Welcome drinks", "Saved to a USB stick", "결과 발표 3월 2일"];
+  for (const line of lines) assert.ok(textsOf(prose(300), at(16, 500, line)).includes(line), line);
 });

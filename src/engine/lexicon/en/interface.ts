@@ -108,12 +108,14 @@ export const notices = wordList(`
   sort(?:ed)?(?: by:?|:) (?:new|old|most|top|best|re[cl]|price)\\D*,
   back to (?:results|search|list), registered in (?:england|scotland).*,
   \\+ ?(?:add|new|list) (?:an? )?(?:item|task|note|reminder), an official website of .*,
-  (?:♫ )?original (?:sound|audio)\\b.*, (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*
+  (?:♫ )?original (?:sound|audio)\\b.*, (?:last )?edited (?:on |at )?(?:\\S+ )?\\d.*,
+  (?:added to|saved to|copied to|removed from) (?:your )?(?:cart|bag|basket|favou?rites|wishlist|bookmarks|clipboard),
+  link copied, welcome back(?:\\x2c? \\w+)?, welcome(?:\\x2c \\w+| \\w+!)
 `);
 
 /** Patterns. Headings over what the app suggests next. */
 export const suggestions = wordList(`
-  you (?:may|might) also (?:like|enjoy),
+  you (?:may|might) (?:also )?(?:like|enjoy),
   (?:more|related|similar|recommended|suggested|other|popular|trending) (?:recipes|posts|articles|stories|items|products|videos|events|listings|jobs|for you|like this),
   (?:customers|people) also .*, frequently bought together, up next, read next, more from (?!@).*,
   more to explore, goes well with, pairs well with, complete the look, recently viewed,
@@ -132,7 +134,7 @@ export const advertMarks = wordList(`ad, ads, advert, advertisement, sponsored, 
 export const counted = wordList(`
   like, comment, reply, replies, share, view, repost, retweet, quote, bookmark, saves, follower,
   following, subscriber, member, online, review, rating, vote, upvote, reaction, watching, sold,
-  helpful, post, clap, boost, favorite, favourite, karma, cmt
+  helpful, post, clap, boost, favorite, favourite, karma, cmt, result
 `);
 
 /** What only a post's byline counts, as elsewhere it may be a reward. */
@@ -144,7 +146,9 @@ export const screenNames = wordList(`
 `);
 
 /** Words that may stand among counts. */
-export const countFillers = wordList(`k, m, from, and, of, out, all, more, new, q, o`);
+export const countFillers = wordList(
+  `k, m, found, showing, from, and, of, out, all, more, new, q, o`,
+);
 
 /** Patterns. How long ago something was posted. */
 export const ages = wordList(`
@@ -186,7 +190,7 @@ export const weekdayRows = wordList(`
 
 /** Patterns. Links that act on what the app shows. In someone's list they are things to do. */
 export const appActions = wordList(`
-  (?:view|see|show|read|manage|track|change|modify|edit|cancel|download|share|print|pin|rate|save|open|get|use|like|add|jump|skip|translate)(?: (?:an?|the|this|my|your|all|full|main|on|in|to|for))* (?:booking|reservation|order|receipt|invoice|listing|post|profile|item|event|recipe|article|story|video|thread|tweet|translation|maps?|menu|details|description|preferences|pdf|history|original|app|content|online|later|favou?rites|playlist),
+  (?:view|see|show|read|manage|track|change|modify|edit|cancel|download|share|print|pin|rate|save|open|get|use|like|add|jump|skip|translate)(?: (?:an?|the|this|my|your|all|full|main|on|in|to|for))* (?:booking|reservation|order|receipt|invoice|listing|post|profile|item|event|recipe|article|story|video|thread|tweet|translation|maps?|menu|details|description|preferences|pdf|history|original|app|content|online|later|favou?rites|playlist|tickets?|cart|gallery),
   (?:message|contact) (?:the )?(?:host|seller|property|organi[sz]er|agent|driver|support),
   (?:select|choose) (?:an? )?(?:size|colou?r|option|date|quantity), (?:tap|click) to \\w+(?: \\w+)?,
   (?:sign|log) (?:in|up) (?:to \\w+|for free|now), (?:next|previous) (?:article|post|page|story|step),

@@ -62,7 +62,7 @@ export const buttonEndings = wordList(`
 export const buttonNouns = wordList(`
   선택, 저장, 추가, 등록, 다운로드, 공유, 복사, 조회, 변경, 시작, 설정, 문의, 신청, 예약, 취소,
   결제, 구매, 확인, 요청, 이동, 작성, 관리, 전달, 구독, 만들기, 삭제, 수정, 편집, 검색,
-  로그인, 업로드, 초대
+  로그인, 업로드, 초대, 제거, 해제, 가입
 `);
 
 /** Patterns. The grey prompts of search fields. */
@@ -94,7 +94,9 @@ export const notices = wordList(`
   첨부 ?파일 ?\\d+개?(?: 모두 ?저장)?, [+＋] ?(?:\\D* )?(?:항목|작업|알림|할 일)(?: 추가)?,
   (?:마지막 ?|최근 ?)?(?:수정|편집)된? ?(?:시간|시각|날짜).*,
   보통 (?:\\S+ )?\\S+ 이?내에? (?:응답|답변|답장)(?:합니다|해요)?(?: · \\S+)?,
-  이 (?:페이지|정보|답변|글).*(?:만족하|도움이).*\\?
+  이 (?:페이지|정보|답변|글).*(?:만족하|도움이).*\\?,
+  (?:즐겨찾기|장바구니|보관함|클립보드|(?:찜|관심) ?목록)에서? (?:추가|저장|삭제|복사|담)\\S*,
+  (?:링크|주소)가 복사\\S*, \\S+ ?님\\x2c? (?:환영합니다|반갑습니다)
 `);
 
 /** Patterns. Headings over what the app suggests next. */
@@ -115,7 +117,7 @@ export const advertMarks = wordList(`광고, 스폰서, 스폰서 광고, 파워
 export const counted = wordList(`
   조회, 조회수, 좋아요, 댓글, 답글, 공감, 추천, 비추천, 공유, 스크랩, 관심, 채팅, 찜, 리뷰, 후기,
   평점, 별점, 구독자, 팔로워, 팔로잉, 게시물, 읽음, 표정, 저장, 재게시, 리트윗, 인용, 북마크, 멤버,
-  상품평, 싫어요, 도움돼요, 답변, 만족도, 매너온도
+  상품평, 싫어요, 도움돼요, 답변, 만족도, 매너온도, 결과, 게시글, 글, 메모
 `);
 
 /** Patterns. Longer names of screens. */
@@ -126,7 +128,7 @@ export const screenNames = wordList(
 /** Words that may stand among counts. */
 export const countFillers = wordList(`
   개, 건, 명, 회, 만, 천, 만회, 천회, 만명, 천명, 만개, 천개, 개의, 수, 요리, 상품, 구매, 방문자,
-  블로그, 마음에, 들어요, 거래
+  블로그, 마음에, 들어요, 거래, 검색, 작성한
 `);
 
 /** Patterns. How long ago something was posted. */
