@@ -1,6 +1,7 @@
 // Brings a backup's edits to the items here, where both sides edited the document. There is no
 // history to say which edit came later, so none is overwritten. Unchanged items keep their identity.
 
+import { shareScreenshot } from "../../engine/sightings";
 import type { Item } from "../../engine/types";
 
 export interface Destination {
@@ -101,17 +102,11 @@ function change(items: Item[], target: Item, edit: Partial<Item>): Item[] {
 
 /** The same sentence of the same screenshot. Ids cannot tell: each device and rebuild makes its own. */
 function isTwin(a: Item, b: Item): boolean {
-  return a.originalText === b.originalText && shareSource(a, b);
+  return a.originalText === b.originalText && shareScreenshot(a, b);
 }
 
 function saysSame(a: Item, b: Item): boolean {
-  return a.text === b.text && shareSource(a, b);
-}
-
-function shareSource(a: Item, b: Item): boolean {
-  return a.sightings.some(({ screenshotId }) =>
-    b.sightings.some((seen) => seen.screenshotId === screenshotId),
-  );
+  return a.text === b.text && shareScreenshot(a, b);
 }
 
 function isLive(item: Item): boolean {

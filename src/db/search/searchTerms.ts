@@ -3,6 +3,7 @@
 // by its vowel, for a query that is still being typed. The index never misses an item that holds a
 // word, but it may name one that does not, so search checks each.
 
+import { isSyllable } from "../../engine/hangul";
 import { remember } from "../../engine/values/remember";
 import {
   type SearchWord,
@@ -19,8 +20,6 @@ const FIRST_INITIAL_MARK = "①".charCodeAt(0);
 const VOWEL_MARK = "…";
 const TITLE_MARK = "™";
 const TO_FULL_WIDTH = 0xfee0;
-
-const isSyllable = (character: string): boolean => character >= "가" && character <= "힣";
 
 const numberOf = (syllable: string): number => syllable.charCodeAt(0) - FIRST_SYLLABLE;
 

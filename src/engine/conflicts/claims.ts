@@ -2,6 +2,7 @@ import { KNOWN_LABELS } from "../facts/labels";
 import { readStatements } from "../facts/readStatements";
 import { labelFor, type Statement } from "../facts/statement";
 import { meaningsOf } from "../facts/subjects";
+import { shareScreenshot } from "../sightings";
 import { asSearchable } from "../topics/stems";
 import type { Item } from "../types";
 import { familyOf, type ParsedValue, parseValue } from "../values/compareValues";
@@ -28,10 +29,7 @@ export const searchableOf = remember((text) => asSearchable(meaningsOf(text)));
 
 export const sourceOf = (claim: Claim): string => claim.item.sightings[0].screenshotId;
 
-export const shareSource = ({ item: a }: Claim, { item: b }: Claim): boolean =>
-  a.sightings.some((ours) =>
-    b.sightings.some((theirs) => ours.screenshotId === theirs.screenshotId),
-  );
+export const shareSource = (a: Claim, b: Claim): boolean => shareScreenshot(a.item, b.item);
 
 function claimOf(item: Item, statement: Statement, normalized = statement.value): Claim {
   // The stored label may come from a heading, which the text alone does not show.

@@ -1,3 +1,5 @@
+import { isSyllable } from "../hangul";
+
 const HANGUL_WIDTH = 0.9;
 const SYMBOL_WIDTH = 0.85;
 const LATIN_WIDTH = 0.56;
@@ -17,7 +19,7 @@ const widthOfCharacter = new Map(
 
 /** How wide a character is in a usual sans-serif, as a multiple of the font size. */
 function glyphWidth(character: string): number {
-  if (character >= "가" && character <= "힣") return HANGUL_WIDTH;
+  if (isSyllable(character)) return HANGUL_WIDTH;
   return widthOfCharacter.get(character) ?? (character < "\u0250" ? LATIN_WIDTH : SYMBOL_WIDTH);
 }
 

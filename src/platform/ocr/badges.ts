@@ -1,7 +1,7 @@
 import { centerY, enclose, right } from "../../engine/geometry";
 import type { Block, Box } from "../../engine/types";
 import { onBand } from "./block";
-import { guess } from "./guesses";
+import { guess, textOf } from "./guesses";
 import { fillOf, type Ink } from "./ink";
 import { isInverse, type Mark } from "./mark";
 import type { Networks } from "./networks";
@@ -39,7 +39,7 @@ export async function readNumber(
 
   for (const attempt of ATTEMPTS) {
     const guesses = await guess(networks, ink, cells, { ...attempt, band });
-    const text = guesses.map((character) => character.text).join("");
+    const text = textOf(guesses);
     const confidence = mean(guesses.map(({ chance }) => chance));
     if (confidence < 0.7 || text.length !== cells.length) continue;
     if (/^\d+$/.test(text)) return found(text, confidence);

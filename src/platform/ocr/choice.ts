@@ -1,5 +1,5 @@
+import { isSyllable } from "../../engine/hangul";
 import type { Glyph } from "./placement";
-import { isSyllable } from "./shapes";
 import { sum } from "./statistics";
 
 const costOf = (glyph: Glyph): number =>

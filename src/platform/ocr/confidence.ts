@@ -1,5 +1,6 @@
 import { bottom } from "../../engine/geometry";
 import { soundness } from "./choice";
+import { textOf } from "./guesses";
 import type { Ink } from "./ink";
 import type { Glyph } from "./placement";
 import { median } from "./statistics";
@@ -12,7 +13,7 @@ const SHORT = 8;
 /** From 0 to 1, and at least 0.5 for readable text. */
 export function confidenceIn(words: readonly Glyph[][], ink: Ink): number {
   const glyphs = words.flat();
-  const texts = words.map((word) => word.map(({ text }) => text).join(""));
+  const texts = words.map(textOf);
   const length = texts.join("").normalize("NFD").length;
   const slices = glyphs.at(-1)!.to - glyphs[0]!.from;
   const own = soundness(glyphs, slices);

@@ -47,7 +47,7 @@ function findFeatures(graph: OnnxGraph, filters: Matrix, height: number): string
 
 /** Sums up each step's column. All columns go at once, which makes bytes faster than floats. */
 function readDown(graph: OnnxGraph, features: string, gates: Matrix): string {
-  const { rows, size, inputs } = shapeOf(gates);
+  const { rows, size, inputs } = sizesOf(gates);
   const bytes = (from: number, count: number): string => {
     const transposed = Int8Array.from(
       { length: count * rows },
@@ -71,7 +71,7 @@ function readDown(graph: OnnxGraph, features: string, gates: Matrix): string {
 }
 
 function readAlong(graph: OnnxGraph, steps: string, gates: Matrix, direction: string): string {
-  const { rows, size, inputs } = shapeOf(gates);
+  const { rows, size, inputs } = sizesOf(gates);
   const floats = (from: number, count: number): string =>
     graph.constant(weightsOf(gates, from, count), 1, rows, count);
   const weights = [floats(0, inputs), floats(inputs, size), gateBiases(graph, gates)];
@@ -90,7 +90,7 @@ function toChances(graph: OnnxGraph, steps: string, output: Matrix): string {
 }
 
 /** An LSTM's rows weigh its inputs, then its own last state. */
-const shapeOf = ({ rows, columns }: Matrix): { rows: number; size: number; inputs: number } => ({
+const sizesOf = ({ rows, columns }: Matrix): { rows: number; size: number; inputs: number } => ({
   rows,
   size: rows / 4,
   inputs: columns - 1 - rows / 4,

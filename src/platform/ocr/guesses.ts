@@ -1,4 +1,5 @@
 import { right } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import type { Box } from "../../engine/types";
 import type { Band } from "./band";
 import { STEP_WIDTH } from "./graph";
@@ -7,7 +8,6 @@ import { INPUT_HEIGHTS, type Language } from "./languages";
 import { plainForm } from "./lookalikes";
 import type { Networks } from "./networks";
 import { drawScaled } from "./resample";
-import { isSyllable } from "./shapes";
 import { spell } from "./spelling";
 
 /** One recognized character. */
@@ -19,6 +19,9 @@ export interface Guess {
   /** Whether the model saw a space before it. */
   spaced: boolean;
 }
+
+export const textOf = (characters: readonly { text: string }[]): string =>
+  characters.map(({ text }) => text).join("");
 
 /**
  * In pixels of each model's input: the height and the middle of the band at which it

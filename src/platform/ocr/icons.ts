@@ -1,9 +1,9 @@
 import { enclose, right } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import type { Band } from "./band";
 import { trustIn } from "./choice";
 import { type Ink, strokeWidth } from "./ink";
 import type { Glyph } from "./placement";
-import { isSyllable } from "./shapes";
 import { median } from "./statistics";
 
 /** In band heights. Even bold letters have thinner strokes. */

@@ -1,4 +1,5 @@
 import { enclose } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import type { Box } from "../../engine/types";
 import { type Band, bandOf, distanceBetween } from "./band";
 import { choose, soundness, trustIn } from "./choice";
@@ -16,7 +17,6 @@ import {
 } from "./looks";
 import type { Networks } from "./networks";
 import type { Glyph, Stretch } from "./placement";
-import { isSyllable } from "./shapes";
 
 /** What is left of the chance of a digit or a sign where the English model sees a letter. */
 const DISPUTED = 0.5;

@@ -1,9 +1,10 @@
 import { bottom, centerX } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import type { Band } from "./band";
 import { coverageAt, type Ink, isInkedAt, strokesDown } from "./ink";
 import { recheckSyllable } from "./jamo";
 import type { Glyph } from "./placement";
-import { isSyllable, misfit, shapeOf } from "./shapes";
+import { misfit, shapeOf } from "./shapes";
 import { best } from "./statistics";
 
 /** Characters drawn alike but for their size or place in the line, which the models barely see. */

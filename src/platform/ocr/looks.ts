@@ -1,7 +1,7 @@
 import { right } from "../../engine/geometry";
 import { type Band, bandOf, bandUnder } from "./band";
 import { choose, soundness, trustIn, vote } from "./choice";
-import { type Attempt, guess } from "./guesses";
+import { type Attempt, guess, textOf } from "./guesses";
 import type { Ink } from "./ink";
 import type { Language } from "./languages";
 import { refit } from "./lookalikes";
@@ -100,8 +100,6 @@ export async function firstLook(
   const proposed = [...findSymbols(ink, chosen.band), ...chosen.glyphs];
   return { band: chosen.band, glyphs: choose(proposed, ink.slices.length) };
 }
-
-const textOf = (glyphs: readonly Glyph[]): string => glyphs.map(({ text }) => text).join("");
 
 /** What the English model makes of an icon, which no second look improves. */
 const isGibberish = (glyphs: readonly Glyph[], { from, to }: Stretch): boolean =>

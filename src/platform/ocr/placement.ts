@@ -1,8 +1,9 @@
 import { bottom, right } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import type { Box } from "../../engine/types";
 import type { Band } from "./band";
 import type { Guess } from "./guesses";
-import { isSyllable, misfit, shapeOf } from "./shapes";
+import { misfit, shapeOf } from "./shapes";
 
 /** The slices `from` up to `to` of a line. */
 export interface Stretch {

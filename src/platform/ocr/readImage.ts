@@ -1,4 +1,5 @@
 import { bottom } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import type { Block, Box, Size } from "../../engine/types";
 import { joinStrips, planStrips, type ReadStrip, type Strip } from "../strips";
 import { readNumber, ringedForm, withRingedNumber } from "./badges";
@@ -12,7 +13,6 @@ import { isStacked, type Line } from "./line";
 import { findLines } from "./lines";
 import { findMarks } from "./marks";
 import type { Networks } from "./networks";
-import { isSyllable } from "./shapes";
 import { withSmallDigits } from "./smallDigits";
 import { transcribe } from "./transcribe";
 

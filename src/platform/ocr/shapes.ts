@@ -1,4 +1,5 @@
 import { bottom } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import type { Box } from "../../engine/types";
 import { type Band, HANGUL_ABOVE, HANGUL_BELOW } from "./band";
 
@@ -71,8 +72,6 @@ const OPEN_SYLLABLE: Shape = {
   bottom: [0.8, SYLLABLE.bottom[1]],
 };
 const ANY: Shape = { width: [0.25, 1.3], top: [-0.2, 0.6], bottom: [0.5, 1.3] };
-
-export const isSyllable = (text: string): boolean => text >= "가" && text <= "힣";
 
 export function shapeOf(text: string): Shape {
   if (!isSyllable(text)) return BY_CHARACTER.get(text) ?? ANY;

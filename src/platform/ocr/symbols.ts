@@ -1,9 +1,10 @@
 import { enclose, right } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import type { Box } from "../../engine/types";
 import type { Band } from "./band";
 import { fillOf, type Ink, isInkedAt } from "./ink";
 import type { Glyph } from "./placement";
-import { isSyllable, misfit, shapeOf } from "./shapes";
+import { misfit, shapeOf } from "./shapes";
 import { signAt } from "./signs";
 import { best, mean } from "./statistics";
 

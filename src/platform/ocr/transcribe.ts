@@ -1,4 +1,5 @@
 import { enclose } from "../../engine/geometry";
+import { isSyllable } from "../../engine/hangul";
 import { soundness, trustIn } from "./choice";
 import type { Ink } from "./ink";
 import { finishKorean } from "./korean";
@@ -17,7 +18,6 @@ import {
 } from "./looks";
 import type { Networks } from "./networks";
 import type { Glyph } from "./placement";
-import { isSyllable } from "./shapes";
 
 /** In its own heights. Anything narrower is an icon or a single character. */
 const TWO_SYLLABLES = 1.45;
